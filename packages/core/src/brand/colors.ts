@@ -1,0 +1,34 @@
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
+
+extend([a11y]);
+
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
+const OUTLINE = '#6B6B6B';
+/** WCAG's least contrast for the edge of a control. */
+const VISIBLE_EDGE = 3;
+
+export const contrast = (a: string, b: string) => colord(a).contrast(b);
+
+/** Reads "7a2e3b" or "#F80" as "#7A2E3B" or "#FF8800". */
+export function parseHexColor(text: string): string | null {
+  const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(text.trim())?.[1];
+  return digits ? colord(`#${digits}`).toHex().toUpperCase() : null;
+}
+
+export interface Paint {
+  fill: string;
+  /** Black or white, whichever reads better on the fill. */
+  text: string;
+  /** The fill itself, or grey when the fill is too pale to show on white. */
+  edge: string;
+}
+
+export const paintOf = (fill: string): Paint => ({
+  fill,
+  text: contrast(fill, WHITE) >= contrast(fill, BLACK) ? WHITE : BLACK,
+  edge: contrast(fill, WHITE) >= VISIBLE_EDGE ? fill : OUTLINE,
+});
+
+export const LOGO_BACKINGS = { light: WHITE, dark: '#1A1A1A', none: 'transparent' } as const;

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { fromHundredths, sumAmounts, toHundredths } from '../money/amount';
+import { stageOf, type Status, STATUSES } from '../proposal/status';
+import * as field from '../schemas/fields';
+import type { Proposal } from '../schemas/proposal';
+
+const statusFiguresSchema = z.record(z.enum(STATUSES), z.object({ count: z.int(), total: field.amount }));
+
+export const dashboardSchema = z.object({
+  currency: z.string(),
+  statuses: statusFiguresSchema.describe('Counts cover every currency; totals only `currency`.'),
+  otherCurrencies: z.array(z.object({ currency: z.string(), statuses: statusFiguresSchema })),
+  sentCount: z.int().describe('Proposals that were ever shared.'),
+  acceptanceRate: z.number().nullable(),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+/** What the server and the phone each store beside a proposal, so that SQL can group without opening it. */
+export const tallyFacts = (proposal: Proposal) => ({
+  stage: stageOf(proposal),
+  /** A proposal belongs to the day it was signed, else sent, else created. */
+  datedAt: proposal.authorisedAt ?? proposal.sentAt ?? proposal.createdAt,
+  totalHundredths: toHundredths(proposal.total),
+});
+
+/** One row of a GROUP BY over status and currency. */
+export interface TallyGroup {
+  status: Status;
+  currency: string;
+  count: number;
+  sentCount: number;
+  /** As text, since a sum can pass what a number holds exactly. */
+  hundredths: string;
+}
+
+const add = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
+
+function figuresByStatus(groups: readonly TallyGroup[], currency: string): Dashboard['statuses'] {
+  const figures = STATUSES.map((status) => {
+    const own = groups.filter((group) => group.status === status);
+    const amounts = own
+      .filter((group) => group.currency === currency)
+      .map((group) => fromHundredths(group.hundredths, currency));
+    return [
+      status,
+      { count: add(own.map((group) => group.count)), total: sumAmounts(amounts, currency) },
+    ] as const;
+  });
+  return Object.fromEntries(figures) as Dashboard['statuses'];
+}
+
+export function tally(groups: readonly TallyGroup[], currency: string): Dashboard {
+  const statuses = figuresByStatus(groups, currency);
+  const sentCount = add(groups.map((group) => group.sentCount));
+  const others = [...new Set(groups.map((group) => group.currency))]
+    .filter((other) => other !== currency)
+    .sort();
+  return {
+    currency,
+    statuses,
+    otherCurrencies: others.map((other) => ({
+      currency: other,
+      statuses: figuresByStatus(
+        groups.filter((group) => group.currency === other),
+        other,
+      ),
+    })),
+    sentCount,
+    acceptanceRate: sentCount === 0 ? null : statuses.authorised.count / sentCount,
+  };
+}

@@ -1,0 +1,12 @@
+export const LOCALES = ['es-MX', 'en-US'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+/** Picks our locale from language tags in order of preference, such as a phone's or an Accept-Language list. */
+export function preferredLocale(tags: readonly string[], fallback: Locale = 'en-US'): Locale {
+  for (const tag of tags) {
+    const language = tag.trim().toLowerCase().split(/[-_;]/)[0];
+    const match = LOCALES.find((locale) => locale.startsWith(`${language}-`));
+    if (match) return match;
+  }
+  return fallback;
+}

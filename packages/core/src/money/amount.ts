@@ -1,0 +1,28 @@
+import Big from 'big.js';
+import { currencyDigits } from './currency';
+
+/** An exact decimal such as "1740.00". Money never passes through a binary float. */
+export type Amount = string;
+/** An exact fraction such as "0.16". */
+export type Rate = string;
+
+export function roundAmount(value: Amount | Big, currency: string): Amount {
+  return new Big(value).toFixed(currencyDigits(currency), Big.roundHalfUp);
+}
+
+export const sameAmount = (a: Amount, b: Amount) => new Big(a).eq(b);
+
+export const isZero = (value: Amount | null) => value === null || sameAmount(value, '0');
+
+export function sumAmounts(amounts: readonly Amount[], currency: string): Amount {
+  return roundAmount(
+    amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)),
+    currency,
+  );
+}
+
+/** Whole hundredths, which a database can add exactly. The largest total is a safe integer. */
+export const toHundredths = (amount: Amount) => Number(new Big(amount).times(100).toFixed(0));
+
+export const fromHundredths = (hundredths: string, currency: string) =>
+  roundAmount(new Big(hundredths).div(100), currency);

@@ -1,0 +1,21 @@
+import Big from 'big.js';
+import { type Amount, type Rate, roundAmount } from './amount';
+import { currencySymbol } from './currency';
+
+// Both of our locales write 1,234.56. Intl is avoided because phones, browsers and Node disagree in its output.
+
+/** "1,740.00" */
+export function formatAmount(amount: Amount, currency: string): string {
+  return roundAmount(amount, currency).replace(/\B(?=(\d{3})+(\.|$))/g, ',');
+}
+
+/** "$1,740.00", or "CHF 1,740.00" where the sign ends in a letter. */
+export function formatMoney(amount: Amount, currency: string): string {
+  const symbol = currencySymbol(currency);
+  return `${symbol}${/[A-Za-z]$/.test(symbol) ? '\u00a0' : ''}${formatAmount(amount, currency)}`;
+}
+
+/** "0.075" gives "7.5". */
+export const rateAsPercent = (rate: Rate) => new Big(rate).times(100).toFixed();
+
+export const formatRate = (rate: Rate) => `${rateAsPercent(rate)}%`;

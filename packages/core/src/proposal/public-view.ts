@@ -1,0 +1,56 @@
+import type { Line, Proposal } from '../schemas/proposal';
+import type { Provider } from '../schemas/provider';
+
+// Anyone with the link can read these. Each field is named, so that a new private one stays private.
+
+export const publicLine = (line: Line) => ({
+  id: line.id,
+  nameSnapshot: line.nameSnapshot,
+  descriptionSnapshot: line.descriptionSnapshot,
+  unitLabel: line.unitLabel,
+  unitPrice: line.unitPrice,
+  quantity: line.quantity,
+  required: line.required,
+  preselected: line.preselected,
+  quantityFixed: line.quantityFixed,
+  minQuantity: line.minQuantity,
+  maxQuantity: line.maxQuantity,
+  groupName: line.groupName,
+  clientSelected: line.clientSelected,
+  clientQuantity: line.clientQuantity,
+});
+export type PublicLine = ReturnType<typeof publicLine>;
+
+export const publicProposal = (proposal: Proposal) => ({
+  revision: proposal.revision,
+  clientName: proposal.clientName,
+  clientCompany: proposal.clientCompany,
+  title: proposal.title,
+  eventDate: proposal.eventDate,
+  location: proposal.location,
+  notes: proposal.notes,
+  terms: proposal.terms,
+  validUntil: proposal.validUntil,
+  currency: proposal.currency,
+  taxRate: proposal.taxRate,
+  taxLabel: proposal.taxLabel,
+  taxIncluded: proposal.taxIncluded,
+  discountRate: proposal.discountRate,
+  depositRate: proposal.depositRate,
+  locale: proposal.locale,
+  timeZone: proposal.timeZone,
+  lines: proposal.lines.map(publicLine),
+});
+export type PublicProposal = ReturnType<typeof publicProposal>;
+
+export type PublicBrand = Pick<
+  Provider,
+  | 'businessName'
+  | 'primaryColor'
+  | 'accentColor'
+  | 'logoUrl'
+  | 'logoShape'
+  | 'contactPhone'
+  | 'contactWhatsApp'
+  | 'contactEmail'
+>;

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { email } from './fields';
+
+const password = z.string().max(LIMITS.passwordMax);
+
+export const signInSchema = z.object({ email: email.toLowerCase(), password: password.min(1) });
+export const signUpSchema = signInSchema.extend({ password: password.min(LIMITS.passwordMin) });
+export type Credentials = z.infer<typeof signInSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), providerId: z.string() });
+export type Session = z.infer<typeof sessionSchema>;

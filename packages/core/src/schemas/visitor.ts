@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { LIMITS, SIGNATURE_BOX } from '../limits';
+import { failsWith } from '../problems/issues';
+import { hasStroke, SIGNER_NAME_MIN } from '../proposal/signature';
+import { authorisationSchema } from './authorisation';
+import * as field from './fields';
+
+const sessionId = field.text(64).min(1);
+
+const visitEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('opened') }),
+  z.object({ type: z.literal('line_viewed'), lineId: field.id }),
+  z.object({
+    type: z.literal('selection_changed'),
+    lineId: field.id,
+    selected: z.boolean(),
+    quantity: field.quantity.optional(),
+  }),
+]);
+export type VisitEvent = z.infer<typeof visitEventSchema>;
+
+export const visitReportSchema = z.object({
+  sessionId,
+  events: z.array(visitEventSchema).max(LIMITS.eventsPerRequest),
+});
+export type VisitReport = z.infer<typeof visitReportSchema>;
+
+const point = z.tuple([
+  z.number().min(0).max(SIGNATURE_BOX.width),
+  z.number().min(0).max(SIGNATURE_BOX.height),
+]);
+
+export const signingSchema = z.object({
+  sessionId,
+  signerName: field.text(LIMITS.name).min(SIGNER_NAME_MIN),
+  signerEmail: field.email,
+  strokes: z
+    .array(z.array(point))
+    .max(LIMITS.strokes)
+    .refine((strokes) => strokes.flat().length <= LIMITS.signaturePoints, failsWith('too_large'))
+    .refine(hasStroke, failsWith('signature_missing')),
+  lines: z
+    .array(z.object({ id: field.id, quantity: field.quantity }))
+    .max(LIMITS.lines)
+    .refine((lines) => lines.length > 0, failsWith('lines_missing')),
+  expectedTotal: field.amount,
+  revision: z.int32(),
+});
+export type Signing = z.infer<typeof signingSchema>;
+
+export const receiptSchema = authorisationSchema.pick({
+  signerName: true,
+  totalAtSigning: true,
+  signedAt: true,
+});
+export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,0 +1,70 @@
+import type { Receipt } from '@sales-proposal/core';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { type PageData, RECORD_ID } from '../page-data';
+import { Hero } from '../view/hero';
+import { Thanks } from '../view/thanks';
+import { pagePath, request } from './request';
+
+/** Starts the reader, sighted or not, at the top of what replaced the form. */
+function useOpeningHeading() {
+  const heading = useRef<HTMLHeadingElement>(null);
+  useLayoutEffect(() => {
+    scrollTo(0, 0);
+    heading.current?.focus({ preventScroll: true });
+  }, []);
+  return heading;
+}
+
+/** The record is the server's, never this page's choices: someone else with the link may have signed first. */
+function useSignedRecord() {
+  const [record, setRecord] = useState<HTMLElement | null>(null);
+  useEffect(() => {
+    if (record) return;
+    const load = () =>
+      void request('', { cache: 'reload' }).then(({ text }) => {
+        const found = new DOMParser().parseFromString(text, 'text/html').getElementById(RECORD_ID);
+        if (found) setRecord((shown) => shown ?? found);
+      });
+    load();
+    addEventListener('online', load);
+    return () => removeEventListener('online', load);
+  }, [record]);
+  return record;
+}
+
+export function Signed({ receipt, proposal, dates, businessName, words }: PageData & { receipt: Receipt }) {
+  const heading = useOpeningHeading();
+  const record = useSignedRecord();
+  return (
+    <>
+      <Hero project={proposal} dates={{ ...dates, validUntil: null }} words={words} />
+      <Thanks
+        signerName={receipt.signerName}
+        businessName={businessName}
+        total={receipt.totalAtSigning}
+        currency={proposal.currency}
+        words={words}
+        headingRef={heading}
+      >
+        {record ? (
+          <div ref={(holder) => holder?.append(record)} />
+        ) : (
+          <a class="button quiet" href={pagePath()}>
+            {words.openRecord}
+          </a>
+        )}
+      </Thanks>
+    </>
+  );
+}
+
+export function Unavailable({ words }: Pick<PageData, 'words'>) {
+  const heading = useOpeningHeading();
+  return (
+    <div class="hero">
+      <h1 ref={heading} class="column" tabIndex={-1}>
+        {words.unavailable}
+      </h1>
+    </div>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
+import { type PageData, writeDates } from '../page-data';
+import type { Changes, Choice } from '../view/controls';
+import { ProposalView } from '../view/proposal-view';
+import { Signed, Unavailable } from './endings';
+import { describeChanges } from './signing/describe-changes';
+import type { Outcome } from './signing/send-signing';
+import { useSignForm } from './signing/use-sign-form';
+import { watchLines } from './tracking/attention';
+import type { Visit } from './tracking/visit';
+import { useChoices } from './use-choices';
+
+interface Props {
+  data: PageData;
+  /** Null in the preview. */
+  visit: Visit | null;
+  earlyChoices: Choice[];
+}
+
+/** Only for dates that change while the page is open. Core's formatDate would double the script's size. */
+const formatChangedDate = (date: string, locale: string) =>
+  new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
+
+export function LivePage({ data, visit, earlyChoices }: Props) {
+  const { proposal, overLimitLineId, controls: lines, replace } = useChoices(data.proposal, visit);
+  const [dates, setDates] = useState(data.dates);
+  const [changes, setChanges] = useState<Changes | null>(null);
+  const [ending, setEnding] = useState<Outcome | null>(null);
+  const page = { ...data, proposal, dates };
+
+  const sign = useSignForm(page, visit, (outcome) => {
+    if (outcome.kind !== 'changed') {
+      visit?.end();
+      return setEnding(outcome);
+    }
+    // The page carries one language, so it keeps it until the next load.
+    const next = { ...outcome.proposal, locale: proposal.locale };
+    const nextDates = writeDates(next, formatChangedDate);
+    setChanges(describeChanges(page, { proposal: next, dates: nextDates }, data.words));
+    setDates(nextDates);
+    replace(next);
+  });
+
+  // Hydration has to match the server's HTML, so these are applied just after it.
+  useLayoutEffect(() => earlyChoices.forEach(lines.onChoose), []);
+
+  useEffect(
+    () => (visit && !ending ? watchLines(proposal.lines, visit.viewed) : undefined),
+    [proposal.revision, ending],
+  );
+
+  if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} />;
+  if (ending) return <Unavailable words={data.words} />;
+  return <ProposalView {...page} controls={{ lines, sign, changes, overLimitLineId }} />;
+}

@@ -1,0 +1,36 @@
+const TIMEOUT_MS = 15_000;
+
+export const pagePath = () => location.pathname.replace(/\/$/, '');
+
+export interface Reply {
+  /** 0 when no whole reply came in time. */
+  status: number;
+  text: string;
+}
+
+/** Calls an address under the page's own. It never throws. */
+export async function request(path: string, init?: RequestInit): Promise<Reply> {
+  // AbortSignal.timeout is newer than the oldest browsers that the page serves.
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  try {
+    const response = await fetch(pagePath() + path, {
+      credentials: 'same-origin',
+      signal: timeout.signal,
+      ...init,
+    });
+    return { status: response.status, text: await response.text() };
+  } catch {
+    return { status: 0, text: '' };
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export const post = (path: string, body: unknown, init?: RequestInit) =>
+  request(path, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'Accept-Language': document.documentElement.lang },
+    body: JSON.stringify(body),
+    ...init,
+  });

@@ -1,0 +1,39 @@
+import type { ErrorBody, PublicProposal, Receipt, Signing } from '@sales-proposal/core';
+import type { SignProblems } from '../../view/controls';
+import type { Words } from '../../words';
+import { post, type Reply } from '../request';
+
+export type Outcome =
+  | { kind: 'signed'; receipt: Receipt }
+  | { kind: 'changed'; proposal: PublicProposal }
+  | { kind: 'unavailable' };
+
+interface Refusal {
+  kind: 'refused';
+  problems: SignProblems;
+}
+
+type Body = Partial<Receipt & ErrorBody & { proposal: PublicProposal }>;
+
+/** A proxy or a Wi-Fi portal may answer in the server's place, with anything. */
+function bodyOf(text: string): Body {
+  try {
+    return (JSON.parse(text) as Body | null) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+export function readSigningReply({ status, text }: Reply, words: Words): Outcome | Refusal {
+  const body = bodyOf(text);
+  if (status === 200 && body.signedAt) return { kind: 'signed', receipt: body as Receipt };
+  if (status === 409 && body.proposal) return { kind: 'changed', proposal: body.proposal };
+  if (status === 410) return { kind: 'unavailable' };
+
+  const { signerName, signerEmail, strokes, ...elsewhere } = body.fields ?? {};
+  const form = Object.values(elsewhere)[0] ?? body.message ?? words.sendFailed;
+  return { kind: 'refused', problems: { signerName, signerEmail, strokes, form } };
+}
+
+export const sendSigning = async (signing: Signing, words: Words) =>
+  readSigningReply(await post('/authorise', signing), words);

@@ -1,0 +1,21 @@
+import { LIMITS, SIGNATURE_BOX, type Stroke } from '@sales-proposal/core';
+
+const within = (value: number, max: number) => Math.min(max, Math.max(0, Math.round(value)));
+
+/** Measures a pad's points in the signature box. A finger that strays outside stays on the edge. */
+export function toBox(points: readonly { x: number; y: number }[], padWidth: number): Stroke {
+  const scale = SIGNATURE_BOX.width / padWidth;
+  return points.map(({ x, y }) => [
+    within(x * scale, SIGNATURE_BOX.width),
+    within(y * scale, SIGNATURE_BOX.height),
+  ]);
+}
+
+/** Thins an elaborate signature to what the server takes, rather than refuse it. */
+export function fitToLimits(strokes: readonly Stroke[]): Stroke[] {
+  const longest = new Set([...strokes].sort((a, b) => b.length - a.length).slice(0, LIMITS.strokes));
+  let kept = strokes.filter((stroke) => longest.has(stroke));
+  while (kept.flat().length > LIMITS.signaturePoints)
+    kept = kept.map((stroke) => stroke.filter((_, at) => at % 2 === 0 || at === stroke.length - 1));
+  return kept;
+}

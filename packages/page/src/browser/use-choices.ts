@@ -1,0 +1,39 @@
+import { choose, exceedsTotalLimit, type PublicProposal, totalsOf } from '@sales-proposal/core';
+import { useMemo, useRef, useState } from 'preact/hooks';
+import type { LineControls } from '../view/controls';
+import type { Visit } from './tracking/visit';
+
+/** The proposal with the client's choices, and the controls that change them. */
+export function useChoices(initial: PublicProposal, visit: Visit | null) {
+  const [proposal, setProposal] = useState(initial);
+  const [overLimitLineId, setOverLimitLineId] = useState<string | null>(null);
+  // The controls read from here and so never change, which lets untouched rows skip drawing.
+  const latest = useRef(initial);
+
+  function replace(next: PublicProposal) {
+    latest.current = next;
+    setProposal(next);
+    setOverLimitLineId(null);
+  }
+
+  const controls = useMemo<LineControls>(
+    () => ({
+      onChoose(choice) {
+        const lines = choose(latest.current.lines, choice);
+        if (!lines) return false;
+        const next = { ...latest.current, lines };
+        if (exceedsTotalLimit(totalsOf(next))) {
+          setOverLimitLineId(choice.lineId);
+          return false;
+        }
+        replace(next);
+        visit?.chose(choice);
+        return true;
+      },
+      onExpand: (lineId) => visit?.viewed(lineId),
+    }),
+    [visit],
+  );
+
+  return { proposal, overLimitLineId, controls, replace };
+}

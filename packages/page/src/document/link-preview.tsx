@@ -1,0 +1,39 @@
+import type { Locale } from '@sales-proposal/core';
+import type { SharedLink } from '../../types';
+import type { Words } from '../words';
+import { fill } from '../words/fill';
+
+const IMAGE_SIDE = '600';
+
+interface Props {
+  link: SharedLink;
+  title: string;
+  business: string;
+  locale: Locale;
+  words: Words;
+}
+
+/** What a chat shows for the link. Others may be reading along, so it holds no price and no client. */
+export function LinkPreview({ link, title, business, locale, words }: Props) {
+  const tags = {
+    type: 'website',
+    title,
+    site_name: business,
+    description: fill(words.linkSummary, { business }),
+    url: link.url,
+    locale: locale.replace('-', '_'),
+    ...(link.previewImageUrl && {
+      image: link.previewImageUrl,
+      'image:type': 'image/jpeg',
+      'image:width': IMAGE_SIDE,
+      'image:height': IMAGE_SIDE,
+    }),
+  };
+  return (
+    <>
+      {Object.entries(tags).map(([name, content]) => (
+        <meta property={`og:${name}`} content={content} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+.masthead,
+.hero {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
+.masthead .column {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 10px 14px;
+  padding-top: 22px;
+  font-size: 1.0625rem;
+  font-weight: 700;
+  line-height: 1.25;
+
+  p {
+    flex: 1 1 9rem;
+  }
+}
+
+.logo {
+  box-sizing: content-box;
+  max-width: 200px;
+  border-radius: 10px;
+  object-fit: contain;
+
+  &.backed {
+    padding: 8px;
+    background: var(--logo-backing);
+    box-shadow: 0 0 0 1px #8883;
+  }
+}
+
+.hero {
+  /* The overlap hides a seam under the masthead at fractional zoom. */
+  margin-top: -1px;
+  padding: 20px 0;
+  border-bottom: 1px solid var(--primary-edge);
+}
+
+h1 {
+  margin-bottom: 4px;
+  font-size: clamp(1.5rem, 1.2rem + 2vw, 2.5rem);
+  letter-spacing: -0.015em;
+  line-height: 1.18;
+}
+
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 24px;
+  font-size: 0.875rem;
+
+  .hero & {
+    margin-top: 14px;
+  }
+
+  dt {
+    font-size: 0.75rem;
+  }
+
+  dd {
+    font-weight: 600;
+  }
+}
+
+.contact {
+  margin-top: 36px;
+
+  h2 {
+    margin-bottom: 12px;
+    font-size: 0.9375rem;
+  }
+
+  ul {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px;
+  }
+
+  .button::before {
+    content: '';
+    flex: none;
+    width: 18px;
+    height: 18px;
+    background: var(--primary-edge);
+    mask-image: var(--icon);
+  }
+}
+
+.chat {
+  --icon: url('./icons/chat.svg');
+}
+
+.phone {
+  --icon: url('./icons/phone.svg');
+}
+
+.mail {
+  --icon: url('./icons/mail.svg');
+}

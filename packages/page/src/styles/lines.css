@@ -1,0 +1,175 @@
+.line {
+  padding: 14px 0;
+  border-bottom: 1px solid var(--hairline);
+}
+
+.lines .line > :not(.line-head) {
+  margin-left: 38px;
+}
+
+.line-head,
+.line-body {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 2px 12px;
+
+  /* The text gives way first. Only a very long amount drops to a row of its own. */
+  > :first-child {
+    flex: 1 1 5.5rem;
+  }
+}
+
+.line-head {
+  margin-bottom: 2px;
+  line-height: 1.625rem;
+
+  > :first-child {
+    flex-basis: 9rem;
+  }
+
+  label {
+    display: flex;
+    gap: 12px;
+    /* Stretches the target to a thumb's height without moving the text. */
+    margin: -12px 0 -8px;
+    padding: 12px 0 8px;
+    z-index: 0;
+  }
+}
+
+.line-name {
+  padding: 0.125rem 0;
+  font-weight: 600;
+  line-height: 1.375rem;
+}
+
+.unchosen .amount {
+  color: var(--muted);
+}
+
+.tick,
+.seal {
+  --icon: url('./icons/check.svg');
+  display: grid;
+  flex: none;
+  width: 26px;
+  height: 26px;
+  padding: 3px;
+  border: 1.5px solid var(--outline);
+  border-radius: 8px;
+  appearance: none;
+  cursor: inherit;
+}
+
+.tick:checked,
+.seal {
+  border-color: var(--primary-edge);
+  background: var(--primary);
+
+  &::before {
+    content: '';
+    background: var(--on-primary);
+    mask-image: var(--icon);
+
+    @media (forced-colors: active) {
+      background: CanvasText;
+    }
+  }
+}
+
+.tick[type='radio'] {
+  border-radius: 50%;
+}
+
+.tick:disabled {
+  --icon: url('./icons/lock.svg');
+  opacity: 1;
+
+  &,
+  + * {
+    cursor: default;
+  }
+}
+
+.stepper {
+  display: flex;
+  flex: none;
+  margin-left: auto;
+  border-radius: 12px;
+  background: var(--wash);
+
+  button {
+    width: 44px;
+    min-height: 44px;
+    border-radius: 12px;
+    font-size: 1.25rem;
+    user-select: none;
+  }
+
+  input {
+    width: max(44px, 4.4ch);
+    border-radius: 6px;
+    font-weight: 600;
+    text-align: center;
+    appearance: textfield;
+
+    &::-webkit-inner-spin-button {
+      display: none;
+    }
+  }
+}
+
+summary {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  width: fit-content;
+  min-height: 44px;
+  margin: -8px 0 -12px;
+  font-size: 0.875rem;
+  font-weight: 500;
+
+  &::-webkit-details-marker {
+    display: none;
+  }
+
+  &::after {
+    content: '';
+    width: 7px;
+    height: 7px;
+    border: solid;
+    border-width: 0 1.5px 1.5px 0;
+    transform: translateY(-2px) rotate(45deg);
+  }
+
+  [open] > &::after {
+    transform: translateY(2px) rotate(225deg);
+  }
+
+  + .prose {
+    margin-top: 6px;
+  }
+}
+
+.group {
+  margin: 16px 0 4px;
+  padding: 0 12px;
+  border: 1px solid #cfcfd4;
+  border-radius: 14px;
+
+  legend {
+    margin-left: -4px;
+    padding: 0 4px;
+    font-size: 0.9375rem;
+    font-weight: 700;
+
+    span {
+      display: inline-block;
+    }
+  }
+
+  .line:last-child {
+    border: 0;
+  }
+}

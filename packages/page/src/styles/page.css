@@ -1,0 +1,9 @@
+@import './base.css';
+@import './parts.css';
+@import './brand.css';
+@import './lines.css';
+@import './summary.css';
+@import './sign.css';
+@import './record.css';
+@import './desktop.css';
+@import './print.css';

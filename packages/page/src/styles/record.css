@@ -1,0 +1,34 @@
+.thanks {
+  padding: 24px 20px;
+  border-radius: 18px;
+  background: var(--wash);
+  text-align: center;
+
+  h2 {
+    font-size: 1.375rem;
+  }
+
+  .total {
+    margin-top: 16px;
+  }
+}
+
+.seal {
+  width: 52px;
+  height: 52px;
+  margin: 0 auto 12px;
+  padding: 11px;
+  border-radius: 50%;
+}
+
+.record {
+  .line .prose {
+    margin-top: 4px;
+  }
+
+  .facts {
+    padding: 16px;
+    border: 1px solid var(--hairline);
+    border-radius: 14px;
+  }
+}

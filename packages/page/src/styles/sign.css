@@ -1,0 +1,92 @@
+.sign {
+  padding-top: 24px;
+  border-top: 1px solid var(--hairline);
+
+  h2 {
+    margin-bottom: 16px;
+    font-size: 1.375rem;
+  }
+
+  fieldset > * + * {
+    margin-top: 16px;
+  }
+
+  .button {
+    width: 100%;
+  }
+}
+
+.field {
+  display: grid;
+  gap: 6px;
+
+  > :first-child {
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
+
+  input {
+    width: 100%;
+    min-height: 50px;
+    padding: 0 14px;
+  }
+
+  input,
+  .pad {
+    border: 1px solid var(--outline);
+    border-radius: 12px;
+
+    :disabled & {
+      background: var(--wash);
+    }
+  }
+
+  [aria-invalid='true'],
+  .invalid {
+    border-color: var(--danger);
+    box-shadow: 0 0 0 1px var(--danger);
+  }
+}
+
+.pad {
+  position: relative;
+
+  canvas {
+    display: block;
+    width: 100%;
+    /* The shape of the signature box, so that one scale serves both directions. */
+    aspect-ratio: 5 / 2;
+    cursor: crosshair;
+  }
+
+  p {
+    position: absolute;
+    inset: 74% 12px auto;
+    padding-top: 4px;
+    border-top: 1px dashed #b4b4ba;
+    font-size: 0.75rem;
+    line-height: 1.1;
+    text-align: center;
+    pointer-events: none;
+    user-select: none;
+  }
+
+  .unseen {
+    opacity: 0;
+  }
+}
+
+.pad-actions {
+  display: flex;
+  justify-content: space-between;
+  margin: -6px -8px -12px;
+
+  button {
+    min-height: 44px;
+    padding: 0 8px;
+    border-radius: 8px;
+    font-size: 0.875rem;
+    text-decoration: underline;
+    text-underline-offset: 3px;
+  }
+}

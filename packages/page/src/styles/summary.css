@@ -1,0 +1,70 @@
+/* Keeps the end of the page, and whatever takes the focus, clear of the pinned bar. */
+html {
+  scroll-padding: 3rem 0 7.5rem;
+}
+
+body {
+  padding-bottom: 7rem;
+}
+
+.summary {
+  margin-top: -28px;
+}
+
+.ledger {
+  padding-top: 12px;
+
+  div {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 12px;
+    padding: 3px 0;
+  }
+
+  .ledger-total {
+    margin-top: 8px;
+    padding-top: 10px;
+    border-top: 1px solid var(--hairline);
+    font-weight: 700;
+  }
+}
+
+.bar {
+  position: fixed;
+  z-index: 1;
+  inset: auto 0 0;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  padding: 10px max(clamp(16px, 5vw, 32px), 50% - 19rem);
+  padding-bottom: max(10px, env(safe-area-inset-bottom));
+  border-top: 1px solid var(--hairline);
+  background: #fff;
+  box-shadow: 0 -6px 20px #0000000d;
+
+  .button {
+    flex: none;
+  }
+}
+
+@media (max-width: 59.99rem) {
+  .arrived .button {
+    visibility: hidden;
+  }
+}
+
+.total {
+  line-height: 1.2;
+
+  strong {
+    display: block;
+    font-size: clamp(1.25rem, 6.2vw, 1.625rem);
+    font-variant-numeric: tabular-nums;
+    letter-spacing: -0.01em;
+  }
+
+  .long {
+    font-size: clamp(0.8125rem, 4vw, 1.25rem);
+  }
+}

@@ -1,0 +1,67 @@
+import { groupOf, type PublicLine, type PublicProposal } from '@sales-proposal/core';
+import { useMemo } from 'preact/hooks';
+import type { Words } from '../words';
+import type { Controls } from './controls';
+import { LineRow, type LineRowProps } from './line-row';
+
+/** Unchanged lines keep their identity, so a tap redraws one row however many there are. */
+const StableRow = (props: LineRowProps) => useMemo(() => <LineRow {...props} />, Object.values(props));
+
+/** A lone line is a block of its own. A group's lines gather where the first of them stands. */
+function blocksOf(lines: PublicLine[]) {
+  const blocks = new Map<string, { group: string | null; members: [PublicLine, number][] }>();
+  lines.forEach((line, index) => {
+    const group = groupOf(line);
+    const key = group === null ? line.id : `group ${group}`;
+    const block = blocks.get(key) ?? { group, members: [] };
+    block.members.push([line, index]);
+    blocks.set(key, block);
+  });
+  return [...blocks];
+}
+
+interface Props {
+  proposal: PublicProposal;
+  words: Words;
+  controls: Controls | undefined;
+}
+
+export function LineList({ proposal: { lines, currency }, words, controls }: Props) {
+  const row = ([line, index]: [PublicLine, number]) => (
+    <StableRow
+      key={line.id}
+      line={line}
+      index={index}
+      currency={currency}
+      words={words}
+      updated={controls?.changes?.marked.includes(line.id) ?? false}
+      overLimit={controls?.overLimitLineId === line.id}
+      controls={controls?.lines}
+    />
+  );
+
+  return (
+    <section class="lines">
+      <h2>{lines.every((line) => line.required) ? words.services : words.chooseServices}</h2>
+      {blocksOf(lines).flatMap(([key, { group, members }]) =>
+        group === null ? (
+          members.map(row)
+        ) : (
+          <fieldset key={key} class="group">
+            <legend>
+              {`${group} `}
+              <span class="muted">{words.chooseOne}</span>
+            </legend>
+            {members.map(row)}
+          </fieldset>
+        ),
+      )}
+      {lines.length === 0 && <p class="muted">{words.noServices}</p>}
+      {!controls && (
+        <noscript>
+          <p class="callout">{words.needsScript}</p>
+        </noscript>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  formatMoney,
+  groupOf,
+  LIMITS,
+  lineTotal,
+  type PublicLine,
+  quantityRange,
+} from '@sales-proposal/core';
+import { textKeys } from '../page-data';
+import type { Words } from '../words';
+import { fill, joinParts } from '../words/fill';
+import type { LineControls } from './controls';
+import { Stepper } from './stepper';
+
+export interface LineRowProps {
+  line: PublicLine;
+  index: number;
+  currency: string;
+  words: Words;
+  updated: boolean;
+  overLimit: boolean;
+  controls: LineControls | undefined;
+}
+
+export const unitPriceText = (line: Pick<PublicLine, 'unitPrice' | 'unitLabel'>, currency: string) =>
+  `${formatMoney(line.unitPrice, currency)} ${line.unitLabel ?? ''}`.trim();
+
+export function LineRow({ line, index, currency, words, updated, overLimit, controls }: LineRowProps) {
+  const { id: lineId, clientSelected: selected, clientQuantity: quantity } = line;
+  const group = groupOf(line);
+  const range = quantityRange(line);
+  const adjustable = range.min < range.max;
+  const amount = formatMoney(lineTotal({ unitPrice: line.unitPrice, quantity }, currency), currency);
+  const choose = (selected: boolean, quantity: number) =>
+    controls?.onChoose({ lineId, selected, quantity }) ?? false;
+
+  return (
+    <div class={selected ? 'line' : 'line unchosen'} data-line={index}>
+      <div class="line-head">
+        <label>
+          <input
+            {...(group === null ? { type: 'checkbox' } : { type: 'radio', name: group })}
+            class="tick"
+            // Stops the browser from restoring a tick behind the total's back.
+            autocomplete="off"
+            checked={selected}
+            disabled={line.required}
+            aria-describedby={`price${index}`}
+            onClick={(event) => choose(event.currentTarget.checked, quantity) || event.preventDefault()}
+          />
+          <span class="line-name" data-text={textKeys(index).name}>
+            {line.nameSnapshot}
+          </span>
+        </label>
+        <span class="amount" translate={false}>
+          {selected || group !== null ? amount : `+ ${amount}`}
+        </span>
+      </div>
+      <div class="line-body">
+        <p class="muted" id={`price${index}`}>
+          {joinParts([
+            unitPriceText(line, currency),
+            line.required && words.required,
+            adjustable && range.min > 1 && fill(words.minimum, { n: range.min }),
+            adjustable && range.max < LIMITS.quantity && fill(words.maximum, { n: range.max }),
+          ])}
+          {updated && <span class="badge">{words.updated}</span>}
+        </p>
+        {selected && adjustable ? (
+          <Stepper
+            name={line.nameSnapshot}
+            quantity={quantity}
+            range={range}
+            words={words}
+            onChange={(next) => choose(true, next)}
+          />
+        ) : (
+          quantity > 1 && <span class="amount muted">{`× ${quantity}`}</span>
+        )}
+      </div>
+      {line.descriptionSnapshot && (
+        <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>
+          <summary aria-label={`${words.details}: ${line.nameSnapshot}`}>{words.details}</summary>
+          <p class="prose" data-text={textKeys(index).description}>
+            {line.descriptionSnapshot}
+          </p>
+        </details>
+      )}
+      {overLimit && (
+        <p class="problem" role="alert">
+          {words.totalTooLarge}
+        </p>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,38 @@
+import { totalsOf } from '@sales-proposal/core';
+import { type PageData, SIGN_FORM_ID } from '../page-data';
+import type { Controls } from './controls';
+import { Hero } from './hero';
+import { Ledger } from './ledger';
+import { LineList } from './line-list';
+import { NotesAndTerms } from './notes-and-terms';
+import { SignForm } from './sign-form';
+import { Total } from './total';
+
+export function ProposalView({
+  proposal,
+  dates,
+  words,
+  isPreview,
+  controls,
+}: PageData & { controls?: Controls }) {
+  const totals = totalsOf(proposal);
+  return (
+    <>
+      <Hero project={proposal} dates={dates} words={words} />
+      <div class="column layout">
+        <LineList proposal={proposal} words={words} controls={controls} />
+        <section class="summary side" aria-label={words.summary}>
+          <Ledger figures={{ ...proposal, ...totals }} />
+          <div class={controls?.sign.submitInView ? 'bar arrived' : 'bar'}>
+            <Total total={totals.total} currency={proposal.currency} words={words} />
+            <a class="button" href={`#${SIGN_FORM_ID}`} onClick={controls?.sign.onJump}>
+              {words.authorise}
+            </a>
+          </div>
+        </section>
+        <NotesAndTerms project={proposal} words={words} marked={controls?.changes?.marked} />
+        <SignForm words={words} isPreview={isPreview} controls={controls} />
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { SIGN_FORM_ID } from '../page-data';
+import type { Words } from '../words';
+import { ChangesNotice } from './changes-notice';
+import type { Controls } from './controls';
+import { Problem, SignatureField, TextField } from './sign-fields';
+
+interface Props {
+  words: Words;
+  isPreview: boolean;
+  controls: Controls | undefined;
+}
+
+export function SignForm({ words, isPreview, controls }: Props) {
+  const { sign, changes } = controls ?? {};
+  const action = changes ? words.confirm : words.submit;
+  return (
+    // With method="dialog", a submit before the script runs goes nowhere and puts no e-mail in an address.
+    <form
+      ref={sign?.formRef}
+      id={SIGN_FORM_ID}
+      class="sign"
+      method="dialog"
+      noValidate
+      onSubmit={sign?.onSubmit}
+    >
+      <h2 tabIndex={-1}>{words.signHeading}</h2>
+      <fieldset disabled={isPreview}>
+        {isPreview && <p class="callout">{words.previewOnly}</p>}
+        <TextField field="signerName" words={words} controls={sign} />
+        <TextField field="signerEmail" words={words} controls={sign} />
+        <SignatureField words={words} controls={sign} />
+        {changes && <ChangesNotice changes={changes} words={words} />}
+        <p class="muted">{words.consent}</p>
+        <Problem field="form" controls={sign} />
+        <button type="submit" class="button" aria-disabled={sign?.sending || undefined}>
+          {sign?.sending ? words.sending : action}
+        </button>
+      </fieldset>
+    </form>
+  );
+}

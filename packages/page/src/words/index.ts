@@ -1,0 +1,18 @@
+import { describeProblem, type Locale, SIGNER_NAME_MIN } from '@sales-proposal/core';
+import { en } from './en';
+import { es } from './es';
+
+/** One language's words. They travel with the page, so the script itself holds none. */
+export const wordsFor = (locale: Locale) => ({
+  ...(locale === 'es-MX' ? es : en),
+  nameMissing: describeProblem('required', locale),
+  nameTooShort: describeProblem('text_too_short', locale, SIGNER_NAME_MIN),
+  emailInvalid: describeProblem('email_invalid', locale),
+  signatureMissing: describeProblem('signature_missing', locale),
+  linesMissing: describeProblem('lines_missing', locale),
+  totalTooLarge: describeProblem('total_too_large', locale),
+  proposalChanged: describeProblem('proposal_changed', locale),
+  unavailable: describeProblem('unavailable', locale),
+});
+
+export type Words = ReturnType<typeof wordsFor>;

@@ -101,6 +101,109 @@ const MESSAGES = {
   ],
   logo_format: ['Use a PNG, JPEG, WebP or GIF image', 'Usa una imagen PNG, JPEG, WebP o GIF'],
 
+  // A price list
+  price_list_too_large: [
+    'The file must be 5 MB or smaller. Remove its pictures or split it',
+    'El archivo debe pesar 5 MB o menos. Quítale las imágenes o divídelo',
+  ],
+  price_list_too_many_rows: [
+    'The list has more than 5,000 rows. Split it and import each part',
+    'La lista tiene más de 5,000 filas. Divídela e importa cada parte',
+  ],
+  price_list_too_many_columns: [
+    'The list has more than {n} columns. Copy the names and prices to a new file',
+    'La lista tiene más de {n} columnas. Copia los nombres y precios a un archivo nuevo',
+  ],
+  price_list_unpacks_too_large: [
+    'The workbook holds more than 30 MB of data. Copy the price list to a new workbook',
+    'El libro contiene más de 30 MB de datos. Copia la lista de precios a un libro nuevo',
+  ],
+  price_list_too_many_cells: [
+    'The workbook spans too many rows and columns. Copy the price list to a new workbook',
+    'El libro abarca demasiadas filas y columnas. Copia la lista de precios a un libro nuevo',
+  ],
+  price_list_empty: [
+    'There is nothing to read. Choose a file or paste text with names and prices',
+    'No hay nada que leer. Elige un archivo o pega un texto con nombres y precios',
+  ],
+  price_list_no_prices: [
+    'No prices were found. Add a “Price” column, or write lines such as “DJ - $4,500”',
+    'No encontramos precios. Agrega una columna “Precio” o escribe líneas como “DJ - $4,500”',
+  ],
+  price_list_not_utf8: [
+    'The file is not UTF-8 text, so its accents cannot be read. Save it as CSV UTF-8 or XLSX',
+    'El archivo no es texto UTF-8 y no se pueden leer sus acentos. Guárdalo como CSV UTF-8 o XLSX',
+  ],
+  price_list_old_excel: [
+    'This is an old Office file (.xls) or it has a password. Save it as XLSX or CSV UTF-8, with no password',
+    'Es un archivo antiguo de Office (.xls) o tiene contraseña. Guárdalo como XLSX o CSV UTF-8, sin contraseña',
+  ],
+  price_list_pdf: [
+    'A PDF cannot be read. Copy its text and paste it, or use a CSV or XLSX file',
+    'No podemos leer un PDF. Copia su texto y pégalo, o usa un archivo CSV o XLSX',
+  ],
+  price_list_image: [
+    'An image cannot be read. Paste the prices as text, or use a CSV or XLSX file',
+    'No podemos leer una imagen. Pega los precios como texto o usa un archivo CSV o XLSX',
+  ],
+  price_list_markup: [
+    'This is HTML, XML, RTF or JSON, not a table. Save it as XLSX or CSV UTF-8, or paste the prices',
+    'Es un archivo HTML, XML, RTF o JSON, no una tabla. Guárdalo como XLSX o CSV UTF-8, o pega los precios',
+  ],
+  price_list_not_workbook: [
+    'The file is damaged or is not an Excel workbook. Open it and save it as XLSX or CSV UTF-8',
+    'El archivo está dañado o no es un libro de Excel. Ábrelo y guárdalo como XLSX o CSV UTF-8',
+  ],
+  price_list_stray_quote: [
+    'Line {n} has a quotation mark (") out of place. Remove it, or save the list as XLSX',
+    'La línea {n} tiene unas comillas (") fuera de lugar. Quítalas o guarda la lista como XLSX',
+  ],
+  price_list_sheet_missing: [
+    'The file has no such sheet. Choose another',
+    'El archivo no tiene esa hoja. Elige otra',
+  ],
+  row_no_name: ['“{value}” has no name', '“{value}” no tiene nombre'],
+  row_no_price: ['“{value}” has no price', '“{value}” no tiene precio'],
+  row_no_name_column: ['Choose the column that holds the names', 'Elige la columna que tiene los nombres'],
+  row_no_price_column: ['Choose the column that holds the prices', 'Elige la columna que tiene los precios'],
+  row_price_range: ['“{value}” is a range. Write one price', '“{value}” es un rango. Escribe un solo precio'],
+  row_several_prices: [
+    '“{value}” has more than one price. Write one on each line',
+    '“{value}” tiene más de un precio. Escribe uno en cada línea',
+  ],
+  row_price_cut: [
+    'The comma cuts “{value}” into two columns. Write it as 1250.00',
+    'La coma parte “{value}” en dos columnas. Escríbelo como 1250.00',
+  ],
+  row_repeated: ['“{value}” is already on line {n}', '“{value}” ya aparece en la línea {n}'],
+  row_total: [
+    '“{value}” looks like a total or a tax, not a service',
+    '“{value}” parece un total o un impuesto, no un servicio',
+  ],
+  row_not_yes_or_no: ['“{value}” should be Yes or No', '“{value}” debe ser Sí o No'],
+  row_other_currency: [
+    '“{value}” seems to be in another currency. It will not be converted',
+    '“{value}” parece estar en otra moneda. No se convertirá',
+  ],
+  row_rounded: ['The cell holds {value}, which was rounded', 'La celda contiene {value} y se redondeó'],
+  row_read_as_thousands: [
+    '“{value}” was read as thousands, but other prices use that mark for cents',
+    '“{value}” se leyó como miles, pero otros precios usan ese signo para los centavos',
+  ],
+  row_starting_price: ['“{value}” is a starting price', '“{value}” es un precio inicial'],
+  row_price_unsure: [
+    'Check that this is the price in “{value}”',
+    'Revisa que este sea el precio en “{value}”',
+  ],
+  row_line_total: [
+    'This may be the total for {value}, not the price of one',
+    'Puede ser el importe por {value}, no el precio unitario',
+  ],
+  row_extra_cells: [
+    '“{value}” is past the last column. Check that the row was read right',
+    '“{value}” queda después de la última columna. Revisa que la fila se haya leído bien',
+  ],
+
   // A request
   invalid: ['Check the marked fields', 'Revisa los campos marcados'],
   malformed: ['The request could not be read', 'No se pudo leer la solicitud'],

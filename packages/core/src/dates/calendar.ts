@@ -9,6 +9,8 @@ export const DAY_MS = 86_400_000;
 
 export const toInstant = (time: number): Instant => new Date(time).toISOString();
 
+export const later = (instant: Instant, byMs: number) => toInstant(Date.parse(instant) + byMs);
+
 export const isTimeZone = (name: string) => IANAZone.isValidZone(name);
 
 /** Some phones do not know every valid zone. Theirs is then the nearest truth until the server answers. */
@@ -21,7 +23,7 @@ export const dayOf = (instant: Instant, timeZone: string): CalendarDate =>
   inZone(instant, timeZone).toISODate() ?? '';
 
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
-  toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+  later(date, days * DAY_MS).slice(0, 10);
 
 export const daysBetween = (from: CalendarDate, to: CalendarDate) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;

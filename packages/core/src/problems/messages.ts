@@ -11,6 +11,7 @@ const MESSAGES = {
   text_unreadable: ['Remove the character that cannot be shown', 'Quita el carácter que no se puede mostrar'],
   number_too_small: ['Must be {n} or more', 'Debe ser {n} o más'],
   number_too_large: ['Must be {n} or less', 'Debe ser {n} o menos'],
+  name_repeated: ['The same name appears twice', 'El mismo nombre aparece dos veces'],
   too_many: ['At most {n} are allowed', 'Se permiten máximo {n}'],
   email_invalid: [
     'Enter an e-mail address such as name@example.com',

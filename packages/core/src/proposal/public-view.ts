@@ -1,3 +1,4 @@
+import type { Authorisation } from '../schemas/authorisation';
 import type { Line, Proposal } from '../schemas/proposal';
 import type { Provider } from '../schemas/provider';
 
@@ -43,14 +44,27 @@ export const publicProposal = (proposal: Proposal) => ({
 });
 export type PublicProposal = ReturnType<typeof publicProposal>;
 
-export type PublicBrand = Pick<
-  Provider,
-  | 'businessName'
-  | 'primaryColor'
-  | 'accentColor'
-  | 'logoUrl'
-  | 'logoShape'
-  | 'contactPhone'
-  | 'contactWhatsApp'
-  | 'contactEmail'
->;
+/** `logoUrl` is where this page's reader can load the logo from. */
+export const publicBrand = (provider: Provider, logoUrl: string | null) => ({
+  businessName: provider.businessName,
+  primaryColor: provider.primaryColor,
+  accentColor: provider.accentColor,
+  logoUrl,
+  logoShape: provider.logoShape,
+  contactPhone: provider.contactPhone,
+  contactWhatsApp: provider.contactWhatsApp,
+  contactEmail: provider.contactEmail,
+});
+export type PublicBrand = ReturnType<typeof publicBrand>;
+
+export const publicAuthorisation = ({
+  signerName,
+  signedAt,
+  agreement,
+  selectedLinesJson,
+}: Authorisation) => ({
+  signerName,
+  signedAt,
+  agreement,
+  selectedLinesJson,
+});

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from './fields';
 import { lineContentSchema, proposalContentSchema, totalsSchema } from './proposal-content';
 
-const signedLineSchema = lineContentSchema
+export const signedLineSchema = lineContentSchema
   .pick({
     id: true,
     nameSnapshot: true,

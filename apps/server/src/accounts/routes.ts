@@ -1,0 +1,42 @@
+import { sessionSchema, signInSchema, signUpSchema } from '@sales-proposal/core';
+import { RATE_LIMITS } from '../http/rate-limits';
+import { noContent, type Routes } from '../http/routes';
+import { bearerToken, endSession } from './sessions';
+import { signIn } from './sign-in';
+import { signUp } from './sign-up';
+
+export const signInRoutes: Routes = (server, context) => {
+  const response = { 200: sessionSchema };
+
+  server.post(
+    '/auth/signup',
+    { config: RATE_LIMITS.signUp, schema: { summary: 'Create an account', body: signUpSchema, response } },
+    (request) => signUp(context, request.body),
+  );
+
+  server.post(
+    '/auth/signin',
+    { config: RATE_LIMITS.signIn, schema: { summary: 'Start a session', body: signInSchema, response } },
+    (request) => signIn(context, request.body),
+  );
+};
+
+export const accountRoutes: Routes = (server, context) => {
+  server.post(
+    '/auth/signout',
+    { schema: { summary: 'End this session', response: noContent } },
+    async (request, reply) => {
+      await endSession(context, bearerToken(request));
+      return reply.code(204).send(null);
+    },
+  );
+
+  server.delete(
+    '/account',
+    { schema: { summary: 'Delete the account and every record of it', response: noContent } },
+    async (request, reply) => {
+      await context.db.deleteFrom('providers').where('id', '=', request.account.providerId).execute();
+      return reply.code(204).send(null);
+    },
+  );
+};

@@ -1,0 +1,72 @@
+import {
+  describeFields,
+  describeIssue,
+  describeProblem,
+  type ErrorBody,
+  type Locale,
+  type ProblemCode,
+} from '@sales-proposal/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { sendNotice } from '../public/notice';
+import { Refusal } from './refusal';
+import { localeOf } from './routes';
+
+const CLIENT_ERRORS: Record<number, ProblemCode> = {
+  404: 'not_found',
+  415: 'unsupported_type',
+  429: 'rate_limited',
+};
+const DATABASE_AWAY = /^(ECONN|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|EPIPE|SQLITE_BUSY|08|53|57P)/;
+const MAX_FIELDS_REPORTED = 50;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** What to say of a body over this route's limit. */
+    tooLarge?: ProblemCode;
+  }
+}
+
+function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Refusal(413, request.routeOptions.config.tooLarge ?? 'too_large');
+  if (statusCode < 500) return new Refusal(statusCode, CLIENT_ERRORS[statusCode] ?? 'malformed');
+
+  // Only the route's pattern and the stack are logged: addresses hold link tokens, and driver errors hold row values.
+  request.log.error(
+    { route: request.routeOptions.url, code: error.code, stack: error.stack },
+    'Request failed',
+  );
+  const away = DATABASE_AWAY.test(error.code) || /connect/i.test(error.message);
+  return away ? new Refusal(503, 'database_away') : new Refusal(500, 'server_error');
+}
+
+function invalidBody(fields: Record<string, string>, locale: Locale): ErrorBody {
+  const [first, second] = Object.values(fields);
+  return { code: 'invalid', message: first && !second ? first : describeProblem('invalid', locale), fields };
+}
+
+export function sendError(
+  error: FastifyError | Refusal | z.ZodError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const locale = localeOf(request);
+  if (error instanceof z.ZodError) {
+    const issues = error.issues.slice(0, MAX_FIELDS_REPORTED).reverse();
+    const fields = issues.map(
+      (issue) => [issue.path.join('.') || 'body', describeIssue(issue, locale)] as const,
+    );
+    return reply.code(400).send(invalidBody(Object.fromEntries(fields), locale));
+  }
+
+  const { status, code, details } = asRefusal(error, request);
+  if (request.headers.accept?.includes('text/html')) return sendNotice(reply, status);
+  const fields = details.fields && describeFields(details.fields, locale);
+  const body =
+    fields && code === 'invalid'
+      ? invalidBody(fields, locale)
+      : { code, message: describeProblem(code, locale), fields };
+  return reply.code(status).send({ ...body, ...details.body });
+}

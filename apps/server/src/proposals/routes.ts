@@ -1,0 +1,95 @@
+import {
+  listOf,
+  newProposalSchema,
+  proposalEditSchema,
+  proposalSchema,
+  viewEventSchema,
+} from '@sales-proposal/core';
+import { z } from 'zod';
+import { writeOnce } from '../changes/write';
+import { idParams as params, noContent, type Routes } from '../http/routes';
+import { issueOwnerLink } from '../public/owner-visits';
+import { createProposal } from './create-proposal';
+import { editProposal } from './edit-proposal';
+import { eventListQuery, listEvents } from './list-events';
+import { listProposals, proposalListQuery } from './list-proposals';
+import { cancelProposal, deleteProposal, shareProposal } from './move-proposal';
+import { loadProposal } from './store';
+
+const response = { 200: proposalSchema };
+
+export const proposalRoutes: Routes = (server) => {
+  server.get(
+    '/proposals',
+    {
+      schema: {
+        summary: 'List proposals, newest first',
+        querystring: proposalListQuery,
+        response: { 200: listOf(proposalSchema) },
+      },
+    },
+    (request) => listProposals(request.account, request.query.cursor),
+  );
+
+  server.post(
+    '/proposals',
+    { schema: { summary: 'Create a draft', body: newProposalSchema, response } },
+    (request) => writeOnce(request, (write) => createProposal(write, request.body)),
+  );
+
+  server.get('/proposals/:id', { schema: { summary: 'Read a proposal', params, response } }, (request) =>
+    loadProposal(request.account, request.params.id),
+  );
+
+  server.put(
+    '/proposals/:id',
+    { schema: { summary: 'Edit a draft or sent proposal', params, body: proposalEditSchema, response } },
+    (request) => writeOnce(request, (write) => editProposal(write, request.params.id, request.body)),
+  );
+
+  server.delete(
+    '/proposals/:id',
+    { schema: { summary: 'Delete a proposal that was never shared', params, response: noContent } },
+    async (request, reply) => {
+      await writeOnce(request, (write) => deleteProposal(write, request.params.id));
+      return reply.code(204).send(null);
+    },
+  );
+
+  server.post(
+    '/proposals/:id/share',
+    { schema: { summary: "Open the client's link and mark a draft as sent", params, response } },
+    (request) => writeOnce(request, (write) => shareProposal(write, request.params.id)),
+  );
+
+  server.post(
+    '/proposals/:id/cancel',
+    { schema: { summary: 'Cancel a proposal and close its link', params, response } },
+    (request) => writeOnce(request, (write) => cancelProposal(write, request.params.id)),
+  );
+
+  server.post(
+    '/proposals/:id/owner-link',
+    {
+      schema: {
+        summary: 'A single-use address that opens the page without counting as a view',
+        params,
+        response: { 200: z.object({ url: z.string() }) },
+      },
+    },
+    (request) => issueOwnerLink(request.account, request.params.id),
+  );
+
+  server.get(
+    '/proposals/:id/events',
+    {
+      schema: {
+        summary: "List the client's activity, oldest first",
+        params,
+        querystring: eventListQuery,
+        response: { 200: listOf(viewEventSchema) },
+      },
+    },
+    (request) => listEvents(request.account, request.params.id, request.query.cursor),
+  );
+};

@@ -1,0 +1,47 @@
+import { brandSchema, field, LIMITS, providerSchema } from '@sales-proposal/core';
+import { writeOnce } from '../changes/write';
+import { refuseProblems } from '../http/refusal';
+import { fileBody, type Routes } from '../http/routes';
+import { prepareLogo } from './prepare-logo';
+import { setLogo } from './set-logo';
+import { loadProvider, updateProvider } from './store';
+
+const response = { 200: providerSchema };
+// A new provider's name is empty, and a PUT may hand that back as GET returned it.
+const body = brandSchema.extend({ businessName: field.text(LIMITS.name) }).partial();
+
+export const providerRoutes: Routes = (server) => {
+  server.get('/provider', { schema: { summary: 'Read the brand', response } }, (request) =>
+    loadProvider(request.account),
+  );
+
+  server.put(
+    '/provider',
+    { schema: { summary: 'Change the given fields of the brand', body, response } },
+    (request) =>
+      writeOnce(request, (write) => {
+        const untouched =
+          write.provider.businessName === '' &&
+          Object.keys(request.body).length === Object.keys(brandSchema.shape).length;
+        if (request.body.businessName === '' && !untouched) refuseProblems({ businessName: 'required' });
+        return updateProvider(write, request.body);
+      }),
+  );
+
+  server.put(
+    '/provider/logo',
+    {
+      bodyLimit: LIMITS.logoBytes,
+      config: { tooLarge: 'logo_too_large' },
+      schema: { summary: 'Replace the logo', ...fileBody, response },
+    },
+    async (request) => {
+      const logo = await prepareLogo(request.body);
+      return writeOnce(request, (write) => setLogo(write, logo));
+    },
+  );
+
+  server.delete('/provider/logo', { schema: { summary: 'Remove the logo', response } }, (request) =>
+    writeOnce(request, (write) => setLogo(write, null)),
+  );
+};

@@ -1,0 +1,24 @@
+import type { Write } from '../changes/write';
+import { randomToken } from '../tokens';
+import type { PreparedLogo } from './prepare-logo';
+import { updateProvider } from './store';
+
+/** The file or address of the picture that chat apps show for a link, given the logo's. */
+export const linkPreviewOf = (logo: string) => logo.replace(/\.\w+$/, '.preview.jpg');
+
+/** Images live in the database, so that one backup holds everything and server processes keep no files. */
+export async function setLogo(write: Write, logo: PreparedLogo | null) {
+  const { db, providerId } = write;
+  await db.deleteFrom('images').where('providerId', '=', providerId).execute();
+  if (!logo) return updateProvider(write, { logoFile: null, logoShape: null });
+
+  const file = `${randomToken()}.${logo.extension}`;
+  await db
+    .insertInto('images')
+    .values([
+      { providerId, file, bytes: logo.bytes },
+      { providerId, file: linkPreviewOf(file), bytes: logo.linkPreview },
+    ])
+    .execute();
+  return updateProvider(write, { logoFile: file, logoShape: logo.shape });
+}

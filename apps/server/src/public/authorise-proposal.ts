@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Authorisation,
+  choose,
+  chooseExactly,
+  chosenLines,
+  exceedsTotalLimit,
+  lineTotal,
+  pickFields,
+  type Proposal,
+  publicProposal,
+  type Receipt,
+  receiptSchema,
+  sameAmount,
+  signedLineSchema,
+  type Signing,
+  totalsOf,
+  drawSignature,
+} from '@sales-proposal/core';
+import type { Write } from '../changes/write';
+import { toRow } from '../database/tables';
+import { Refusal } from '../http/refusal';
+import { keyedHash } from '../tokens';
+import { saveWithEvents } from './event-log';
+
+/** Shows the proposal as it now stands, with the visitor's choices kept wherever they are still allowed. */
+function askAgain(proposal: Proposal, signing: Signing): Refusal {
+  const wanted = new Map(signing.lines.map(({ id, quantity }) => [id, quantity]));
+  const lines = proposal.lines.reduce((current, { id }) => {
+    // A line that the visitor left out may be one that they have not seen yet, so it stays as it is stored.
+    if (!wanted.has(id) && signing.revision !== proposal.revision) return current;
+    const change = { lineId: id, selected: wanted.has(id) };
+    return choose(current, { ...change, quantity: wanted.get(id) }) ?? choose(current, change) ?? current;
+  }, proposal.lines);
+  const shown = publicProposal({ ...proposal, lines });
+  return new Refusal(409, 'proposal_changed', {
+    body: { lines: shown.lines, total: totalsOf(shown).total, revision: shown.revision, proposal: shown },
+  });
+}
+
+function buildAuthorisation(
+  write: Write,
+  signed: Proposal,
+  signing: Signing,
+  address: string,
+): Authorisation {
+  const { lines, ...terms } = publicProposal(signed);
+  const totals = totalsOf(signed);
+  return {
+    id: randomUUID(),
+    proposalId: signed.id,
+    signerName: signing.signerName,
+    signerEmail: signing.signerEmail,
+    signatureSvg: drawSignature(signing.strokes),
+    selectedLinesJson: chosenLines(lines).map((line) =>
+      pickFields({ ...line, lineTotal: lineTotal(line, signed.currency) }, signedLineSchema.shape),
+    ),
+    agreement: { businessName: write.provider.businessName, ...terms, ...totals },
+    totalAtSigning: totals.total,
+    ipHash: keyedHash(write.secret, `address ${address}`),
+    signedAt: write.now(),
+  };
+}
+
+/** Runs under the provider's lock, so of many signings at once the first wins and the others get its receipt. */
+export async function authoriseProposal(
+  write: Write,
+  proposal: Proposal,
+  signing: Signing,
+  address: string,
+): Promise<Receipt> {
+  if (proposal.authorisation) return pickFields(proposal.authorisation, receiptSchema.shape);
+  if (signing.revision !== proposal.revision) throw askAgain(proposal, signing);
+
+  const lines = chooseExactly(proposal.lines, signing.lines);
+  if (!lines) throw new Refusal(400, 'invalid', { fields: { lines: 'choice_not_allowed' } });
+  const signed = { ...proposal, lines, authorisedAt: write.now() };
+  const authorisation = buildAuthorisation(write, signed, signing, address);
+  if (exceedsTotalLimit(authorisation.agreement))
+    throw new Refusal(400, 'invalid', { fields: { lines: 'total_too_large' } });
+  if (!sameAmount(authorisation.totalAtSigning, signing.expectedTotal)) throw askAgain(proposal, signing);
+
+  await write.db
+    .insertInto('authorisations')
+    .values({ ...toRow(authorisation), providerId: write.providerId })
+    .execute();
+  await saveWithEvents(write, signed, signing.sessionId, [{ type: 'authorised' }]);
+  return pickFields(authorisation, receiptSchema.shape);
+}

@@ -1,0 +1,125 @@
+import { negotiate } from '@fastify/accept-negotiator';
+import {
+  errorSchema,
+  field,
+  lineSchema,
+  receiptSchema,
+  signingSchema,
+  visitReportSchema,
+} from '@sales-proposal/core';
+import { z } from 'zod';
+import { RATE_LIMITS } from '../http/rate-limits';
+import { Refusal } from '../http/refusal';
+import { noContent, type Routes } from '../http/routes';
+import { authoriseProposal } from './authorise-proposal';
+import { requireLink, writeAsVisitor } from './links';
+import { sendNotice } from './notice';
+import { isOwnerVisit, redeemOwnerTicket } from './owner-visits';
+import { createPageCache, ENCODERS, type Encoding } from './page-cache';
+import { recordVisit } from './record-visit';
+import { isRobot } from './robots';
+
+const params = z.object({ token: z.string() });
+const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
+
+const changedSchema = errorSchema.extend({
+  lines: z.array(lineSchema.omit({ proposalId: true, serviceId: true, clientReviewed: true })),
+  total: field.amount,
+  revision: z.int(),
+  proposal: z.looseObject({}).describe('All that the page shows, as it now stands.'),
+});
+
+export const publicRoutes: Routes = (server, context) => {
+  const pageFor = createPageCache(context);
+
+  server.get('/', { schema: { hide: true } }, (_request, reply) => sendNotice(reply, 404));
+
+  server.get(
+    '/p/:token',
+    { compress: false, schema: { summary: "The client's page, or 410", params, produces: ['text/html'] } },
+    async (request, reply) => {
+      const encoding = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
+      const page = await pageFor(request.params.token, encoding);
+      if (!page) return sendNotice(reply, 410);
+      reply.headers(page.headers);
+      return request.headers['if-none-match'] === page.headers.etag
+        ? reply.code(304).send()
+        : reply.send(page.body);
+    },
+  );
+
+  server.post(
+    '/p/:token/events',
+    {
+      config: RATE_LIMITS.events,
+      schema: {
+        summary: "Report a visitor's activity and choices",
+        params,
+        body: visitReportSchema,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const link = await requireLink(context, request.params.token);
+      if (
+        !isRobot(request.headers['user-agent']) &&
+        !(await isOwnerVisit(context, request, link.providerId))
+      ) {
+        await writeAsVisitor(context, link, (write, proposal) => recordVisit(write, proposal, request.body));
+      }
+      return reply.code(204).send(null);
+    },
+  );
+
+  server.post(
+    '/p/:token/authorise',
+    {
+      config: RATE_LIMITS.signing,
+      schema: {
+        summary: 'Sign. Every repeat gets the first result',
+        params,
+        body: signingSchema,
+        response: { 200: receiptSchema, 409: changedSchema },
+      },
+    },
+    async (request) =>
+      writeAsVisitor(context, await requireLink(context, request.params.token), (write, proposal) =>
+        authoriseProposal(write, proposal, request.body, request.ip),
+      ),
+  );
+
+  server.get(
+    '/o/:token',
+    {
+      exposeHeadRoute: false,
+      schema: { summary: "Mark this browser as the provider's own, and go to the page", params },
+    },
+    async (request, reply) => {
+      const visit = await redeemOwnerTicket(context, request.params.token);
+      return visit
+        ? reply.header('set-cookie', visit.cookie).redirect(visit.path, 303)
+        : sendNotice(reply, 410);
+    },
+  );
+
+  server.get(
+    '/i/:file',
+    { schema: { summary: 'A logo', params: z.object({ file: z.string().regex(/^[\w.-]+$/) }) } },
+    async (request, reply) => {
+      const { file } = request.params;
+      const image = await context.db
+        .selectFrom('images')
+        .select('bytes')
+        .where('file', '=', file)
+        .executeTakeFirst();
+      if (!image) throw new Refusal(404, 'not_found');
+      return reply
+        .type(file.endsWith('.png') ? 'image/png' : 'image/jpeg')
+        .headers({
+          'cache-control': 'private, max-age=31536000, immutable',
+          'cross-origin-resource-policy': 'cross-origin',
+        })
+        .send(image.bytes);
+    },
+  );
+};

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { line } from '../testing';
+import { serverForFile } from '../testing/use-server';
+
+const server = await serverForFile();
+const provider = await server.signUp();
+const eventsOf = async (proposal) => (await provider.get(`/proposals/${proposal.id}/events`)).items;
+
+it('records an open and a reviewed line once per session', async () => {
+  const sent = await provider.shared();
+  const visitor = server.visit(sent);
+  const events = [{ type: 'opened' }, { type: 'line_viewed', lineId: sent.lines[1].id }];
+  await visitor.report(events);
+  await visitor.report(events);
+  await server.visit(sent).open();
+
+  expect(await eventsOf(sent)).toMatchObject([
+    { type: 'opened' },
+    { type: 'line_viewed', lineName: 'Bar' },
+    { type: 'opened' },
+  ]);
+  expect(await provider.reload(sent)).toMatchObject({
+    status: 'viewed',
+    openCount: 2,
+    lines: [{ clientReviewed: false }, { clientReviewed: true }],
+  });
+});
+
+it("keeps the client's choices, and the totals follow without a new revision", async () => {
+  const sent = await provider.shared();
+  const [menu, bar] = sent.lines;
+  await server.visit(sent).report([
+    { type: 'selection_changed', lineId: bar.id, selected: false, quantity: 1 },
+    { type: 'selection_changed', lineId: menu.id, selected: true, quantity: 3 },
+  ]);
+  expect(await provider.reload(sent)).toMatchObject({ total: '3480.00', revision: 1 });
+  expect((await eventsOf(sent)).map((event) => event.change)).toEqual(['removed', 'quantity']);
+  expect((await server.visit(sent).page()).body).toContain('3,480.00');
+  expect(await provider.put(`/proposals/${sent.id}`, { ...sent, title: 'Renamed' })).toMatchObject({
+    total: '3480.00',
+  });
+});
+
+it('passes over a choice that the rules forbid', async () => {
+  const sent = await provider.shared({ lines: [line('Menu', '1000', { required: true })] });
+  const change = { type: 'selection_changed', lineId: sent.lines[0].id, selected: true, quantity: 1 };
+  await server.visit(sent).report([
+    { ...change, selected: false },
+    { ...change, quantity: 2 },
+    { ...change, lineId: randomUUID() },
+  ]);
+  expect(await provider.reload(sent)).toEqual(sent);
+  expect((await server.visit(sent).report([{ type: 'authorised' }])).status).toBe(400);
+});
+
+describe('stays sent', () => {
+  it.each(['WhatsApp/2.23.20.0 A', 'facebookexternalhit/1.1', 'Mozilla/5.0 (compatible; bingbot/2.0)'])(
+    'when %s fetches it and runs its script',
+    async (agent) => {
+      const sent = await provider.shared();
+      await server.visit(sent).page({ 'user-agent': agent });
+      await server.visit(sent).open({ 'user-agent': agent });
+      expect(await provider.reload(sent)).toEqual(sent);
+    },
+  );
+
+  it("under the provider's own token, though not under another provider's", async () => {
+    const sent = await provider.shared();
+    await server.visit(sent).open({ authorization: `Bearer ${provider.token}` });
+    expect(await provider.reload(sent)).toEqual(sent);
+    await server.visit(sent).open({ authorization: `Bearer ${(await server.signUp()).token}` });
+    expect((await provider.reload(sent)).status).toBe('viewed');
+  });
+
+  it('in a browser that the app has opened it in, through an address that works once and briefly', async () => {
+    const [sent, another] = [await provider.shared(), await provider.shared()];
+    const [used, late] = [
+      await provider.post(`/proposals/${sent.id}/owner-link`),
+      await provider.post(`/proposals/${sent.id}/owner-link`),
+    ];
+    const { headers } = await server.send('GET', used.url);
+    expect(headers.get('location')).toBe(`/p/${sent.publicToken}`);
+    await server.visit(another).open({ cookie: headers.get('set-cookie').split(';')[0] });
+    expect(await provider.reload(another)).toEqual(another);
+
+    expect((await server.send('GET', used.url)).status).toBe(410);
+    server.clock.jumpTo(Date.now() + 61_000);
+    expect((await server.send('GET', late.url)).status).toBe(410);
+  });
+});

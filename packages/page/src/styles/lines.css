@@ -20,6 +20,17 @@
   }
 }
 
+/* A long price pushes the stepper down rather than break in two. */
+.line-body p {
+  min-width: auto;
+  max-width: 100%;
+  word-break: normal;
+}
+
+.bounds {
+  display: block;
+}
+
 .line-head {
   margin-bottom: 2px;
   line-height: 1.625rem;
@@ -120,6 +131,12 @@
   }
 }
 
+@media screen {
+  .stepper + .amount {
+    display: none;
+  }
+}
+
 summary {
   display: flex;
   align-items: center;
@@ -166,6 +183,7 @@ summary {
 
     span {
       display: inline-block;
+      margin-left: 4px;
     }
   }
 

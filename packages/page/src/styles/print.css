@@ -60,22 +60,12 @@
   }
 
   .thanks,
-  .stepper,
   .contact .button {
     min-height: 0;
     padding: 0;
     border: 0;
     background: none;
     text-align: left;
-  }
-
-  .stepper::before {
-    content: '×';
-  }
-
-  .stepper input {
-    font-weight: 400;
-    text-align: right;
   }
 
   .contact {
@@ -96,7 +86,7 @@
   .thanks .total,
   .chat,
   .contact .button::before,
-  button,
+  .stepper,
   button.button,
   summary {
     display: none;

@@ -54,9 +54,14 @@
   canvas {
     display: block;
     width: 100%;
-    /* The shape of the signature box, so that one scale serves both directions. */
-    aspect-ratio: 5 / 2;
     cursor: crosshair;
+    touch-action: none;
+    user-select: none;
+    -webkit-tap-highlight-color: transparent;
+
+    :disabled & {
+      pointer-events: none;
+    }
   }
 
   p {

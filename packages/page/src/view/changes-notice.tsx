@@ -5,7 +5,10 @@ import type { Changes } from './controls';
 export function ChangesNotice({ changes, words }: { changes: Changes; words: Words }) {
   const notice = useRef<HTMLDivElement>(null);
   // Taking the focus off the button also keeps a second Enter from confirming unread changes.
-  useLayoutEffect(() => notice.current?.focus(), [changes]);
+  useLayoutEffect(() => {
+    notice.current?.focus({ preventScroll: true });
+    notice.current?.scrollIntoView();
+  }, [changes]);
 
   return (
     <div ref={notice} class="callout" role="alert" tabIndex={-1}>

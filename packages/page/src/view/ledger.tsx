@@ -1,4 +1,5 @@
 import { ledgerRows, type Locale } from '@sales-proposal/core';
+import { UNTRANSLATED } from './untranslated';
 
 type Figures = Parameters<typeof ledgerRows>[0] & { locale: Locale };
 
@@ -8,7 +9,7 @@ export function Ledger({ figures }: { figures: Figures }) {
       {ledgerRows(figures, figures.locale).map(({ kind, label, value }) => (
         <div key={kind} class={`ledger-${kind}`}>
           <dt>{kind === 'total' ? `${label} · ${figures.currency}` : label}</dt>
-          <dd class="amount" translate={false}>
+          <dd class="amount" {...UNTRANSLATED}>
             {value}
           </dd>
         </div>

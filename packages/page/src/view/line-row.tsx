@@ -11,6 +11,7 @@ import type { Words } from '../words';
 import { fill, joinParts } from '../words/fill';
 import type { LineControls } from './controls';
 import { Stepper } from './stepper';
+import { UNTRANSLATED } from './untranslated';
 
 export interface LineRowProps {
   line: PublicLine;
@@ -31,6 +32,13 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
   const range = quantityRange(line);
   const adjustable = range.min < range.max;
   const amount = formatMoney(lineTotal({ unitPrice: line.unitPrice, quantity }, currency), currency);
+  const amountSaysItAll = !adjustable && quantity === 1 && !line.unitLabel;
+  const bounds =
+    adjustable &&
+    joinParts([
+      range.min > 1 && fill(words.minimum, { n: range.min }),
+      range.max < LIMITS.quantity && fill(words.maximum, { n: range.max }),
+    ]);
   const choose = (selected: boolean, quantity: number) =>
     controls?.onChoose({ lineId, selected, quantity }) ?? false;
 
@@ -52,21 +60,17 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
             {line.nameSnapshot}
           </span>
         </label>
-        <span class="amount" translate={false}>
+        <span class="amount" id={`price${index}`} {...UNTRANSLATED}>
           {selected || group !== null ? amount : `+ ${amount}`}
         </span>
       </div>
       <div class="line-body">
-        <p class="muted" id={`price${index}`}>
-          {joinParts([
-            unitPriceText(line, currency),
-            line.required && words.required,
-            adjustable && range.min > 1 && fill(words.minimum, { n: range.min }),
-            adjustable && range.max < LIMITS.quantity && fill(words.maximum, { n: range.max }),
-          ])}
+        <p class="muted">
+          {joinParts([!amountSaysItAll && unitPriceText(line, currency), line.required && words.required])}
+          {bounds && <span class="bounds">{bounds}</span>}
           {updated && <span class="badge">{words.updated}</span>}
         </p>
-        {selected && adjustable ? (
+        {selected && adjustable && (
           <Stepper
             name={line.nameSnapshot}
             quantity={quantity}
@@ -74,9 +78,8 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
             words={words}
             onChange={(next) => choose(true, next)}
           />
-        ) : (
-          quantity > 1 && <span class="amount muted">{`× ${quantity}`}</span>
         )}
+        {quantity > 1 && <span class="amount muted">{`× ${quantity}`}</span>}
       </div>
       {line.descriptionSnapshot && (
         <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>

@@ -1,4 +1,4 @@
-import { LIMITS } from '@sales-proposal/core';
+import { LIMITS, SIGNATURE_BOX } from '@sales-proposal/core';
 import type { Words } from '../words';
 import type { SignControls, SignProblems } from './controls';
 
@@ -49,6 +49,7 @@ export function SignatureField({ words, controls }: Props) {
         <canvas
           ref={controls?.canvasRef}
           id="strokes"
+          {...SIGNATURE_BOX}
           role="img"
           tabIndex={-1}
           aria-labelledby="strokes-label"

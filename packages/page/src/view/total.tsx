@@ -1,5 +1,6 @@
 import { type Amount, formatMoney } from '@sales-proposal/core';
 import type { Words } from '../words';
+import { UNTRANSLATED } from './untranslated';
 
 /** From "$1,000,000.00" on, the figure needs smaller type to share a small phone's bar with the button. */
 const LONG_FIGURE = 13;
@@ -9,7 +10,7 @@ export function Total({ total, currency, words }: { total: Amount; currency: str
   return (
     <p class="total" role="status" aria-live="polite" aria-atomic="true">
       <span class="muted">{`${words.total} · ${currency} `}</span>
-      <strong data-total={total} class={figure.length >= LONG_FIGURE ? 'long' : undefined} translate={false}>
+      <strong data-total={total} {...UNTRANSLATED} class={figure.length >= LONG_FIGURE ? 'long' : undefined}>
         {figure}
       </strong>
     </p>

@@ -1,60 +1,71 @@
-import { SIGNATURE_BOX, type Stroke } from '@sales-proposal/core';
-import SignaturePad from 'signature_pad';
+import type { Stroke } from '@sales-proposal/core';
 import { toBox } from './strokes';
 
-/** In units of the signature box. An even pen, so that the client sees what the provider will. */
-const PEN_RADIUS = 3;
+/** The even pen of the stored signature, so that the client sees what the provider will. */
+const PEN = { lineWidth: 6, lineCap: 'round', lineJoin: 'round', strokeStyle: '#111' };
+/** A shorter move is the tremble of a tap, which must stay a dot. */
+const SHORTEST_MOVE = 5;
 
-/** A signature pad whose strokes live in the signature box, so that no resize or rotation can wipe them. */
+/**
+ * Takes a finger, pen or mouse on a canvas whose bitmap is the signature box.
+ * CSS alone scales it, so no resize or rotation can wipe or shift the ink.
+ */
 export function createPad(canvas: HTMLCanvasElement, onChange: (strokes: Stroke[]) => void) {
-  const pad = new SignaturePad(canvas, { minDistance: 2, throttle: 0 });
   let strokes: Stroke[] = [];
+  let current: { pointerId: number; stroke: Stroke } | null = null;
 
-  function redraw() {
-    const { width, height } = canvas.getBoundingClientRect();
-    const density = Math.max(devicePixelRatio, 1);
-    canvas.width = width * density;
-    canvas.height = height * density;
-    canvas.getContext('2d')?.scale(density, density);
-
-    const scale = width / SIGNATURE_BOX.width;
-    const radius = PEN_RADIUS * scale;
-    const nib = { minWidth: radius, maxWidth: radius, dotSize: radius };
-    const { penColor, velocityFilterWeight, compositeOperation } = Object.assign(pad, nib);
-    pad.fromData(
-      strokes.map((stroke) => ({
-        ...nib,
-        penColor,
-        velocityFilterWeight,
-        compositeOperation,
-        points: stroke.map(([x, y]) => ({ x: x * scale, y: y * scale, pressure: 0, time: 0 })),
-      })),
-    );
+  function draw(points: Stroke) {
+    const context = canvas.getContext('2d');
+    if (!context) return;
+    Object.assign(context, PEN).beginPath();
+    for (const [at, [x, y]] of points.entries()) {
+      // A path of no length is not drawn, and a dot has none.
+      if (at === 0) context.moveTo(x - 0.1, y);
+      context.lineTo(x, y);
+    }
+    context.stroke();
   }
 
-  function keep(next: Stroke[]) {
-    strokes = next;
-    onChange(next);
+  function extend({ pointerId, clientX, clientY }: PointerEvent) {
+    if (current?.pointerId !== pointerId) return;
+    const { left, top, width } = canvas.getBoundingClientRect();
+    const point = toBox({ x: clientX - left, y: clientY - top }, width);
+    const [last] = current.stroke.slice(-1);
+    if (last && Math.hypot(point[0] - last[0], point[1] - last[1]) < SHORTEST_MOVE) return;
+    current.stroke.push(point);
+    draw(current.stroke.slice(-2));
   }
 
-  // The pad swallows the touch, so the keyboard would stay open over it unless the focus is moved.
-  pad.addEventListener('beginStroke', () => canvas.focus({ preventScroll: true }));
-  pad.addEventListener('endStroke', () => {
-    const { width } = canvas.getBoundingClientRect();
-    keep(pad.toData().map(({ points }) => toBox(points, width)));
+  function finish({ pointerId }: PointerEvent) {
+    if (current?.pointerId !== pointerId) return;
+    current = null;
+    onChange(strokes);
+  }
+
+  canvas.addEventListener('pointerdown', (event) => {
+    // A second finger, or a palm beside the pen, draws nothing.
+    if (event.button !== 0 || (current && canvas.hasPointerCapture(current.pointerId))) return;
+    // Taking the focus from a text field closes the keyboard.
+    canvas.focus({ preventScroll: true });
+    current = { pointerId: event.pointerId, stroke: [] };
+    strokes.push(current.stroke);
+    extend(event);
+    canvas.setPointerCapture(event.pointerId);
   });
-  const resizes = new ResizeObserver(redraw);
-  resizes.observe(canvas);
+  canvas.addEventListener('pointermove', extend);
+  canvas.addEventListener('pointerup', finish);
+  canvas.addEventListener('pointercancel', finish);
+  // Without this, the iPad's Scribble takes some quick pencil strokes for itself.
+  canvas.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
 
   return {
     strokes: () => strokes,
     replace(next: Stroke[]) {
-      keep(next);
-      redraw();
-    },
-    stop() {
-      resizes.disconnect();
-      pad.off();
+      strokes = next;
+      current = null;
+      canvas.getContext('2d')?.clearRect(0, 0, canvas.width, canvas.height);
+      strokes.forEach(draw);
+      onChange(strokes);
     },
   };
 }

@@ -2,13 +2,10 @@ import { LIMITS, SIGNATURE_BOX, type Stroke } from '@sales-proposal/core';
 
 const within = (value: number, max: number) => Math.min(max, Math.max(0, Math.round(value)));
 
-/** Measures a pad's points in the signature box. A finger that strays outside stays on the edge. */
-export function toBox(points: readonly { x: number; y: number }[], padWidth: number): Stroke {
-  const scale = SIGNATURE_BOX.width / padWidth;
-  return points.map(({ x, y }) => [
-    within(x * scale, SIGNATURE_BOX.width),
-    within(y * scale, SIGNATURE_BOX.height),
-  ]);
+/** Measures a point of a surface in the signature box. A finger that strays outside stays on the edge. */
+export function toBox({ x, y }: { x: number; y: number }, surfaceWidth: number): Stroke[number] {
+  const scale = SIGNATURE_BOX.width / surfaceWidth;
+  return [within(x * scale, SIGNATURE_BOX.width), within(y * scale, SIGNATURE_BOX.height)];
 }
 
 /** Thins an elaborate signature to what the server takes, rather than refuse it. */

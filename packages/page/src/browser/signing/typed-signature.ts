@@ -21,5 +21,5 @@ export function typedSignature(name: string): Stroke[] {
 
   const { data } = context.getImageData(0, 0, WIDTH, HEIGHT);
   const paths = traceInk(WIDTH, HEIGHT, ({ x, y }) => (data[(y * WIDTH + x) * 4 + 3] ?? 0) > INK_ALPHA);
-  return paths.map((path) => toBox(path, WIDTH));
+  return paths.map((path) => path.map((cell) => toBox(cell, WIDTH)));
 }

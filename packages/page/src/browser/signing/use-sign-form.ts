@@ -37,7 +37,6 @@ export function useSignForm(
       setHasInk(strokes.length > 0);
       onEdit('strokes');
     });
-    return () => pad.current?.stop();
   }, []);
 
   function show(found: SignProblems) {

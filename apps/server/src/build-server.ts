@@ -16,6 +16,7 @@ import { handleBodies } from './http/bodies';
 import { sendError } from './http/errors';
 import { publishOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
+import { priceListRoutes } from './price-lists/routes';
 import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
 import { publicRoutes } from './public/routes';
@@ -27,6 +28,7 @@ const PRIVATE_ROUTES = [
   accountRoutes,
   providerRoutes,
   serviceRoutes,
+  priceListRoutes,
   proposalRoutes,
   changeRoutes,
   dashboardRoutes,

@@ -1,0 +1,94 @@
+import { formatAmount, roundAmount } from '@sales-proposal/core';
+import { SEEDED } from '@sales-proposal/core/testing';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { pricesIn, read } from '../testing/read';
+
+it.each([
+  ['DJ 5 horas - $4,500', 'DJ 5 horas', '4500.00', null, null],
+  ['• Mesero: 900 c/u', 'Mesero', '900.00', 'c/u', null],
+  ['*Barra libre* $260 por persona', 'Barra libre', '260.00', 'por persona', null],
+  ['3.- Carpa 10x20 ........ 6,800', 'Carpa 10x20', '6800.00', null, null],
+  ['2️⃣ Paquete 2 - 3,200 pesos', 'Paquete 2', '3200.00', null, null],
+  ['📸 Sesión de 2 horas 👉 $1,800.50 MXN', 'Sesión de 2 horas', '1800.50', null, null],
+  ['Mesa, mantel y 10 sillas, $1,250', 'Mesa, mantel y 10 sillas', '1250.00', null, null],
+  ['Pintura a $85/m2 + IVA (dos manos)', 'Pintura', '85.00', 'm2', 'dos manos'],
+  ['Taquiza: 95 por persona, mínimo 50', 'Taquiza', '95.00', 'por persona', 'mínimo 50'],
+  ['Second shooter $75 an hour', 'Second shooter', '75.00', 'an hour', null],
+  ['$900 Hora extra', 'Hora extra', '900.00', null, null],
+  ['Pista iluminada 7,500', 'Pista iluminada', '7500.00', null, null],
+  ['Mariachi ~$5,000~ $4,200.', 'Mariachi', '4200.00', null, null],
+  ['[7/1/27, 10:32 a.m.] Ventas: Pastel 3 leches=650', 'Pastel 3 leches', '650.00', null, null],
+  ['1.\tVideo 4K - $9,000', 'Video 4K', '9000.00', null, null],
+])('reads %s', async (text, name, unitPrice, unitLabel, description) => {
+  const { rows, columns } = await read(text);
+  expect(rows).toEqual([{ line: 1, name, unitPrice, unitLabel, description }]);
+  expect(columns).toEqual([]);
+});
+
+it.each([
+  ['Flores $300 - $500', 'is a range'],
+  ['Flores: 300-500', 'is a range'],
+  ['Flores de 300 a 500 pesos', 'is a range'],
+  ['Pastel chico $300, grande $500', 'more than one price'],
+  ['Banda $15 mil', '“$15 mil”'],
+  ['Banda: 4.5k', '“4.5k”'],
+])('takes no price from %s', async (text, reason) => {
+  expect((await read(text)).rows).toMatchObject([
+    { unitPrice: null, problem: expect.stringContaining(reason) },
+  ]);
+});
+
+it.each([
+  ['Mesa para 10', 'Check that this is the price'],
+  ['Paquete 2 500', 'Check that this is the price'],
+  ['Descuento -$500', 'Check that this is the price'],
+  ['Fotografía desde $8,000', 'starting price'],
+  ['Drone 200 USD', 'another currency'],
+])('asks for a look at %s', async (text, reason) => {
+  expect((await read(text)).rows).toMatchObject([{ note: expect.stringContaining(reason) }]);
+});
+
+it('reads a whole message', async () => {
+  const message = [
+    'Servicios, precios y paquetes 2027',
+    '',
+    '*Paquete Oro*',
+    '- 5 horas',
+    '- Luces',
+    'Precio: $12,000',
+    '',
+    'Extras:',
+    '1) Cabina - $3,500',
+    '2) Pirotecnia - a consultar',
+    'Tel: 55 5555 0100',
+  ].join('\n');
+  expect(await read(message)).toMatchObject({
+    rows: [
+      { line: 3, name: 'Paquete Oro', unitPrice: '12000.00', description: '5 horas\nLuces' },
+      { line: 9, name: 'Cabina', unitPrice: '3500.00' },
+      { line: 10, unitPrice: null, problem: '“Pirotecnia - a consultar” has no price' },
+      { line: 11, unitPrice: null, problem: '“Tel: 55 5555 0100” has no price' },
+    ],
+    skipped: [{ line: 1 }, { line: 8 }],
+  });
+});
+
+it('never takes the commas of chat lines for a separator', async () => {
+  const style = fc.record({
+    names: fc.shuffledSubarray(['DJ 5 horas', 'Mesa, redonda', 'Paquete 2', 'Sopa, pan, café'], {
+      minLength: 1,
+    }),
+    cents: fc.array(fc.bigInt(0n, 999_999_999n), { minLength: 4, maxLength: 4 }),
+    bullet: fc.constantFrom('', '• ', '- ', '1. ', '✅ '),
+    joiner: fc.constantFrom(' - $', ': $', ' $', ': ', ' – ', ' = ', '... '),
+  });
+  await fc.assert(
+    fc.asyncProperty(style, async ({ names, cents, bullet, joiner }) => {
+      const expected = names.map((name, index) => [name, roundAmount(`${cents[index]}e-2`, 'MXN')]);
+      const lines = expected.map(([name, price]) => bullet + name + joiner + formatAmount(price, 'MXN'));
+      expect(await pricesIn(lines.join('\n'))).toEqual(expected);
+    }),
+    SEEDED,
+  );
+});

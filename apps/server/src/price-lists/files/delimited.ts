@@ -1,0 +1,66 @@
+import Papa from 'papaparse';
+import {
+  checkLineCount,
+  cleanCell,
+  clip,
+  SAMPLE_ROWS,
+  saysSomething,
+  type SheetRow,
+  type TextLine,
+} from '../sheet';
+import { Unreadable } from '../unreadable';
+
+const SAMPLE_LENGTH = 100_000;
+
+/** Visits each row that holds something, until the visitor returns false. */
+function eachRow(
+  text: string,
+  delimiter: string,
+  visit: (row: SheetRow, parsed: Papa.ParseStepResult<string[]>) => boolean,
+) {
+  // Splitting at LF and trimming the cells reads CRLF too, even mixed with LF in one file.
+  const newline = /\r(?![\r\n])|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
+  let line = 1;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline,
+    step: (parsed, parser) => {
+      const { data } = parsed;
+      if (data.some(saysSomething) && !visit({ line, cells: data.map(cleanCell) }, parsed)) parser.abort();
+      line += data.join('').split(newline).length;
+    },
+  });
+}
+
+export interface SampleRow extends SheetRow {
+  /** The line without its quotes and the commas inside them, which say nothing about the separator. */
+  text: string;
+}
+
+export function sampleRows(text: string, delimiter: string): SampleRow[] {
+  const rows: SampleRow[] = [];
+  eachRow(text.trimStart().slice(0, SAMPLE_LENGTH), delimiter, (row, { data }) => {
+    const unquoted = data.map((cell) => (delimiter === ',' ? cell.replaceAll(',', '') : cell));
+    return rows.push({ ...row, text: clip(unquoted.join(delimiter)) }) < SAMPLE_ROWS;
+  });
+  return rows;
+}
+
+export function splitRows(text: string, delimiter: string): SheetRow[] {
+  const rows: SheetRow[] = [];
+  eachRow(text, delimiter, (row, { errors }) => {
+    // A stray quote swallows the rows after it.
+    if (errors.length > 0) throw new Unreadable('price_list_stray_quote', row.line);
+    checkLineCount(rows.push(row));
+    return true;
+  });
+  return rows;
+}
+
+export function splitLines(text: string): TextLine[] {
+  const lines: TextLine[] = [];
+  text.split(/\r\n|[\n\r\u2028\u2029]/).forEach((content, index) => {
+    if (saysSomething(content)) checkLineCount(lines.push({ line: index + 1, text: clip(content.trim()) }));
+  });
+  return lines;
+}

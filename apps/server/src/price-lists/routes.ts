@@ -1,0 +1,52 @@
+import {
+  describeProblem,
+  LIMITS,
+  priceListQuerySchema,
+  priceListSchema,
+  type ProblemCode,
+} from '@sales-proposal/core';
+import { Refusal } from '../http/refusal';
+import { fileBody, localeOf, type Routes } from '../http/routes';
+import { loadProvider } from '../provider/store';
+import { readPriceList } from './read-price-list';
+import { Unreadable } from './unreadable';
+
+const STATUSES: Partial<Record<ProblemCode, number>> = {
+  price_list_too_many_rows: 413,
+  price_list_too_many_columns: 413,
+  price_list_too_many_cells: 413,
+  price_list_unpacks_too_large: 413,
+  price_list_not_utf8: 415,
+  price_list_old_excel: 415,
+  price_list_pdf: 415,
+  price_list_image: 415,
+  price_list_markup: 415,
+  price_list_not_workbook: 415,
+};
+
+export const priceListRoutes: Routes = (server) => {
+  server.post(
+    '/price-lists/read',
+    {
+      bodyLimit: LIMITS.priceListBytes,
+      config: { tooLarge: 'price_list_too_large' },
+      schema: {
+        summary: 'Read a CSV or XLSX file, pasted cells or chat lines, storing nothing',
+        ...fileBody,
+        querystring: priceListQuerySchema,
+        response: { 200: priceListSchema },
+      },
+    },
+    async (request) => {
+      const { currency } = await loadProvider(request.account);
+      const locale = localeOf(request);
+      try {
+        return await readPriceList(request.body, { currency, locale, chosen: request.query });
+      } catch (error) {
+        if (!(error instanceof Unreadable)) throw error;
+        const message = describeProblem(error.code, locale, error.figure);
+        throw new Refusal(STATUSES[error.code] ?? 400, error.code, { body: { message } });
+      }
+    },
+  );
+};

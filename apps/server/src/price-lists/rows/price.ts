@@ -1,0 +1,68 @@
+import { parsePrice, roundAmount, sameAmount } from '@sales-proposal/core';
+import { type Cell, cellText } from '../sheet';
+import { isForeignMark } from './currency-marks';
+import type { PriceReading } from './draft';
+import { PLUS_TAX, RANGE_JOINER, STARTING_FROM, takeUnit } from './wording';
+
+// A formula's binary noise lies far below a millionth, and a real fraction of a cent above it.
+const MEANINGFUL_DECIMALS = 6;
+const ANY_CURRENCY_WITH_CENTS = 'USD';
+const MAX_PRICE_LENGTH = 80;
+
+function readNumber(value: number, currency: string): PriceReading {
+  const exact = value.toFixed(MEANINGFUL_DECIMALS);
+  const parsed = parsePrice(roundAmount(exact, currency), currency);
+  if (parsed.problem) return { amount: null, problem: { code: parsed.problem, value: cellText(value) } };
+  if (sameAmount(parsed.amount, exact)) return { amount: parsed.amount };
+  return { amount: parsed.amount, note: { code: 'row_rounded', value: cellText(value) } };
+}
+
+/** Takes "desde $260 por persona + IVA" apart. */
+function splitWording(text: string): { figure: string; unit: string; isStarting: boolean } {
+  if (text.length > MAX_PRICE_LENGTH) return { figure: text, unit: '', isStarting: false };
+  const plain = text.replace(PLUS_TAX, '').replace(/\s+/g, ' ').trim();
+  const lead = /^[\p{L} :]+ /u.exec(plain)?.[0] ?? '';
+  const isStarting = STARTING_FROM.exec(lead)?.index === 0;
+  const priced = isStarting ? plain.slice(lead.length) : plain;
+  for (const { index } of priced.matchAll(/ |(?<=\d)\p{L}|\//gu)) {
+    const { unit, rest } = takeUnit(priced.slice(index).trim());
+    if (unit && !rest) return { figure: priced.slice(0, index), unit, isStarting };
+  }
+  return { figure: priced, unit: '', isStarting };
+}
+
+function isRange(figure: string): boolean {
+  const between = /\d(\D+)\d/.exec(figure.replace(/\p{Sc}|[.,]/gu, ''))?.[1] ?? '';
+  return RANGE_JOINER.test(between.trim()) && !/^\d{4}-\d\d-\d\d$/.test(figure);
+}
+
+/** Reads a price cell, or the price of a chat line. An empty one has no amount and no problem of its own. */
+export function readPrice(cell: Cell, currency: string): PriceReading {
+  if (typeof cell === 'number') return readNumber(cell, currency);
+  const { figure, unit, isStarting } = splitWording(cell);
+  if (!figure) return { amount: null };
+
+  const parsed = parsePrice(figure, currency);
+  if (parsed.problem)
+    return {
+      amount: null,
+      unit,
+      problem: { code: isRange(figure) ? 'row_price_range' : parsed.problem, value: cell },
+    };
+
+  const reading = { amount: parsed.amount, typed: figure, unit };
+  if (isForeignMark(parsed.mark, currency))
+    return { ...reading, note: { code: 'row_other_currency', value: cell } };
+  return isStarting ? { ...reading, note: { code: 'row_starting_price', value: cell } } : reading;
+}
+
+export function looksLikePrice(cell: Cell = ''): boolean {
+  if (typeof cell === 'number') return true;
+  if (!/\d/.test(cell)) return false;
+  const { problem } = parsePrice(splitWording(cell).figure, ANY_CURRENCY_WITH_CENTS);
+  return problem === undefined || problem === 'price_decimals';
+}
+
+/** A sign or cents tell a price from a count or a code. */
+export const looksLikeMoney = (cell: Cell) =>
+  looksLikePrice(cell) && /\p{Sc}|[.,]\d\d$/u.test(cellText(cell));

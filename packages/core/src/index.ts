@@ -7,6 +7,7 @@ export * from './dates/format';
 export * from './dates/period';
 export * from './dates/time-zones';
 export * from './limits';
+export * from './local-address';
 export * from './locale';
 export * from './money/amount';
 export * from './money/currency-list';

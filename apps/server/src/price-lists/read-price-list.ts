@@ -7,7 +7,7 @@ import { findSeparator } from './files/separator';
 import type { Sheet } from './files/workbook';
 import { checkRows } from './rows/check-rows';
 import type { Reading } from './rows/draft';
-import { checkLineCount, filledCells, rowText, SAMPLE_ROWS, type SheetRow } from './sheet';
+import { asTextLine, checkLineCount, filledCells, SAMPLE_ROWS, type SheetRow } from './sheet';
 import { readTable, type TableOptions } from './table/read-table';
 import { Unreadable } from './unreadable';
 
@@ -30,10 +30,7 @@ function readSheet(rows: SheetRow[], options: TableOptions): Reading {
   checkLineCount(rows.length);
   if (rows.some(({ cells }) => filledCells(cells).length > 1)) return readTable(rows, options);
   // A message pasted down one column.
-  return readChat(
-    rows.map(({ line, cells }) => ({ line, text: rowText(cells) })),
-    options.currency,
-  );
+  return readChat(rows.map(asTextLine), options.currency);
 }
 
 /** The first sheet with prices under a header wins. Failing that, the one with the most prices near its top. */
@@ -77,5 +74,11 @@ export async function readPriceList(
   const isFirstLook = Object.values(chosen).every((choice) => choice === undefined);
   if (isFirstLook && !isWorthShowing(reading))
     throw new Unreadable(drafts.length + skipped.length === 0 ? 'price_list_empty' : 'price_list_no_prices');
-  return { rows: checkRows(drafts, locale), ...table, sheets, sheet, skipped };
+  return {
+    rows: checkRows(reading, currency, locale),
+    ...table,
+    sheets,
+    sheet,
+    skipped: skipped.map(({ line, text }) => ({ line, text })),
+  };
 }

@@ -36,6 +36,8 @@ export const filledCells = (cells: Cell[]) => cells.filter((cell) => cell !== ''
 
 export const rowText = (cells: Cell[]) => clip(filledCells(cells).slice(0, 12).map(cellText).join(' · '));
 
+export const asTextLine = ({ line, cells }: SheetRow): TextLine => ({ line, text: rowText(cells) });
+
 /** False for nothing, and for a rule such as "-----". */
 export const saysSomething = (cell: Cell) => typeof cell === 'number' || /[\p{L}\p{N}]/u.test(cell);
 

@@ -15,6 +15,8 @@ it.each([
   ['Pintura a $85/m2 + IVA (dos manos)', 'Pintura', '85.00', 'm2', 'dos manos'],
   ['Taquiza: 95 por persona, mínimo 50', 'Taquiza', '95.00', 'por persona', 'mínimo 50'],
   ['Second shooter $75 an hour', 'Second shooter', '75.00', 'an hour', null],
+  ['DJ - $4,500 - 5 horas', 'DJ', '4500.00', null, '5 horas'],
+  ['DJ | Precio: 4500 pesos 5 horas', 'DJ', '4500.00', null, '5 horas'],
   ['$900 Hora extra', 'Hora extra', '900.00', null, null],
   ['Pista iluminada 7,500', 'Pista iluminada', '7500.00', null, null],
   ['Mariachi ~$5,000~ $4,200.', 'Mariachi', '4200.00', null, null],
@@ -44,10 +46,23 @@ it.each([
   ['Paquete 2 500', 'Check that this is the price'],
   ['Descuento -$500', 'Check that this is the price'],
   ['Fotografía desde $8,000', 'starting price'],
+  ['Pastel $500/600', 'Check that this is the price'],
+  ['Pastel $4, 500', 'Check that this is the price'],
+  ['DJ $45OO', 'Check that this is the price'],
+  ['DJ - 4500 con luces', 'Check that this is the price'],
   ['Drone 200 USD', 'another currency'],
+  ['Drone $200 (USD)', 'another currency'],
+  ['Precios en dólares\nDrone $200', 'another currency'],
 ])('asks for a look at %s', async (text, reason) => {
   expect((await read(text)).rows).toMatchObject([{ note: expect.stringContaining(reason) }]);
 });
+
+it.each(['Banquetes del Sol | Precios', 'Servicios | Precios', 'Hola, te paso mis precios:'])(
+  'does not take the title %s for a header',
+  async (title) => {
+    expect(await pricesIn(`${title}\nDJ - $4,500`)).toEqual([['DJ', '4500.00']]);
+  },
+);
 
 it('reads a whole message', async () => {
   const message = [

@@ -1,8 +1,8 @@
 import { CURRENCY_CODES } from '@sales-proposal/core';
-import { PLUS_TAX, RANGE_JOINER, takeUnit } from '../rows/wording';
+import { PLUS_TAX, RANGE_JOINER, startsWithMeasure, takeUnit } from '../rows/wording';
 
 /** Why a number in a line may be its price, from the weakest reason to the strongest. */
-export const EVIDENCE = { none: 0, endsLine: 1, setApart: 2, currency: 3 };
+export const EVIDENCE = { none: 0, amidWords: 1, endsLine: 2, setApart: 3, currency: 4 };
 
 export interface Figure {
   start: number;
@@ -12,18 +12,20 @@ export interface Figure {
 
 const CODE = CURRENCY_CODES.join('|');
 const MONEY_WORD = String.raw`[Pp]esos|PESOS|[Dd][oó]lares|D[OÓ]LARES|[Dd]ollars|[Ee]uros|[Dd]ll?s|DLL?S|mxn|usd|MXN|USD|EUR|[Mm]\.?[Nn]\.?`;
-const BEFORE = String.raw`(?:(?<!\p{L})(?:(?:MXN|USD|EUR) ?\$?|(?:${CODE}|US|MX|R|C)\$|S\/\.?)|\p{Sc}) ?`;
+const BEFORE = String.raw`(?:(?<!\p{L})(?:(?:MXN|USD|EUR|CAD|GBP) ?\$?|(?:${CODE}|US|MX|R|C)\$|S\/\.?)|\p{Sc}) ?`;
 // A space groups thousands only where it cannot be the gap after a name's own number, as in "Paquete 2 500".
 const DIGITS = String.raw`(?:(?<=[\p{Sc}:=–—-] ?)\d{1,3}(?: \d{3}(?!\d))+|\.?\d+)(?:[.,'’]\d+)*`;
 // Kept with the figure, so that "$5 mil" is refused and never read as 5.
 const MULTIPLIER = String.raw` ?(?:[kK]|[Mm]il|MIL|mill[oó]n(?:es)?|million|M(?!\.?N))(?![\p{L}\d²])`;
-const AFTER = String.raw` ?(?:\p{Sc}(?! ?\d)|(?:${MONEY_WORD}|${CODE})(?!\p{L}| ?\$? ?\d))`;
+const AFTER = String.raw` ?(?:\p{Sc}(?! ?\d)|(?:${MONEY_WORD}|${CODE})(?!\p{L}| ?\$ ?\d| ?[\d.,]{3}))`;
 
 const FIGURE = new RegExp(
   String.raw`(?:${BEFORE}|(?<![\p{L}\d]))${DIGITS}(?:${MULTIPLIER})?(?:${AFTER})?`,
   'gu',
 );
 const NAMES_MONEY = new RegExp(String.raw`\p{Sc}|${MONEY_WORD}`, 'u');
+
+const wholeDigits = (figure: string) => figure.replace(/[.,]\d\d?(?!\d)|\D/g, '').length;
 
 function evidenceFor(line: string, start: number, end: number): number {
   if (NAMES_MONEY.test(line.slice(start, end))) return EVIDENCE.currency;
@@ -35,7 +37,10 @@ function evidenceFor(line: string, start: number, end: number): number {
   );
   const isSetApart = /(\D[:=|,;–—-]|[:=|,;–—-] )$/.test(line.slice(Math.max(0, start - 2), start));
   if (isSetApart && (unit || /^($|[(,;.|–—-]|iva\b|inclu)/i.test(rest))) return EVIDENCE.setApart;
-  return /^\.?$/.test(rest) && !/\S/.test(line.charAt(start - 1)) ? EVIDENCE.endsLine : EVIDENCE.none;
+  if (/^\.?$/.test(rest) && !/\S/.test(line.charAt(start - 1))) return EVIDENCE.endsLine;
+  // "DJ - 4500 con luces" and "Pista 7,500, con luces", but not "Salón: 200 personas".
+  const standsOut = (isSetApart && !startsWithMeasure(rest)) || /^[(,;–—-] ?\p{L}/u.test(rest);
+  return standsOut && wholeDigits(line.slice(start, end)) > 2 ? EVIDENCE.amidWords : EVIDENCE.none;
 }
 
 /** The numbers of a line, each with its currency marks. A range counts as one. */
@@ -54,7 +59,9 @@ function continuesRange(line: string, first: { start: number; end: number }, sta
   const joiner = line.slice(first.end, start);
   const lead = line.slice(Math.max(0, first.start - 10), first.start);
   if (/\b(entre|between) $/i.test(lead) && /^ (y|and) $/i.test(joiner)) return true;
-  if (!RANGE_JOINER.test(joiner)) return false;
+  // A range rises, unlike "$4,500 - 5 horas".
+  if (!RANGE_JOINER.test(joiner) || wholeDigits(second) < wholeDigits(line.slice(first.start, first.end)))
+    return false;
   return (
     NAMES_MONEY.test(line.slice(first.start, first.end)) ||
     (/\p{L}/u.test(joiner) && /\b(de|desde|from) $/i.test(lead)) ||

@@ -33,20 +33,22 @@ function readTail(tail: string): { unit: string; words: string } {
 
 function isUnsure(before: string, figure: string, after: string, evidence: number): boolean {
   const mayBeMinus = /(^| )[-−]$/.test(before);
-  const mayRunOn = /\d \d/.test(figure) || /^[.,]? \d{3}(?! ?\p{L})/u.test(after);
+  // "$4 500", "$4, 500", "$500/600", "$500 o 600", "$800 a 2 mil", and "$45OO" typed with letters.
+  const mayRunOn =
+    /\d \d/.test(figure) || /^[.,]? \d{3}(?! ?\p{L})|^([-–]| ?\/ ?| (or?|a|to) )\d|^[Oo]+\b/u.test(after);
   // With nothing to set it apart, the 10 of "Mesa para 10" and the 2027 of "Bodas 2027" may belong to the name.
   const mayBeName =
     evidence === EVIDENCE.endsLine &&
     (/^(\d\d?|20[2-4]\d)$/.test(figure) || /(\d|\b(para|for|de|hasta)) $/i.test(before));
   const mayBeGrouped = /\d $/.test(before) && /^\d{3}(?!\d)/.test(figure);
-  return mayBeMinus || mayRunOn || mayBeName || mayBeGrouped;
+  return evidence === EVIDENCE.amidWords || mayBeMinus || mayRunOn || mayBeName || mayBeGrouped;
 }
 
 /** Takes a line such as "• *Barra libre* $260 por persona, 5 horas" apart. */
 export function parseChatLine(text: string): ChatLine {
   const line = plainLine(text);
   const figures = findFigures(line);
-  const needed = NOT_AN_OFFER.test(line) ? EVIDENCE.currency : EVIDENCE.endsLine;
+  const needed = NOT_AN_OFFER.test(line) ? EVIDENCE.currency : EVIDENCE.amidWords;
   const strongest = Math.max(needed, ...figures.map(({ evidence }) => evidence));
   const [figure, rival] = figures.filter(({ evidence }) => evidence === strongest);
   if (!figure) return { name: trimJoiners(line), price: '', unit: '', description: '' };

@@ -2,11 +2,11 @@
 const SENDER =
   /^(\[\d[\d/.:, apm-]{6,28}\]|\d{1,2}\/\d{1,2}\/\d{2,4},? \d{1,2}:\d\d[ .apm]{0,7} -) [^:]{1,40}: /i;
 const DIRECTION_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060]/g;
-const STRUCK_OUT_PRICE = /~+\p{Sc}? ?\d[\d.,]*~+/gu;
+const STRUCK_OUT_PRICE = /~~?\p{Sc}? ?\d[\d.,]*~~?/gu;
 const EMPHASIS = /\*+|(?<![\p{L}\d_])_(?!_)|(?<!_)_(?![\p{L}\d_])/gu;
 const PICTURES =
   /\d\ufe0f?\u20e3|(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\ufe0f|\u200d/gu;
-const LEADERS = /\.{3,}|…+|_{2,}|-{2,}>?|[-=]>|[→➔➜]|\t/g;
+const LEADERS = /\.{2,}|\.- |…+|_{2,}|-{2,}>?|[-=]>|[→➔➜]|\t/g;
 const BULLET = /^[\s\p{So}•·‣⁃>+#–—-]+/u;
 const LIST_NUMBER = /^(\(?\d{1,4}(\.-|[.)](?!\d)| ?[-–] (?=\p{L}.*\d))|[a-z]\)) ?/u;
 

@@ -1,3 +1,4 @@
+import { declaresForeignCurrency } from '../rows/currency-marks';
 import type { Draft, Reading } from '../rows/draft';
 import { readPrice } from '../rows/price';
 import { clip, type TextLine } from '../sheet';
@@ -41,7 +42,8 @@ function toDraft({ line, text, name, price, unit, description, doubt }: Entry, c
   const draft = { line, source: text, name, unitLabel: unit, description };
   if (doubt === 'row_several_prices')
     return { ...draft, price: { amount: null }, problem: { code: doubt, value: text } };
-  return { ...draft, price: readPrice(price, currency), note: doubt && { code: doubt, value: text } };
+  const code = declaresForeignCurrency(description, currency) ? 'row_other_currency' : doubt;
+  return { ...draft, price: readPrice(price, currency), note: code && { code, value: text } };
 }
 
 /** Reads prices as people write them in a message. */

@@ -15,14 +15,14 @@ const SAMPLE_LENGTH = 100_000;
 /** Visits each row that holds something, until the visitor returns false. */
 function eachRow(
   text: string,
-  delimiter: string,
+  format: Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>,
   visit: (row: SheetRow, parsed: Papa.ParseStepResult<string[]>) => boolean,
 ) {
   // Splitting at LF and trimming the cells reads CRLF too, even mixed with LF in one file.
   const newline = /\r(?![\r\n])|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
   let line = 1;
   Papa.parse<string[]>(text, {
-    delimiter,
+    ...format,
     newline,
     step: (parsed, parser) => {
       const { data } = parsed;
@@ -39,22 +39,25 @@ export interface SampleRow extends SheetRow {
 
 export function sampleRows(text: string, delimiter: string): SampleRow[] {
   const rows: SampleRow[] = [];
-  eachRow(text.trimStart().slice(0, SAMPLE_LENGTH), delimiter, (row, { data }) => {
+  eachRow(text.trimStart().slice(0, SAMPLE_LENGTH), { delimiter }, (row, { data }) => {
     const unquoted = data.map((cell) => (delimiter === ',' ? cell.replaceAll(',', '') : cell));
     return rows.push({ ...row, text: clip(unquoted.join(delimiter)) }) < SAMPLE_ROWS;
   });
   return rows;
 }
 
-export function splitRows(text: string, delimiter: string): SheetRow[] {
+export function splitRows(text: string, delimiter: string, quotesAreText = false): SheetRow[] {
   const rows: SheetRow[] = [];
-  eachRow(text, delimiter, (row, { errors }) => {
-    // A stray quote swallows the rows after it.
-    if (errors.length > 0) throw new Unreadable('price_list_stray_quote', row.line);
+  let strayQuoteLine = 0;
+  eachRow(text, { delimiter, fastMode: quotesAreText }, (row, { errors }) => {
     checkLineCount(rows.push(row));
-    return true;
+    if (errors.length > 0) strayQuoteLine = row.line;
+    return strayQuoteLine === 0;
   });
-  return rows;
+  if (strayQuoteLine === 0) return rows;
+  // Copied cells keep their quotes unescaped. In a file, a stray quote has swallowed the rows after it.
+  if (delimiter === '\t' && !quotesAreText) return splitRows(text, delimiter, true);
+  throw new Unreadable('price_list_stray_quote', strayQuoteLine);
 }
 
 export function splitLines(text: string): TextLine[] {

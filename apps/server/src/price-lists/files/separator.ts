@@ -2,13 +2,13 @@ import { best } from '../best';
 import { parseChatLine } from '../chat/parse-line';
 import { looksLikePrice } from '../rows/price';
 import { type Cell, cellText, filledCells, SAMPLE_ROWS } from '../sheet';
-import { findHeader, headerStrength } from '../table/header';
+import { findHeader, headerStrength, NAME_AND_PRICE } from '../table/header';
 import { type SampleRow, sampleRows } from './delimited';
 
 const SEPARATORS = ['\t', ';', '|', ','];
 const SEPARATOR_HINT = /^"?sep=([^\w\r\n"\ufeff])"?[,;\t ]*(?=[\r\n])/i;
 // The comma of "$4,500" or "Barra libre: 4,500".
-const COMMA_IN_WRITTEN_PRICE = /[\s\p{Sc}:][\d.]{1,12},\d{2,3}(?!\d)/u;
+const COMMA_IN_WRITTEN_PRICE = /[\s\p{Sc}:][\d.]{1,12},\d{2,3}(?!\d)|\p{Sc}\d{1,3}, \d{3}/u;
 // People put a space between a comma and a word. Spreadsheets do not.
 const TIGHT_COMMA = /,[\p{L},]/u;
 // "Paquete 1,500" is one package at 1,500, or "Paquete 1" at 500.
@@ -50,9 +50,11 @@ function separatorScore(text: string, separator: string): number {
   if (!header) return votes;
   // "Servicios, precios y paquetes" is a title, unless the rows below bear it out.
   const mayBeProse = separator === ',' && header.text.includes(', ') && !TIGHT_COMMA.test(header.text);
-  if (mayBeProse && votes < 0) return votes;
+  const headsNoCells = rows.every((row) => row === header || row.cells.length === 1);
+  const strength = headerStrength(header);
+  if (votes < 0 && (mayBeProse || headsNoCells || strength < NAME_AND_PRICE)) return votes;
   // A header outweighs any number of votes.
-  return SAMPLE_ROWS * headerStrength(header) + filledCells(header.cells).length;
+  return SAMPLE_ROWS * strength + filledCells(header.cells).length;
 }
 
 /** Finds what separates the cells, or null for chat lines. Excel's "sep=" line is obeyed and blanked. */

@@ -5,7 +5,8 @@ import {
   type PriceListRow,
   serviceContentSchema,
 } from '@sales-proposal/core';
-import { aboutValue, describeRemark, type Draft, type Remark } from './draft';
+import { declaresForeignCurrency } from './currency-marks';
+import { aboutValue, describeRemark, type Draft, type Reading, type Remark } from './draft';
 
 const TEXT_FIELDS = ['name', 'unitLabel', 'description'] as const;
 
@@ -49,8 +50,18 @@ function thousandsNote(
   return mark && decimalMarks.has(mark) ? { code: 'row_read_as_thousands', value: typed } : undefined;
 }
 
+/** A title or a closing remark can put the whole list in another currency. */
+function currencyNote({ drafts, skipped }: Reading, currency: string): Remark | undefined {
+  const titles = skipped.filter(({ isHeader }) => !isHeader).map(({ text }) => text);
+  const remarks = drafts.filter(({ price }) => price.amount === null).map(({ name }) => name);
+  const value = [...titles, ...remarks].find((text) => declaresForeignCurrency(text, currency));
+  return value === undefined ? undefined : { code: 'row_other_currency', value };
+}
+
 /** Gives each draft its verdict: a problem, a note or neither. */
-export function checkRows(drafts: Draft[], locale: Locale): PriceListRow[] {
+export function checkRows(reading: Reading, currency: string, locale: Locale): PriceListRow[] {
+  const { drafts } = reading;
+  const listNote = currencyNote(reading, currency);
   const decimalMarks = new Set(drafts.map(({ price }) => decimalMark(price.typed)));
   const takenNames = new Map<string, number>();
 
@@ -58,7 +69,7 @@ export function checkRows(drafts: Draft[], locale: Locale): PriceListRow[] {
     const key = fold(draft.name);
     const remark = rowProblem(draft, takenNames.get(key));
     const problem = remark ? describeRemark(remark, locale) : textProblem(draft, locale);
-    const note = draft.price.note ?? draft.note ?? thousandsNote(draft, decimalMarks);
+    const note = draft.price.note ?? draft.note ?? listNote ?? thousandsNote(draft, decimalMarks);
     if (!problem) takenNames.set(key, draft.line);
     return {
       line: draft.line,

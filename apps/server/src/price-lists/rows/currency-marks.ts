@@ -35,3 +35,12 @@ export function markIn(text: string): string {
     SPOKEN_MARKS.some(([spoken]) => spoken.test(fold(word)));
   return (text.match(/\p{Sc}|[\p{L}.]+/gu) ?? []).filter(isMark).join(' ');
 }
+
+// Narrower than a heading's marks, since TOP, ALL and "us" are also words.
+const NAMED_IN_PROSE = 'usd|mxn|eur|cad|gbp|dolares|dollars|dll?s|euros|pesos';
+const DECLARED = new RegExp(String.raw`(?:^|\(|\b(?:en|in|precios|prices) (?:us )?)(${NAMED_IN_PROSE})\b`);
+
+/** Whether words such as "Precios en dólares" or "(USD)" declare another currency. */
+export function declaresForeignCurrency(text: string, currency: string): boolean {
+  return isForeignMark(DECLARED.exec(fold(text))?.[1] ?? '', currency);
+}

@@ -7,6 +7,7 @@ import {
   type ProblemCode,
   truncate,
 } from '@sales-proposal/core';
+import type { TextLine } from '../sheet';
 
 /** Something to tell the provider about a value, before it is put into their language. */
 export interface Remark {
@@ -39,7 +40,7 @@ export interface Draft {
 
 export interface Reading {
   drafts: Draft[];
-  skipped: PriceList['skipped'];
+  skipped: (TextLine & { isHeader?: boolean })[];
   table?: Pick<PriceList, 'columns' | 'mapping'>;
 }
 

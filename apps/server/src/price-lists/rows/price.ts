@@ -46,7 +46,6 @@ export function readPrice(cell: Cell, currency: string): PriceReading {
   if (parsed.problem)
     return {
       amount: null,
-      unit,
       problem: { code: isRange(figure) ? 'row_price_range' : parsed.problem, value: cell },
     };
 

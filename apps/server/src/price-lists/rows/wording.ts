@@ -25,6 +25,8 @@ export function takeUnit(text: string): { unit: string; rest: string } {
   return { unit: per.includes('/') ? measure : phrase, rest: text.slice(phrase.length).trim() };
 }
 
+export const startsWithMeasure = (text: string) => COMMON_MEASURE.test(text);
+
 export function looksLikeUnit(text: string): boolean {
   return text !== '' && (takeUnit(text).rest === '' || COMMON_MEASURE.exec(text)?.[0] === text);
 }

@@ -28,23 +28,25 @@ export function doubtFinder(
   };
 }
 
+const NUMBER_WITH_COMMA = /^\D{0,4}\d+(\.\d{3})*,(\d{3}(\.\d\d)?|\d\d)( ?(€|[A-Z]{3}|pesos))?$/;
+// A sign raises the doubt by itself, also in a chat line among the rows: "Barra libre - $4,500".
+const SIGNED_THOUSANDS = /(^|:| [-–—]) ?\p{Sc} ?\d{1,3},\d{3}(\.\d\d)?$/u;
+
+interface CutPrice {
+  value: string;
+  /** False when the second half fits a column of its own: `$25,100` may be a price and a stock. */
+  isLikely: boolean;
+}
+
 /** In `DJ,$4,500` an unquoted comma has cut the price, which would otherwise pass as 4. */
-export function findCutPrice(cells: Cell[], mapping: Mapping, width: number): Remark | undefined {
+export function findCutPrice(cells: Cell[], mapping: Mapping, width: number): CutPrice | undefined {
   if (mapping.unitPrice === null) return undefined;
   const textColumns = [mapping.name, mapping.unitLabel, mapping.description];
-  const isCutAfter = (column: number) =>
-    /^\D{0,4}[\d.]+$/.test(cellText(cells[column])) &&
-    !/\.\d\d$/.test(cellText(cells[column])) &&
-    /^(\d{3}(\.\d\d)?|\d\d)( ?(€|[A-Z]{3}|pesos))?$/.test(cellText(cells[column + 1])) &&
-    (cells.length > width || textColumns.includes(column + 1));
-  // A chat line among the rows: "Barra libre - $4,500".
-  const isCutInName = (column: number) =>
-    column === mapping.name &&
-    /(:| [-–—]) ?\p{Sc} ?\d{1,3},\d{3}\b/u.test(cells.slice(column, column + 2).join(','));
-  const start = [mapping.unitPrice, mapping.unitPrice - 1].find(
-    (column) => isCutAfter(column) || isCutInName(column),
-  );
-  return start === undefined
-    ? undefined
-    : { code: 'row_price_cut', value: cells.slice(start, start + 2).join(',') };
+  for (const column of [mapping.unitPrice, mapping.unitPrice - 1]) {
+    const value = `${cellText(cells[column]).replaceAll(',', '.')},${cellText(cells[column + 1])}`;
+    const isShifted = cells.length > width || textColumns.includes(column + 1);
+    if (SIGNED_THOUSANDS.test(value) || (isShifted && NUMBER_WITH_COMMA.test(value)))
+      return { value, isLikely: isShifted || column < mapping.unitPrice };
+  }
+  return undefined;
 }

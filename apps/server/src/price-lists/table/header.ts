@@ -1,7 +1,15 @@
 import { best } from '../best';
 import { looksLikePrice } from '../rows/price';
 import { type Cell, cellText, filledCells, SAMPLE_ROWS, type SheetRow } from '../sheet';
-import { descriptionRank, headingWords, isPlainNameHeading, nameRank, priceRank, unitRank } from './headings';
+import {
+  descriptionRank,
+  headingWords,
+  isPlainNameHeading,
+  isPlainPriceHeading,
+  nameRank,
+  priceRank,
+  unitRank,
+} from './headings';
 
 /** A header and the rows under it. */
 export interface Section {
@@ -9,13 +17,13 @@ export interface Section {
   rows: SheetRow[];
 }
 
-const NAME_AND_PRICE = 2;
+export const NAME_AND_PRICE = 2;
 
 const isYear = (cell: Cell) => /^20[2-4]\d$/.test(cellText(cell));
 
 // "Precio a consultar", "sin costo" and "Precio: $900" stand in for a price. They do not head a column.
 const standsInForPrice = (words: string) =>
-  /\b(consultar|convenir|cotizar|definir|tratar|pendiente|variable|segun|request|call|ask|varies)\b|^(sin|no) cost|\$ ?\d/.test(
+  /\b(consultar|convenir|cotizar|definir|confirmar|tratar|pendiente|variable|segun|request|call|ask|varies)\b|^(sin|no) cost|\$ ?\d/.test(
     words,
   );
 
@@ -48,12 +56,16 @@ export function findHeader<Row extends SheetRow>(rows: Row[]): Row | null {
   });
 }
 
-/** A later header names both columns, or repeats the price heading beside a new title: "Bebidas, Precio". */
+/**
+ * A later header repeats the price heading ("Bebidas, Precio") or has a plain one beside a name heading.
+ * That is stricter than for the first, so that "Menú, Costo extra" stays a row.
+ */
 function startsSection(row: SheetRow, above: SheetRow | null): boolean {
   if (row.cells.some(looksLikePrice)) return false;
-  const repeatsPriceHeading = (cell: Cell, index: number) =>
-    cell === above?.cells[index] && priceRank(headingWords(cell)) > 0;
-  return headerStrength(row) === NAME_AND_PRICE || row.cells.some(repeatsPriceHeading);
+  const earlier = new Set(above?.cells);
+  const isPriceHeading = (cell: Cell) => priceRank(headingWords(cell)) > 0;
+  if (row.cells.some((cell) => earlier.has(cell) && isPriceHeading(cell))) return true;
+  return row.cells.map(headingWords).some(isPlainPriceHeading) && headerStrength(row) === NAME_AND_PRICE;
 }
 
 /** Parts a sheet into its titles and its tables, each of which may order its columns differently. */

@@ -68,6 +68,9 @@ export function priceRank(words: string): number {
   return rank > 0 && /\b(con|with|incl\w*) (iva|tax|vat)\b|\biva incluido\b/.test(words) ? rank - 0.5 : rank;
 }
 
+export const isPlainPriceHeading = (words: string) =>
+  priceRank(words) > 0 && (!words.includes(' ') || /\b(unit|unitario|por|per|venta)\b/.test(words));
+
 export const unitRank = ranking([
   [/^(unidad|unit)( de (medida|venta|cobro)| of measure| label| type)?$|^(u ?m|uom|udm|unid|und|ud)$/, 2],
   [/^(medida|presentacion|por|per|se cobra por|cobro)$/, 1],

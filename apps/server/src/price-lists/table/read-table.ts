@@ -1,8 +1,8 @@
 import type { PriceListColumn, PriceListQuery } from '@sales-proposal/core';
-import type { Draft, Reading, Remark } from '../rows/draft';
+import type { Draft, PriceReading, Reading, Remark } from '../rows/draft';
 import { readPrice } from '../rows/price';
 import { takeUnit } from '../rows/wording';
-import { cellText, checkLineCount, rowText, type SheetRow, usedColumns } from '../sheet';
+import { asTextLine, cellText, checkLineCount, rowText, type SheetRow, usedColumns } from '../sheet';
 import { doubtFinder, findCutPrice } from './doubts';
 import { settingsReader } from './export-settings';
 import { type Section, splitSections } from './header';
@@ -38,7 +38,10 @@ function rowReader({ header, rows }: Section, mapping: Mapping, { currency, sepa
     const oneLine = (column: number | null) =>
       readSettings ? text(column) : text(column).replace(/\s+/g, ' ');
     const cut = separator === ',' && !readSettings ? findCutPrice(cells, mapping, width) : undefined;
-    const price = cut ? { amount: null, problem: cut } : readPrice(cells[priceColumn] ?? '', currency);
+    const price: PriceReading =
+      cut && (cut.isLikely || !header)
+        ? { amount: null, problem: { code: 'row_price_cut', value: cut.value } }
+        : readPrice(cells[priceColumn] ?? '', currency);
     return {
       line,
       source: rowText(cells),
@@ -47,7 +50,7 @@ function rowReader({ header, rows }: Section, mapping: Mapping, { currency, sepa
       unitLabel: oneLine(mapping.unitLabel) || price.unit || columnUnit,
       description: text(mapping.description),
       problem: missingColumn(mapping),
-      note: findDoubt(cells),
+      note: findDoubt(cells) ?? (cut && { code: 'row_price_unsure', value: cut.value }),
       ...readSettings?.(cells),
     };
   };
@@ -86,7 +89,7 @@ export function readTable(rows: SheetRow[], options: TableOptions): Reading {
   const [first] = tables;
   return {
     drafts: tables.flatMap(({ section, mapping }) => readSection(section, mapping, options)),
-    skipped: [...titles, ...headers].map(({ line, cells }) => ({ line, text: rowText(cells) })),
+    skipped: [...titles.map(asTextLine), ...headers.map((row) => ({ ...asTextLine(row), isHeader: true }))],
     ...(first && { table: { columns: describeColumns(first.section), mapping: first.mapping } }),
   };
 }

@@ -27,23 +27,3 @@ export const writeDates = (
   eventDate: eventDate && format(eventDate, locale),
   validUntil: format(validUntil, locale),
 });
-
-/** The `data-text` marks under which the HTML shows a line's texts. */
-export const textKeys = (index: number) => ({ name: `name${index}`, description: `about${index}` });
-
-/**
- * Replaces each long text. They are most of a page's weight and already stand in the HTML,
- * so the server blanks them in the data and the script reads them back.
- */
-export function mapLongTexts(data: PageData, textAt: (key: string) => string | null): PageData {
-  const lines = data.proposal.lines.map((line, index) => ({
-    ...line,
-    nameSnapshot: textAt(textKeys(index).name) ?? '',
-    descriptionSnapshot: textAt(textKeys(index).description),
-  }));
-  return { ...data, proposal: { ...data.proposal, notes: textAt('notes'), terms: textAt('terms'), lines } };
-}
-
-/** JSON that no text can break out of when it stands in a script element. */
-export const serialisePageData = (data: PageData) =>
-  JSON.stringify(mapLongTexts(data, () => null)).replace(/</g, '\\u003c');

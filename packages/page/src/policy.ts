@@ -6,12 +6,10 @@ import { brandStyles } from './document/brand-styles';
 
 const hashSource = (text: string) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 
-export const PREVIEW_SCRIPT_SOURCE = hashSource(proposalScript);
-
 const EVERY_PAGE =
   "default-src 'none'; img-src 'self' data:; connect-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 const NOTICE = `${EVERY_PAGE}; style-src ${hashSource(noticeStyles)}`;
-const SCRIPTS = `script-src ${PREVIEW_SCRIPT_SOURCE} ${hashSource(recordScript)}`;
+const SCRIPTS = `script-src ${hashSource(proposalScript)} ${hashSource(recordScript)}`;
 const PAGE_STYLES = hashSource(pageStyles);
 
 export const contentSecurityPolicy: typeof Api.contentSecurityPolicy = (brand) =>

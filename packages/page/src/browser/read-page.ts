@@ -1,19 +1,23 @@
 import { type PublicLine, quantityRange } from '@sales-proposal/core';
-import { DATA_ID, mapLongTexts, type PageData } from '../page-data';
+import { unpackPageData } from '../packing';
+import { DATA_ID, type PageData } from '../page-data';
 import type { Choice } from '../view/controls';
 import { nearestInRange } from '../view/stepper';
 
-const all = (selector: string) => [...document.querySelectorAll<HTMLElement>(selector)];
+const allRows = () => [...document.querySelectorAll<HTMLElement>('[data-line]')];
 
 export function readPageData(): PageData {
-  const data = JSON.parse(document.getElementById(DATA_ID)?.textContent ?? '') as PageData;
-  const texts = new Map(all('[data-text]').map((element) => [element.dataset.text, element.textContent]));
-  return mapLongTexts(data, (key) => texts.get(key) ?? null);
+  const rows = new Map<number | undefined, Element>(allRows().map((row) => [Number(row.dataset.line), row]));
+  return unpackPageData(
+    document.getElementById(DATA_ID)?.textContent ?? '',
+    (mark, lineIndex) =>
+      (rows.get(lineIndex) ?? document).querySelector(`[data-text=${mark}]`)?.textContent ?? null,
+  );
 }
 
 /** Pairs each row on the page with its line. */
 export const rowsOf = (lines: PublicLine[]) =>
-  all('[data-line]').flatMap((row) => {
+  allRows().flatMap((row) => {
     const line = lines[Number(row.dataset.line)];
     return line ? [{ row, line }] : [];
   });

@@ -9,6 +9,6 @@ const root = document.getElementById(ROOT_ID);
 if (root) {
   const data = readPageData();
   const visit = data.isPreview ? null : startVisit(data.proposal.revision);
-  const earlyChoices = [...(visit?.unsentChoices ?? []), ...readEarlyChoices(data.proposal.lines)];
+  const earlyChoices = [...(visit?.missedChoices ?? []), ...readEarlyChoices(data.proposal.lines)];
   hydrate(<LivePage data={data} visit={visit} earlyChoices={earlyChoices} />, root);
 }

@@ -2,7 +2,8 @@ import type { Locale, PublicBrand } from '@sales-proposal/core';
 import type { ComponentChildren } from 'preact';
 import { pageStyles } from '#assets';
 import type { SharedLink } from '../../types';
-import { DATA_ID, type PageData, ROOT_ID, serialisePageData } from '../page-data';
+import { packPageData } from '../packing';
+import { DATA_ID, type PageData, ROOT_ID } from '../page-data';
 import type { Words } from '../words';
 import { joinParts } from '../words/fill';
 import { brandIcon, brandStyles } from './brand-styles';
@@ -41,7 +42,7 @@ export function BrandedDocument({ brand, project, words, link, script, data, chi
           <script
             id={DATA_ID}
             type="application/json"
-            dangerouslySetInnerHTML={{ __html: serialisePageData(data) }}
+            dangerouslySetInnerHTML={{ __html: packPageData(data) }}
           />
         )}
         <script dangerouslySetInnerHTML={{ __html: script }} />

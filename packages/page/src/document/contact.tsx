@@ -28,7 +28,13 @@ export function Contact({ brand, words, linked }: { brand: PublicBrand; words: W
         {ways.map(({ icon, label, href }) => (
           <li class={icon}>
             {linked ? (
-              <a class="button quiet" href={href} rel="noreferrer">
+              // Leaving for WhatsApp's site in this tab would lose a half-filled form.
+              <a
+                class="button quiet"
+                href={href}
+                rel="noreferrer"
+                target={icon === 'chat' ? '_blank' : undefined}
+              >
                 {label}
               </a>
             ) : (

@@ -6,7 +6,6 @@ import {
   type PublicLine,
   quantityRange,
 } from '@sales-proposal/core';
-import { textKeys } from '../page-data';
 import type { Words } from '../words';
 import { fill, joinParts } from '../words/fill';
 import type { LineControls } from './controls';
@@ -54,9 +53,12 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
             checked={selected}
             disabled={line.required}
             aria-describedby={`price${index}`}
-            onClick={(event) => choose(event.currentTarget.checked, quantity) || event.preventDefault()}
+            onClick={(event) => {
+              const { checked } = event.currentTarget;
+              if (checked !== selected && !choose(checked, quantity)) event.preventDefault();
+            }}
           />
-          <span class="line-name" data-text={textKeys(index).name}>
+          <span class="line-name" data-text="name">
             {line.nameSnapshot}
           </span>
         </label>
@@ -84,7 +86,7 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
       {line.descriptionSnapshot && (
         <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>
           <summary aria-label={`${words.details}: ${line.nameSnapshot}`}>{words.details}</summary>
-          <p class="prose" data-text={textKeys(index).description}>
+          <p class="prose" data-text="description">
             {line.descriptionSnapshot}
           </p>
         </details>

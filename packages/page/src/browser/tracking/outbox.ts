@@ -13,10 +13,15 @@ interface Options {
 
 const subjectOf = (event: VisitEvent) => (event.type === 'opened' ? event.type : event.type + event.lineId);
 
+/** Adds an event at the end, in place of any earlier one that said the same kind of thing about the same line. */
+export const withLatest = <Event extends VisitEvent>(events: Event[], event: Event) => [
+  ...events.filter((other) => subjectOf(other) !== subjectOf(event)),
+  event,
+];
+
 /** Holds events until the server has answered for them, and sends them in order. */
 export function createOutbox({ unsent, send, save }: Options) {
   let waiting = unsent;
-  let batchSize: number = LIMITS.eventsPerRequest;
   let failures = 0;
   let underWay = 0;
   let closed = false;
@@ -42,7 +47,7 @@ export function createOutbox({ unsent, send, save }: Options) {
 
   /** Sends now, even past a request that is still under way: the tab may be closing. */
   async function flush() {
-    const batch = waiting.slice(0, batchSize);
+    const batch = waiting.slice(0, LIMITS.eventsPerRequest);
     if (batch.length === 0) return;
     underWay += 1;
     const status = await send(batch);
@@ -54,19 +59,14 @@ export function createOutbox({ unsent, send, save }: Options) {
       return sendIn(Math.min(QUIET_MS * 2 ** failures, LONGEST_WAIT_MS));
     }
     failures = 0;
-    if (status === 400 && batch.length > 1) {
-      // One event about a line since edited spoils its whole report. Halving finds it and saves the rest.
-      batchSize = Math.ceil(batch.length / 2);
-    } else {
-      batchSize = Math.min(batchSize * 2, LIMITS.eventsPerRequest);
-      keep(waiting.filter((event) => !batch.includes(event)));
-    }
+    // A refused report would only be refused again.
+    keep(waiting.filter((event) => !batch.includes(event)));
     if (timer === undefined && waiting.length > 0) sendIn(0);
   }
 
   function add(event: VisitEvent) {
     if (closed) return;
-    keep([...waiting.filter((other) => subjectOf(other) !== subjectOf(event)), event]);
+    keep(withLatest(waiting, event));
     if (event.type === 'opened') void flush();
     else if (event.type === 'selection_changed' || timer === undefined) sendIn(QUIET_MS);
   }

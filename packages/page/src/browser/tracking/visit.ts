@@ -3,19 +3,12 @@ import type { Choice } from '../../view/controls';
 import { post } from '../request';
 import { watchForPerson } from './attention';
 import { createOutbox } from './outbox';
+import { resumeSession } from './session';
 import { stored } from './stored';
-
-function sessionOfThisTab(): string {
-  const session = stored<string>('sessionStorage');
-  // crypto.randomUUID is missing on plain http.
-  const id = session.read() ?? crypto.getRandomValues(new Uint32Array(4)).join('-');
-  session.write(id);
-  return id;
-}
 
 /** Starts telling the server what this visitor does. */
 export function startVisit(revision: number) {
-  const sessionId = sessionOfThisTab();
+  const session = resumeSession(revision);
   const backlog = stored<{ revision: number; events: VisitEvent[] }>('localStorage');
   const earlier = backlog.read();
   // An edit by the provider may have reset a choice, which an old report must not bring back.
@@ -26,7 +19,7 @@ export function startVisit(revision: number) {
     unsent,
     save: (events) => backlog.write(events.length > 0 ? { revision, events } : null),
     async send(events) {
-      const report: VisitReport = { sessionId, events };
+      const report: VisitReport = { sessionId: session.id, events };
       return (await post('/events', report, { keepalive: true })).status;
     },
   });
@@ -44,9 +37,12 @@ export function startVisit(revision: number) {
 
   const viewedLines = new Set<string>();
   return {
-    sessionId,
+    sessionId: session.id,
     /** Choices from an earlier load that the server may not have had when it drew this one. */
-    unsentChoices: unsent.filter((event) => event.type === 'selection_changed'),
+    missedChoices: [
+      ...session.missedChoices,
+      ...unsent.filter((event) => event.type === 'selection_changed'),
+    ],
     flush: outbox.flush,
     end: outbox.close,
     viewed: (lineId: string) => {
@@ -56,7 +52,9 @@ export function startVisit(revision: number) {
     },
     chose: (choice: Choice) => {
       opened();
-      outbox.add({ ...choice, type: 'selection_changed' });
+      const event = { ...choice, type: 'selection_changed' } as const;
+      session.remember(event);
+      outbox.add(event);
     },
   };
 }

@@ -1,0 +1,163 @@
+import { expect, line, test } from '../support/server';
+import { button, quantity, tick, total, watchFaults } from './client';
+
+const savedTotal = (provider, proposal) => expect.poll(async () => (await provider.reload(proposal)).total);
+
+test('the total follows each tick, with no connection needed', async ({ page, context, provider }) => {
+  const unticked = { preselected: false };
+  const proposal = await provider.shared({
+    lines: [line('Menu', '1000', unticked), line('Bar', '500', unticked)],
+  });
+  await page.goto(proposal.url);
+  await context.setOffline(true);
+  await tick(page, 'Menu').check();
+  await page.getByText('Bar', { exact: true }).tap();
+  await expect(total(page)).toHaveText('$1,740.00');
+  await tick(page, 'Bar').uncheck();
+  await expect(page.getByRole('status')).toHaveText('Total · MXN $1,160.00');
+});
+
+test('a required line stays ticked, at its quantity', async ({ page, provider }) => {
+  await page.goto(
+    (await provider.shared({ lines: [line('Menu', '100', { required: true, quantity: 10 })] })).url,
+  );
+  await tick(page, 'Menu').click({ force: true });
+  await expect(tick(page, 'Menu')).toBeChecked();
+  await expect(page.getByRole('spinbutton')).toHaveCount(0);
+  await expect(total(page)).toHaveText('$1,160.00');
+});
+
+test('a quantity is stepped or typed, and held to its range', async ({ page, provider }) => {
+  const lines = [line('Bar', '10', { quantity: 50, minQuantity: 50, maxQuantity: 200 })];
+  await page.goto((await provider.shared({ lines, taxRate: null })).url);
+  const field = quantity(page, 'Bar');
+  await expect(button(page, 'Decrease Bar')).toBeDisabled();
+  await button(page, 'Increase Bar').tap();
+  await expect(total(page)).toHaveText('$510.00');
+
+  await field.focus();
+  await page.keyboard.type('150');
+  await expect(total(page)).toHaveText('$1,500.00');
+
+  for (const [typed, kept, amount] of [
+    ['', '150', '$1,500.00'],
+    ['999', '200', '$2,000.00'],
+    ['-3', '50', '$500.00'],
+    ['60.7', '60', '$600.00'],
+  ]) {
+    await field.fill(typed);
+    await field.blur();
+    await expect(field).toHaveValue(kept);
+    await expect(total(page)).toHaveText(amount);
+  }
+});
+
+test('a group always has exactly one choice, and discount and deposit follow it', async ({
+  page,
+  provider,
+}) => {
+  const proposal = await provider.shared({
+    discountRate: '0.1',
+    depositRate: '0.5',
+    lines: [
+      line('Basic', '1000', { groupName: 'Package' }),
+      line('Album', '500', { preselected: false }),
+      line('Premium', '3000', { groupName: 'Package', preselected: false }),
+    ],
+  });
+  await page.goto(proposal.url);
+  const option = (name) =>
+    page.getByRole('group', { name: 'Package' }).getByRole('radio', { name, exact: true });
+  await option('Basic').click();
+  await expect(option('Basic')).toBeChecked();
+  await page.keyboard.press('ArrowDown');
+  await expect(option('Premium')).toBeChecked();
+  await expect(page.getByRole('region', { name: 'Summary' }).getByRole('definition')).toHaveText([
+    '$3,000.00',
+    '−$300.00',
+    '$432.00',
+    '$3,132.00',
+    '$1,566.00',
+  ]);
+  await savedTotal(provider, proposal).toBe('3132.00');
+  const { items } = await provider.get(`/proposals/${proposal.id}/events`);
+  expect(items.filter((event) => event.change).map((event) => event.lineName)).toEqual(['Premium']);
+});
+
+for (const [currency, taxRate, prices, expected] of [
+  ['MXN', '0.16', ['100.03', '100.03', '100.03'], '348.10'],
+  ['MXN', '0.075', ['1003'], '1,078.23'],
+  ['CLP', '0.19', ['45990'], '54,728'],
+]) {
+  test(`the page rounds ${currency} at ${taxRate} as the server does`, async ({ page, server }) => {
+    const provider = await server.signUp({ currency, taxRate });
+    const proposal = await provider.shared({
+      lines: prices.map((price) => line('Item', price, { preselected: false })),
+    });
+    await page.goto(proposal.url);
+    for (const box of await tick(page, 'Item').all()) await box.check();
+    await expect(total(page)).toHaveText(`$${expected}`);
+    await savedTotal(provider, proposal).toBe(expected.replace(',', ''));
+  });
+}
+
+test('a choice that would pass the largest total is refused with a message', async ({ page, provider }) => {
+  const lines = [
+    line('Tower', '999999999'),
+    line('Bridge', '999999999', { quantity: 1000, preselected: false }),
+  ];
+  await page.goto((await provider.shared({ lines, taxRate: null })).url);
+  await tick(page, 'Bridge').click();
+  await expect(page.getByRole('alert')).toHaveText('A total can be at most 999,999,999,999.99');
+  await expect(tick(page, 'Bridge')).not.toBeChecked();
+  await quantity(page, 'Tower').fill('9999');
+  await expect(quantity(page, 'Tower')).toHaveValue('1');
+  await expect(total(page)).toHaveText('$999,999,999.00');
+});
+
+test('choices made before the script arrives count', async ({ page, provider }) => {
+  const proposal = await provider.shared();
+  const faults = watchFaults(page);
+  let script;
+  await page.route(proposal.url, async (route) => {
+    const response = await route.fetch();
+    const [firstPart, rest] = (await response.text()).split('<script>');
+    script = rest.split('</script>')[0];
+    await route.fulfill({ response, body: firstPart });
+  });
+  await page.goto(proposal.url);
+  await tick(page, 'Bar').uncheck();
+  await quantity(page, 'Menu').fill('3');
+  await page.addScriptTag({ content: script });
+
+  await expect(total(page)).toHaveText('$3,480.00');
+  await expect(tick(page, 'Bar')).not.toBeChecked();
+  await savedTotal(provider, proposal).toBe('3480.00');
+  expect(faults).toEqual([]);
+});
+
+test('choices are still there after a quick reload, after Back and in another browser', async ({
+  page,
+  browser,
+  server,
+  provider,
+}) => {
+  const proposal = await provider.shared();
+  await page.goto(proposal.url);
+  await tick(page, 'Bar').uncheck();
+  await page.reload();
+  await expect(total(page)).toHaveText('$1,160.00');
+
+  await button(page, 'Increase Menu').click();
+  await savedTotal(provider, proposal).toBe('2320.00');
+  await page.goto(`${server.url}/health`);
+  await page.goBack();
+  const elsewhere = await browser.newPage();
+  await elsewhere.goto(proposal.url);
+  for (const each of [page, elsewhere]) {
+    await expect(tick(each, 'Bar')).not.toBeChecked();
+    await expect(quantity(each, 'Menu')).toHaveValue('2');
+    await expect(total(each)).toHaveText('$2,320.00');
+  }
+  await elsewhere.close();
+});

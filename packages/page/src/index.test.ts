@@ -1,0 +1,134 @@
+import { createHash } from 'node:crypto';
+import { brotliCompressSync, constants } from 'node:zlib';
+import { chosenLines, lineTotal, totalsOf } from '@sales-proposal/core';
+import { aLine, NOW, SEEDED } from '@sales-proposal/core/testing';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { renderNoticePage, renderPreviewPage, renderProposalPage, renderSignedPage } from '.';
+import { contentSecurityPolicy } from './policy';
+import { aBrand, aPublicProposal, LINK } from './testing/samples';
+
+const proposalPage = (fields = {}, brand = {}, link = {}) =>
+  renderProposalPage({ brand: aBrand(brand), proposal: aPublicProposal(fields), ...LINK, ...link });
+
+function signedPage(fields = {}) {
+  const { lines, ...terms } = aPublicProposal(fields);
+  const signed = {
+    signerName: 'Hacienda Norte',
+    signedAt: NOW,
+    agreement: { ...terms, ...totalsOf({ ...terms, lines }), businessName: 'Cocina del Sol' },
+    selectedLinesJson: chosenLines(lines).map((line) => ({ ...line, lineTotal: lineTotal(line, 'MXN') })),
+  };
+  return renderSignedPage({ brand: aBrand(), signed, ...LINK });
+}
+
+const withoutCode = (html) => html.replace(/<(script|style)\b.*?<\/\1>/gs, '');
+const textOf = (html) => withoutCode(html).replace(/(<[^>]*>|\s)+/g, ' ');
+
+describe('the proposal page', () => {
+  it('shows a ledger that adds up before any script runs', () => {
+    const lines = [aLine({ unitPrice: '1000.00', quantity: 2 }), aLine({ preselected: false })];
+    expect(
+      textOf(proposalPage({ lines, taxRate: '0.16', discountRate: '0.1', depositRate: '0.5' })),
+    ).toContain(
+      'Subtotal $2,000.00 Discount 10% −$200.00 IVA 16% $288.00 Total · MXN $2,088.00 Deposit 50% $1,044.00',
+    );
+  });
+
+  it('speaks Spanish, dates and included tax too', () => {
+    const html = proposalPage({ locale: 'es-MX', taxIncluded: true, eventDate: '2027-03-20' });
+    expect(html).toContain('<html lang="es-MX">');
+    expect(textOf(html)).toMatch(/20 de marzo de 2027.*IVA incluido.*Autorizar/);
+  });
+
+  it('puts the terms above the signature', () => {
+    expect(textOf(proposalPage({ terms: 'Half in advance.' }))).toMatch(/Terms Half in advance\..*Signature/);
+  });
+
+  it('previews in a chat with the business, title and logo, and no price or client', () => {
+    const previewImageUrl = 'https://example.com/i/logo.jpg';
+    const tags = proposalPage({}, {}, { previewImageUrl })
+      .match(/<meta property="og:[^>]*>/g)
+      .join('');
+    expect(tags).toContain('"og:title" content="Garden wedding · Banquetes del Sol"');
+    expect(tags).toContain(`"og:image" content="${previewImageUrl}"`);
+    expect(tags).not.toMatch(/485|Hacienda/);
+    expect(proposalPage()).not.toContain('og:image');
+  });
+
+  it.each([
+    [{ contactPhone: '+52 442 123 4567' }, ['https://wa.me/524421234567', 'tel:+524421234567']],
+    [{ contactPhone: '+52 442 123 4567', contactWhatsApp: false }, ['tel:+524421234567']],
+    [{ contactPhone: '442 123 4567' }, ['tel:4421234567']],
+    [{ contactEmail: 'hola?cc=x@example.com' }, ['mailto:hola%3Fcc%3Dx@example.com']],
+    [{}, []],
+  ])('links the contact details %j', (brand, links) => {
+    const found = [...withoutCode(proposalPage({}, brand)).matchAll(/<a [^>]*href="([^#"]+)"/g)];
+    expect(found.map(([, href]) => href)).toEqual(links);
+  });
+
+  it('sends each long text once', () => {
+    const lines = [aLine({ descriptionSnapshot: 'Served warm' })];
+    const html = proposalPage({ lines, notes: 'Gate two', terms: 'Half in advance' });
+    expect(html.match(/Served warm|Gate two|Half in advance/g)).toHaveLength(3);
+  });
+
+  it.each([
+    [10, 30_000],
+    [100, 40_000],
+  ])('with %i described lines stays under %i bytes as served', (count, budget) => {
+    const words = (n) =>
+      fc.array(fc.lorem({ maxCount: 1 }), { minLength: n, maxLength: n }).map((all) => all.join(' '));
+    const anyLine = fc.record({
+      nameSnapshot: words(3),
+      descriptionSnapshot: words(20),
+      unitPrice: fc.nat(99_999).map((pesos) => `${pesos}.00`),
+      quantity: fc.integer({ min: 1, max: 200 }),
+    });
+    const lines = fc
+      .sample(anyLine, { ...SEEDED, numRuns: count, unbiased: true })
+      .map((fields) => aLine(fields));
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 5 };
+    expect(brotliCompressSync(proposalPage({ lines, locale: 'es-MX' }), { params }).length).toBeLessThan(
+      budget,
+    );
+  });
+});
+
+it("records the signing in the proposal's time zone, under the business name of that day", () => {
+  const text = textOf(signedPage({ lines: [aLine({ quantity: 120, unitLabel: 'per guest' })] }));
+  expect(text).toContain('Three-course menu $58,200.00 120 × $485.00 per guest');
+  expect(text).toMatch(
+    /Issued by Cocina del Sol Signed by Hacienda Norte Signed on January 7, 2027.*12:00 PM/,
+  );
+});
+
+it('previews a draft that has no title, client or lines yet', () => {
+  const proposal = aPublicProposal({ title: '', clientName: '', lines: [] });
+  expect(textOf(renderPreviewPage({ brand: aBrand(), proposal }))).toMatch(
+    /Proposal Valid until.*No services yet.*\$0\.00/,
+  );
+});
+
+it('says in both languages that a proposal is gone, but not when the server merely failed', () => {
+  expect(textOf(renderNoticePage('unavailable'))).toMatch(
+    /Esta propuesta ya no está disponible.*This proposal is no longer available/,
+  );
+  expect(textOf(renderNoticePage('retry'))).toMatch(/vuelve a cargarla.*reload it/);
+  expect(renderNoticePage('retry')).not.toContain('no longer');
+});
+
+it.each([
+  ['proposal', proposalPage(), aBrand()],
+  ['signed', signedPage(), aBrand()],
+  ['notice', renderNoticePage('retry'), null],
+])('allows the %s page its own code by hash alone', (_kind, html, brand) => {
+  const policy = contentSecurityPolicy(brand);
+  const blocks = [...html.matchAll(/<(script|style)>(.*?)<\/\1>/gs)];
+  expect(blocks).not.toHaveLength(0);
+  for (const [, , code] of blocks)
+    expect(policy).toContain(createHash('sha256').update(code).digest('base64'));
+  expect(policy).toMatch(/^default-src 'none';.*frame-ancestors 'none'/);
+  expect(policy).not.toContain('unsafe');
+  expect(withoutCode(html)).not.toMatch(/ (style|on\w+)=/);
+});

@@ -22,7 +22,7 @@ const formatChangedDate = (date: string, locale: string) =>
   new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
 
 export function LivePage({ data, visit, earlyChoices }: Props) {
-  const { proposal, overLimitLineId, controls: lines, replace } = useChoices(data.proposal, visit);
+  const { proposal, totals, overLimitLineId, controls: lines, replace } = useChoices(data.proposal, visit);
   const [dates, setDates] = useState(data.dates);
   const [changes, setChanges] = useState<Changes | null>(null);
   const [ending, setEnding] = useState<Outcome | null>(null);
@@ -51,5 +51,5 @@ export function LivePage({ data, visit, earlyChoices }: Props) {
 
   if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} />;
   if (ending) return <Unavailable words={data.words} />;
-  return <ProposalView {...page} controls={{ lines, sign, changes, overLimitLineId }} />;
+  return <ProposalView {...page} totals={totals} controls={{ lines, sign, changes, overLimitLineId }} />;
 }

@@ -5,14 +5,14 @@ import type { Visit } from './tracking/visit';
 
 /** The proposal with the client's choices, and the controls that change them. */
 export function useChoices(initial: PublicProposal, visit: Visit | null) {
-  const [proposal, setProposal] = useState(initial);
+  const [shown, setShown] = useState(() => ({ proposal: initial, totals: totalsOf(initial) }));
   const [overLimitLineId, setOverLimitLineId] = useState<string | null>(null);
   // The controls read from here and so never change, which lets untouched rows skip drawing.
   const latest = useRef(initial);
 
-  function replace(next: PublicProposal) {
+  function replace(next: PublicProposal, totals = totalsOf(next)) {
     latest.current = next;
-    setProposal(next);
+    setShown({ proposal: next, totals });
     setOverLimitLineId(null);
   }
 
@@ -22,11 +22,12 @@ export function useChoices(initial: PublicProposal, visit: Visit | null) {
         const lines = choose(latest.current.lines, choice);
         if (!lines) return false;
         const next = { ...latest.current, lines };
-        if (exceedsTotalLimit(totalsOf(next))) {
+        const totals = totalsOf(next);
+        if (exceedsTotalLimit(totals)) {
           setOverLimitLineId(choice.lineId);
           return false;
         }
-        replace(next);
+        replace(next, totals);
         visit?.chose(choice);
         return true;
       },
@@ -35,5 +36,5 @@ export function useChoices(initial: PublicProposal, visit: Visit | null) {
     [visit],
   );
 
-  return { proposal, overLimitLineId, controls, replace };
+  return { ...shown, overLimitLineId, controls, replace };
 }

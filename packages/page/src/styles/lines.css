@@ -3,6 +3,23 @@
   border-bottom: 1px solid var(--hairline);
 }
 
+/*
+ * In a long list the rows out of view are not laid out or painted, so a tap costs what it does in a short one.
+ * Their heights are guesses until then, which only a browser that anchors the scroll can hide.
+ */
+@supports (overflow-anchor: auto) {
+  @media screen {
+    .lines > .line:nth-child(n + 12) {
+      /* Room for a focus ring, which would otherwise be clipped. */
+      margin: 0 -4px;
+      padding-inline: 4px;
+      content-visibility: auto;
+      contain-intrinsic-size: 1px 5rem;
+      contain-intrinsic-height: auto 5rem;
+    }
+  }
+}
+
 .lines .line > :not(.line-head) {
   margin-left: 38px;
 }
@@ -27,8 +44,11 @@
   word-break: normal;
 }
 
-.bounds {
+.bounds,
+.line .badge {
   display: block;
+  width: fit-content;
+  margin: 0;
 }
 
 .line-head {

@@ -1,4 +1,4 @@
-import { totalsOf } from '@sales-proposal/core';
+import type { Totals } from '@sales-proposal/core';
 import { type PageData, SIGN_FORM_ID } from '../page-data';
 import type { Controls } from './controls';
 import { Hero } from './hero';
@@ -8,14 +8,12 @@ import { NotesAndTerms } from './notes-and-terms';
 import { SignForm } from './sign-form';
 import { Total } from './total';
 
-export function ProposalView({
-  proposal,
-  dates,
-  words,
-  isPreview,
-  controls,
-}: PageData & { controls?: Controls }) {
-  const totals = totalsOf(proposal);
+interface Props extends PageData {
+  totals: Totals;
+  controls?: Controls;
+}
+
+export function ProposalView({ proposal, totals, dates, words, isPreview, controls }: Props) {
   return (
     <>
       <Hero project={proposal} dates={dates} words={words} />

@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -14,6 +15,7 @@ import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
 import { handleBodies } from './http/bodies';
 import { sendError } from './http/errors';
+import { logger } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
 import { priceListRoutes } from './price-lists/routes';
@@ -33,6 +35,7 @@ const PRIVATE_ROUTES = [
   changeRoutes,
   dashboardRoutes,
 ];
+const RECEIVE_REQUEST_MS = 120_000;
 const SWEEP_EVERY_MS = 3_600_000;
 
 export interface ServerOptions {
@@ -46,17 +49,27 @@ export interface ServerOptions {
 
 export async function buildServer({ db, settings, webAppDir, clock = Date.now }: ServerOptions) {
   const server = Fastify({
-    logger: { level: 'warn' },
+    logger,
+    requestTimeout: RECEIVE_REQUEST_MS,
+    // While the server stops, a request on an open connection is still answered.
+    return503OnClosing: false,
+    // A link with text pasted after it reaches its route, and gets the same page as any unknown link.
+    routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: (error, request, reply) => void sendError(error, request, reply),
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Remembered, since a server that is stopping no longer has an address.
+  let ownOrigin = '';
+  server.server.once('listening', () => {
+    ownOrigin = server.listeningOrigin.replace(/0\.0\.0\.0|\[::\]/, '127.0.0.1');
+  });
   const context: Context = {
     db,
     settings,
     now: () => toInstant(clock()),
-    publicUrl: () => settings.publicUrl ?? server.listeningOrigin.replace(/0\.0\.0\.0|\[::\]/, '127.0.0.1'),
+    publicUrl: () => settings.publicUrl ?? ownOrigin,
     ...(await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow()),
   };
 

@@ -17,7 +17,7 @@ export const signInRoutes: Routes = (server, context) => {
   server.post(
     '/auth/signin',
     { config: RATE_LIMITS.signIn, schema: { summary: 'Start a session', body: signInSchema, response } },
-    (request) => signIn(context, request.body),
+    (request) => signIn(context, request.body, request.ip),
   );
 };
 

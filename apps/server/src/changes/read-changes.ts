@@ -8,6 +8,7 @@ import { loadProvider } from '../provider/store';
 import { toService } from '../services/store';
 
 const PAGE_SIZE = 250;
+const NO_CHANGES = { reset: false, remaining: 0, provider: null, services: [], proposals: [], deleted: [] };
 type FeedTable = 'services' | 'proposals' | 'deletions';
 
 const between =
@@ -39,29 +40,45 @@ async function pageEnd({ db, providerId }: ProviderContext, after: number, head:
 }
 
 /** A cursor is "epoch.counter". Restoring a backup changes the epoch, which starts every phone afresh. */
-export async function readChanges(context: ProviderContext, since = ''): Promise<Changes> {
-  const { db, providerId } = context;
-  // The counter is read first. A row that changes after this moves beyond it, and comes with the next call.
-  const head = await db
+async function locate({ db, providerId }: ProviderContext, since: string) {
+  const {
+    changeCounter: head,
+    seq: brandSeq,
+    feedEpoch,
+  } = await db
     .selectFrom(['providers', 'installation'])
     .select(['changeCounter', 'seq', 'feedEpoch'])
     .where('id', '=', providerId)
     .executeTakeFirstOrThrow(() => new Refusal(401, 'unauthorised'));
-
   const [epoch, counter] = since.split('.');
-  const reset = epoch !== head.feedEpoch || Number(counter) > head.changeCounter;
-  const after = reset ? 0 : Number(counter);
-  const { upTo, remaining } = await pageEnd(context, after, head.changeCounter);
-  const page = { reset, cursor: `${head.feedEpoch}.${upTo}`, remaining, now: context.now() };
-  if (upTo === after) return { ...page, provider: null, services: [], proposals: [], deleted: [] };
+  const reset = epoch !== feedEpoch || Number(counter) > head;
+  return { reset, after: reset ? 0 : Number(counter), head, brandSeq, feedEpoch };
+}
 
+async function readPage(context: ProviderContext, since: string): Promise<Changes> {
+  const { db, providerId } = context;
+  const { reset, after, head, brandSeq, feedEpoch } = await locate(context, since);
+  const { upTo, remaining } = await pageEnd(context, after, head);
   const inPage = between(providerId, after, upTo);
   return {
-    ...page,
+    reset,
+    cursor: `${feedEpoch}.${upTo}`,
+    remaining,
+    now: context.now(),
     // The brand comes with the first page wherever it stands, since no screen can draw without it.
-    provider: head.seq > after ? await loadProvider(context) : null,
+    provider: brandSeq > after ? await loadProvider(context) : null,
     services: (await db.selectFrom('services').selectAll().where(inPage).execute()).map(toService),
     proposals: await loadProposals(context, (query) => query.where(inPage)),
     deleted: await db.selectFrom('deletions').select(['kind', 'id']).where(inPage).execute(),
   };
+}
+
+export async function readChanges(context: ProviderContext, since = ''): Promise<Changes> {
+  const { after, head } = await locate(context, since);
+  if (after === head) return { ...NO_CHANGES, cursor: since, now: context.now() };
+  // One snapshot: a row that changed between two of these reads would be missing from a feed that claims to be whole.
+  return context.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((db) => readPage({ ...context, db }, since));
 }

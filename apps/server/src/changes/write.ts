@@ -44,10 +44,9 @@ export function write<Result>(
   });
 }
 
-/** A signed-in provider's write. Repeated with the same Idempotency-Key, it gets the first reply. */
+export const writeAsProvider = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
+  write(request.account, () => new Refusal(401, 'unauthorised'), work);
+
+/** A signed-in provider's write that, repeated with the same Idempotency-Key, gets the first reply. */
 export const writeOnce = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
-  write(
-    request.account,
-    () => new Refusal(401, 'unauthorised'),
-    (current) => replayOr(current, request, () => work(current)),
-  );
+  writeAsProvider(request, (current) => replayOr(current, request, () => work(current)));

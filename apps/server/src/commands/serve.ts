@@ -1,10 +1,45 @@
+import { existsSync } from 'node:fs';
+import { isLocalAddress } from '@sales-proposal/core';
 import { buildServer } from '../build-server';
 import { openDatabase } from '../database/open';
+import type { Server } from '../http/routes';
+import { explain, OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 
-export async function serve(settings: Settings, webAppDir: string) {
+const STOP_DEADLINE_MS = 25_000;
+
+function listenFailure(error: NodeJS.ErrnoException, { host, port }: Settings) {
+  return error.code === 'EADDRINUSE'
+    ? new OperatorError(`Port ${port} is in use. Stop the program that has it, or set PORT to another.`)
+    : explain(
+        `Cannot listen on ${host}:${port}`,
+        error,
+        error.code === 'EACCES' ? 'Set PORT to 1024 or higher.' : 'Set HOST to an address of this machine.',
+      );
+}
+
+/** Takes no new connections, and finishes the requests under way. */
+async function stop(server: Server) {
+  // A kept-alive connection would otherwise hold the process long after its last reply.
+  setInterval(() => server.server.closeIdleConnections(), 100).unref();
+  setTimeout(() => server.server.closeAllConnections(), STOP_DEADLINE_MS).unref();
+  await server.close();
+}
+
+export async function serve(settings: Settings, builtAppDir: string) {
+  const webAppDir = existsSync(builtAppDir) ? builtAppDir : undefined;
   const { server, context } = await buildServer({ db: await openDatabase(settings), settings, webAppDir });
-  await server.listen({ port: settings.port, host: settings.host });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
-  console.log(`The app is at ${context.publicUrl()}/app`);
+  await server.listen({ port: settings.port, host: settings.host }).catch(async (error: Error) => {
+    await server.close();
+    throw listenFailure(error, settings);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop(server));
+
+  const url = context.publicUrl();
+  if (settings.publicUrl) console.log(`Listening on ${server.listeningOrigin}`);
+  console.log(webAppDir ? `The app is at ${url}/app` : `The API is at ${url} (the browser app is not built)`);
+  if (isLocalAddress(url))
+    console.log(
+      'Clients elsewhere cannot open links to this address. Set PUBLIC_URL to one that they can reach.',
+    );
 }

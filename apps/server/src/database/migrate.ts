@@ -1,15 +1,19 @@
 import { type ColumnDataType, Migrator } from 'kysely';
+import { OperatorError } from '../operator-error';
 import { initial } from './migrations/001-initial';
 import type { Database } from './tables';
 
-/** Brings a database up to date. `binary` is the one column type that the two databases name differently. */
-export async function migrate(db: Database, binary: ColumnDataType): Promise<Database> {
+/** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
+export async function migrate(db: Database, binary: ColumnDataType) {
   const migrations = { '001-initial': initial(binary) };
-  const { error } = await new Migrator({
+  const result = await new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   }).migrateToLatest();
-  if (!error) return db;
+  if (!result.error) return;
   await db.destroy();
-  throw error as Error;
+  const error = result.error as Error;
+  throw /previously executed migration .* is missing/.test(error.message)
+    ? new OperatorError('The database was written by a newer version. Install that version or a later one.')
+    : error;
 }

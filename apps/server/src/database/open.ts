@@ -1,35 +1,42 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { explain, OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import { migrate } from './migrate';
 import type { Database } from './tables';
 
 export const sqliteFile = ({ dataDir }: Settings) => join(dataDir, 'proposals.sqlite');
 
-export async function openSqlite(file: string): Promise<Database> {
-  const { default: Sqlite } = await import('better-sqlite3');
-  const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
-  // A signature that was acknowledged must survive a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  database.pragma('secure_delete = ON');
-  return migrate(new Kysely({ dialect: new SqliteDialect({ database }) }), 'blob');
+/** For commands that, run in the wrong folder, must not start an empty installation there. */
+export function existingSqliteFile(settings: Settings) {
+  if (existsSync(sqliteFile(settings))) return sqliteFile(settings);
+  throw new OperatorError(
+    `There is no database in ${settings.dataDir}. Set DATA_DIR to the server's folder.`,
+  );
 }
 
-async function openPostgres(connectionString: string): Promise<Database> {
-  const { default: pg } = await import('pg');
-  // Every bigint column holds a safe integer. Sums, which may not, are cast to text in their queries.
-  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  // An idle connection that breaks is replaced at the next query. Unheard, its error would end the process.
-  pool.on('error', () => {});
-  return migrate(new Kysely({ dialect: new PostgresDialect({ pool }) }), 'bytea');
-}
+export const openSqlite = async (file: string) => (await import('./sqlite')).connectSqlite(file);
 
-export function openDatabase(settings: Settings): Promise<Database> {
-  if (settings.databaseUrl) return openPostgres(settings.databaseUrl);
-  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-  return openSqlite(sqliteFile(settings));
+/** Opens the database and brings it up to date. Only the driver in use is loaded. */
+export async function openDatabase(settings: Settings): Promise<Database> {
+  const file = sqliteFile(settings);
+  try {
+    if (settings.databaseUrl) return await (await import('./postgres')).connectPostgres(settings.databaseUrl);
+    mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+    return await openSqlite(file);
+  } catch (error) {
+    if (settings.databaseUrl)
+      throw explain(
+        'Cannot use PostgreSQL',
+        error,
+        'Check that it is running and that DATABASE_URL is right.',
+      );
+    const isDamaged = /^SQLITE_(CORRUPT|NOTADB)/.test((error as NodeJS.ErrnoException).code ?? '');
+    throw explain(
+      `Cannot open ${file}`,
+      error,
+      isDamaged
+        ? 'Set DATA_DIR to a new folder and restore a backup there.'
+        : 'Set DATA_DIR to a writable folder.',
+    );
+  }
 }

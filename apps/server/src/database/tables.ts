@@ -48,6 +48,7 @@ export interface Tables {
     };
   accounts: Owned & { id: string; email: string; passwordHash: string };
   sessions: Owned & { tokenHash: string; expiresAt: Instant };
+  guesses: { account: string; address: string; tries: number; expiresAt: Instant };
   images: Owned & { file: string; bytes: Buffer };
   services: Row<Service> & InFeed;
   proposals: Row<Omit<Proposal, 'status' | 'url' | 'authorisation'>> & ReturnType<typeof tallyFacts> & InFeed;

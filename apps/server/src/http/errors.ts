@@ -8,6 +8,7 @@ import {
 } from '@sales-proposal/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { isDatabaseAway } from '../database/outage';
 import { sendNotice } from '../public/notice';
 import { Refusal } from './refusal';
 import { localeOf } from './routes';
@@ -17,7 +18,6 @@ const CLIENT_ERRORS: Record<number, ProblemCode> = {
   415: 'unsupported_type',
   429: 'rate_limited',
 };
-const DATABASE_AWAY = /^(ECONN|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|EPIPE|SQLITE_BUSY|08|53|57P)/;
 const MAX_FIELDS_REPORTED = 50;
 
 declare module 'fastify' {
@@ -33,13 +33,11 @@ function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (statusCode === 413) return new Refusal(413, request.routeOptions.config.tooLarge ?? 'too_large');
   if (statusCode < 500) return new Refusal(statusCode, CLIENT_ERRORS[statusCode] ?? 'malformed');
 
-  // Only the route's pattern and the stack are logged: addresses hold link tokens, and driver errors hold row values.
-  request.log.error(
-    { route: request.routeOptions.url, code: error.code, stack: error.stack },
-    'Request failed',
-  );
-  const away = DATABASE_AWAY.test(error.code) || /connect/i.test(error.message);
-  return away ? new Refusal(503, 'database_away') : new Refusal(500, 'server_error');
+  const refusal = isDatabaseAway(error)
+    ? new Refusal(503, 'database_away')
+    : new Refusal(500, 'server_error');
+  request.log.error({ req: request, err: error }, refusal.code);
+  return refusal;
 }
 
 function invalidBody(fields: Record<string, string>, locale: Locale): ErrorBody {
@@ -62,7 +60,9 @@ export function sendError(
   }
 
   const { status, code, details } = asRefusal(error, request);
-  if (request.headers.accept?.includes('text/html')) return sendNotice(reply, status);
+  reply.headers(details.headers ?? {});
+  if (request.method === 'GET' && request.headers.accept?.includes('text/html'))
+    return sendNotice(reply, status);
   const fields = details.fields && describeFields(details.fields, locale);
   const body =
     fields && code === 'invalid'

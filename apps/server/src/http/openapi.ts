@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { errorSchema, proposalSchema, providerSchema, serviceSchema } from '@sales-proposal/core';
 import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../../package.json';
+import manifest from '../../../../package.json' with { type: 'json' };
 import type { Server } from './routes';
 
 const schemaRegistry = z
@@ -18,7 +18,7 @@ export async function publishOpenApi(server: Server) {
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'API', version },
+      info: { title: 'API', version: manifest.version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (route) =>

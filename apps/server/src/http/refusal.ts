@@ -5,7 +5,7 @@ export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly code: ProblemCode,
-    readonly details: { fields?: FieldProblems; body?: object } = {},
+    readonly details: { fields?: FieldProblems; body?: object; headers?: Record<string, number> } = {},
   ) {
     super(code);
   }

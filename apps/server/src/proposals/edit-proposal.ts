@@ -3,6 +3,7 @@ import {
   contentOf,
   type EditBase,
   editRefusal,
+  exceedsTotalLimit,
   type ProposalInput,
   sharingProblems,
 } from '@sales-proposal/core';
@@ -23,8 +24,8 @@ export async function editProposal(
 
   const content = mergeInput(contentOf(current), input);
   if (current.sentAt) refuseProblems(sharingProblems(content, write.now()));
-  return saveProposal(write, {
-    ...applyContent(current, content, write.now()),
-    revision: current.revision + 1,
-  });
+  const edited = applyContent(current, content, write.now());
+  // The client's stored quantities, at the new prices, may pass the limit where the provider's own do not.
+  if (exceedsTotalLimit(edited)) refuseProblems({ lines: 'total_too_large' });
+  return saveProposal(write, { ...edited, revision: current.revision + 1 });
 }

@@ -6,7 +6,7 @@ import {
   viewEventSchema,
 } from '@sales-proposal/core';
 import { z } from 'zod';
-import { writeOnce } from '../changes/write';
+import { writeAsProvider, writeOnce } from '../changes/write';
 import { idParams as params, noContent, type Routes } from '../http/routes';
 import { issueOwnerLink } from '../public/owner-visits';
 import { createProposal } from './create-proposal';
@@ -77,7 +77,7 @@ export const proposalRoutes: Routes = (server) => {
         response: { 200: z.object({ url: z.string() }) },
       },
     },
-    (request) => issueOwnerLink(request.account, request.params.id),
+    (request) => writeAsProvider(request, (write) => issueOwnerLink(write, request.params.id)),
   );
 
   server.get(

@@ -1,7 +1,6 @@
 import { LIMITS, LOGO_BACKINGS, LOGO_SAMPLE_SIDE, logoBacking, type LogoShape } from '@sales-proposal/core';
 import { Refusal } from '../http/refusal';
 
-const ACCEPTED_LOADERS = ['Png', 'Jpeg', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`);
 /** Chat apps want a link's picture at least 300 px wide and no wider than 4:1. A padded square suits any logo. */
 const PREVIEW_MARGIN = 44;
 
@@ -12,18 +11,10 @@ export interface PreparedLogo {
   linkPreview: Buffer;
 }
 
-/** Loaded at the first upload, since it would double the server's start-up time and memory. */
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: ACCEPTED_LOADERS });
-  return sharp;
-}
-
 /** Judges an upload by its bytes, and redraws it upright in sRGB at the standard size, with no metadata. */
 export async function prepareLogo(upload: Buffer): Promise<PreparedLogo> {
-  const sharp = await loadSharp();
+  // Loaded at the first upload, since it would double the server's start-up time and memory.
+  const { sharp } = await import('./sharp');
   const decode = async () =>
     sharp(upload, { limitInputPixels: LIMITS.logoPixels, autoOrient: true, failOn: 'error' })
       .resize(LIMITS.logoSide, LIMITS.logoSide, { fit: 'inside' })

@@ -1,5 +1,6 @@
 import { brandSchema, field, LIMITS, providerSchema } from '@sales-proposal/core';
 import { writeOnce } from '../changes/write';
+import { RATE_LIMITS } from '../http/rate-limits';
 import { refuseProblems } from '../http/refusal';
 import { fileBody, type Routes } from '../http/routes';
 import { prepareLogo } from './prepare-logo';
@@ -32,7 +33,7 @@ export const providerRoutes: Routes = (server) => {
     '/provider/logo',
     {
       bodyLimit: LIMITS.logoBytes,
-      config: { tooLarge: 'logo_too_large' },
+      config: { ...RATE_LIMITS.upload, tooLarge: 'logo_too_large' },
       schema: { summary: 'Replace the logo', ...fileBody, response },
     },
     async (request) => {

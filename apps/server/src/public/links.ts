@@ -18,6 +18,7 @@ export async function findLink({ db, now }: Context, token: string) {
     .innerJoin('providers', 'providers.id', 'proposals.providerId')
     .select(['proposals.id', 'providerId', 'proposals.seq', 'providers.seq as brandSeq'])
     .select(['expiresAt', 'sentAt', 'firstViewedAt', 'authorisedAt', 'cancelledAt'])
+    .select((query) => query.selectFrom('installation').select('feedEpoch').as('feedEpoch'))
     .where('publicToken', '=', token)
     .executeTakeFirst();
   return link && isReadable(statusAt(link, now())) ? link : undefined;

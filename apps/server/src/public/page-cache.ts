@@ -64,7 +64,8 @@ export function createPageCache(context: Context) {
     const link = await findLink(context, token);
     if (!link) return undefined;
     const key = `${token} ${encoding}`;
-    const version = `${link.seq} ${link.brandSeq}`;
+    // After a restore the counters repeat, with other contents.
+    const version = `${link.feedEpoch} ${link.seq} ${link.brandSeq}`;
     const cached = cache.get(key);
     if (cached?.version === version) return cached;
 

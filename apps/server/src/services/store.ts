@@ -1,4 +1,4 @@
-import { type Service, SORT_ORDER_STEP } from '@sales-proposal/core';
+import { LAST_SORT_ORDER, type Service, SORT_ORDER_STEP } from '@sales-proposal/core';
 import { refuseMissing } from '../changes/deletions';
 import type { ProviderContext } from '../context';
 import { type Tables, toRow } from '../database/tables';
@@ -25,9 +25,10 @@ export async function findService(context: ProviderContext, id: string) {
 export const loadService = async (context: ProviderContext, id: string) =>
   (await findService(context, id)) ?? refuseMissing(context, 'service', id);
 
-export async function nextSortOrder(context: ProviderContext) {
+/** Gives the sort order of the first, second or later service added at the end of the catalogue. */
+export async function placesAtEnd(context: ProviderContext) {
   const last = await selectServices(context).orderBy('sortOrder', 'desc').limit(1).executeTakeFirst();
-  return (last?.sortOrder ?? 0) + SORT_ORDER_STEP;
+  return (place: number) => Math.min((last?.sortOrder ?? 0) + SORT_ORDER_STEP * place, LAST_SORT_ORDER);
 }
 
 /** Each service takes the next place in the feed, from `seq` on. */

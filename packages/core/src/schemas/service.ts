@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import * as field from './fields';
 
+export const LAST_SORT_ORDER = 1e15;
+
 export const serviceContentSchema = z.object({
   name: field.text(LIMITS.name).min(1),
   description: field.optionalText(LIMITS.description),
@@ -12,7 +14,7 @@ export const serviceContentSchema = z.object({
   quantityFixed: z.boolean().describe('Clients cannot change the quantity.'),
   minQuantity: field.quantity.nullable(),
   archived: z.boolean(),
-  sortOrder: z.int().min(-1e15).max(1e15),
+  sortOrder: z.int().min(-LAST_SORT_ORDER).max(LAST_SORT_ORDER),
 });
 export type ServiceContent = z.infer<typeof serviceContentSchema>;
 

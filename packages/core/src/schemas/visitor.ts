@@ -30,15 +30,21 @@ const point = z.tuple([
   z.number().min(0).max(SIGNATURE_BOX.height),
 ]);
 
+// The points are counted before each is checked, so that a huge signature is refused quickly.
+const strokes = z.preprocess(
+  (value, context) => {
+    if (Array.isArray(value) && value.flat().length > LIMITS.signaturePoints)
+      context.addIssue({ code: 'custom', ...failsWith('too_large') });
+    return value;
+  },
+  z.array(z.array(point)).max(LIMITS.strokes).refine(hasStroke, failsWith('signature_missing')),
+);
+
 export const signingSchema = z.object({
   sessionId,
   signerName: field.text(LIMITS.name).min(SIGNER_NAME_MIN),
   signerEmail: field.email,
-  strokes: z
-    .array(z.array(point))
-    .max(LIMITS.strokes)
-    .refine((strokes) => strokes.flat().length <= LIMITS.signaturePoints, failsWith('too_large'))
-    .refine(hasStroke, failsWith('signature_missing')),
+  strokes,
   lines: z
     .array(z.object({ id: field.id, quantity: field.quantity }))
     .max(LIMITS.lines)

@@ -51,6 +51,12 @@ export const initial = (binary: ColumnDataType): Migration => ({
     await create('accounts', ['providerId'], owned, columns('text', 'id email passwordHash'));
     await index('accounts', 'email').unique().execute();
     await create('sessions', ['tokenHash'], owned, columns('text', 'tokenHash expiresAt'));
+    await create(
+      'guesses',
+      ['account', 'address'],
+      columns('text', 'account address expiresAt'),
+      columns('integer', 'tries'),
+    );
     await create('ownerTickets', ['tokenHash'], owned, columns('text', 'tokenHash publicToken expiresAt'));
     await create('images', ['file'], owned, columns('text', 'file'), columns(binary, 'bytes'));
     await create('replies', ['providerId', 'key'], owned, columns('text', 'key request expiresAt body'));

@@ -1,0 +1,37 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { migrate } from './migrate';
+import type { Database } from './tables';
+
+/** Kysely prepares each query anew, which costs more than running it. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 100_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => database.prepare(sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
+}
+
+export async function connectSqlite(file: string): Promise<Database> {
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  // A signature that was acknowledged must survive a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = ON');
+  const db: Database = new Kysely({ dialect: new SqliteDialect({ database: reusingStatements(database) }) });
+
+  // Kysely migrates SQLite outside a transaction, so a crash or a second process could leave half of the tables.
+  database.exec('begin immediate');
+  await migrate(db, 'blob');
+  database.exec('commit');
+  return db;
+}

@@ -1,10 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
+const SERVER = 'apps/server/src';
+/** Generous, since they only end a test that hangs, and must hold on a busy machine. */
+const serverTests = { include: [`${SERVER}/**/*.test.ts`], testTimeout: 180_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   test: {
+    // The tests mostly wait for other processes, so no core is kept spare.
+    maxWorkers: '100%',
     projects: [
       { test: { name: 'packages', include: ['packages/*/src/**/*.test.{ts,tsx}'], testTimeout: 30_000 } },
-      { test: { name: 'server', include: ['apps/server/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { ...serverTests, name: 'server', globalSetup: `${SERVER}/testing/setup-command.ts` } },
+      {
+        test: {
+          ...serverTests,
+          name: 'server-postgres',
+          globalSetup: [`${SERVER}/testing/setup-command.ts`, `${SERVER}/testing/setup-postgres.ts`],
+          // Reading a price list uses no database.
+          exclude: ['**/*.sqlite.test.ts', `${SERVER}/price-lists/*/**/*.test.ts`],
+        },
+      },
     ],
   },
 });

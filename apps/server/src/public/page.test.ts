@@ -14,15 +14,15 @@ it('answers unknown, unshared, cancelled, deleted and expired links with one and
   await provider.delete(`/proposals/${deleted.id}`);
   await provider.post(`/proposals/${cancelled.id}/cancel`);
   const pages = await Promise.all(
-    [{ publicToken: 'unknown' }, unshared, deleted, cancelled].map((proposal) =>
-      server.visit(proposal).page(),
+    [{ publicToken: 'unknown' }, { publicToken: 'x'.repeat(500) }, unshared, deleted, cancelled].map(
+      (proposal) => server.visit(proposal).page(),
     ),
   );
   server.clock.advanceDays(17);
   pages.push(await server.visit(expired).page());
 
   expect(pages[0].body).toContain('This proposal is no longer available');
-  expect(pages.map(({ status, body }) => [status, body])).toEqual(Array(5).fill([410, pages[0].body]));
+  expect(pages.map(({ status, body }) => [status, body])).toEqual(Array(6).fill([410, pages[0].body]));
 });
 
 it('never serves a page from before an edit or a change of brand', async () => {

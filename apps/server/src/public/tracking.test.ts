@@ -89,3 +89,17 @@ describe('stays sent', () => {
     expect((await server.send('GET', late.url)).status).toBe(410);
   });
 });
+
+it('records nothing for a choice that changes nothing, or for a report that arrives twice', async () => {
+  const sent = await provider.shared({
+    lines: ['Basic', 'Plus', 'Premium'].map((name) => line(name, '10', { groupName: 'Package' })),
+  });
+  const [basic, plus, premium] = sent.lines.map(({ id }) => ({
+    type: 'selection_changed',
+    lineId: id,
+    selected: true,
+  }));
+  const visitor = server.visit(sent);
+  for (const events of [[basic], [plus, premium], [plus, premium], [plus]]) await visitor.report(events);
+  expect((await eventsOf(sent)).map((event) => event.lineName)).toEqual(['Plus', 'Premium', 'Plus']);
+});

@@ -18,9 +18,19 @@ function adjustableClock() {
     jumpTo,
     advanceDays: (days) => jumpTo(read() + days * 86_400_000),
     stopAt: (time) => void (read = () => new Date(time).getTime()),
+    tickFrom: (time) => void (read = () => time++),
     reset: () => jumpTo(Date.now()),
   };
 }
+
+/** Everyone who calls the server at `url`: a stranger, a new provider, one with a session, and a client. */
+export const clientsOf = (url) => ({
+  ...apiClient(url),
+  url,
+  signUp: (brand?) => signUpProvider(url, brand),
+  as: ({ token }) => apiClient(url, token),
+  visit: (proposal, sessionId?) => visitorOf(url, proposal, sessionId),
+});
 
 /** The real server on a free loopback port, with a database of its own. */
 export async function startTestServer({ environment = {}, webAppDir = undefined } = {}) {
@@ -36,12 +46,9 @@ export async function startTestServer({ environment = {}, webAppDir = undefined 
   const url = await server.listen({ port: 0, host: '127.0.0.1' });
 
   return {
-    ...apiClient(url),
-    url,
+    ...clientsOf(url),
     clock,
     context,
-    signUp: (brand?) => signUpProvider(url, brand),
-    visit: (proposal, sessionId?) => visitorOf(url, proposal, sessionId),
     async stop() {
       const closing = server.close();
       server.server.closeAllConnections();

@@ -2,6 +2,7 @@
 @import './parts.css';
 @import './brand.css';
 @import './lines.css';
+@import './line-controls.css';
 @import './summary.css';
 @import './sign.css';
 @import './record.css';

@@ -5,7 +5,6 @@ extend([a11y]);
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
-const OUTLINE = '#6B6B6B';
 /** WCAG's least contrast for the edge of a control. */
 const VISIBLE_EDGE = 3;
 
@@ -21,14 +20,17 @@ export interface Paint {
   fill: string;
   /** Black or white, whichever reads better on the fill. */
   text: string;
-  /** The fill itself, or grey when the fill is too pale to show on white. */
+  /** The fill itself, or a darker shade when the fill is too pale to show on white. */
   edge: string;
 }
+
+const edgeOf = (color: string): string =>
+  contrast(color, WHITE) >= VISIBLE_EDGE ? color : edgeOf(colord(color).darken(0.05).toHex());
 
 export const paintOf = (fill: string): Paint => ({
   fill,
   text: contrast(fill, WHITE) >= contrast(fill, BLACK) ? WHITE : BLACK,
-  edge: contrast(fill, WHITE) >= VISIBLE_EDGE ? fill : OUTLINE,
+  edge: edgeOf(fill),
 });
 
 export const LOGO_BACKINGS = { light: WHITE, dark: '#1A1A1A', none: 'transparent' } as const;

@@ -19,3 +19,6 @@ export function formatMoney(amount: Amount, currency: string): string {
 export const rateAsPercent = (rate: Rate) => new Big(rate).times(100).toFixed();
 
 export const formatRate = (rate: Rate) => `${rateAsPercent(rate)}%`;
+
+/** A statistic from 0 to 1 as a whole percentage. */
+export const formatShare = (share: number) => `${Math.round(share * 100)}%`;

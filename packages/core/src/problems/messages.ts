@@ -9,6 +9,7 @@ const MESSAGES = {
   text_too_short: ['Use at least {n} characters', 'Usa al menos {n} caracteres'],
   text_too_long: ['Use at most {n} characters', 'Usa máximo {n} caracteres'],
   text_unreadable: ['Remove the character that cannot be shown', 'Quita el carácter que no se puede mostrar'],
+  not_whole: ['Enter a whole number', 'Escribe un número entero'],
   number_too_small: ['Must be {n} or more', 'Debe ser {n} o más'],
   number_too_large: ['Must be {n} or less', 'Debe ser {n} o menos'],
   name_repeated: ['The same name appears twice', 'El mismo nombre aparece dos veces'],
@@ -226,6 +227,10 @@ const MESSAGES = {
   rate_limited: [
     'Too many attempts. Wait a minute and try again',
     'Demasiados intentos. Espera un minuto e inténtalo de nuevo',
+  ],
+  too_many_guesses: [
+    'Too many wrong passwords. Try again in 15 minutes',
+    'Demasiadas contraseñas incorrectas. Inténtalo de nuevo en 15 minutos',
   ],
   server_error: ['Something went wrong. Try again', 'Algo salió mal. Inténtalo de nuevo'],
   database_away: [

@@ -1,0 +1,20 @@
+import type { ErrorBody } from '@sales-proposal/core';
+
+/** A call that did not succeed. `status` is null when no answer came. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number | null,
+    readonly body: ErrorBody | null,
+    readonly timedOut = false,
+  ) {
+    super(body?.message ?? `Request failed: ${status ?? 'no answer'}`);
+  }
+
+  /** Set when our server said no, and would say so again. A proxy's or a Wi-Fi portal's answer does not count. */
+  get refusal() {
+    const { body, status } = this;
+    return body && status && status < 500 && ![401, 408, 429].includes(status) ? { ...body, status } : null;
+  }
+}
+
+export const isUnreachable = (error: unknown) => error instanceof ApiError && error.status === null;

@@ -1,0 +1,27 @@
+import type { Instant } from '@sales-proposal/core';
+import { insertRows, type Sql } from './database';
+
+export interface FeedState {
+  cursor: string;
+  /** When this phone last had everything. Null until its first sync ends. */
+  syncedAt: Instant | null;
+  /** The server's clock minus this phone's. */
+  clockOffset: number;
+}
+
+interface Settings {
+  feed: FeedState;
+  /** The logo at `url`, kept as a data URI. */
+  logo: { url: string; uri: string };
+}
+
+export async function readSetting<Name extends keyof Settings>(sql: Sql, name: Name) {
+  const [row] = await sql.all<{ value: string }>('SELECT value FROM settings WHERE name = ?', name);
+  return row && (JSON.parse(row.value) as Settings[Name]);
+}
+
+export const writeSetting = <Name extends keyof Settings>(sql: Sql, name: Name, value: Settings[Name]) =>
+  insertRows(sql, 'settings', [{ name, value }]);
+
+export const readFeedState = async (sql: Sql): Promise<FeedState> =>
+  (await readSetting(sql, 'feed')) ?? { cursor: '', syncedAt: null, clockOffset: 0 };

@@ -1,0 +1,32 @@
+import type { ErrorBody } from '@sales-proposal/core';
+import { t } from 'i18next';
+import { ApiError, isUnreachable } from '@/lib/api/api-error';
+
+/** A failure whose message is already meant for the provider. */
+export class ToldError extends Error {}
+
+export const describeRefusal = ({ message, fields }: ErrorBody) =>
+  fields ? [...new Set(Object.values(fields))].join('. ') : message;
+
+export function describeError(error: unknown): string {
+  if (error instanceof ToldError) return error.message;
+  if (!(error instanceof ApiError)) {
+    console.error(error);
+    return t('errors.unexpected');
+  }
+  if (error.body) return describeRefusal(error.body);
+  return t(error.timedOut ? 'errors.timedOut' : 'errors.unreachable');
+}
+
+/** Runs something that needs the server, and fails with `message` when there is no connection. */
+export const needingConnection = <Result>(message: string, work: Promise<Result>) =>
+  work.catch((error: unknown) => {
+    throw isUnreachable(error) ? new ToldError(message) : error;
+  });
+
+/** The server's message for each field that it refused. */
+export const refusedFields = (error: unknown) =>
+  (error instanceof ApiError ? error.body?.fields : undefined) ?? {};
+
+export const isWorthRetrying = (error: unknown) =>
+  !(error instanceof ApiError) || error.status === null || error.status >= 500;

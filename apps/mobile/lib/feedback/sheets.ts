@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { dismissToast } from './toasts';
+
+export interface OpenSheet {
+  id: number;
+  title: string;
+  /** The title is something that a user typed, so it keeps its case. */
+  titleIsTyped?: boolean;
+  /** A tall sheet has a fixed height, and its content scrolls by itself. */
+  tall?: boolean;
+  content: ReactNode;
+  dismiss: () => void;
+}
+
+export const useSheets = create<{ stack: OpenSheet[] }>(() => ({ stack: [] }));
+
+let opened = 0;
+
+/** Shows a bottom sheet. Gives what it was closed with, or undefined if it was dismissed. */
+export function showSheet<Result>(
+  options: Pick<OpenSheet, 'title' | 'titleIsTyped' | 'tall'>,
+  render: (close: (result?: Result) => void) => ReactNode,
+) {
+  return new Promise<Result | undefined>((resolve) => {
+    const id = ++opened;
+    const close = (result?: Result) => {
+      useSheets.setState(({ stack }) => ({ stack: stack.filter((sheet) => sheet.id !== id) }));
+      resolve(result);
+    };
+    Keyboard.dismiss();
+    dismissToast();
+    useSheets.setState(({ stack }) => ({
+      stack: [...stack, { ...options, id, content: render(close), dismiss: () => close() }],
+    }));
+  });
+}
+
+export const dismissSheets = () => useSheets.getState().stack.forEach((sheet) => sheet.dismiss());

@@ -1,0 +1,41 @@
+import type * as Native from './host';
+
+export const apiUrl = () => location.origin;
+
+/** The browser's SQLite needs a secure address, and serves one tab at a time. A later tab waits for its turn. */
+export const claimStorage: typeof Native.claimStorage = (onObstacle) =>
+  new Promise((claimed) => {
+    if (!isSecureContext) return onObstacle('insecure');
+    const waiting = setTimeout(() => onObstacle('otherTab'), 1000);
+    void navigator.locks.request('database', () => {
+      clearTimeout(waiting);
+      claimed();
+      return new Promise(() => {});
+    });
+  });
+
+/** Installs the service worker through which the app reopens offline, and tells when it has fetched a newer build. */
+export const watchForNewBuild: typeof Native.watchForNewBuild = (onReady) => {
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const { serviceWorker } = navigator;
+  if (serviceWorker.controller) serviceWorker.addEventListener('controllerchange', onReady);
+  // Offline this fails, and the worker from before carries on.
+  serviceWorker.register('/app/sw.js', { scope: '/app' }).catch(() => {});
+};
+
+export const declareLanguage: typeof Native.declareLanguage = (locale) => {
+  document.documentElement.lang = locale;
+};
+
+export const openAppSettings: typeof Native.openAppSettings = null;
+
+/** The tab is opened at once, since a browser blocks one that is opened long after the tap. */
+export const openInBrowser: typeof Native.openInBrowser = async (url) => {
+  const tab = open('about:blank');
+  try {
+    (tab ?? window).location.assign(await url);
+  } catch (error) {
+    tab?.close();
+    throw error;
+  }
+};

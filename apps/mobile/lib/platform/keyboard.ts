@@ -1,0 +1,6 @@
+export { BottomSheetTextInput as SheetTextInput } from '@gorhom/bottom-sheet';
+export {
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';

@@ -1,0 +1,75 @@
+import { type Proposal, type ProposalContent, statusAt } from '@sales-proposal/core';
+import { randomUUID } from 'expo-crypto';
+import { ApiError } from '@/lib/api/api-error';
+import { readEntries } from '@/lib/database/queue';
+import { readProposals, saveConfirmed } from '@/lib/database/records';
+import { type Change, proposalLabel } from '@/lib/sync/change';
+import { push } from '@/lib/sync/push';
+import type { Workspace } from '@/lib/workspace';
+
+/** The proposals that exist, in the order of `ids`, each with its status as of now. */
+export async function findProposals(
+  { read, providerId, now }: Workspace,
+  ids: string[],
+): Promise<Proposal[]> {
+  const found = new Map(
+    (await read((sql) => readProposals(sql, providerId, ids))).map((proposal) => [proposal.id, proposal]),
+  );
+  return ids
+    .flatMap((id) => found.get(id) ?? [])
+    .map((proposal) => ({ ...proposal, status: statusAt(proposal, now()) }));
+}
+
+const creation = (body: ProposalContent): Change => ({
+  kind: 'proposal',
+  action: 'create',
+  id: randomUUID(),
+  label: proposalLabel(body),
+  body,
+});
+const deletion = (draft: Proposal): Change => ({
+  kind: 'proposal',
+  action: 'delete',
+  id: draft.id,
+  label: proposalLabel(draft),
+});
+
+/** Adds a draft, in place of another if one is given, and gives its id. */
+export async function addDraft(workspace: Workspace, content: ProposalContent, replaced?: Proposal) {
+  const change = creation(content);
+  await workspace.queue(replaced ? [change, deletion(replaced)] : [change]);
+  return change.id;
+}
+
+export const deleteDraft = (workspace: Workspace, draft: Proposal) => workspace.queue([deletion(draft)]);
+
+function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel') {
+  return workspace.exchange.runExclusive(async () => {
+    const proposal = await workspace.api.move(id, move);
+    await workspace.write(async (transaction) => {
+      await saveConfirmed(transaction, 'proposal', [proposal]);
+      transaction.touch('proposal', [id]);
+    });
+    return proposal;
+  });
+}
+
+/** Needs a connection. The client must see what the provider sees, so waiting changes go first, and a refusal stops it. */
+export async function shareProposal(workspace: Workspace, id: string) {
+  const { providerId } = workspace;
+  const justRefused = await push(workspace, [providerId, id]);
+  const left = await workspace.read(async (sql) => [
+    ...(await readEntries(sql, 'provider')),
+    ...(await readEntries(sql, 'logo')),
+    ...(await readEntries(sql, 'proposal', [id])),
+  ]);
+  const refusal =
+    left.find((entry) => entry.refusal)?.refusal ?? justRefused.find(({ status }) => status === 409);
+  if (refusal) throw new ApiError(refusal.status, refusal);
+  return moveOnServer(workspace, id, 'share');
+}
+
+export async function cancelProposal(workspace: Workspace, id: string) {
+  await push(workspace, [id]);
+  return moveOnServer(workspace, id, 'cancel');
+}

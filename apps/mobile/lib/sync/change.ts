@@ -1,0 +1,55 @@
+import type {
+  Brand,
+  EditBase,
+  ErrorBody,
+  Instant,
+  LogoShape,
+  ProposalContent,
+  ServiceContent,
+} from '@sales-proposal/core';
+
+export interface Logo {
+  /** A data URI, so that it shows offline and inside the page's preview. */
+  uri: string;
+  shape: LogoShape;
+}
+
+/** One write that the provider made on this phone. `label` names its record in the list of waiting changes. */
+export type Change = { id: string; label: string } & (
+  | { kind: 'provider'; action: 'update'; body: Partial<Brand> }
+  | { kind: 'logo'; action: 'update'; body: Logo | null }
+  | { kind: 'service'; action: 'create'; body: ServiceContent }
+  | { kind: 'service'; action: 'update'; body: Partial<ServiceContent> }
+  | { kind: 'proposal'; action: 'create'; body: ProposalContent }
+  | { kind: 'proposal'; action: 'update'; body: ProposalContent; base: EditBase }
+  | { kind: 'service' | 'proposal'; action: 'delete' }
+);
+
+export type Refusal = ErrorBody & { status: number };
+
+/** A change in the queue. */
+export interface Entry {
+  position: number;
+  /** The idempotency key: the server answers a repeat with its first reply. */
+  key: string;
+  change: Change;
+  madeAt: Instant;
+  /** The feed's cursor when this was first sent. From then on the server may have it, so it is never altered. */
+  sentAtCursor: string | null;
+  refusal: Refusal | null;
+}
+
+/** Whether the server turned down what the change says, which an edit can mend, and not the change as such. */
+export const isFixable = ({ refusal }: Entry) =>
+  refusal !== null && refusal.status !== 404 && refusal.status !== 409;
+
+export const proposalLabel = (content: Pick<ProposalContent, 'title' | 'clientName'>) =>
+  content.title || content.clientName;
+
+/** One change with the effect of two to the same record, or null when together they come to nothing. */
+export function combine(earlier: Change, later: Change): Change | null {
+  if (later.action === 'delete') return earlier.action === 'create' ? null : later;
+  if (earlier.action === 'delete' || later.kind === 'logo') return later;
+  // The earlier one says whether the record is new and which revision the edit began from.
+  return { ...earlier, label: later.label, body: { ...earlier.body, ...later.body } } as Change;
+}

@@ -1,0 +1,80 @@
+import { toInstant } from '@sales-proposal/core';
+import { Mutex } from 'async-mutex';
+import type { Api } from '@/lib/api/api';
+import { openDatabase, type Sql } from '@/lib/database/database';
+import { enqueue } from '@/lib/database/queue';
+import { readProposals, type RecordKind } from '@/lib/database/records';
+import { readFeedState } from '@/lib/database/settings';
+import { saveSummaries } from '@/lib/database/summaries';
+import type { Change } from '@/lib/sync/change';
+
+/** The ids of the records that one transaction changed. `copied` holds drafts made to keep a conflicting edit. */
+export type Touched = Record<RecordKind | 'copied', string[]>;
+
+export interface Transaction extends Sql {
+  touch(kind: Change['kind'] | 'copied', ids: string[]): void;
+  /** Queues changes of one kind. The queue entry is the change, so neither can be saved without the other. */
+  queue(changes: Change[]): Promise<void>;
+}
+
+interface Options {
+  providerId: string;
+  api: Api;
+  /** Each account has a database of its own, so that another account on the phone never sees or sends its changes. */
+  databaseName?: string;
+  /** Called after each commit, so memory never shows what the disk does not hold. */
+  onCommit: (touched: Touched) => Promise<void>;
+}
+
+/** One signed-in account on this phone: its database, its server and its clock. */
+export async function openWorkspace({
+  providerId,
+  api,
+  databaseName = `${providerId}.db`,
+  onCommit,
+}: Options) {
+  const database = await openDatabase(databaseName);
+  const clock = { offset: (await database.read(readFeedState)).clockOffset };
+  /** The server's time as well as we know it. A phone with a wrong clock still dates and expires proposals rightly. */
+  const now = () => toInstant(Date.now() + clock.offset);
+
+  async function write<Result>(work: (transaction: Transaction) => Promise<Result>) {
+    const touched: Touched = { provider: [], service: [], proposal: [], copied: [] };
+    const touch: Transaction['touch'] = (kind, ids) => {
+      const list = kind === 'logo' ? 'provider' : kind;
+      touched[list] = [...new Set([...touched[list], ...ids])];
+    };
+
+    const result = await database.transaction(async (sql) => {
+      const queue = (changes: Change[]) => {
+        if (changes[0])
+          touch(
+            changes[0].kind,
+            changes.map((change) => change.id),
+          );
+        return enqueue(sql, changes, now());
+      };
+      const outcome = await work({ ...sql, touch, queue });
+      if (touched.proposal.length > 0)
+        await saveSummaries(sql, touched.proposal, await readProposals(sql, providerId, touched.proposal));
+      return outcome;
+    });
+    await onCommit(touched);
+    return result;
+  }
+
+  return {
+    providerId,
+    api,
+    clock,
+    now,
+    read: database.read,
+    write,
+    queue: (changes: Change[]) => write((transaction) => transaction.queue(changes)),
+    /** Held from a request until its reply is stored, so that an older reply never overwrites a newer one. */
+    exchange: new Mutex(),
+    close: database.close,
+  };
+}
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

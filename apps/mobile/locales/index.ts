@@ -1,0 +1,27 @@
+import type { Locale } from '@sales-proposal/core';
+import { ACCOUNT_TEXTS } from './account';
+import { BRAND_TEXTS } from './brand';
+import { CATALOGUE_TEXTS } from './catalogue';
+import { COMMON_TEXTS } from './common';
+import { DASHBOARD_TEXTS } from './dashboard';
+import { inLanguage, type Pairs } from './pair';
+import { PROPOSAL_TEXTS } from './proposal';
+import { WIZARD_TEXTS } from './wizard';
+
+export const ALL_TEXTS = {
+  ...COMMON_TEXTS,
+  ...ACCOUNT_TEXTS,
+  ...BRAND_TEXTS,
+  ...CATALOGUE_TEXTS,
+  ...WIZARD_TEXTS,
+  ...PROPOSAL_TEXTS,
+  ...DASHBOARD_TEXTS,
+};
+
+export type Texts = { [Group in keyof typeof ALL_TEXTS]: Record<keyof (typeof ALL_TEXTS)[Group], string> };
+
+const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To) =>
+  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
+
+export const textsIn = (locale: Locale) =>
+  mapValues(ALL_TEXTS as Pairs, (group) => mapValues(group, (pair) => inLanguage(pair, locale)));

@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const identifier = process.env.APP_ID ?? 'app.salesproposal.mobile';
+const backgroundColor = '#0A0A0A';
+const photosPermission = 'Choose your logo from your photos.';
+
+export default {
+  name: 'Proposals',
+  slug: 'sales-proposal',
+  scheme: 'sales-proposal',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: identifier, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: identifier,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  locales: {
+    en: { ios: { CFBundleDisplayName: 'Proposals', NSPhotoLibraryUsageDescription: photosPermission } },
+    es: {
+      ios: {
+        CFBundleDisplayName: 'Propuestas',
+        NSPhotoLibraryUsageDescription: 'Elige tu logo entre tus fotos.',
+      },
+      android: { app_name: 'Propuestas' },
+    },
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-sqlite',
+    ['expo-image-picker', { photosPermission, cameraPermission: false, microphonePermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-notifications', { icon: './assets/mark.png' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor }],
+  ],
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
+  extra: { apiUrl: process.env.API_URL },
+} satisfies ExpoConfig;

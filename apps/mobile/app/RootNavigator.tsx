@@ -1,0 +1,85 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePalette } from '@/hooks/use-palette';
+import { useAccount } from '@/stores/account';
+import { useSession } from '@/stores/session';
+import { ConnectingScreen } from './auth/ConnectingScreen';
+import { CredentialsScreen } from './auth/CredentialsScreen';
+import { WelcomeScreen } from './auth/WelcomeScreen';
+import { ImportScreen } from './catalogue/ImportScreen';
+import { ServiceEditorScreen } from './catalogue/ServiceEditorScreen';
+import { BrandScreen } from './onboarding/BrandScreen';
+import { StartersScreen } from './onboarding/StartersScreen';
+import { DetailScreen } from './proposal/DetailScreen';
+import { WizardScreen } from './proposal/WizardScreen';
+import { LINKING, type Routes } from './routes';
+import { InsightsScreen } from './tabs/InsightsScreen';
+import { TabNavigator } from './tabs/TabNavigator';
+
+const Stack = createStackNavigator<Routes>();
+
+/** The part of the app that the provider may see now, and the part that they came from. */
+function useStage() {
+  const signedIn = useSession((session) => session.email !== null);
+  const reached = useAccount(({ provider }) =>
+    !provider ? 'connecting' : provider.businessName ? 'ready' : 'brandSetup',
+  );
+  const stage = signedIn ? reached : 'signedOut';
+  const [stages, setStages] = useState<Record<'stage' | 'previous', typeof stage>>({
+    stage,
+    previous: stage,
+  });
+  if (stages.stage !== stage) setStages({ stage, previous: stages.stage });
+  return stages;
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { stage, previous } = useStage();
+  const still = useReducedMotion() || Platform.OS === 'web';
+
+  return (
+    <NavigationContainer
+      linking={Platform.OS === 'web' ? LINKING : undefined}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      theme={{
+        ...DefaultTheme,
+        dark: palette.dark,
+        colors: { ...DefaultTheme.colors, background: palette.page },
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: still ? 'none' : 'default' }}
+      >
+        {stage === 'signedOut' && (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="SignUp" component={CredentialsScreen} />
+            <Stack.Screen name="SignIn" component={CredentialsScreen} />
+          </>
+        )}
+        {stage === 'connecting' && <Stack.Screen name="Connecting" component={ConnectingScreen} />}
+        {stage === 'brandSetup' && <Stack.Screen name="BrandSetup" component={BrandScreen} />}
+        {stage === 'ready' && (
+          <>
+            <Stack.Screen name="Tabs">
+              {() => <TabNavigator firstTab={previous === 'brandSetup' ? 'Catalogue' : 'Dashboard'} />}
+            </Stack.Screen>
+            <Stack.Screen name="Brand" component={BrandScreen} />
+            <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+            <Stack.Screen name="Starters" component={StartersScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Wizard" component={WizardScreen} />
+            <Stack.Screen name="Detail" component={DetailScreen} />
+            <Stack.Screen name="Insights" component={InsightsScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,164 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS, type Service } from '@sales-proposal/core';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/routes';
+import { deleteAfterAsking, setArchived } from '@/components/catalogue/service-actions';
+import { UnitField } from '@/components/catalogue/UnitField';
+import { showMenu } from '@/components/sheets/menu';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { movesOnTo } from '@/components/ui/Field';
+import { FormField, PriceField } from '@/components/ui/FormField';
+import { FormSwitch } from '@/components/ui/FormSwitch';
+import { TopBar } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
+import { PillButton } from '@/components/ui/PillButton';
+import { ButtonPair } from '@/components/ui/ButtonPair';
+import { RowsCard } from '@/components/ui/Card';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useStack } from '@/hooks/use-stack';
+import { QUANTITY_RULES, serviceFormSchema, serviceFormValues } from '@/lib/catalogue/service-form';
+import { changedFields } from '@/lib/changed-fields';
+import { toast } from '@/lib/feedback/toasts';
+import { useProvider } from '@/stores/account';
+import { addServices, duplicateService, findService, updateServices } from '@/stores/catalogue';
+
+export function ServiceEditorScreen({ route }: ScreenProps<'ServiceEditor'>) {
+  const [added, setAdded] = useState(0);
+  const id = route.params?.id;
+  return <ServiceForm key={id ?? added} id={id} onAddAnother={() => setAdded(added + 1)} />;
+}
+
+function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { currency } = useProvider();
+  // As it was when the form opened, so that only the fields changed here are saved.
+  const [service] = useState(() => findService(id));
+  const { control, handleSubmit, setFocus, setValue, formState } = useForm({
+    resolver: zodResolver(serviceFormSchema(currency)),
+    defaultValues: serviceFormValues(service, currency),
+  });
+  const [required, quantityRule] = useWatch({ control, name: ['required', 'quantityRule'] });
+  const leave = useLeaveGuard(formState.isDirty);
+
+  const saveThen = (next: () => unknown) =>
+    handleSubmit(async (content) => {
+      if (!service) await addServices([content]);
+      else if (formState.isDirty) await updateServices([service], () => changedFields(service, content));
+      toast(t('service.saved'));
+      await next();
+    });
+
+  async function duplicate(original: Service) {
+    const copyId = await duplicateService(findService(original.id) ?? original);
+    toast(t('service.duplicated'));
+    navigation.navigate('ServiceEditor', { id: copyId });
+  }
+
+  const openMenu = (saved: Service) =>
+    showMenu({ title: saved.name, titleIsTyped: true }, [
+      { icon: 'copy', label: t('common.duplicate'), onPress: saveThen(() => duplicate(saved)) },
+      {
+        icon: 'archive',
+        label: t(saved.archived ? 'catalogue.restore' : 'catalogue.archive'),
+        onPress: saveThen(() => setArchived([saved], !saved.archived).then(leave)),
+      },
+      {
+        icon: 'trash-2',
+        label: t('common.delete'),
+        destructive: true,
+        onPress: async () => (await deleteAfterAsking(saved)) && leave(),
+      },
+    ]);
+
+  function chooseRule(rule: typeof quantityRule) {
+    setValue('quantityRule', rule, { shouldDirty: true });
+    if (rule !== 'minimum') setValue('minQuantity', '');
+  }
+
+  // A required line's quantity is fixed unless it is given a minimum.
+  const rules = QUANTITY_RULES.filter((rule) => !required || rule !== 'any');
+  const rule = rules.includes(quantityRule) ? quantityRule : 'fixed';
+
+  return (
+    <Screen
+      footer={
+        <ButtonPair>
+          {!service && (
+            <PillButton kind="quiet" label={t('service.saveAndAdd')} onPress={saveThen(onAddAnother)} />
+          )}
+          <PillButton label={t('common.save')} onPress={saveThen(leave)} />
+        </ButtonPair>
+      }
+    >
+      <TopBar title={t(service ? 'service.edit' : 'service.new')}>
+        {service && (
+          <IconButton
+            icon="more-horizontal"
+            label={t('common.moreActions')}
+            onPress={() => openMenu(service)}
+          />
+        )}
+      </TopBar>
+      <ScreenScroll>
+        <FormField
+          control={control}
+          name="name"
+          label={t('service.name')}
+          limit={LIMITS.name}
+          autoFocus={!service}
+          {...movesOnTo(() => setFocus('unitPrice'))}
+        />
+        <PriceField
+          control={control}
+          name="unitPrice"
+          label={t('service.price')}
+          currency={currency}
+          {...movesOnTo(() => setFocus('unitLabel'))}
+        />
+        <UnitField control={control} name="unitLabel" />
+        <FormField
+          control={control}
+          name="description"
+          label={t('service.description')}
+          limit={LIMITS.description}
+          multiline
+        />
+        <RowsCard>
+          <FormSwitch
+            control={control}
+            name="required"
+            label={t('offer.required')}
+            hint={t('offer.requiredHint')}
+          />
+          <FormSwitch
+            control={control}
+            name="defaultSelected"
+            label={t('offer.preselected')}
+            hint={t('offer.preselectedHint')}
+          />
+        </RowsCard>
+        <ChoiceChips
+          label={t('service.quantityRule')}
+          options={rules.map((value) => ({ value, label: t(`service.${value}`) }))}
+          value={rule}
+          onChange={chooseRule}
+        >
+          <Text variant="small">{t(`service.${rule}Hint`)}</Text>
+        </ChoiceChips>
+        {rule === 'minimum' && (
+          <FormField
+            control={control}
+            name="minQuantity"
+            label={t('service.minQuantity')}
+            inputMode="numeric"
+          />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

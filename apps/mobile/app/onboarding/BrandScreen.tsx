@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS } from '@sales-proposal/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { BrandPreview } from '@/components/brand/BrandPreview';
+import { ColorFields } from '@/components/brand/ColorFields';
+import { LogoCard } from '@/components/brand/LogoCard';
+import { MoneyFields } from '@/components/brand/MoneyFields';
+import { OptionalFields } from '@/components/brand/OptionalFields';
+import { FormField } from '@/components/ui/FormField';
+import { TopBar } from '@/components/ui/Headers';
+import { ListRow } from '@/components/ui/ListRow';
+import { forwardArrow, PillButton } from '@/components/ui/PillButton';
+import { Screen, ScreenHead, ScreenScroll } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Segments } from '@/components/ui/Segments';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { brandFormSchema, brandFormValues } from '@/lib/brand/brand-form';
+import { changedFields } from '@/lib/changed-fields';
+import { toast } from '@/lib/feedback/toasts';
+import type { Logo } from '@/lib/sync/change';
+import { currentProvider } from '@/stores/account';
+import { saveBrand } from '@/stores/brand';
+import { signOut } from '@/stores/session';
+
+/** In a shorter window a pinned preview would leave the keyboard no room for the fields. */
+const PINS_PREVIEW_FROM = 780;
+
+export function BrandScreen() {
+  const { t } = useTranslation();
+  const [before] = useState(currentProvider);
+  const isFirstRun = before.businessName === '';
+  const form = useForm({ resolver: zodResolver(brandFormSchema), defaultValues: brandFormValues(before) });
+  const [logo, setLogo] = useState<Logo | null>(
+    before.logoUrl && before.logoShape ? { uri: before.logoUrl, shape: before.logoShape } : null,
+  );
+  const logoChanged = (logo?.uri ?? null) !== before.logoUrl;
+  const leave = useLeaveGuard(!isFirstRun && (form.formState.isDirty || logoChanged));
+  const pinsPreview = useWindowDimensions().height >= PINS_PREVIEW_FROM;
+
+  const save = form.handleSubmit(async (brand) => {
+    await saveBrand(changedFields(before, brand), logoChanged ? logo : undefined);
+    toast(t('brand.saved'));
+    if (!isFirstRun) leave();
+  });
+
+  const preview = (
+    <Section title={t('brand.preview')}>
+      <BrandPreview form={form} logo={logo} />
+    </Section>
+  );
+
+  return (
+    <Screen
+      footer={
+        <PillButton
+          label={t(isFirstRun ? 'brand.saveFirst' : 'common.save')}
+          trailing={isFirstRun && forwardArrow}
+          onPress={save}
+        />
+      }
+    >
+      <TopBar title={t('brand.title')} onBack={isFirstRun ? null : undefined}>
+        {isFirstRun && <Segments label={t('dashboard.setup')} filled={1} count={3} />}
+      </TopBar>
+      {pinsPreview && <ScreenHead>{preview}</ScreenHead>}
+      <ScreenScroll>
+        {!pinsPreview && preview}
+        <FormField
+          control={form.control}
+          name="businessName"
+          label={t('brand.name')}
+          limit={LIMITS.name}
+          autoCapitalize="words"
+          autoComplete="organization"
+        />
+        <LogoCard logo={logo} onChange={setLogo} />
+        <ColorFields form={form} logo={logo} />
+        <MoneyFields form={form} />
+        <OptionalFields form={form} startOpen={!isFirstRun} />
+        {isFirstRun && <ListRow tone="secondary" title={t('settings.signOut')} onPress={signOut} />}
+      </ScreenScroll>
+    </Screen>
+  );
+}

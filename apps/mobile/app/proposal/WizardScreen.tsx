@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/routes';
+import { TopBar } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ClientStep } from '@/components/wizard/ClientStep';
+import { NextButton } from '@/components/wizard/NextButton';
+import { ProjectStep } from '@/components/wizard/ProjectStep';
+import { ReviewStep } from '@/components/wizard/ReviewStep';
+import { ServicesStep } from '@/components/wizard/ServicesStep';
+import { WizardProgress } from '@/components/wizard/WizardProgress';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useStack } from '@/hooks/use-stack';
+import { describeError } from '@/lib/describe-error';
+import { toast } from '@/lib/feedback/toasts';
+import { STEPS } from '@/lib/proposals/wizard-steps';
+import { openWizard, useWizard, useWizardState, type Wizard, WizardContext } from '@/stores/wizard';
+
+const STEP_VIEWS = { client: ClientStep, project: ProjectStep, services: ServicesStep, review: ReviewStep };
+
+function Steps() {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { goTo } = useWizard();
+  const step = useWizardState((state) => state.step);
+  const name = STEPS[step] ?? 'client';
+  const Step = STEP_VIEWS[name];
+
+  const stepBack = useCallback(() => goTo(step - 1), [goTo, step]);
+  useAndroidBack(useIsFocused() && step > 0 ? stepBack : null);
+
+  return (
+    <Screen footer={<NextButton from={name} />}>
+      <TopBar title={t(`wizard.${name}`)} onBack={step > 0 ? stepBack : undefined}>
+        {step > 0 && <IconButton icon="x" label={t('common.close')} onPress={() => navigation.goBack()} />}
+      </TopBar>
+      <WizardProgress />
+      <Step />
+    </Screen>
+  );
+}
+
+export function WizardScreen({
+  route: {
+    params: { id },
+  },
+  navigation,
+}: ScreenProps<'Wizard'>) {
+  const [wizard, setWizard] = useState<Wizard | null>(null);
+  useEffect(() => {
+    openWizard(id).then(setWizard, (error: unknown) => {
+      toast(describeError(error), { kind: 'error' });
+      navigation.goBack();
+    });
+  }, [id, navigation]);
+
+  return <WizardContext value={wizard}>{wizard?.id === id ? <Steps /> : <Screen />}</WizardContext>;
+}

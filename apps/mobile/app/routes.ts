@@ -1,0 +1,47 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = { Dashboard: undefined; Catalogue: undefined; Settings: undefined };
+
+export type Routes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  Connecting: undefined;
+  BrandSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Brand: undefined;
+  ServiceEditor: { id: string } | undefined;
+  Starters: undefined;
+  Import: undefined;
+  /** A proposal that does not exist yet is created under this id at the first keystroke. */
+  Wizard: { id: string };
+  Detail: { id: string };
+  Insights: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+/** Each screen's address, so that the browser's Back and Reload work. */
+export const LINKING: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      SignUp: 'sign-up',
+      SignIn: 'sign-in',
+      Connecting: 'connecting',
+      BrandSetup: 'setup',
+      Tabs: { screens: { Dashboard: '', Catalogue: 'catalogue', Settings: 'settings' } },
+      Brand: 'brand',
+      ServiceEditor: 'service/:id?',
+      Starters: 'starters',
+      Import: 'import',
+      Wizard: 'edit/:id',
+      Detail: 'proposal/:id',
+      Insights: 'insights',
+    },
+  },
+};

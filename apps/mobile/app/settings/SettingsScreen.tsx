@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/sheets/confirm';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { RowsCard } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { LargeTitle } from '@/components/ui/Headers';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { LANGUAGES } from '@/constants/languages';
+import { useStack } from '@/hooks/use-stack';
+import { needingConnection } from '@/lib/describe-error';
+import { useProvider } from '@/stores/account';
+import { saveBrand } from '@/stores/brand';
+import { chooseLanguage, type LanguageChoice, useLanguage } from '@/stores/language';
+import { askToNotify, useNotifications } from '@/stores/notifications';
+import { deleteAccount, holdsUnsentWork, signOut, useSession } from '@/stores/session';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { businessName, notifyOnEvents } = useProvider();
+  const email = useSession((session) => session.email);
+  const language = useLanguage((state) => state.choice);
+  const denied = useNotifications((state) => state.permission === 'denied');
+
+  async function setNotifications(on: boolean) {
+    await saveBrand({ notifyOnEvents: on });
+    if (on) await askToNotify();
+  }
+
+  async function leave() {
+    const question = {
+      title: t('settings.signOutTitle'),
+      text: t('settings.signOutText'),
+      yes: t('settings.signOut'),
+    };
+    if (!(await holdsUnsentWork()) || (await confirm(question))) await signOut();
+  }
+
+  async function remove() {
+    const question = {
+      title: t('settings.deleteTitle'),
+      text: t('settings.deleteText'),
+      yes: t('settings.deleteYes'),
+      destructive: true,
+    };
+    if (await confirm(question)) await needingConnection(t('settings.connectToDelete'), deleteAccount());
+  }
+
+  return (
+    <Screen>
+      <LargeTitle overline={businessName} title={t('settings.title')} />
+      <ScreenScroll>
+        <SyncNotice />
+        <RowsCard>
+          <ListRow
+            title={t('brand.title')}
+            detail={t('settings.brandHint')}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => navigation.navigate('Brand')}
+          />
+          <SwitchRow
+            label={t('settings.notifications')}
+            hint={t('settings.notificationsHint')}
+            value={notifyOnEvents}
+            onChange={setNotifications}
+          />
+        </RowsCard>
+        {denied && notifyOnEvents && <PermissionNotice icon="bell-off" message={t('notifications.denied')} />}
+        <ChoiceChips<LanguageChoice>
+          label={t('settings.language')}
+          options={[{ value: 'device', label: t('settings.automatic') }, ...LANGUAGES]}
+          value={language}
+          onChange={chooseLanguage}
+        />
+        <Section title={t('settings.account')}>
+          <RowsCard>
+            <ListRow
+              title={t('settings.signOut')}
+              detail={email}
+              trailing={<Icon name="log-out" />}
+              onPress={leave}
+            />
+            <ListRow
+              title={t('settings.delete')}
+              tone="error"
+              trailing={<Icon name="trash-2" tone="error" />}
+              onPress={remove}
+            />
+          </RowsCard>
+        </Section>
+      </ScreenScroll>
+    </Screen>
+  );
+}

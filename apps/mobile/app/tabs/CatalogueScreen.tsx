@@ -1,0 +1,152 @@
+import type { Service } from '@sales-proposal/core';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyCatalogue } from '@/components/catalogue/EmptyCatalogue';
+import { SelectionBar } from '@/components/catalogue/SelectionBar';
+import { exportCatalogue } from '@/components/catalogue/service-actions';
+import { ActiveRow, ArchivedRow, ReorderRow, ServiceRow } from '@/components/catalogue/ServiceRows';
+import { showMenu } from '@/components/sheets/menu';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { CardSlice } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LargeTitle } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
+import { PillButton } from '@/components/ui/PillButton';
+import { Screen, ScreenHead, ScreenList } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Row } from '@/components/ui/Stack';
+import { useServiceSearch } from '@/hooks/use-service-search';
+import { useStack } from '@/hooks/use-stack';
+import { toggled } from '@/lib/toggled';
+import { useServices } from '@/stores/catalogue';
+
+export function CatalogueScreen() {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const services = useServices();
+  const [search, setSearch] = useState('');
+  const [view, setView] = useState<'active' | 'archived' | 'reorder'>('active');
+  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+
+  const [active, archived] = useMemo(
+    () => [services.filter((each) => !each.archived), services.filter((each) => each.archived)],
+    [services],
+  );
+  const shown = useServiceSearch(view === 'archived' ? archived : active, search);
+  const edit = useCallback(({ id }: Service) => navigation.navigate('ServiceEditor', { id }), [navigation]);
+  const toggle = useCallback(({ id }: Service) => setSelection((current) => toggled(current, id)), []);
+  const isBrowsing = !selection && view !== 'reorder';
+
+  function browse() {
+    setView('active');
+    setSelection(null);
+  }
+
+  const openMenu = () =>
+    showMenu({ title: t('catalogue.title') }, [
+      view === 'active' &&
+        active.length > 0 && {
+          icon: 'check-square',
+          label: t('catalogue.select'),
+          detail: t('catalogue.selectHint'),
+          onPress: () => setSelection(new Set()),
+        },
+      active.length > 1 && { icon: 'move', label: t('catalogue.reorder'), onPress: () => setView('reorder') },
+      { icon: 'list', label: t('catalogue.starters'), onPress: () => navigation.navigate('Starters') },
+      { icon: 'upload', label: t('common.exportCsv'), onPress: () => exportCatalogue(services) },
+    ]);
+
+  function row(service: Service, index: number) {
+    if (selection)
+      return <ServiceRow service={service} checked={selection.has(service.id)} onPress={toggle} />;
+    if (view === 'reorder') return <ReorderRow service={service} index={index} list={shown} />;
+    return view === 'archived' ? (
+      <ArchivedRow service={service} onPress={edit} />
+    ) : (
+      <ActiveRow service={service} onPress={edit} onLongPress={toggle} />
+    );
+  }
+
+  const isEmpty = services.length === 0;
+  const whyNone = search ? 'noMatch' : view === 'archived' ? 'noneArchived' : 'noneActive';
+  return (
+    <Screen
+      floating={
+        isBrowsing &&
+        !isEmpty && (
+          <PillButton
+            icon="plus"
+            label={t('catalogue.add')}
+            onPress={() => navigation.navigate('ServiceEditor')}
+          />
+        )
+      }
+    >
+      <LargeTitle
+        title={t('catalogue.title')}
+        overline={
+          selection
+            ? t('catalogue.selected', { count: selection.size })
+            : t('catalogue.count', { count: active.length })
+        }
+      >
+        {!isBrowsing && <Chip label={t('common.done')} onPress={browse} />}
+        {isBrowsing && !isEmpty && (
+          <>
+            <IconButton
+              icon="download"
+              label={t('catalogue.import')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <IconButton icon="more-horizontal" label={t('common.moreActions')} onPress={openMenu} />
+          </>
+        )}
+      </LargeTitle>
+      <ScreenHead>
+        <SyncNotice />
+        {!isEmpty && <SearchField label={t('catalogue.search')} value={search} onChangeText={setSearch} />}
+        {selection && (
+          <SelectionBar
+            selected={active.filter(({ id }) => selection.has(id))}
+            onSelectAll={() => setSelection(new Set([...selection, ...shown.map(({ id }) => id)]))}
+            onDone={browse}
+          />
+        )}
+        {isBrowsing && !isEmpty && (
+          <Row wrap role="radiogroup" aria-label={t('catalogue.title')}>
+            <Chip
+              label={t('catalogue.active', { count: active.length })}
+              selected={view === 'active'}
+              onPress={() => setView('active')}
+            />
+            <Chip
+              label={t('catalogue.archived', { count: archived.length })}
+              selected={view === 'archived'}
+              onPress={() => setView('archived')}
+            />
+          </Row>
+        )}
+      </ScreenHead>
+      <ScreenList
+        data={shown}
+        ListEmptyComponent={
+          isEmpty ? (
+            <EmptyCatalogue />
+          ) : (
+            <EmptyState
+              icon={search ? 'search' : 'archive'}
+              title={t(`catalogue.${whyNone}`)}
+              text={t(`catalogue.${whyNone}Text`)}
+            />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === shown.length - 1}>
+            {row(item, index)}
+          </CardSlice>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Service } from '@sales-proposal/core';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Stack';
+import { reprice, setArchived } from './service-actions';
+
+interface Props {
+  selected: Service[];
+  onSelectAll: () => void;
+  onDone: () => void;
+}
+
+export function SelectionBar({ selected, onSelectAll, onDone }: Props) {
+  const { t } = useTranslation();
+  const disabled = selected.length === 0;
+  return (
+    <Row wrap>
+      <Chip label={t('common.selectAll')} onPress={onSelectAll} />
+      <Chip
+        icon="percent"
+        label={t('catalogue.reprice')}
+        disabled={disabled}
+        onPress={async () => (await reprice(selected)) && onDone()}
+      />
+      <Chip
+        icon="archive"
+        label={t('catalogue.archive')}
+        disabled={disabled}
+        onPress={() => setArchived(selected, true).then(onDone)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatMoney, type Service } from '@sales-proposal/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
+import { SwipeAction } from '@/components/ui/SwipeAction';
+import { Text } from '@/components/ui/Text';
+import { GUTTER } from '@/constants/theme';
+import { useProvider } from '@/stores/account';
+import { moveService } from '@/stores/catalogue';
+import { setArchived } from './service-actions';
+
+interface RowProps {
+  service: Service;
+  onPress: (service: Service) => unknown;
+  onLongPress?: (service: Service) => void;
+  checked?: boolean;
+}
+
+export const ServiceRow = memo(function ServiceRow({ service, checked, onPress, onLongPress }: RowProps) {
+  const { t } = useTranslation();
+  const { currency } = useProvider();
+  const flag = service.required ? t('offer.required') : service.defaultSelected && t('offer.preselected');
+  return (
+    <ListRow
+      title={service.name}
+      detail={[service.unitLabel, flag].filter(Boolean).join(' · ')}
+      value={<Text variant="figure">{formatMoney(service.unitPrice, currency)}</Text>}
+      checked={checked}
+      onPress={() => onPress(service)}
+      onLongPress={onLongPress && (() => onLongPress(service))}
+      style={styles.row}
+    />
+  );
+});
+
+const ignore = () => {};
+
+export const ActiveRow = memo(function ActiveRow(props: RowProps) {
+  const { t } = useTranslation();
+  return (
+    <SwipeAction
+      icon="archive"
+      label={t('catalogue.archive')}
+      onSwipe={() => setArchived([props.service], true)}
+    >
+      {(isSwiping) => <ServiceRow {...props} {...(isSwiping && { onPress: ignore, onLongPress: ignore })} />}
+    </SwipeAction>
+  );
+});
+
+export function ArchivedRow(props: RowProps) {
+  const { t } = useTranslation();
+  const { service } = props;
+  return (
+    <Row gap={0} style={styles.withButtons}>
+      <ServiceRow {...props} />
+      <Chip
+        label={t('catalogue.restore')}
+        aria-label={`${t('catalogue.restore')} ${service.name}`}
+        onPress={() => setArchived([service], false)}
+      />
+    </Row>
+  );
+}
+
+export function ReorderRow({
+  service: { id, name },
+  index,
+  list,
+}: {
+  service: Service;
+  index: number;
+  list: Service[];
+}) {
+  const { t } = useTranslation();
+  const moveAfter = (position: number) => () => moveService(id, list[position]?.id ?? null);
+  return (
+    <Row gap={0} style={[styles.reorder, styles.withButtons]}>
+      <Text grow variant="strong">
+        {name}
+      </Text>
+      <IconButton
+        icon="chevrons-up"
+        label={`${t('common.moveToTop')}: ${name}`}
+        disabled={index === 0}
+        onPress={moveAfter(-1)}
+      />
+      <IconButton
+        icon="arrow-up"
+        label={`${t('common.moveUp')}: ${name}`}
+        disabled={index === 0}
+        onPress={moveAfter(index - 2)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={`${t('common.moveDown')}: ${name}`}
+        disabled={index === list.length - 1}
+        onPress={moveAfter(index + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GUTTER, minHeight: 60 },
+  reorder: { paddingLeft: GUTTER, paddingVertical: 8 },
+  withButtons: { paddingRight: 10 },
+});

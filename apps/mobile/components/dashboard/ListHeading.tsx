@@ -1,0 +1,44 @@
+import { type Dashboard, type Status, STATUSES } from '@sales-proposal/core';
+import { useTranslation } from 'react-i18next';
+import { showMenu } from '@/components/sheets/menu';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
+import { exportProposals, type ProposalFilter } from '@/stores/dashboard';
+
+interface Props {
+  tally: Dashboard;
+  filter: ProposalFilter;
+  onSelect: (status: Status | null) => void;
+}
+
+export function ListHeading({ tally, filter, onSelect }: Props) {
+  const { t } = useTranslation();
+  const nameOf = (status: Status | null) => (status ? t(`status.${status}`) : t('dashboard.allStatuses'));
+
+  const chooseStatus = () =>
+    showMenu(
+      { title: t('columns.status') },
+      [null, ...STATUSES].map((status) => ({
+        // The counts know nothing of a search.
+        label:
+          status && !filter.search ? `${nameOf(status)} · ${tally.statuses[status].count}` : nameOf(status),
+        selected: status === filter.status,
+        onPress: () => onSelect(status),
+      })),
+    );
+
+  const tools = (
+    <Row gap={2}>
+      <Chip
+        opensSheet
+        label={nameOf(filter.status)}
+        aria-label={`${t('columns.status')}: ${nameOf(filter.status)}`}
+        onPress={chooseStatus}
+      />
+      <IconButton icon="upload" label={t('common.exportCsv')} onPress={() => exportProposals(filter)} />
+    </Row>
+  );
+  return <Section title={t(filter.search ? 'dashboard.results' : 'dashboard.recent')} aside={tools} />;
+}

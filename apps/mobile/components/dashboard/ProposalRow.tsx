@@ -1,0 +1,60 @@
+import { formatMoney } from '@sales-proposal/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { openProposalMenu } from '@/components/proposal/proposal-actions';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { GUTTER } from '@/constants/theme';
+import { useStack } from '@/hooks/use-stack';
+import type { ListedProposal } from '@/lib/database/proposal-list';
+import { useProvider } from '@/stores/account';
+
+export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: ListedProposal; ago: string }) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { id, currency, status } = row;
+  const title = row.title || t('proposal.untitled');
+  const amount =
+    formatMoney(row.total, currency) + (currency === useProvider().currency ? '' : ` ${currency}`);
+  const mark = row.syncMark ?? (row.hasUnfinishedEdit ? 'unfinished' : null);
+  const openMenu = () => openProposalMenu(id, navigation);
+
+  return (
+    <Row gap={0}>
+      <ListRow
+        title={title}
+        detail={`${row.clientName}\n${t(`activity.${row.activity}`)} · ${ago}`.trim()}
+        style={styles.row}
+        onPress={() => navigation.navigate(status === 'draft' ? 'Wizard' : 'Detail', { id })}
+        onLongPress={openMenu}
+        value={
+          <>
+            <Text variant="mono">{amount}</Text>
+            <StatusChip status={status} />
+            {mark && (
+              <Text variant="small" tone={mark === 'refused' ? 'error' : 'expired'}>
+                {t(`dashboard.${mark}`)}
+              </Text>
+            )}
+          </>
+        }
+      />
+      <IconButton
+        kind="bare"
+        icon="more-vertical"
+        label={t('common.actionsFor', { name: title })}
+        style={styles.menu}
+        onPress={openMenu}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flex: 1, paddingLeft: GUTTER },
+  menu: { marginLeft: -2, marginRight: -4 },
+});

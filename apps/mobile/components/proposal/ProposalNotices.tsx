@@ -1,0 +1,44 @@
+import type { Proposal } from '@sales-proposal/core';
+import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '@/components/sheets/confirm';
+import { ReviewChanges } from '@/components/sync/SyncNotice';
+import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { useStack } from '@/hooks/use-stack';
+import type { ListedProposal } from '@/lib/database/proposal-list';
+import { discardEdit } from '@/stores/proposals';
+import { useSync } from '@/stores/sync';
+
+/** Tells where this phone's copy of a proposal differs from what the client would see. */
+export function ProposalNotices({ proposal }: { proposal: Proposal & ListedProposal }) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const cutOff = useSync((sync) => sync.trouble !== null);
+  return (
+    <>
+      {proposal.syncMark === 'refused' && (
+        <Notice kind="error" message={t('sync.refused', { count: 1 })}>
+          <ReviewChanges />
+        </Notice>
+      )}
+      {proposal.syncMark === 'waiting' && cutOff && (
+        <Notice icon="cloud-off" message={t('proposal.waiting')} />
+      )}
+      {proposal.status === 'expired' && !proposal.sentAt && (
+        <Notice kind="warning" icon="clock" message={t('proposal.draftExpired')} />
+      )}
+      {proposal.hasUnfinishedEdit === 1 && (
+        <Notice kind="warning" icon="edit-2" message={t('proposal.unfinishedText')}>
+          <Chip
+            label={t('proposal.resume')}
+            onPress={() => navigation.navigate('Wizard', { id: proposal.id })}
+          />
+          <Chip
+            label={t('common.discard')}
+            onPress={async () => (await confirmDiscard()) && discardEdit(proposal)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { formatDate, isLocalAddress, type Proposal } from '@sales-proposal/core';
+import { setStringAsync } from 'expo-clipboard';
+import { t } from 'i18next';
+import { confirm } from '@/components/sheets/confirm';
+import type { Stack } from '@/hooks/use-stack';
+import type { FollowUp } from '@/lib/database/follow-ups';
+import { ToldError } from '@/lib/describe-error';
+import { toast } from '@/lib/feedback/toasts';
+import { problemText } from '@/lib/i18n';
+import { shareMessage } from '@/lib/platform/share';
+import { currentProvider } from '@/stores/account';
+import { askToNotify } from '@/stores/notifications';
+import { cancel, firstLack, share, stillOpenOriginal } from '@/stores/proposals';
+import { useSync } from '@/stores/sync';
+
+type Message = 'first' | 'record' | FollowUp['reason'];
+
+/** In the proposal's language, which is the client's. */
+function messageFor({ clientName: client, title, url, validUntil, locale }: Proposal, kind: Message) {
+  const values = {
+    client,
+    title,
+    business: currentProvider().businessName,
+    date: formatDate(validUntil, locale),
+  };
+  return `${t(`messages.${kind}`, { ...values, lng: locale })}\n${url}`;
+}
+
+async function offerToCancelOriginal(duplicate: Proposal) {
+  const original = await stillOpenOriginal(duplicate);
+  if (!original) return;
+  const text = t('proposal.originalText', { client: original.clientName, title: original.title });
+  if (
+    await confirm({
+      title: t('proposal.originalTitle'),
+      text,
+      yes: t('proposal.originalYes'),
+      no: t('proposal.originalNo'),
+    })
+  ) {
+    await cancel(original);
+    toast(t('proposal.didCancel'));
+  }
+}
+
+/** Saves the link on the server, then opens the share sheet with a message, or copies the bare link. */
+export async function handOverLink(proposal: Proposal, navigation: Stack, message: Message | null) {
+  const lack = firstLack(proposal);
+  if (lack && useSync.getState().trouble !== 'offline') {
+    return toast(problemText(lack), {
+      kind: 'error',
+      action: { label: t('actions.edit'), onPress: () => navigation.navigate('Wizard', { id: proposal.id }) },
+    });
+  }
+
+  const shared = await share(proposal);
+  const url = shared.url ?? '';
+  const text = message ? messageFor(shared, message) : url;
+  const usedSheet = message !== null && (await shareMessage(text));
+  if (!usedSheet && !(await setStringAsync(text))) throw new ToldError(t('proposal.notCopied'));
+
+  const notes = [
+    !usedSheet && t(message ? 'proposal.messageCopied' : 'proposal.linkCopied'),
+    isLocalAddress(url) && t('proposal.localLink'),
+  ].filter(Boolean);
+  if (notes.length > 0) toast(notes.join('. '), { kind: isLocalAddress(url) ? 'info' : 'success' });
+  if (currentProvider().notifyOnEvents) void askToNotify();
+  if (!proposal.sentAt) await offerToCancelOriginal(shared);
+}

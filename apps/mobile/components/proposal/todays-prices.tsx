@@ -1,0 +1,38 @@
+import { formatMoney, type ProposalContent } from '@sales-proposal/core';
+import { t } from 'i18next';
+import { confirm } from '@/components/sheets/confirm';
+import { LedgerLine } from '@/components/ui/LedgerLine';
+import { changeLine, outdatedPrices } from '@/lib/proposals/lines';
+import { currentProvider, useAccount } from '@/stores/account';
+
+/** Where the catalogue's prices have moved on, asks which to use, and gives the content with the answer applied. */
+export async function offerTodaysPrices(content: ProposalContent): Promise<ProposalContent> {
+  const { currency } = content;
+  const outdated =
+    currency === currentProvider().currency
+      ? outdatedPrices(content.lines, useAccount.getState().services, currency)
+      : [];
+  if (outdated.length === 0) return content;
+
+  const update = await confirm({
+    title: t('proposal.pricesTitle'),
+    text: t('proposal.pricesText'),
+    yes: t('proposal.pricesYes'),
+    no: t('proposal.pricesNo'),
+    details: outdated.map(({ line, today }) => (
+      <LedgerLine
+        key={line.id}
+        label={line.nameSnapshot}
+        value={`${formatMoney(line.unitPrice, currency)} → ${formatMoney(today, currency)}`}
+      />
+    )),
+  });
+  if (!update) return content;
+  return {
+    ...content,
+    lines: outdated.reduce(
+      (lines, { line, today }) => changeLine(lines, line.id, { unitPrice: today }),
+      content.lines,
+    ),
+  };
+}

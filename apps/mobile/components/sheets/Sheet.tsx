@@ -1,0 +1,103 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ComponentProps, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InSheetContext } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { MOTION_MS, RADIUS } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import type { OpenSheet } from '@/lib/feedback/sheets';
+
+import { confirmDiscard } from './confirm';
+import { UnsavedContext } from './SheetForm';
+import { SheetLayer } from './SheetLayer';
+
+const TALL = ['92%'];
+const MOTION = { duration: MOTION_MS };
+
+// The library labels its parts in English only, so they are hidden from screen readers, who have the Close button.
+const Backdrop = (props: ComponentProps<typeof BottomSheetBackdrop>) => (
+  <View aria-hidden style={StyleSheet.absoluteFill}>
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+    />
+  </View>
+);
+
+function Handle() {
+  return <View style={[styles.handle, { backgroundColor: usePalette().border }]} />;
+}
+
+function Surface() {
+  return <View style={[StyleSheet.absoluteFill, styles.surface, { backgroundColor: usePalette().card }]} />;
+}
+
+export function Sheet({ title, titleIsTyped, tall, content, dismiss }: OpenSheet) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [hasChanges, setHasChanges] = useState(false);
+  const backdrop = useCallback<typeof Backdrop>(
+    (props) => <Backdrop {...props} pressBehavior={hasChanges ? 'none' : 'close'} />,
+    [hasChanges],
+  );
+
+  async function close() {
+    if (!hasChanges || (await confirmDiscard())) dismiss();
+  }
+
+  const body = (
+    <InSheetContext value>
+      <Row>
+        <Text grow variant={titleIsTyped ? 'title' : 'heading'} role="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        <IconButton icon="x" label={t('common.close')} onPress={close} />
+      </Row>
+      <UnsavedContext value={setHasChanges}>{content}</UnsavedContext>
+    </InSheetContext>
+  );
+
+  return (
+    <SheetLayer label={title} onDismiss={close}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose={!hasChanges}
+        enableContentPanningGesture={false}
+        enableDynamicSizing={!tall}
+        snapPoints={tall ? TALL : undefined}
+        topInset={top + 12}
+        keyboardBehavior={tall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        animationConfigs={MOTION}
+        backdropComponent={backdrop}
+        backgroundComponent={Surface}
+        handleComponent={Handle}
+        onClose={dismiss}
+      >
+        {tall ? (
+          <View style={[styles.body, styles.tall, { paddingBottom: bottom }]}>{body}</View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.body, { paddingBottom: bottom + 20 }]}>{body}</View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </SheetLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: { alignSelf: 'center', width: 38, height: 4, borderRadius: 2, marginTop: 10, marginBottom: 8 },
+  body: { paddingHorizontal: 20, gap: 14 },
+  tall: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, type PropsWithChildren, use, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { PillButton } from '@/components/ui/PillButton';
+
+/** How a form tells its sheet that closing would lose something. */
+export const UnsavedContext = createContext((_hasChanges: boolean) => {});
+
+interface Props {
+  hasChanges: boolean;
+  submitLabel: string;
+  onSubmit: () => unknown;
+}
+
+/** The content of a tall sheet: fields that scroll above a pinned button. */
+export function SheetForm({ hasChanges, submitLabel, onSubmit, children }: PropsWithChildren<Props>) {
+  const reportUnsaved = use(UnsavedContext);
+  useEffect(() => reportUnsaved(hasChanges), [reportUnsaved, hasChanges]);
+  return (
+    <>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        {children}
+      </BottomSheetScrollView>
+      <PillButton label={submitLabel} onPress={onSubmit} style={styles.button} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: 14 }, button: { marginBottom: 16 } });

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useStack } from '@/hooks/use-stack';
+import { showSheet } from '@/lib/feedback/sheets';
+import { currentLocale } from '@/lib/i18n';
+import { formatInstant } from '@sales-proposal/core';
+import { useAccount, useProvider } from '@/stores/account';
+import { useSync } from '@/stores/sync';
+import { QueueSheet } from './QueueSheet';
+
+export function ReviewChanges() {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const open = () =>
+    showSheet({ title: t('sync.title') }, (close) => (
+      <QueueSheet navigation={navigation} onClose={() => close()} />
+    ));
+  return <Chip label={t('sync.review')} onPress={open} />;
+}
+
+/** Says nothing while all is well. Otherwise: what was refused, what waits, and how old the phone's copy is. */
+export function SyncNotice() {
+  const { t } = useTranslation();
+  const { timeZone } = useProvider();
+  const trouble = useSync((sync) => sync.trouble);
+  const progress = useSync((sync) => sync.progress);
+  const syncedAt = useSync((sync) => sync.trouble && sync.syncedAt);
+  const waiting = useAccount((account) => account.waiting);
+  const refused = useAccount((account) => account.refused);
+
+  if (refused > 0) {
+    return (
+      <Notice kind="error" message={t('sync.refused', { count: refused })}>
+        <ReviewChanges />
+      </Notice>
+    );
+  }
+  if (!trouble)
+    return (
+      progress && (
+        <ProgressBar label={t('sync.progress', { ...progress })} fraction={progress.done / progress.total} />
+      )
+    );
+
+  const state = [t(`sync.${trouble}`), waiting > 0 && t('sync.waiting', { count: waiting })]
+    .filter(Boolean)
+    .join(' · ');
+  const since = syncedAt
+    ? `\n${t('sync.lastSynced', { time: formatInstant(syncedAt, timeZone, currentLocale(), 'dayAndTime') })}`
+    : '';
+  return (
+    <Notice icon="cloud-off" message={state + since}>
+      {waiting > 0 && <ReviewChanges />}
+    </Notice>
+  );
+}

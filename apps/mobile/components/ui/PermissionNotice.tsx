@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { openAppSettings } from '@/lib/platform/host';
+import { Chip } from './Chip';
+import type { IconName } from './Icon';
+import { Notice } from './Notice';
+
+/** Explains a refused permission, and links to the phone's Settings or says where the browser keeps it. */
+export function PermissionNotice({ icon, message }: { icon: IconName; message: string }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      kind="warning"
+      icon={icon}
+      message={openAppSettings ? message : `${message} ${t('common.allowInBrowser')}`}
+    >
+      {openAppSettings && <Chip label={t('common.openSettings')} onPress={openAppSettings} />}
+    </Notice>
+  );
+}

@@ -1,0 +1,39 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { MOTION_MS } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+export function FillingLine({ fraction, style }: { fraction: number; style?: StyleProp<ViewStyle> }) {
+  const palette = usePalette();
+  const filled = useAnimatedStyle(() => ({
+    width: withTiming(`${fraction * 100}%`, { duration: MOTION_MS }),
+  }));
+  return (
+    <View style={[styles.track, { backgroundColor: palette.border }, style]}>
+      <Animated.View style={[styles.fill, { backgroundColor: palette.action }, filled]} />
+    </View>
+  );
+}
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  return (
+    <Column
+      gap={6}
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={Math.round(fraction * 100)}
+      aria-valuemin={0}
+      aria-valuemax={100}
+    >
+      <Text variant="small">{label}</Text>
+      <FillingLine fraction={fraction} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 3, borderRadius: 2, overflow: 'hidden' },
+  fill: { height: '100%' },
+});

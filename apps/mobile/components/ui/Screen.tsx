@@ -1,0 +1,89 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/platform/keyboard';
+
+/** The pinned button rides on the keyboard, and the focused field with its error must clear both. */
+const ABOVE_PINNED_BUTTON = 130;
+const ABOVE_FLOATING_BUTTON = 88;
+
+interface Props {
+  /** Pinned at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the content, above the tab bar. */
+  floating?: ReactNode;
+}
+
+export function Screen({ footer, floating, children }: PropsWithChildren<Props>) {
+  const { page: backgroundColor, hairline: borderColor } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const tabBar = use(BottomTabBarHeightContext) ?? 0;
+  return (
+    <View role="main" style={[styles.screen, { backgroundColor, paddingTop: top }]}>
+      {children}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={[styles.footer, { backgroundColor, borderColor, paddingBottom: bottom + GUTTER }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+      {floating && <View style={[styles.floating, { bottom: tabBar + 14 }]}>{floating}</View>}
+    </View>
+  );
+}
+
+/** Leaves room under the last row for the home bar, or for the tab bar and the floating button. */
+function useContentStyle() {
+  const tabBar = use(BottomTabBarHeightContext);
+  const { bottom } = useSafeAreaInsets();
+  return [
+    styles.content,
+    { paddingBottom: tabBar === undefined ? bottom + 24 : tabBar + ABOVE_FLOATING_BUTTON },
+  ];
+}
+
+const scroller = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView
+    {...props}
+    bottomOffset={ABOVE_PINNED_BUTTON}
+    keyboardShouldPersistTaps="handled"
+  />
+);
+
+export function ScreenScroll({ centred, children }: PropsWithChildren<{ centred?: boolean }>) {
+  return scroller({
+    children,
+    contentContainerStyle: [useContentStyle(), styles.spaced, centred && styles.centred],
+  });
+}
+
+export function ScreenList<Item>(props: FlatListProps<Item>) {
+  return (
+    <FlatList
+      renderScrollComponent={scroller}
+      contentContainerStyle={useContentStyle()}
+      windowSize={5}
+      {...props}
+    />
+  );
+}
+
+/** Content that stays put above a scrolling list. */
+export function ScreenHead({ children }: PropsWithChildren) {
+  return <View style={styles.head}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 4 },
+  head: { paddingHorizontal: GUTTER, paddingBottom: 6, gap: 6 },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  spaced: { gap: 18 },
+  footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: 12, gap: 8 },
+  floating: { position: 'absolute', right: GUTTER },
+});

@@ -1,0 +1,81 @@
+import { LIMITS, type Proposal } from '@sales-proposal/core';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
+import { EMAIL_INPUT } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenScroll } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useRecentClients } from '@/hooks/queries';
+import { useWizard, useWizardState } from '@/stores/wizard';
+import { WizardField } from './WizardField';
+
+function RecentClients() {
+  const { t } = useTranslation();
+  const { id, update } = useWizard();
+  const { data = [] } = useRecentClients(
+    useWizardState(({ content }) => content.clientName),
+    id,
+  );
+  if (data.length === 0) return null;
+
+  function fill({ clientName, clientEmail, clientPhone, clientCompany }: Proposal) {
+    Keyboard.dismiss();
+    update({ clientName, clientEmail, clientPhone, clientCompany });
+  }
+
+  return (
+    <Section title={t('wizard.recentClients')}>
+      <ChipStrip>
+        {data.map((earlier) => (
+          <Chip
+            key={earlier.id}
+            icon="user"
+            label={[earlier.clientName, earlier.clientCompany].filter(Boolean).join(' · ')}
+            onPress={() => fill(earlier)}
+          />
+        ))}
+      </ChipStrip>
+    </Section>
+  );
+}
+
+export function ClientStep() {
+  const { t } = useTranslation();
+  return (
+    <ScreenScroll>
+      {useWizard().isSent && <Notice icon="info" message={t('wizard.editingSent')} />}
+      <WizardField
+        name="clientName"
+        next="clientEmail"
+        label={t('wizard.clientName')}
+        limit={LIMITS.name}
+        autoCapitalize="words"
+      />
+      <RecentClients />
+      <WizardField
+        name="clientEmail"
+        next="clientPhone"
+        label={t('common.email')}
+        placeholder={t('common.optional')}
+        {...EMAIL_INPUT}
+      />
+      <WizardField
+        name="clientPhone"
+        next="clientCompany"
+        label={t('columns.clientPhone')}
+        placeholder={t('common.optional')}
+        inputMode="tel"
+      />
+      <WizardField
+        name="clientCompany"
+        label={t('columns.clientCompany')}
+        placeholder={t('common.optional')}
+        limit={LIMITS.name}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+    </ScreenScroll>
+  );
+}

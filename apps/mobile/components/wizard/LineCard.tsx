@@ -1,0 +1,128 @@
+import {
+  allowsQuantity,
+  formatMoney,
+  LIMITS,
+  type LineContent,
+  lineTotal,
+  quantityRange,
+} from '@sales-proposal/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldFrame';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, TOUCH } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { changeLine, offerOf, sameUnitLines } from '@/lib/proposals/lines';
+import { useWizard, useWizardState } from '@/stores/wizard';
+import { chooseOffer, editLine, openLineMenu, removeLine } from './line-actions';
+
+function SameQuantityOffer({ line }: { line: LineContent }) {
+  const { t } = useTranslation();
+  const { updateLines } = useWizard();
+  const count = useWizardState(({ content }) => sameUnitLines(content.lines, line).length);
+  if (count === 0) return null;
+
+  const { quantity, unitLabel: unit } = line;
+  const apply = () =>
+    updateLines((lines) =>
+      sameUnitLines(lines, line).reduce((all, { id }) => changeLine(all, id, { quantity }), lines),
+    );
+  return <Chip icon="copy" label={t('line.sameQuantity', { count, quantity, unit })} onPress={apply} />;
+}
+
+interface Props {
+  id: string;
+  /** This is the line whose quantity was last set. */
+  offersQuantity: boolean;
+  onQuantitySet: (id: string) => void;
+  onMove: () => void;
+}
+
+/** Follows only its own line, so that one change redraws one card however long the proposal is. */
+export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantitySet, onMove }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const wizard = useWizard();
+  const line = useWizardState(({ content }) => content.lines.find((each) => each.id === id));
+  const currency = useWizardState(({ content }) => content.currency);
+  const counts = useWizardState(({ chosen }) => chosen.some((each) => each.id === id));
+  if (!line) return null;
+
+  const name = line.nameSnapshot;
+  const price = formatMoney(line.unitPrice, currency);
+  const offer = t(`offer.${offerOf(line)}`, { name: line.groupName });
+
+  function setQuantity(quantity: number) {
+    wizard.updateLines((lines) => changeLine(lines, id, { quantity }));
+    onQuantitySet(id);
+  }
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <Row gap={0} style={styles.heading}>
+        <ListRow
+          checked
+          aria-label={name}
+          title={name}
+          haptic="select"
+          style={styles.name}
+          onPress={() => removeLine(wizard, line)}
+          value={
+            <Text variant="figure" tone={counts ? 'text' : 'secondary'}>
+              {formatMoney(lineTotal(line, currency), currency)}
+            </Text>
+          }
+        />
+        <IconButton
+          kind="bare"
+          icon="more-vertical"
+          label={t('common.actionsFor', { name })}
+          onPress={() => openLineMenu(wizard, line, onMove)}
+        />
+      </Row>
+      <Row wrap style={styles.controls}>
+        <Stepper name={name} value={line.quantity} max={LIMITS.quantity} onChange={setQuantity} />
+        <Touchable
+          aria-label={`${t('common.priceOf', { name })}: ${price}`}
+          onPress={() => editLine(wizard, line)}
+          style={[styles.control, styles.price, { backgroundColor: palette.control }]}
+        >
+          <Text variant="mono">{price}</Text>
+        </Touchable>
+        <Touchable
+          aria-label={`${t('line.offeredAs', { name })}: ${offer}`}
+          onPress={() => chooseOffer(wizard, line)}
+          style={[styles.control, styles.offer]}
+        >
+          <Text variant="small" numberOfLines={2}>
+            {offer}
+          </Text>
+          <Icon name="chevron-down" size={14} tone="secondary" />
+        </Touchable>
+      </Row>
+      {!allowsQuantity(line, line.quantity) && (
+        <FieldError message={t('line.outsideRange', quantityRange(line))} />
+      )}
+      {offersQuantity && <SameQuantityOffer line={line} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: 12, paddingHorizontal: 12, gap: 4, marginBottom: 8 },
+  heading: { marginRight: -12, marginBottom: -4 },
+  name: { flex: 1 },
+  controls: { rowGap: 4, columnGap: 6 },
+  control: { minHeight: TOUCH, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  price: { borderRadius: RADIUS.control, paddingHorizontal: 9 },
+  offer: { marginLeft: 'auto' },
+});

@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatMoney, LIMITS, type LineContent } from '@sales-proposal/core';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { UnitField } from '@/components/catalogue/UnitField';
+import { SheetForm } from '@/components/sheets/SheetForm';
+import { Chip } from '@/components/ui/Chip';
+import { FormField, PriceField } from '@/components/ui/FormField';
+import { FormSwitch } from '@/components/ui/FormSwitch';
+import { Column, Row } from '@/components/ui/Stack';
+import { type EditedLine, lineFormSchema, lineFormValues } from '@/lib/proposals/line-form';
+import { priceText } from '@/lib/typed-fields';
+import { useProvider } from '@/stores/account';
+import { findService } from '@/stores/catalogue';
+
+interface Props {
+  /** A line that still needs a price has an empty one. */
+  line: LineContent;
+  currency: string;
+  onSave: (edited: EditedLine) => unknown;
+}
+
+export function LineSheet({ line, currency, onSave }: Props) {
+  const { t } = useTranslation();
+  const sharesCatalogueCurrency = useProvider().currency === currency;
+  const listed = sharesCatalogueCurrency ? findService(line.serviceId)?.unitPrice : undefined;
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(lineFormSchema(line, currency)),
+    defaultValues: lineFormValues(line, currency),
+  });
+  const [price, adjustable] = useWatch({ control, name: ['unitPrice', 'adjustable'] });
+  const isUnnamed = line.nameSnapshot === '';
+
+  return (
+    <SheetForm hasChanges={formState.isDirty} submitLabel={t('line.save')} onSubmit={handleSubmit(onSave)}>
+      <FormField
+        control={control}
+        name="nameSnapshot"
+        label={t('service.name')}
+        limit={LIMITS.name}
+        autoFocus={isUnnamed}
+      />
+      <Column>
+        <PriceField
+          control={control}
+          name="unitPrice"
+          label={t('service.price')}
+          currency={currency}
+          autoFocus={!isUnnamed && line.unitPrice === ''}
+          hint={listed && t('line.cataloguePrice', { price: formatMoney(listed, currency) })}
+        />
+        {listed && price !== priceText(listed, currency) && (
+          <Row>
+            <Chip
+              icon="rotate-ccw"
+              label={t('line.useCataloguePrice')}
+              onPress={() =>
+                setValue('unitPrice', priceText(listed, currency), {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          </Row>
+        )}
+      </Column>
+      <FormField
+        control={control}
+        name="quantity"
+        label={t('line.quantity')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      {sharesCatalogueCurrency && !listed && (
+        <FormSwitch control={control} name="toCatalogue" label={t('line.toCatalogue')} />
+      )}
+      <FormSwitch control={control} name="adjustable" label={t('line.adjustable')} />
+      {(adjustable || formState.errors.minQuantity || formState.errors.maxQuantity) && (
+        <Row gap={10} style={styles.range}>
+          {(['minQuantity', 'maxQuantity'] as const).map((name) => (
+            <Column key={name} grow>
+              <FormField
+                control={control}
+                name={name}
+                label={t(`line.${name}`)}
+                placeholder={t('line.noLimit')}
+                inputMode="numeric"
+              />
+            </Column>
+          ))}
+        </Row>
+      )}
+      <FormField
+        control={control}
+        name="descriptionSnapshot"
+        label={t('service.description')}
+        limit={LIMITS.description}
+        multiline
+      />
+      <UnitField control={control} name="unitLabel" />
+    </SheetForm>
+  );
+}
+
+const styles = StyleSheet.create({ range: { alignItems: 'flex-start' } });

@@ -1,0 +1,109 @@
+import { formatDate } from '@sales-proposal/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Ledger } from '@/components/proposal/Ledger';
+import { RowsCard } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { PercentChoice, TAX_PRESETS } from '@/components/ui/PercentChoice';
+import { ScreenHead, ScreenScroll } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { LANGUAGES } from '@/constants/languages';
+import { currentLocale } from '@/lib/i18n';
+import { type RateField, STEPS } from '@/lib/proposals/wizard-steps';
+import { useWizard, useWizardState } from '@/stores/wizard';
+import { PagePreview } from './PagePreview';
+import { useFocusRequest } from './WizardField';
+
+const PRESETS = { discountRate: ['5', '10', '15'], depositRate: ['30', '50'], taxRate: TAX_PRESETS };
+
+function RateChoice({ field, label }: { field: RateField; label: string }) {
+  const { typeRate } = useWizard();
+  const value = useWizardState(({ typedRates }) => typedRates[field]);
+  const error = useWizardState(({ problems }) => problems[field]);
+  return (
+    <PercentChoice
+      ref={useFocusRequest(field)}
+      label={label}
+      presets={PRESETS[field]}
+      value={value}
+      error={error}
+      onChange={(text) => typeRate(field, text)}
+    />
+  );
+}
+
+export function ReviewStep() {
+  const { t } = useTranslation();
+  const { goTo, update } = useWizard();
+  const content = useWizardState((state) => state.content);
+  const chosen = useWizardState((state) => state.chosen);
+  const totals = useWizardState((state) => state.totals);
+  const [enlarged, setEnlarged] = useState(false);
+  const { height } = useWindowDimensions();
+
+  const resize = (
+    <IconButton
+      kind="bare"
+      icon={enlarged ? 'minimize-2' : 'maximize-2'}
+      label={t(enlarged ? 'wizard.shrink' : 'wizard.enlarge')}
+      onPress={() => setEnlarged(!enlarged)}
+    />
+  );
+  if (enlarged) {
+    return (
+      <>
+        <ScreenHead>
+          <Section title={t('wizard.preview')} aside={resize} />
+        </ScreenHead>
+        <PagePreview style={styles.enlarged} />
+      </>
+    );
+  }
+
+  const date = (day: string | null) => day && formatDate(day, currentLocale(), 'medium');
+  const summaries = {
+    client: [content.clientName, content.clientCompany, content.clientEmail, content.clientPhone],
+    project: [
+      content.title,
+      date(content.eventDate),
+      content.location,
+      t('proposal.validUntil', { date: date(content.validUntil) }),
+    ],
+    services: [t('wizard.lineCount', { count: content.lines.length, chosen: chosen.length })],
+  };
+
+  return (
+    <ScreenScroll>
+      <Section title={t('wizard.preview')} aside={resize}>
+        <PagePreview style={{ height: height * 0.54 }} />
+      </Section>
+      <RateChoice field="discountRate" label={t('columns.discount')} />
+      <RateChoice field="depositRate" label={t('wizard.deposit')} />
+      <RateChoice field="taxRate" label={content.taxLabel} />
+      <ChoiceChips
+        label={t('common.pageLanguage')}
+        options={LANGUAGES}
+        value={content.locale}
+        onChange={(locale) => update({ locale })}
+      />
+      <Ledger lines={chosen} figures={{ ...content, ...totals }} />
+      <RowsCard>
+        {(['client', 'project', 'services'] as const).map((step) => (
+          <ListRow
+            key={step}
+            title={t(`wizard.${step}`)}
+            detail={summaries[step].filter(Boolean).join(' · ')}
+            trailing={<Icon name="edit-2" size={16} />}
+            onPress={() => goTo(STEPS.indexOf(step))}
+          />
+        ))}
+      </RowsCard>
+    </ScreenScroll>
+  );
+}
+
+const styles = StyleSheet.create({ enlarged: { flex: 1, borderRadius: 0, borderWidth: 0 } });

@@ -1,0 +1,152 @@
+import { foldAll, formatMoney, lineFromService, searchMatcher, type Service } from '@sales-proposal/core';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FieldError } from '@/components/ui/FieldFrame';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { PillButton } from '@/components/ui/PillButton';
+import { ScreenHead, ScreenList } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useServiceSearch } from '@/hooks/use-service-search';
+import { dismissToast } from '@/lib/feedback/toasts';
+import { insertLine } from '@/lib/proposals/lines';
+import { useProvider } from '@/stores/account';
+import { useServices } from '@/stores/catalogue';
+import { useWizard, useWizardState, type WizardState } from '@/stores/wizard';
+import { addOneOffLine, editLine, startFromEarlier } from './line-actions';
+import { LineCard } from './LineCard';
+
+function problemWithLines({ problems, content }: WizardState) {
+  const [field, message] = Object.entries(problems).find(([path]) => path.startsWith('lines')) ?? [];
+  const line = content.lines[Number(field?.split('.')[1])];
+  return line ? `${line.nameSnapshot}: ${message}` : message;
+}
+
+export function ServicesStep() {
+  const { t } = useTranslation();
+  const wizard = useWizard();
+  const services = useServices();
+  const catalogueCurrency = useProvider().currency;
+  const currency = useWizardState(({ content }) => content.currency);
+  const problem = useWizardState(problemWithLines);
+  const [search, setSearch] = useState('');
+  const [lastQuantitySet, setLastQuantitySet] = useState<string>();
+  // A service opens in place when ticked, so that the list does not reshuffle under the thumb. Other lines stand on top.
+  const [inPlace, setInPlace] = useState<ReadonlyMap<string, string>>(new Map());
+  const gather = useCallback(() => setInPlace(new Map()), []);
+  // An Undo for a removed line must not outlive this step.
+  useEffect(() => dismissToast, []);
+
+  const active = useMemo(() => services.filter((service) => !service.archived), [services]);
+  const found = useServiceSearch(active, search);
+  const matches = searchMatcher(search);
+  const lineIds = useWizardState(
+    useShallow(({ content }) =>
+      content.lines
+        .filter((line) => !search || matches(foldAll(line.nameSnapshot, line.descriptionSnapshot)))
+        .map((line) => line.id),
+    ),
+  );
+  const used = new Set(
+    useWizardState(useShallow(({ content }) => content.lines.map((line) => line.serviceId))),
+  );
+  const below = found.flatMap((service): (Service | string)[] =>
+    used.has(service.id) ? lineIds.filter((id) => id === inPlace.get(service.id)) : [service],
+  );
+  const rows = [...lineIds.filter((id) => !below.includes(id)), ...below];
+
+  function add(service: Service) {
+    const line = lineFromService(service, randomUUID(), currency);
+    // A price is never carried from one currency to another.
+    if (currency !== catalogueCurrency) return editLine(wizard, { ...line, unitPrice: '' });
+    // The proposal lists its lines in the order in which they stand on this screen.
+    const following = new Set(active.slice(active.indexOf(service)).map(({ id }) => inPlace.get(id)));
+    wizard.updateLines((lines) => {
+      const place = lines.findIndex(({ id }) => following.has(id));
+      return insertLine(lines, line, place < 0 ? lines.length : place);
+    });
+    setInPlace(new Map(inPlace).set(service.id, line.id));
+  }
+
+  function addOneOff() {
+    addOneOffLine(wizard, search);
+    setSearch('');
+    gather();
+  }
+
+  return (
+    <>
+      <ScreenHead>
+        <Row gap={2} style={styles.tools}>
+          <Column grow style={styles.search}>
+            <SearchField label={t('catalogue.search')} value={search} onChangeText={setSearch} />
+          </Column>
+          <IconButton icon="plus" label={t('wizard.oneOff')} onPress={addOneOff} />
+        </Row>
+        <FieldError message={problem} />
+      </ScreenHead>
+      <ScreenList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        ListHeaderComponent={
+          used.size === 0 && !search ? (
+            <Chip
+              icon="clock"
+              label={t('wizard.fromEarlier')}
+              style={styles.earlier}
+              onPress={() => startFromEarlier(wizard)}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="layers"
+            title={t(search ? 'catalogue.noMatch' : 'wizard.noServices')}
+            text={t('wizard.oneOffHint')}
+          >
+            <PillButton kind="quiet" icon="plus" label={t('line.new')} onPress={addOneOff} />
+          </EmptyState>
+        }
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <LineCard
+              id={item}
+              offersQuantity={item === lastQuantitySet}
+              onQuantitySet={setLastQuantitySet}
+              onMove={gather}
+            />
+          ) : (
+            <Card style={styles.option}>
+              <ListRow
+                checked={false}
+                title={item.name}
+                haptic="select"
+                value={
+                  <Text variant="small">
+                    {`${formatMoney(item.unitPrice, catalogueCurrency)} ${item.unitLabel ?? ''}`.trim()}
+                  </Text>
+                }
+                onPress={() => add(item)}
+              />
+            </Card>
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { marginRight: -4 },
+  search: { marginRight: 2 },
+  earlier: { alignSelf: 'flex-start', marginBottom: 6, marginTop: -4 },
+  option: { paddingVertical: 0, paddingHorizontal: 12, marginBottom: 8 },
+});

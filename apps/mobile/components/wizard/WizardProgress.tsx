@@ -1,0 +1,97 @@
+import { formatDate } from '@sales-proposal/core';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { FillingLine } from '@/components/ui/ProgressBar';
+import { ScreenHead } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, TOUCH } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { currentLocale } from '@/lib/i18n';
+import { STEPS } from '@/lib/proposals/wizard-steps';
+import { useWizard, useWizardState } from '@/stores/wizard';
+
+const ICONS = { client: 'user', project: 'calendar', services: 'layers', review: 'eye' } as const;
+const SAVING_TONES = { saving: 'secondary', saved: 'authorised', failed: 'error' } as const;
+
+function Dots() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { goTo } = useWizard();
+  const step = useWizardState((state) => state.step);
+  return (
+    <Row gap={0}>
+      {STEPS.map((name, index) => (
+        <Fragment key={name}>
+          {index > 0 && <FillingLine fraction={index <= step ? 1 : 0} style={styles.line} />}
+          <Touchable
+            aria-label={t('wizard.step', { number: index + 1, name: t(`wizard.${name}`) })}
+            aria-current={index === step && 'step'}
+            haptic="select"
+            onPress={() => goTo(index)}
+            style={styles.target}
+          >
+            <View style={[styles.dot, { backgroundColor: index <= step ? palette.action : palette.control }]}>
+              <Icon
+                name={index < step ? 'check' : ICONS[name]}
+                size={15}
+                tone={index <= step ? 'onAction' : 'text'}
+              />
+            </View>
+          </Touchable>
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+function Recap() {
+  const client = useWizardState(({ step, content }) => step > 0 && content.clientName);
+  const title = useWizardState(({ step, content }) => step > 1 && content.title);
+  const date = useWizardState(({ step, content }) => step > 1 && content.eventDate);
+  const recap = [client, title, date && formatDate(date, currentLocale(), 'short')]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row grow gap={6}>
+      {recap !== '' && <Icon name="check-circle" size={12} tone="secondary" />}
+      <Text variant="small" numberOfLines={1}>
+        {recap}
+      </Text>
+    </Row>
+  );
+}
+
+function SavingMark() {
+  const { t } = useTranslation();
+  const saving = useWizardState((state) => state.saving);
+  return (
+    saving !== 'untouched' && (
+      <Text variant="label" tone={SAVING_TONES[saving]}>
+        {t(`wizard.${saving}`)}
+      </Text>
+    )
+  );
+}
+
+export function WizardProgress() {
+  return (
+    <ScreenHead>
+      <Dots />
+      <Row style={styles.recap}>
+        <Recap />
+        <SavingMark />
+      </Row>
+    </ScreenHead>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flex: 1, height: 2 },
+  target: { width: TOUCH, height: TOUCH, padding: 6 },
+  dot: { flex: 1, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  recap: { minHeight: 18, marginTop: -4, paddingLeft: 6 },
+});

@@ -1,0 +1,110 @@
+import { useIsFocused } from '@react-navigation/native';
+import { dayOf, type Period, periodSpan, type Proposal } from '@sales-proposal/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Sql } from '@/lib/database/database';
+import { readLatestEvents } from '@/lib/database/events';
+import {
+  readFunnel,
+  readMedianMsToSign,
+  readMonthlyAuthorised,
+  readServiceOutcomes,
+  readTally,
+} from '@/lib/database/figures';
+import { readFollowUps } from '@/lib/database/follow-ups';
+import { hasProposals, latestPerClient, readListed } from '@/lib/database/proposal-list';
+import { readQueue } from '@/lib/database/queue';
+import { findProposals } from '@/lib/proposals/moves';
+import { pullEvents } from '@/lib/sync/pull-events';
+import { currentProvider, workspace } from '@/stores/account';
+import { filteredProposals, type ProposalFilter } from '@/stores/dashboard';
+import { useSync } from '@/stores/sync';
+
+const RECENT_CLIENTS = 4;
+const QUEUE_SHOWN = 50;
+
+/** A read of the phone's database that follows every write. The last result stays on screen while the next is read. */
+function useLive<Result>(queryKey: unknown[], queryFn: () => Promise<Result>, subscribed = true) {
+  return useQuery({ queryKey, queryFn, subscribed, placeholderData: keepPreviousData });
+}
+
+/** Reads with the provider's settings and the bounds of a period, all as of one instant. */
+function readPeriod<Result>(
+  period: Period,
+  work: (sql: Sql, scope: ReturnType<typeof scopeOf>) => Promise<Result>,
+) {
+  return workspace().read((sql) => work(sql, scopeOf(period)));
+}
+
+function scopeOf(period: Period) {
+  const [provider, now] = [currentProvider(), workspace().now()];
+  return { provider, now, span: periodSpan(period, now, provider.timeZone) };
+}
+
+const readFigures = (period: Period) =>
+  readPeriod(period, async (sql, { provider, now, span }) => {
+    const tally = await readTally(sql, span, now, provider.currency);
+    return {
+      ...tally,
+      today: dayOf(now, provider.timeZone),
+      hasProposals: await hasProposals(sql),
+      medianMsToSign: await readMedianMsToSign(sql, span, tally.statuses.authorised.count),
+      months: await readMonthlyAuthorised(sql, 6, now, provider),
+      followUps: await readFollowUps(sql, now),
+    };
+  });
+
+export type Figures = Awaited<ReturnType<typeof readFigures>>;
+
+// A screen under another one stops following, so that typing in the wizard does not recount the dashboard.
+export const useFigures = (period: Period) =>
+  useLive(['figures', period], () => readFigures(period), useIsFocused());
+
+export const useInsights = (period: Period) =>
+  useLive(['insights', period], () =>
+    readPeriod(period, async (sql, { provider, now, span }) => ({
+      funnel: await readFunnel(sql, span),
+      months: await readMonthlyAuthorised(sql, 12, now, provider),
+      services: await readServiceOutcomes(sql, span),
+    })),
+  );
+
+export const useProposalList = (filter: ProposalFilter, limit: number, subscribed?: boolean) =>
+  useLive(
+    ['list', filter, limit],
+    async () => ({ rows: await filteredProposals(filter, limit), now: workspace().now() }),
+    subscribed,
+  );
+
+export const useProposal = (id: string) =>
+  useLive(
+    ['proposal', id],
+    async () => {
+      const { read, now } = workspace();
+      const [proposal] = await findProposals(workspace(), [id]);
+      const listed = await read((sql) => readListed(sql, id, now()));
+      return proposal && listed ? { ...listed, ...proposal } : null;
+    },
+    useIsFocused(),
+  );
+
+/** A proposal's latest events, newest first. Missing ones are fetched whenever a sync shows that the server answers. */
+export function useEvents({ id, eventCount }: Proposal, limit: number) {
+  const syncedAt = useSync((sync) => sync.syncedAt);
+  useEffect(() => {
+    // Offline, the timeline shows what the phone holds and says that there is more.
+    pullEvents(workspace(), { id, eventCount }).catch(() => {});
+  }, [id, eventCount, syncedAt]);
+  return useLive(['events', id, limit], () => workspace().read((sql) => readLatestEvents(sql, id, limit)));
+}
+
+export const useRecentClients = (search: string, exceptId: string) =>
+  useLive(['clients', search, exceptId], async () =>
+    findProposals(
+      workspace(),
+      await workspace().read((sql) => latestPerClient(sql, search, exceptId, RECENT_CLIENTS)),
+    ),
+  );
+
+export const useQueue = () =>
+  useLive(['queue'], () => workspace().read((sql) => readQueue(sql, QUEUE_SHOWN)));

@@ -1,0 +1,24 @@
+import { useEffect, useRef } from 'react';
+import { confirmDiscard } from '@/components/sheets/confirm';
+import { useStack } from './use-stack';
+
+/** Asks before a screen with unsaved changes is left. Gives a function that leaves without asking, for after a save. */
+export function useLeaveGuard(hasChanges: boolean) {
+  const navigation = useStack();
+  const released = useRef(false);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!hasChanges || released.current) return;
+        event.preventDefault();
+        void confirmDiscard().then((discard) => discard && navigation.dispatch(event.data.action));
+      }),
+    [navigation, hasChanges],
+  );
+
+  return () => {
+    released.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,20 @@
+import { useRef, useState } from 'react';
+
+/** Keeps a second tap from starting an action again while it runs, and tells when it is running. */
+export function useSingleFlight(action: () => unknown) {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  async function run() {
+    if (running.current) return;
+    const result = action();
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    await result.finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+  return { run, busy };
+}

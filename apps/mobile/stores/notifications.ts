@@ -1,0 +1,59 @@
+import { t } from 'i18next';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { toast } from '@/lib/feedback/toasts';
+import type { Announcement, Notifier } from '@/lib/notifier/notifier';
+import { describeAnnouncement } from '@/lib/notifier/wording';
+import { listenForTaps, type Permission, readPermission } from '@/lib/platform/notifications';
+import { useAccount } from './account';
+
+interface NotificationState {
+  permission: Permission;
+  /** The proposal whose notification was tapped, until the navigator has opened it. */
+  tapped: string | null;
+}
+
+export const useNotifications = create<NotificationState>(() => ({
+  permission: 'undetermined',
+  tapped: null,
+}));
+
+let connected: Notifier | undefined;
+
+const open = (tapped: string) => useNotifications.setState({ tapped });
+
+/** On a device where notifications do not work at all, the app runs as if they had been refused. */
+const notePermission = async (answer: Promise<Permission>) =>
+  useNotifications.setState({ permission: await answer.catch(() => 'denied' as const) });
+
+export const listenForNotificationTaps = () => listenForTaps(open).catch(() => {});
+
+function tellInApp(announcement: Announcement) {
+  const { title, body } = describeAnnouncement(announcement);
+  toast(`${title}\n${body}`, {
+    kind: announcement.event.type === 'authorised' ? 'celebration' : 'info',
+    action: { label: t('common.view'), onPress: () => open(announcement.proposal.id) },
+  });
+}
+
+/** Lets a Notifier speak to the provider, as far as their switch allows, until the function that it gives is called. */
+export function connectNotifier(notifier: Notifier) {
+  connected = notifier;
+  const followSwitch = () => notifier.setEnabled(useAccount.getState().provider?.notifyOnEvents ?? true);
+  followSwitch();
+  void notePermission(readPermission());
+
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && void notePermission(readPermission()),
+  );
+  const stops = [notifier.onEvent(tellInApp), useAccount.subscribe(followSwitch), () => foreground.remove()];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Asked at the first share, when the reason for it is plain. */
+export async function askToNotify() {
+  if (connected && useNotifications.getState().permission !== 'denied') {
+    await notePermission(connected.register().then((token) => (token ? 'granted' : 'denied')));
+  }
+}

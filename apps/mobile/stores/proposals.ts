@@ -1,0 +1,58 @@
+import {
+  duplicateContent,
+  fold,
+  isOpen,
+  type Proposal,
+  type ProposalContent,
+  sharingProblems,
+} from '@sales-proposal/core';
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+import { needingConnection } from '@/lib/describe-error';
+import { openInBrowser } from '@/lib/platform/host';
+import { discardUnfinishedEdit } from '@/lib/proposals/editing';
+import * as moves from '@/lib/proposals/moves';
+import { currentProvider, workspace } from './account';
+
+export const findProposal = async (id: string) => (await moves.findProposals(workspace(), [id]))[0];
+
+/** The first thing that a draft lacks for sharing, if any. */
+export const firstLack = (proposal: Proposal) =>
+  proposal.sentAt ? undefined : Object.values(sharingProblems(proposal, workspace().now()))[0];
+
+export const share = ({ id }: Proposal) =>
+  needingConnection(t('proposal.connectToShare'), moves.shareProposal(workspace(), id));
+
+export const cancel = ({ id }: Proposal) =>
+  needingConnection(t('proposal.connectToCancel'), moves.cancelProposal(workspace(), id));
+
+export const openPage = ({ id }: Proposal) =>
+  needingConnection(
+    t('proposal.connectToOpen'),
+    openInBrowser(
+      workspace()
+        .api.ownerLink(id)
+        .then(({ url }) => url),
+    ),
+  );
+
+export const copyOf = (proposal: Proposal) =>
+  duplicateContent(proposal, { brand: currentProvider(), now: workspace().now(), newId: randomUUID });
+
+export const addDraft = (content: ProposalContent) => moves.addDraft(workspace(), content);
+
+/** Replaces an expired draft with a fresh one, and gives its id. */
+export const renew = (draft: Proposal) =>
+  moves.addDraft(workspace(), { ...copyOf(draft), duplicateOf: draft.duplicateOf }, draft);
+
+export const deleteDraft = (draft: Proposal) => moves.deleteDraft(workspace(), draft);
+
+export const discardEdit = ({ id }: Proposal) => discardUnfinishedEdit(workspace(), id);
+
+/** The proposal that this one duplicates, if the same client could still sign it. */
+export async function stillOpenOriginal({ duplicateOf, clientName }: Proposal) {
+  const original = duplicateOf ? await findProposal(duplicateOf) : undefined;
+  return original && isOpen(original.status) && fold(original.clientName) === fold(clientName)
+    ? original
+    : undefined;
+}

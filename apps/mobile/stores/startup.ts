@@ -1,0 +1,39 @@
+import Feather from '@expo/vector-icons/Feather';
+import { reloadAppAsync } from 'expo';
+import { loadAsync } from 'expo-font';
+import { t } from 'i18next';
+import { create } from 'zustand';
+import { FONT_FILES } from '@/constants/fonts';
+import { toast } from '@/lib/feedback/toasts';
+import { claimStorage, type StorageObstacle, watchForNewBuild } from '@/lib/platform/host';
+import { restoreLanguage } from './language';
+import { listenForNotificationTaps } from './notifications';
+import { restoreSession } from './session';
+
+export type Obstacle = StorageObstacle | 'failed';
+
+export const useStartup = create<{ phase: 'starting' | 'ready' | Obstacle }>(() => ({ phase: 'starting' }));
+
+async function openStorage() {
+  await restoreLanguage();
+  await claimStorage((phase) => useStartup.setState({ phase }));
+  await restoreSession();
+}
+
+/** Needs no connection: the first screen is drawn from the phone's database. */
+export async function startApp() {
+  try {
+    await Promise.all([loadAsync({ ...FONT_FILES, ...Feather.font }), openStorage()]);
+    useStartup.setState({ phase: 'ready' });
+  } catch (error) {
+    console.error(error);
+    useStartup.setState({ phase: 'failed' });
+  }
+  void listenForNotificationTaps();
+  watchForNewBuild(() =>
+    toast(t('startup.newBuild'), {
+      kind: 'info',
+      action: { label: t('startup.reload'), onPress: reloadAppAsync },
+    }),
+  );
+}

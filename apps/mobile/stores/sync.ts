@@ -1,0 +1,70 @@
+import type { Instant } from '@sales-proposal/core';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { isUnreachable } from '@/lib/api/api-error';
+import { readFeedState } from '@/lib/database/settings';
+import { onConnectivityChange } from '@/lib/platform/connectivity';
+import type { Entry } from '@/lib/sync/change';
+import { type Progress, pull, pullLogo } from '@/lib/sync/pull';
+import { push } from '@/lib/sync/push';
+import { discardRefused, keepAsNewDraft } from '@/lib/sync/refused';
+import { startScheduler } from '@/lib/sync/scheduler';
+import type { Workspace } from '@/lib/workspace';
+import { useAccount, workspace } from './account';
+
+interface SyncState {
+  /** Why the last try failed, or null if it worked. */
+  trouble: 'offline' | 'failing' | null;
+  syncedAt: Instant | null;
+  /** Set while a sync of several pages runs. */
+  progress: Progress | null;
+}
+
+export const useSync = create<SyncState>(() => ({ trouble: null, syncedAt: null, progress: null }));
+
+let scheduler: ReturnType<typeof startScheduler> | undefined;
+
+async function syncOnce(opened: Workspace, afterPull: () => Promise<void>) {
+  try {
+    // A server that fails on one write may still have news, and a signature must not wait behind that write.
+    const pushed = await push(opened).then(
+      () => true,
+      (error: unknown) => (isUnreachable(error) ? Promise.reject(error as Error) : false),
+    );
+    await pull(opened, (progress) => useSync.setState({ progress, trouble: null }));
+    await afterPull();
+    await pullLogo(opened);
+    useSync.setState({ trouble: pushed ? null : 'failing', syncedAt: opened.now(), progress: null });
+    return pushed;
+  } catch (error) {
+    useSync.setState({ trouble: isUnreachable(error) ? 'offline' : 'failing', progress: null });
+    return false;
+  }
+}
+
+/** Keeps the phone and the server in step until the function that it gives is called. */
+export async function startSync(opened: Workspace, afterPull: () => Promise<void>) {
+  useSync.setState({ ...useSync.getInitialState(), syncedAt: (await opened.read(readFeedState)).syncedAt });
+  const started = startScheduler(() => syncOnce(opened, afterPull));
+  scheduler = started;
+
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && void started.retryNow(),
+  );
+  const stops = [
+    onConnectivityChange(() => void started.retryNow()),
+    useAccount.subscribe(({ waiting }) => waiting > 0 && started.changeWasMade()),
+    () => foreground.remove(),
+    () => started.stop(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export const syncNow = async () => scheduler?.retryNow();
+
+export const discardChange = (entry: Entry) =>
+  workspace().write((transaction) => discardRefused(transaction, entry));
+
+export const keepChangeAsDraft = (entry: Entry) =>
+  workspace().write((transaction) => keepAsNewDraft(transaction, entry));

@@ -16,20 +16,24 @@ export function startScheduler(sync: () => Promise<boolean>) {
   let stopped = false;
 
   function runWithin(delay: number) {
-    if (stopped || Date.now() + delay >= dueAt) return;
+    // Not Date.now(), which jumps when the phone's clock is set.
+    if (stopped || performance.now() + delay >= dueAt) return;
     clearTimeout(timer);
-    dueAt = Date.now() + delay;
+    dueAt = performance.now() + delay;
     timer = setTimeout(() => void runNow(), delay);
   }
 
   function runNow() {
     clearTimeout(timer);
     dueAt = Infinity;
-    running ??= sync().then((succeeded) => {
-      running = undefined;
-      failures = succeeded ? 0 : failures + 1;
-      runWithin(succeeded ? POLL_MS : backoff(failures));
-    });
+    if (stopped) return undefined;
+    running ??= sync()
+      .catch(() => false)
+      .then((succeeded) => {
+        running = undefined;
+        failures = succeeded ? 0 : failures + 1;
+        runWithin(succeeded ? POLL_MS : backoff(failures));
+      });
     return running;
   }
 

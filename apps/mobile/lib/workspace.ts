@@ -2,11 +2,11 @@ import { toInstant } from '@sales-proposal/core';
 import { Mutex } from 'async-mutex';
 import type { Api } from '@/lib/api/api';
 import { openDatabase, type Sql } from '@/lib/database/database';
+import { refreshDerived } from '@/lib/database/derived';
 import { enqueue } from '@/lib/database/queue';
-import { readProposals, type RecordKind } from '@/lib/database/records';
+import type { RecordKind } from '@/lib/database/records';
 import { readFeedState } from '@/lib/database/settings';
-import { saveSummaries } from '@/lib/database/summaries';
-import type { Change } from '@/lib/sync/change';
+import type { Change, Refusal } from '@/lib/sync/change';
 
 /** The ids of the records that one transaction changed. `copied` holds drafts made to keep a conflicting edit. */
 export type Touched = Record<RecordKind | 'copied', string[]>;
@@ -55,8 +55,7 @@ export async function openWorkspace({
         return enqueue(sql, changes, now());
       };
       const outcome = await work({ ...sql, touch, queue });
-      if (touched.proposal.length > 0)
-        await saveSummaries(sql, touched.proposal, await readProposals(sql, providerId, touched.proposal));
+      await refreshDerived(sql, providerId, touched.proposal);
       return outcome;
     });
     await onCommit(touched);
@@ -73,6 +72,8 @@ export async function openWorkspace({
     queue: (changes: Change[]) => write((transaction) => transaction.queue(changes)),
     /** Held from a request until its reply is stored, so that an older reply never overwrites a newer one. */
     exchange: new Mutex(),
+    /** By record. An edit that became a copy leaves no refused entry, and a share that waited for it must still stop. */
+    lastRefusals: new Map<string, Refusal>(),
     close: database.close,
   };
 }

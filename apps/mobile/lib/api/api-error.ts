@@ -17,4 +17,10 @@ export class ApiError extends Error {
   }
 }
 
+/** The refusal that a call failed with. Any other failure is thrown on. */
+export function refusalOf(error: unknown) {
+  if (error instanceof ApiError && error.refusal) return error.refusal;
+  throw error;
+}
+
 export const isUnreachable = (error: unknown) => error instanceof ApiError && error.status === null;

@@ -1,8 +1,10 @@
 import { errorSchema, type Locale } from '@sales-proposal/core';
-import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
 import { ApiError } from './api-error';
 
-const TIMEOUT_MS = 15_000;
+const ANSWER_WITHIN_MS = 15_000;
+/** A file or a full page of the feed needs longer than a plain call on a poor connection. */
+export const TRANSFER_WITHIN_MS = 120_000;
 
 export interface Connection {
   baseUrl: string;
@@ -11,27 +13,52 @@ export interface Connection {
   onUnauthorised?: () => void;
 }
 
+interface CallOptions extends AxiosRequestConfig {
+  /** How long until the reply must have begun to arrive. */
+  answerWithin?: number;
+}
+
+/** Tells our server's reply from a Wi-Fi portal's 200. Taking that for success would drop a queued write. */
+export type Recogniser = (response: AxiosResponse<unknown>) => boolean;
+
+export const holding =
+  (field: string): Recogniser =>
+  ({ data }) =>
+    typeof data === 'object' && data !== null && field in data;
+export const isEmpty: Recogniser = ({ status }) => status === 204;
+export const isImage: Recogniser = ({ headers }) => {
+  const type = headers['content-type'];
+  return typeof type === 'string' && type.startsWith('image/');
+};
+
 /** Gives a function that makes one call and either returns its body or throws an ApiError. */
 export function createTransport({ baseUrl, token, locale, onUnauthorised }: Connection) {
   const http = create({
     baseURL: baseUrl,
-    timeout: TIMEOUT_MS,
-    responseType: 'json',
-    // A Wi-Fi portal answers 200 with its own page. Taking that for success would drop a queued write.
-    transitional: { silentJSONParsing: false, clarifyTimeoutError: true },
+    timeout: TRANSFER_WITHIN_MS,
+    transitional: { clarifyTimeoutError: true },
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
 
-  return async <Reply>(method: string, url: string, config: AxiosRequestConfig = {}): Promise<Reply> => {
+  return async <Reply>(
+    method: string,
+    url: string,
+    isOurs: Recogniser,
+    { answerWithin = ANSWER_WITHIN_MS, ...config }: CallOptions = {},
+  ): Promise<Reply> => {
+    const silence = new AbortController();
+    const timer = setTimeout(() => silence.abort(), answerWithin);
     try {
-      return (
-        await http.request<Reply>({
-          ...config,
-          method,
-          url,
-          headers: { ...config.headers, 'Accept-Language': locale() },
-        })
-      ).data;
+      const response = await http.request<Reply>({
+        ...config,
+        method,
+        url,
+        headers: { ...config.headers, 'Accept-Language': locale() },
+        signal: silence.signal,
+        onDownloadProgress: () => clearTimeout(timer),
+      });
+      if (!isOurs(response)) throw new ApiError(null, null);
+      return response.data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const status = error.response && error.response.status >= 400 ? error.response.status : null;
@@ -39,8 +66,10 @@ export function createTransport({ baseUrl, token, locale, onUnauthorised }: Conn
       throw new ApiError(
         status,
         errorSchema.safeParse(error.response?.data).data ?? null,
-        error.code === 'ETIMEDOUT',
+        silence.signal.aborted || error.code === 'ETIMEDOUT',
       );
+    } finally {
+      clearTimeout(timer);
     }
   };
 }

@@ -3,12 +3,15 @@ export const MIGRATIONS = [
   `
   CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL);
 
-  -- Records as the server last gave them.
-  CREATE TABLE confirmed (kind TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL, PRIMARY KEY (kind, id));
+  -- Records as the server last gave them. When the feed starts afresh, each is stale until it is brought again.
+  CREATE TABLE confirmed (
+    kind TEXT NOT NULL, id TEXT NOT NULL, stale INTEGER NOT NULL DEFAULT 0, record TEXT NOT NULL, PRIMARY KEY (kind, id)
+  );
+  CREATE INDEX confirmedStale ON confirmed (kind, id) WHERE stale = 1;
 
   CREATE TABLE queue (
     position INTEGER PRIMARY KEY AUTOINCREMENT, kind TEXT NOT NULL, id TEXT NOT NULL, key TEXT NOT NULL,
-    madeAt TEXT NOT NULL, sentAtCursor TEXT, refusal TEXT, change TEXT NOT NULL
+    madeAt TEXT NOT NULL, sent INTEGER NOT NULL, refusal TEXT, change TEXT NOT NULL
   );
   CREATE INDEX queueByRecord ON queue (kind, id);
 
@@ -35,7 +38,10 @@ export const MIGRATIONS = [
 
   CREATE TABLE events (proposalId TEXT NOT NULL, position INTEGER NOT NULL, record TEXT NOT NULL, PRIMARY KEY (proposalId, position));
 
-  CREATE TABLE news (proposalId TEXT NOT NULL, type TEXT NOT NULL, announced INTEGER NOT NULL, PRIMARY KEY (proposalId, type));
+  CREATE TABLE news (
+    proposalId TEXT NOT NULL, type TEXT NOT NULL, occurredAt TEXT NOT NULL, announced INTEGER NOT NULL,
+    PRIMARY KEY (proposalId, type, occurredAt)
+  );
   CREATE INDEX newsToAnnounce ON news (proposalId) WHERE announced = 0;
 
   CREATE TABLE snoozes (proposalId TEXT PRIMARY KEY, until TEXT NOT NULL);

@@ -13,6 +13,8 @@ export function noteNews(sql: Sql, proposals: Proposal[], { announced }: { annou
     .map((proposal) => ({
       proposalId: proposal.id,
       type: proposal.authorisedAt ? 'authorised' : 'opened',
+      // After a backup is restored, a client may sign again what the server has forgotten. That is news again.
+      occurredAt: proposal.authorisedAt ?? proposal.firstViewedAt,
       announced,
     }));
   return insertRows(sql, 'news', items, 'IGNORE');

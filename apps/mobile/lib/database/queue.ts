@@ -1,17 +1,22 @@
 import type { Instant } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
-import { type Change, combine, type Entry } from '@/lib/sync/change';
+import { canMerge, type Change, combine, type Entry } from '@/lib/sync/change';
 import { IN_LIST, insertRows, type Sql } from './database';
 
-type QueueRow = Omit<Entry, 'change' | 'refusal'> & { change: string; refusal: string | null };
+type QueueRow = Omit<Entry, 'change' | 'sent' | 'refusal'> & {
+  change: string;
+  sent: number;
+  refusal: string | null;
+};
 
 async function selectEntries(sql: Sql, clauses: string, ...values: (string | number)[]): Promise<Entry[]> {
   const rows = await sql.all<QueueRow>(
-    `SELECT position, key, madeAt, sentAtCursor, refusal, change FROM queue ${clauses}`,
+    `SELECT position, key, madeAt, sent, refusal, change FROM queue ${clauses}`,
     ...values,
   );
   return rows.map((row) => ({
     ...row,
+    sent: row.sent === 1,
     change: JSON.parse(row.change) as Change,
     refusal: JSON.parse(row.refusal ?? 'null') as Entry['refusal'],
   }));
@@ -60,40 +65,31 @@ export const removeEntries = (sql: Sql, entries: Entry[]) =>
     JSON.stringify(entries.map((entry) => entry.position)),
   );
 
-/**
- * Queues changes of one kind, each to a different record. A change merges into the record's last entry, unless the
- * server may already have that one. So a record has at most two entries, and none waits behind a refused one.
- */
+/** An entry that is yet to be sent. It has a key of its own, also when it takes another's place. */
+export const waitingEntry = (change: Change, madeAt: Instant, position: number | null = null) => ({
+  position,
+  key: randomUUID(),
+  change,
+  madeAt,
+  sent: false,
+  refusal: null,
+});
+
+/** Queues changes of one kind, each to a different record. Each merges into its record's last entry where it may. */
 export async function enqueue(sql: Sql, changes: Change[], madeAt: Instant) {
   if (!changes[0]) return;
-  const entries = await readEntries(
-    sql,
-    changes[0].kind,
-    changes.map((change) => change.id),
-  );
-  const open = new Map(
-    entries
-      .filter((entry) => entry.sentAtCursor === null || entry.refusal)
-      .map((entry) => [entry.change.id, entry]),
+  const ids = changes.map((change) => change.id);
+  const lastEntries = new Map(
+    (await readEntries(sql, changes[0].kind, ids)).map((entry) => [entry.change.id, entry]),
   );
   const cancelled: Entry[] = [];
 
   const fresh = changes.flatMap((made) => {
-    const earlier = open.get(made.id);
-    const change = earlier ? combine(earlier.change, made) : made;
-    if (earlier && !change) cancelled.push(earlier);
-    return change
-      ? [
-          {
-            position: earlier?.position ?? null,
-            key: randomUUID(),
-            change,
-            madeAt,
-            sentAtCursor: null,
-            refusal: null,
-          },
-        ]
-      : [];
+    const last = lastEntries.get(made.id);
+    if (!last || !canMerge(last, made)) return waitingEntry(made, madeAt);
+    const merged = combine(last.change, made);
+    if (!merged) cancelled.push(last);
+    return merged ? waitingEntry(merged, madeAt, last.position) : [];
   });
   await saveEntries(sql, fresh);
   if (cancelled.length > 0) await removeEntries(sql, cancelled);

@@ -31,6 +31,11 @@ export const saveConfirmed = (sql: Sql, kind: RecordKind, records: { id: string 
 export const removeConfirmed = (sql: Sql, kind: RecordKind, ids: string[]) =>
   sql.run(`DELETE FROM confirmed WHERE kind = ? AND id ${IN_LIST}`, kind, JSON.stringify(ids));
 
+export const markAllStale = (sql: Sql) => sql.run('UPDATE confirmed SET stale = 1');
+
+export const readStale = (sql: Sql) =>
+  sql.all<{ kind: RecordKind; id: string }>('SELECT kind, id FROM confirmed WHERE stale = 1');
+
 /** Reads records as the provider sees them, with this phone's queued changes. */
 const readerOf =
   <Kind extends 'service' | 'proposal'>(

@@ -7,7 +7,7 @@ import {
   tallyFacts,
   withInitialChoices,
 } from '@sales-proposal/core';
-import { IN_LIST, insertRows, type Sql } from './database';
+import { insertRows, type Sql } from './database';
 
 export type Activity = EventType | 'edited' | 'sent' | 'cancelled';
 
@@ -66,9 +66,5 @@ function summarise(proposal: Proposal) {
 
 export type Summary = ReturnType<typeof summarise>;
 
-/** Replaces the summaries of `ids` with those of the proposals that still exist. */
-export async function saveSummaries(sql: Sql, ids: string[], proposals: Proposal[]) {
-  if (proposals.length < ids.length)
-    await sql.run(`DELETE FROM summaries WHERE id ${IN_LIST}`, JSON.stringify(ids));
-  await insertRows(sql, 'summaries', proposals.map(summarise));
-}
+export const saveSummaries = (sql: Sql, proposals: Proposal[]) =>
+  insertRows(sql, 'summaries', proposals.map(summarise));

@@ -1,95 +1,88 @@
-import { contentOf, type EditBase, type ProposalContent } from '@sales-proposal/core';
+import { contentOf, type EditBase, type Proposal, type ProposalContent } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
-import { insertRows, type Sql } from '@/lib/database/database';
+import type { Sql } from '@/lib/database/database';
+import { readEntries } from '@/lib/database/queue';
 import { readProposals } from '@/lib/database/records';
-import { proposalLabel } from '@/lib/sync/change';
+import { readWizards, removeWizard, saveWizard, type WizardRow } from '@/lib/database/wizards';
+import { baseRevision, proposalCreation, proposalEdit } from '@/lib/sync/change';
 import type { Workspace } from '@/lib/workspace';
-
-/** `revision` and `status` are what the edit began from, whatever the feed brings meanwhile. */
-interface WizardRow extends EditBase {
-  session: string;
-  proposalId: string;
-  step: number;
-  content: string | null;
-}
 
 export interface WizardProgress {
   content: ProposalContent;
   step: number;
 }
 
-const findRow = async (sql: Sql, by: 'session' | 'proposalId', value: string) =>
-  (await sql.all<WizardRow>(`SELECT * FROM wizards WHERE ${by} = ?`, value))[0];
+/** The server lets an edit reach an opened page only if it began before the page was opened. */
+function baseStatus(proposal: Proposal | undefined): EditBase['status'] {
+  if (proposal?.firstViewedAt) return 'viewed';
+  return proposal?.sentAt ? 'sent' : 'draft';
+}
+
+/** The next save replaces the last queued one, so it must start from that one, even if a refusal hides it. */
+async function lastQueuedSave(sql: Sql, id: string) {
+  const change = (await readEntries(sql, 'proposal', [id])).at(-1)?.change;
+  return change?.kind === 'proposal' && change.action !== 'delete' ? change : undefined;
+}
+
+/** Where a wizard starts. There is no content for a proposal that is yet to be made. */
+async function startWizard(sql: Sql, providerId: string, id: string) {
+  const [proposal] = await readProposals(sql, providerId, [id]);
+  const [earlier] = await readWizards(sql, 'proposalId', [id]);
+  const queued = await lastQueuedSave(sql, id);
+  const fresh = {
+    proposalId: id,
+    step: proposal && !proposal.sentAt ? (earlier?.step ?? 0) : 0,
+    revision: queued ? baseRevision(queued) : (proposal?.revision ?? 1),
+    status: baseStatus(proposal),
+    content: null,
+  };
+  const row: WizardRow = { ...(earlier?.content ? earlier : fresh), session: randomUUID() };
+  if (proposal) await saveWizard(sql, row);
+  return { row, content: row.content ?? queued?.body ?? (proposal && contentOf(proposal)) };
+}
 
 /**
  * Begins or resumes editing a proposal, or a new one with `blank` content if there is none by that id.
  * A draft's saves go to the queue. A sent proposal's stay on the phone until the edit is finished.
  */
 export async function beginEditing(workspace: Workspace, id: string, blank: ProposalContent) {
-  const { providerId } = workspace;
-  const start = await workspace.write(async (transaction) => {
-    const [proposal] = await readProposals(transaction, providerId, [id]);
-    const earlier = await findRow(transaction, 'proposalId', id);
-    const fresh = {
-      proposalId: id,
-      step: proposal && !proposal.sentAt ? (earlier?.step ?? 0) : 0,
-      revision: proposal?.revision ?? 1,
-      status: proposal?.sentAt ? ('sent' as const) : ('draft' as const),
-      content: null,
-    };
-    const row: WizardRow = { ...(earlier?.content ? earlier : fresh), session: randomUUID() };
-    if (proposal) await insertRows(transaction, 'wizards', [row]);
-    return {
-      row,
-      content: row.content
-        ? (JSON.parse(row.content) as ProposalContent)
-        : proposal
-          ? contentOf(proposal)
-          : blank,
-    };
-  });
-  let saved = start.content;
+  const start = await workspace.write((transaction) => startWizard(transaction, workspace.providerId, id));
+  const { session, step, status } = start.row;
+  let last = { row: start.row, content: start.content ?? blank, isMade: start.content !== undefined };
 
   /** Gives the proposal's id, which changes if a conflict has moved this edit into a copy. */
   async function save({ content, step }: WizardProgress, { finish } = { finish: false }) {
-    const savedId = await workspace.write(async (transaction) => {
-      const row = (await findRow(transaction, 'session', start.row.session)) ?? start.row;
-      const { proposalId, revision, status } = row;
-      const edited = content !== saved || row.content !== null;
-      const heldBack = status === 'sent' && !finish;
+    last = await workspace.write(async (transaction) => {
+      // The stored row is missing before the first save, and after another phone has deleted the proposal.
+      const [stored] = await readWizards(transaction, 'session', [session]);
+      const before = stored ?? last.row;
+      const { proposalId, revision, status } = before;
+      const isMade = last.isMade || stored !== undefined;
+      const edited = content !== last.content || before.content !== null;
+      const heldBack = status !== 'draft' && !finish;
 
       if (edited && !heldBack) {
-        const change = {
-          kind: 'proposal' as const,
-          id: proposalId,
-          label: proposalLabel(content),
-          body: content,
-        };
-        const exists = (await transaction.all('SELECT 1 FROM summaries WHERE id = ?', proposalId)).length > 0;
+        const body = proposalId === id ? content : { ...content, duplicateOf: id };
         await transaction.queue([
-          exists
-            ? { ...change, action: 'update', base: { revision, status } }
-            : { ...change, action: 'create' },
+          isMade ? proposalEdit(proposalId, body, { revision, status }) : proposalCreation(proposalId, body),
         ]);
       }
-      await insertRows(transaction, 'wizards', [
-        { ...row, step, content: edited && heldBack ? content : null },
-      ]);
+      const row = { ...before, step, content: edited && heldBack ? content : null };
+      await saveWizard(transaction, row);
       transaction.touch('proposal', [proposalId]);
-      return proposalId;
+      return { row, content, isMade: isMade || edited };
     });
-    saved = content;
-    return savedId;
+    return last.row.proposalId;
   }
 
-  return { content: start.content, step: start.row.step, isSent: start.row.status === 'sent', save };
+  return { content: last.content, step, isSent: status !== 'draft', save };
 }
 
 export type Editing = Awaited<ReturnType<typeof beginEditing>>;
 
 export const discardUnfinishedEdit = (workspace: Workspace, id: string) =>
   workspace.write(async (transaction) => {
-    await transaction.run('DELETE FROM wizards WHERE proposalId = ?', id);
+    await removeWizard(transaction, id);
     transaction.touch('proposal', [id]);
   });
 

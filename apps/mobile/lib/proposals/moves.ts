@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
 import { readEntries } from '@/lib/database/queue';
 import { readProposals, saveConfirmed } from '@/lib/database/records';
-import { type Change, proposalLabel } from '@/lib/sync/change';
+import { type Change, proposalCreation, proposalLabel } from '@/lib/sync/change';
 import { push } from '@/lib/sync/push';
 import type { Workspace } from '@/lib/workspace';
 
@@ -20,13 +20,6 @@ export async function findProposals(
     .map((proposal) => ({ ...proposal, status: statusAt(proposal, now()) }));
 }
 
-const creation = (body: ProposalContent): Change => ({
-  kind: 'proposal',
-  action: 'create',
-  id: randomUUID(),
-  label: proposalLabel(body),
-  body,
-});
 const deletion = (draft: Proposal): Change => ({
   kind: 'proposal',
   action: 'delete',
@@ -36,7 +29,7 @@ const deletion = (draft: Proposal): Change => ({
 
 /** Adds a draft, in place of another if one is given, and gives its id. */
 export async function addDraft(workspace: Workspace, content: ProposalContent, replaced?: Proposal) {
-  const change = creation(content);
+  const change = proposalCreation(randomUUID(), content);
   await workspace.queue(replaced ? [change, deletion(replaced)] : [change]);
   return change.id;
 }
@@ -56,15 +49,17 @@ function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel'
 
 /** Needs a connection. The client must see what the provider sees, so waiting changes go first, and a refusal stops it. */
 export async function shareProposal(workspace: Workspace, id: string) {
-  const { providerId } = workspace;
-  const justRefused = await push(workspace, [providerId, id]);
+  const { providerId, lastRefusals } = workspace;
+  const known = lastRefusals.get(id);
+  await push(workspace, [providerId, id]);
   const left = await workspace.read(async (sql) => [
     ...(await readEntries(sql, 'provider')),
     ...(await readEntries(sql, 'logo')),
     ...(await readEntries(sql, 'proposal', [id])),
   ]);
-  const refusal =
-    left.find((entry) => entry.refusal)?.refusal ?? justRefused.find(({ status }) => status === 409);
+  const latest = lastRefusals.get(id);
+  const conflict = latest !== known && latest?.status === 409 ? latest : undefined;
+  const refusal = left.find((entry) => entry.refusal)?.refusal ?? conflict;
   if (refusal) throw new ApiError(refusal.status, refusal);
   return moveOnServer(workspace, id, 'share');
 }

@@ -34,8 +34,8 @@ export interface Entry {
   key: string;
   change: Change;
   madeAt: Instant;
-  /** The feed's cursor when this was first sent. From then on the server may have it, so it is never altered. */
-  sentAtCursor: string | null;
+  /** Once it is sent the server may have it, so it is never altered unless the server refuses it. */
+  sent: boolean;
   refusal: Refusal | null;
 }
 
@@ -45,6 +45,34 @@ export const isFixable = ({ refusal }: Entry) =>
 
 export const proposalLabel = (content: Pick<ProposalContent, 'title' | 'clientName'>) =>
   content.title || content.clientName;
+
+export const proposalCreation = (id: string, body: ProposalContent): Change => ({
+  kind: 'proposal',
+  action: 'create',
+  id,
+  label: proposalLabel(body),
+  body,
+});
+
+export const proposalEdit = (id: string, body: ProposalContent, base: EditBase): Change => ({
+  kind: 'proposal',
+  action: 'update',
+  id,
+  label: proposalLabel(body),
+  body,
+  base,
+});
+
+/** The revision that a save of a proposal began from. A new proposal gets the first. */
+export const baseRevision = (change: Change) => ('base' in change ? change.base.revision : 1);
+
+/** Whether a new change may be merged into the last entry of its record. */
+export function canMerge(entry: Entry, made: Change) {
+  // A waiting deletion wins over what follows it.
+  if (!entry.refusal) return !entry.sent && entry.change.action !== 'delete';
+  // Deleting a record must not take with it refused work that was out of sight.
+  return made.action !== 'delete' || entry.change.action === 'delete' || isFixable(entry);
+}
 
 /** One change with the effect of two to the same record, or null when together they come to nothing. */
 export function combine(earlier: Change, later: Change): Change | null {

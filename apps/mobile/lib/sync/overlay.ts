@@ -1,5 +1,5 @@
 import { applyContent, createDraft, type Proposal, type Provider, type Service } from '@sales-proposal/core';
-import { type Entry, isFixable } from './change';
+import { baseRevision, type Entry, isFixable } from './change';
 
 // What the provider sees is the server's last copy with this phone's queued changes laid over it, one by one.
 
@@ -28,9 +28,12 @@ export function overlayProposal(
   providerId: string,
 ): Proposal | undefined {
   if (change.kind !== 'proposal' || change.action === 'delete') return undefined;
-  if (change.action === 'create')
-    return proposal ?? createDraft({ id: change.id, providerId, publicToken: null }, change.body, madeAt);
+  if (!proposal) {
+    const identity = { id: change.id, providerId, publicToken: null };
+    return change.action === 'create' ? createDraft(identity, change.body, madeAt) : undefined;
+  }
   // The server will refuse this edit, so it must not hide what was signed even for a moment.
-  if (!proposal || proposal.authorisedAt || proposal.cancelledAt) return proposal;
-  return { ...applyContent(proposal, change.body, madeAt), revision: change.base.revision };
+  if (proposal.authorisedAt || proposal.cancelledAt) return proposal;
+  // With this phone's content goes the revision that it began from, so that a further edit overwrites nothing unseen.
+  return { ...applyContent(proposal, change.body, madeAt), revision: baseRevision(change) };
 }

@@ -1,8 +1,9 @@
 import type { Changes } from '@sales-proposal/core';
 import { noteNews } from '@/lib/database/news';
-import { readConfirmed, type RecordKind, removeConfirmed, saveConfirmed } from '@/lib/database/records';
+import { markAllStale, readConfirmed, readStale, saveConfirmed } from '@/lib/database/records';
 import { type FeedState, readFeedState, readSetting, writeSetting } from '@/lib/database/settings';
 import type { Transaction, Workspace } from '@/lib/workspace';
+import { forget } from './forget';
 
 /** An idle poll writes nothing unless the stored time or clock is off by more than this. */
 const STALE_MS = 60_000;
@@ -12,18 +13,14 @@ export interface Progress {
   total: number;
 }
 
-/** Forgets all that came from the server. The queue stays. */
+/** Records stay in sight while the feed is read again, since that may take long or be cut off. The queue stays too. */
 async function startAfresh(transaction: Transaction) {
-  const held = await transaction.all<{ kind: RecordKind; id: string }>('SELECT kind, id FROM confirmed');
-  for (const kind of ['service', 'proposal'] as const) {
-    transaction.touch(
-      kind,
-      held.filter((record) => record.kind === kind).map((record) => record.id),
-    );
-  }
-  await transaction.run('DELETE FROM confirmed');
+  await markAllStale(transaction);
   await transaction.run('DELETE FROM events');
 }
+
+const idsOf = (kind: string, records: { kind: string; id: string }[]) =>
+  records.filter((record) => record.kind === kind).map((record) => record.id);
 
 async function applyPage(transaction: Transaction, page: Changes, before: FeedState, clockOffset: number) {
   if (page.reset) await startAfresh(transaction);
@@ -33,11 +30,13 @@ async function applyPage(transaction: Transaction, page: Changes, before: FeedSt
     proposal: page.proposals,
   };
   for (const kind of ['provider', 'service', 'proposal'] as const) {
-    const deleted = page.deleted.filter((record) => record.kind === kind).map((record) => record.id);
+    const ids = arrived[kind].map((record) => record.id);
     await saveConfirmed(transaction, kind, arrived[kind]);
-    if (deleted.length > 0) await removeConfirmed(transaction, kind, deleted);
-    transaction.touch(kind, [...deleted, ...arrived[kind].map((record) => record.id)]);
+    transaction.touch(kind, ids);
   }
+  const missing = page.remaining === 0 ? await readStale(transaction) : [];
+  for (const kind of ['service', 'proposal'] as const)
+    await forget(transaction, kind, { deleted: idsOf(kind, page.deleted), missing: idsOf(kind, missing) });
   // What happened before this phone's first sync is history, not news.
   await noteNews(transaction, page.proposals, { announced: before.syncedAt === null });
   await writeSetting(transaction, 'feed', {

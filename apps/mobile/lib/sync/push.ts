@@ -1,36 +1,39 @@
-import { ApiError } from '@/lib/api/api-error';
+import { refusalOf } from '@/lib/api/api-error';
 import { nextToSend, saveEntries } from '@/lib/database/queue';
-import { readFeedState } from '@/lib/database/settings';
 import type { Workspace } from '@/lib/workspace';
-import type { Refusal } from './change';
 import { acknowledge, setAside } from './settle';
 
-/** Sends the oldest waiting change. Gives nothing when there was none. */
-async function sendNext(workspace: Workspace, ids?: string[]) {
-  if (!(await workspace.read((sql) => nextToSend(sql, ids)))) return undefined;
-  const entry = await workspace.write(async (transaction) => {
+/** Marks the oldest waiting entry as sent, and gives it as it was before. */
+async function takeNext({ read, write }: Workspace, ids?: string[]) {
+  // An idle poll must not write, since each write redraws the screens.
+  if (!(await read((sql) => nextToSend(sql, ids)))) return undefined;
+  return write(async (transaction) => {
     const next = await nextToSend(transaction, ids);
-    if (!next || next.sentAtCursor !== null) return next;
-    const sent = { ...next, sentAtCursor: (await readFeedState(transaction)).cursor };
-    await saveEntries(transaction, [sent]);
-    return sent;
+    if (next && !next.sent) await saveEntries(transaction, [{ ...next, sent: true }]);
+    return next;
   });
-  if (!entry) return undefined;
+}
 
-  const outcome = await workspace.api.send(entry).then(
-    (record) => ({ record }),
-    (error: unknown) => {
-      if (error instanceof ApiError && error.refusal) return { refusal: error.refusal };
-      throw error;
-    },
+/** Sends the oldest waiting change. Says whether there was one. */
+async function sendNext(workspace: Workspace, ids?: string[]) {
+  const { api, write, lastRefusals } = workspace;
+  const entry = await takeNext(workspace, ids);
+  if (!entry) return false;
+
+  const outcome = await api.send(entry).then(
+    (reply) => ({ reply }),
+    (error: unknown) => ({ refusal: refusalOf(error) }),
   );
-  await workspace.write((transaction) => {
-    transaction.touch(entry.change.kind, [entry.change.id]);
-    return 'refusal' in outcome
-      ? setAside(transaction, entry, outcome.refusal)
-      : acknowledge(transaction, entry, outcome.record);
-  });
-  return outcome;
+  if ('refusal' in outcome) {
+    await write((transaction) => setAside(transaction, entry, outcome.refusal));
+    lastRefusals.set(entry.change.id, outcome.refusal);
+    return true;
+  }
+
+  // A repeat gets the first reply, and the record may have been edited, signed or deleted since.
+  const current = entry.sent && outcome.reply ? await api.current(entry.change) : outcome.reply;
+  await write((transaction) => acknowledge(transaction, entry, outcome.reply, current));
+  return true;
 }
 
 /**
@@ -38,10 +41,5 @@ async function sendNext(workspace: Workspace, ids?: string[]) {
  * rest go on. Any other failure is thrown, and leaves its entry in place for the next try.
  */
 export async function push(workspace: Workspace, ids?: string[]) {
-  const refusals: Refusal[] = [];
-  for (;;) {
-    const outcome = await workspace.exchange.runExclusive(() => sendNext(workspace, ids));
-    if (!outcome) return refusals;
-    if ('refusal' in outcome) refusals.push(outcome.refusal);
-  }
+  while (await workspace.exchange.runExclusive(() => sendNext(workspace, ids)));
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { readEntries, removeEntries } from '@/lib/database/queue';
+import { moveWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
-import type { Entry } from './change';
+import { type Entry, proposalCreation } from './change';
 
 /** Drops a refused change, unless an edit has replaced it since it was shown. Says whether it did. */
 export async function discardRefused(transaction: Transaction, { change, key }: Entry) {
@@ -20,20 +21,7 @@ export async function keepAsNewDraft(transaction: Transaction, entry: Entry) {
     return undefined;
 
   const id = randomUUID();
-  await transaction.queue([
-    {
-      kind: 'proposal',
-      action: 'create',
-      id,
-      label: change.label,
-      body: { ...change.body, duplicateOf: change.id },
-    },
-  ]);
-  // A wizard that is open on the draft carries on in the copy.
-  await transaction.run(
-    "UPDATE wizards SET proposalId = ?, revision = 1 WHERE proposalId = ? AND status = 'draft'",
-    id,
-    change.id,
-  );
+  await transaction.queue([proposalCreation(id, { ...change.body, duplicateOf: change.id })]);
+  await moveWizard(transaction, change.id, id);
   return id;
 }

@@ -1,9 +1,10 @@
-import type { Proposal, Provider, Service } from '@sales-proposal/core';
-import { readEntries, removeEntries, saveEntries } from '@/lib/database/queue';
+import type { ServerRecord } from '@/lib/api/api';
+import { readEntries, removeEntries, saveEntries, waitingEntry } from '@/lib/database/queue';
 import { removeConfirmed, saveConfirmed } from '@/lib/database/records';
-import { readFeedState, writeSetting } from '@/lib/database/settings';
+import { writeSetting } from '@/lib/database/settings';
+import { rebaseWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
-import type { Entry, Refusal } from './change';
+import { combine, type Entry, type Refusal } from './change';
 import { keepAsNewDraft } from './refused';
 
 /** The other phone's edit or share came first. */
@@ -20,57 +21,48 @@ async function passOnRevision(transaction: Transaction, entry: Entry, from: numb
       : [],
   );
   await saveEntries(transaction, rebased);
-  await transaction.run(
-    'UPDATE wizards SET revision = ? WHERE proposalId = ? AND revision = ?',
-    revision,
-    entry.change.id,
-    from,
-  );
+  await rebaseWizard(transaction, entry.change.id, from, revision);
 }
 
-/** Cursors are "epoch.counter". Of two epochs one is from before a restore, and only starting afresh is safe. */
-function earlierCursor(a: string, b: string) {
-  const [[epochA, counterA], [epochB, counterB]] = [a.split('.'), b.split('.')];
-  if (epochA !== epochB) return '';
-  return Number(counterA) < Number(counterB) ? a : b;
-}
-
-/** Takes an entry that the server accepted off the queue, and keeps the server's record. */
+/** Takes an entry that the server accepted off the queue. `reply` is the record as that write left it. */
 export async function acknowledge(
   transaction: Transaction,
   entry: Entry,
-  record: Provider | Service | Proposal | null,
+  reply: ServerRecord | null,
+  current: ServerRecord | null,
 ) {
-  const { change, sentAtCursor } = entry;
+  const { change } = entry;
+  const kind = change.kind === 'logo' ? 'provider' : change.kind;
+  transaction.touch(kind, [change.id]);
   await removeEntries(transaction, [entry]);
-  if (change.action === 'delete') return void (await removeConfirmed(transaction, change.kind, [change.id]));
-  if (!record) return;
+  if (current) await saveConfirmed(transaction, kind, [current]);
+  else await removeConfirmed(transaction, kind, [change.id]);
 
-  await saveConfirmed(transaction, change.kind === 'logo' ? 'provider' : change.kind, [record]);
-  if ('base' in change && 'revision' in record)
-    await passOnRevision(transaction, entry, change.base.revision, record.revision);
-  if (change.kind === 'logo' && change.body && 'logoUrl' in record && record.logoUrl) {
-    await writeSetting(transaction, 'logo', { url: record.logoUrl, uri: change.body.uri });
-  }
-
-  // A repeat gets the first reply, which may be older than what the feed has brought since. Reading that again mends it.
-  const feed = await readFeedState(transaction);
-  if (sentAtCursor !== null && sentAtCursor !== feed.cursor)
-    await writeSetting(transaction, 'feed', { ...feed, cursor: earlierCursor(sentAtCursor, feed.cursor) });
+  if (!reply) return;
+  if ('base' in change && 'revision' in reply)
+    await passOnRevision(transaction, entry, change.base.revision, reply.revision);
+  if (change.kind === 'logo' && change.body && 'logoUrl' in reply && reply.logoUrl)
+    await writeSetting(transaction, 'logo', { url: reply.logoUrl, uri: change.body.uri });
 }
 
 /** Keeps an entry that the server refused, where it holds up nothing else. */
 export async function setAside(transaction: Transaction, entry: Entry, refusal: Refusal) {
   const { change } = entry;
-  if (change.action === 'delete' && refusal.status === 404) return acknowledge(transaction, entry, null);
+  if (change.action === 'delete' && refusal.status === 404)
+    return acknowledge(transaction, entry, null, null);
+  transaction.touch(change.kind, [change.id]);
 
-  const followers = await followersOf(transaction, entry);
-  await saveEntries(transaction, [{ ...entry, refusal }]);
-  if (followers.length > 0) {
+  const [follower] = await followersOf(transaction, entry);
+  if (follower) {
     // What was typed since may mend it, so the two are merged and tried as one.
-    await removeEntries(transaction, followers);
-    await transaction.queue(followers.map((follower) => follower.change));
-  } else if (change.action === 'update' && CONFLICTS.includes(refusal.code)) {
+    const merged = combine(change, follower.change);
+    await removeEntries(transaction, [entry, follower]);
+    if (merged) await saveEntries(transaction, [waitingEntry(merged, follower.madeAt, entry.position)]);
+    return;
+  }
+
+  await saveEntries(transaction, [{ ...entry, sent: true, refusal }]);
+  if (change.action === 'update' && CONFLICTS.includes(refusal.code)) {
     const copyId = await keepAsNewDraft(transaction, entry);
     if (copyId) transaction.touch('copied', [copyId]);
   }

@@ -1,6 +1,8 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const SERVER = 'apps/server/src';
+const MOBILE = fileURLToPath(new URL('apps/mobile', import.meta.url));
 /** Generous, since they only end a test that hangs, and must hold on a busy machine. */
 const serverTests = { include: [`${SERVER}/**/*.test.ts`], testTimeout: 180_000, hookTimeout: 60_000 };
 
@@ -19,6 +21,16 @@ export default defineConfig({
           // Reading a price list uses no database.
           exclude: ['**/*.sqlite.test.ts', `${SERVER}/price-lists/*/**/*.test.ts`],
         },
+      },
+      {
+        resolve: {
+          alias: {
+            '@': MOBILE,
+            'expo-sqlite': `${MOBILE}/testing/expo-sqlite.ts`,
+            'expo-crypto': 'node:crypto',
+          },
+        },
+        test: { ...serverTests, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] },
       },
     ],
   },

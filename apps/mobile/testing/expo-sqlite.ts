@@ -6,21 +6,47 @@ import Sqlite from 'better-sqlite3';
 
 export const defaultDatabaseDirectory = mkdtempSync(join(tmpdir(), 'proposals-phone-'));
 
+export class Killed extends Error {}
+
+const connections = new Map();
+
+/** Lets a database run some more statements, and then drops its connection as the death of the app would. */
+export function killAfter(name, statements) {
+  connections.get(name).statementsLeft = statements;
+}
+
 export async function openDatabaseAsync(name) {
   const database = new Sqlite(join(defaultDatabaseDirectory, name));
+  // No test cuts the power, so none needs to wait for the disk.
+  database.pragma('synchronous = OFF');
+  const connection = { statementsLeft: Infinity };
+  connections.set(name, connection);
+
+  function alive() {
+    if (connection.statementsLeft-- > 0) return database;
+    database.close();
+    throw new Killed();
+  }
+
+  const statements = new Map();
+  function prepared(source) {
+    alive();
+    if (!statements.has(source)) statements.set(source, database.prepare(source));
+    return statements.get(source);
+  }
+
   return {
-    execAsync: async (source) => void database.exec(source),
-    runAsync: async (source, values) => database.prepare(source).run(...values),
-    getAllAsync: async (source, values) =>
-      [...database.prepare(source).all(...values)].map((row) => ({ ...row })),
+    execAsync: async (source) => void alive().exec(source),
+    runAsync: async (source, values) => prepared(source).run(...values),
+    getAllAsync: async (source, values) => [...prepared(source).all(...values)].map((row) => ({ ...row })),
     closeAsync: async () => void database.close(),
     async withTransactionAsync(task) {
-      database.exec('BEGIN');
+      alive().exec('BEGIN');
       try {
         await task();
-        database.exec('COMMIT');
+        alive().exec('COMMIT');
       } catch (error) {
-        database.exec('ROLLBACK');
+        alive().exec('ROLLBACK');
         throw error;
       }
     },

@@ -1,0 +1,3 @@
+import { simulateFrom } from '@/testing/simulation';
+
+await simulateFrom(2);

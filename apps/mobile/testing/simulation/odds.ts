@@ -1,0 +1,59 @@
+// How often each thing happens, by weight. Few records and many edits make the two phones meet on the same one.
+export const STEPS = 40;
+
+export const PROVIDER_ODDS = {
+  newDraft: 3,
+  edit: 8,
+  type: 12,
+  resume: 2,
+  duplicate: 1,
+  renew: 1,
+  deleteDraft: 3,
+  discardEdit: 1,
+  editBrand: 3,
+  setLogo: 1,
+  addService: 2,
+  editService: 5,
+  deleteService: 1,
+  settleRefused: 3,
+};
+export const OUTSIDE_ODDS = {
+  clientLoads: 1,
+  clientChooses: 2,
+  clientSigns: 3,
+  timePasses: 2,
+  feedRestarts: 1,
+};
+export const STEP_ODDS = {
+  ...PROVIDER_ODDS,
+  ...OUTSIDE_ODDS,
+  sync: 26,
+  fetchLogo: 2,
+  share: 6,
+  cancel: 1,
+  restart: 2,
+  setClock: 2,
+};
+
+export const NETWORK_ODDS = {
+  online: 70,
+  offline: 6,
+  replyLost: 9,
+  replyReplaced: 5,
+  unavailable: 2,
+  rateLimited: 2,
+  sessionEnded: 1,
+  portalPage: 1,
+  portalBlank: 1,
+  portalJson: 1,
+  portalForbids: 1,
+};
+
+/** While a request is in flight. */
+export const MEANWHILE_ODDS = { nothing: 40, providerActs: 6, outsideActs: 2, providerShares: 2, appDies: 1 };
+
+/** That the app dies a few statements into a step. */
+export const DEATH_CHANCE = 0.05;
+
+const DAY_MS = 86_400_000;
+export const CLOCK_ERRORS_MS = [0, 0, 90_000, -DAY_MS, 3 * DAY_MS, -400 * DAY_MS, 400 * DAY_MS];

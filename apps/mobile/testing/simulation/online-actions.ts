@@ -1,0 +1,36 @@
+// What a phone does over its connection.
+import { expect } from 'vitest';
+import { ApiError } from '@/lib/api/api-error';
+import { cancelProposal, shareProposal } from '@/lib/proposals/moves';
+import { pull, pullLogo } from '@/lib/sync/pull';
+import { push } from '@/lib/sync/push';
+import { Killed } from '../expo-sqlite';
+import { marksOf } from './model';
+import { proposalOffering } from './provider-actions';
+
+/** A failed call and a killed app are part of the story. Any other error is a fault. */
+export function expectedFailure(error) {
+  if (!(error instanceof ApiError || error instanceof Killed)) throw error;
+}
+
+export async function shareAsSeen({ model }, phone, seen) {
+  if (!seen) return;
+  const shared = await shareProposal(phone, seen.id);
+  const owed = marksOf(seen).filter((mark) => model.owedMarks.has(mark));
+  expect(marksOf(shared), 'a link was shared without what the provider saw').toEqual(
+    expect.arrayContaining(owed),
+  );
+}
+
+export const ONLINE_ACTIONS = {
+  async sync(_world, phone) {
+    await push(phone).catch(expectedFailure);
+    await pull(phone);
+  },
+  fetchLogo: (_world, phone) => pullLogo(phone),
+  share: async (world, phone) => shareAsSeen(world, phone, await proposalOffering('share', world, phone)),
+  async cancel(world, phone) {
+    const proposal = await proposalOffering('cancel', world, phone);
+    if (proposal) await cancelProposal(phone, proposal.id);
+  },
+};

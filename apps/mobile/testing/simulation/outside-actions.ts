@@ -1,0 +1,52 @@
+// What happens away from the phones.
+import { randomUUID } from 'node:crypto';
+import { inOrderOf } from './provider-actions';
+
+const HOUR_MS = 3_600_000;
+
+async function clientLoads(world) {
+  const { items } = await world.account.get('/proposals');
+  world.page = world.random.pick(
+    inOrderOf(
+      'notes',
+      items.filter(({ status }) => status === 'sent' || status === 'viewed'),
+    ),
+  );
+}
+
+export const OUTSIDE_ACTIONS = {
+  clientLoads,
+
+  async clientChooses(world) {
+    if (!world.page) return clientLoads(world);
+    const { page, random, server, account } = world;
+    const choice = { lineId: page.lines[1].id, selected: random.chance(0.5), quantity: 1 + random.below(5) };
+    await server.visit(page).report([{ type: 'opened' }, { type: 'selection_changed', ...choice }]);
+    world.page = await account.reload(page);
+  },
+
+  /** Signs the page as it was loaded, which may be several edits ago. */
+  async clientSigns(world) {
+    if (!world.page) await clientLoads(world);
+    const { page, server, model } = world;
+    world.page = undefined;
+    if (!page || (await server.visit(page).sign()).status !== 200) return;
+    const { authorisation } = await world.account.reload(page);
+    const { notes, title, lines, total } = page;
+    model.signed.set(page.id, {
+      notes,
+      title,
+      lines,
+      total,
+      authorisation: { ...authorisation, totalAtSigning: total },
+    });
+  },
+
+  async timePasses(world) {
+    world.time += world.random.pick([1, 20, 50]) * HOUR_MS;
+  },
+
+  /** What restoring a backup of this very moment does. */
+  feedRestarts: ({ server }) =>
+    server.context.db.updateTable('installation').set({ feedEpoch: randomUUID() }).execute(),
+};

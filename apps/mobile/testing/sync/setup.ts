@@ -1,0 +1,68 @@
+import { rmSync } from 'node:fs';
+import { SERVICE_DEFAULTS } from '@sales-proposal/core';
+import { startTestServer } from '@sales-proposal/server/testing';
+import { sql } from 'kysely';
+import { encode } from 'upng-js';
+import { afterAll, afterEach, onTestFinished, vi } from 'vitest';
+import { defaultDatabaseDirectory } from '../expo-sqlite';
+import { startPhone } from './phone';
+
+export const aService = (fields = {}) => ({
+  ...SERVICE_DEFAULTS,
+  name: 'Photo session',
+  unitPrice: '2500.00',
+  sortOrder: 1024,
+  ...fields,
+});
+
+/** A logo that is already as wide as the server makes them, so that its height tells it from any other. */
+export function aLogo(height) {
+  const png = encode([new Uint8Array(512 * height * 4).fill(255).buffer], 512, height, 0);
+  return {
+    uri: `data:image/png;base64,${Buffer.from(png).toString('base64')}`,
+    shape: { width: 512, height, backing: 'none' },
+  };
+}
+
+/** One real server for a test file, and phones that last as long as the test that asked for them. */
+export async function serverWithPhones(options?) {
+  const server = await startTestServer(options);
+  // No test cuts the power, so none needs to wait for the disk.
+  await sql`PRAGMA synchronous = OFF`.execute(server.context.db);
+  afterEach(() => {
+    vi.useRealTimers();
+    server.clock.reset();
+  });
+  afterAll(async () => {
+    await server.stop();
+    rmSync(defaultDatabaseDirectory, { recursive: true });
+  });
+
+  async function newPhone(account, phoneOptions?) {
+    const phone = await startPhone(server.url, account, phoneOptions);
+    onTestFinished(phone.stop);
+    return phone;
+  }
+
+  async function syncedPhone(account) {
+    const phone = await newPhone(account);
+    await phone.sync();
+    return phone;
+  }
+
+  return {
+    ...server,
+    newPhone,
+    syncedPhone,
+    /** A new provider. `account` calls the server directly, as another device would. */
+    async provider(brand?) {
+      const account = await server.signUp(brand);
+      return { account, phone: await syncedPhone(account) };
+    },
+    /** Stops the server's clock and the phones' at one time. */
+    setTime(time) {
+      server.clock.stopAt(time);
+      vi.setSystemTime(time);
+    },
+  };
+}

@@ -13,9 +13,8 @@ const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 function matchesLockfile() {
   if (!existsSync(INSTALLED)) return false;
   const installed = readJson(INSTALLED).packages;
-  return Object.entries(readJson('package-lock.json').packages).every(
-    ([path, { version, optional }]) =>
-      path in installed ? installed[path].version === version : path === '' || optional,
+  return Object.entries(readJson('package-lock.json').packages).every(([path, { version, optional }]) =>
+    path in installed ? installed[path].version === version : path === '' || optional,
   );
 }
 

@@ -16,7 +16,6 @@ async function minified(entry: string): Promise<string> {
     // Banners would name the libraries to the client. docs/public-page.md lists their licences.
     legalComments: 'none',
     target: OLDEST_BROWSERS,
-    loader: { '.svg': 'dataurl' },
   });
   return outputFiles.map((file) => file.text.trim()).join('');
 }

@@ -3,6 +3,7 @@ import { type PageData, writeDates } from '../page-data';
 import type { Changes, Choice } from '../view/controls';
 import { ProposalView } from '../view/proposal-view';
 import { Signed, Unavailable } from './endings';
+import { LazyRow } from './lazy-row';
 import { describeChanges } from './signing/describe-changes';
 import type { Outcome } from './signing/send-signing';
 import { useSignForm } from './signing/use-sign-form';
@@ -51,5 +52,11 @@ export function LivePage({ data, visit, earlyChoices }: Props) {
 
   if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} />;
   if (ending) return <Unavailable words={data.words} />;
-  return <ProposalView {...page} totals={totals} controls={{ lines, sign, changes, overLimitLineId }} />;
+  return (
+    <ProposalView
+      {...page}
+      totals={totals}
+      controls={{ Row: LazyRow, lines, sign, changes, overLimitLineId }}
+    />
+  );
 }

@@ -2,8 +2,14 @@ import type { PublicBrand } from '@sales-proposal/core';
 import type { Words } from '../words';
 import { fill } from '../words/fill';
 
+const ICONS = {
+  chat: 'M3 21l1.4-4.8a9 9 0 1 1 3.5 3.5z',
+  phone: 'M4 3h4l2 5-2.5 2a12 12 0 0 0 6.5 6.5l2-2.5 5 2v4l-1 1A17 17 0 0 1 3 4z',
+  mail: 'M3 5h18v14H3zM3 7l9 6 9-6',
+};
+
 function contactWays({ contactPhone, contactWhatsApp, contactEmail }: PublicBrand) {
-  const ways: { icon: string; label: string; href: string }[] = [];
+  const ways: { icon: keyof typeof ICONS; label: string; href: string }[] = [];
   if (contactPhone) {
     const number = contactPhone.replace(/[^\d+]/g, '');
     // WhatsApp would read a local number's first digits as a country code.
@@ -27,19 +33,16 @@ export function Contact({ brand, words, linked }: { brand: PublicBrand; words: W
       <ul>
         {ways.map(({ icon, label, href }) => (
           <li class={icon}>
-            {linked ? (
+            <a
+              class="button quiet"
               // Leaving for WhatsApp's site in this tab would lose a half-filled form.
-              <a
-                class="button quiet"
-                href={href}
-                rel="noreferrer"
-                target={icon === 'chat' ? '_blank' : undefined}
-              >
-                {label}
-              </a>
-            ) : (
-              <span class="button quiet">{label}</span>
-            )}
+              {...(linked && { href, rel: 'noreferrer', target: icon === 'chat' ? '_blank' : undefined })}
+            >
+              <svg viewBox="0 0 24 24" aria-hidden="true">
+                <path d={ICONS[icon]} />
+              </svg>
+              {label}
+            </a>
           </li>
         ))}
       </ul>

@@ -5,7 +5,18 @@
   --outline: #85858c;
   --wash: #f2f2f4;
   --danger: #b3261e;
+  /* Each size and weight is a font that the browser must set up before the first paint, so there are few. */
+  --caption: 0.75rem;
+  --small: 0.875rem;
+  --heading: 1.125rem;
+  --large: clamp(1.25rem, 6.2vw, 1.5rem);
   color-scheme: only light;
+  font-family:
+    system-ui,
+    -apple-system,
+    'Segoe UI',
+    Roboto,
+    sans-serif;
   -webkit-text-size-adjust: 100%;
   text-size-adjust: 100%;
 }
@@ -20,18 +31,20 @@
 body {
   background: #fff;
   color: var(--ink);
-  font:
-    1rem/1.45 system-ui,
-    -apple-system,
-    'Segoe UI',
-    Roboto,
-    sans-serif;
+  line-height: 1.45;
   overflow-wrap: break-word;
   word-break: break-word;
 }
 
+h1,
+h2,
+h3,
+strong {
+  font-weight: 600;
+}
+
 .muted {
   color: var(--muted);
-  font-size: 0.875rem;
+  font-size: var(--small);
   font-weight: 400;
 }

@@ -10,8 +10,8 @@
   align-items: center;
   gap: 10px 14px;
   padding-top: 22px;
-  font-size: 1.0625rem;
-  font-weight: 700;
+  font-size: var(--heading);
+  font-weight: 600;
   line-height: 1.25;
 
   p {
@@ -50,14 +50,14 @@ h1 {
   display: flex;
   flex-wrap: wrap;
   gap: 8px 24px;
-  font-size: 0.875rem;
+  font-size: var(--small);
 
   .hero & {
     margin-top: 14px;
   }
 
   dt {
-    font-size: 0.75rem;
+    font-size: var(--caption);
   }
 
   dd {
@@ -70,7 +70,7 @@ h1 {
 
   h2 {
     margin-bottom: 12px;
-    font-size: 0.9375rem;
+    font-size: 1rem;
   }
 
   ul {
@@ -79,24 +79,13 @@ h1 {
     gap: 8px;
   }
 
-  .button::before {
-    content: '';
+  svg {
     flex: none;
     width: 18px;
     height: 18px;
-    background: var(--primary-edge);
-    mask-image: var(--icon);
+    fill: none;
+    stroke: var(--primary-edge);
+    stroke-width: 2;
+    stroke-linejoin: round;
   }
-}
-
-.chat {
-  --icon: url('./icons/chat.svg');
-}
-
-.phone {
-  --icon: url('./icons/phone.svg');
-}
-
-.mail {
-  --icon: url('./icons/mail.svg');
 }

@@ -1,11 +1,14 @@
 .tick,
 .seal {
-  --icon: url('./icons/check.svg');
+  /* Shapes, not images: the browser would set up a whole document for each SVG before the first paint. */
+  --icon: path(
+    'M2.9 10.25a1.2 1.2 0 0 1 1.7-1.7l2.5 2.5 6.3-6.3a1.2 1.2 0 0 1 1.7 1.7L7.95 13.6a1.2 1.2 0 0 1-1.7 0z'
+  );
   display: grid;
+  place-content: center;
   flex: none;
   width: 26px;
   height: 26px;
-  padding: 3px;
   border: 1.5px solid var(--outline);
   border-radius: 8px;
   appearance: none;
@@ -19,8 +22,10 @@
 
   &::before {
     content: '';
+    width: 18px;
+    height: 18px;
     background: var(--on-primary);
-    mask-image: var(--icon);
+    clip-path: var(--icon);
 
     @media (forced-colors: active) {
       background: CanvasText;
@@ -33,7 +38,9 @@
 }
 
 .tick:disabled {
-  --icon: url('./icons/lock.svg');
+  --icon: path(
+    'M5.2 7.5V5.6a3.8 3.8 0 0 1 7.6 0v1.9q1.7 0 1.7 1.7v5q0 1.7-1.7 1.7H5.2q-1.7 0-1.7-1.7v-5q0-1.7 1.7-1.7zm1.7 0h4.2V5.6a2.1 2.1 0 0 0-4.2 0z'
+  );
   opacity: 1;
 
   &,
@@ -44,34 +51,38 @@
 
 .stepper {
   display: flex;
-  flex: none;
-  margin-left: auto;
   border-radius: 12px;
   background: var(--wash);
+  font-weight: 600;
+
+  &.space {
+    box-sizing: content-box;
+    align-items: center;
+    justify-content: center;
+    min-height: 44px;
+    padding: 0 44px;
+  }
+
+  &.space,
+  input {
+    width: max(44px, 4.4ch);
+  }
 
   button {
     width: 44px;
     min-height: 44px;
     border-radius: 12px;
-    font-size: 1.25rem;
+    font-size: var(--heading);
     user-select: none;
   }
 
   input {
-    width: max(44px, 4.4ch);
     border-radius: 6px;
-    font-weight: 600;
     text-align: center;
     appearance: textfield;
 
     &::-webkit-inner-spin-button {
       display: none;
     }
-  }
-}
-
-@media screen {
-  .stepper + .amount {
-    display: none;
   }
 }

@@ -3,45 +3,58 @@
   border-bottom: 1px solid var(--hairline);
 }
 
+.lines .line {
+  display: flow-root;
+
+  > :not(.line-head) {
+    margin-left: 38px;
+  }
+
+  /* A change in one row leaves the layout and paint of the others alone. */
+  @media screen {
+    contain: layout;
+  }
+}
+
 /*
  * In a long list the rows out of view are not laid out or painted, so a tap costs what it does in a short one.
  * Their heights are guesses until then, which only a browser that anchors the scroll can hide.
  */
 @supports (overflow-anchor: auto) {
   @media screen {
-    .lines > .line:nth-child(n + 12) {
-      /* Room for a focus ring, which would otherwise be clipped. */
-      margin: 0 -4px;
-      padding-inline: 4px;
+    .far {
       content-visibility: auto;
       contain-intrinsic-size: 1px 5rem;
       contain-intrinsic-height: auto 5rem;
+      /* Room for a focus ring. */
+      overflow-clip-margin: 4px;
     }
   }
 }
 
-.lines .line > :not(.line-head) {
-  margin-left: 38px;
-}
-
-.line-head,
+/* The price and the details stand beside the stepper, so its coming and going need not move the rows below. */
 .line-body {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: flex-start;
-  gap: 2px 12px;
+  .stepper,
+  .amount {
+    float: right;
+    margin-left: 12px;
+  }
 
-  /* The text gives way first. Only a very long amount drops to a row of its own. */
-  > :first-child {
-    flex: 1 1 5.5rem;
+  p {
+    word-break: normal;
+  }
+
+  @media screen {
+    .stepper + .amount {
+      display: none;
+    }
   }
 }
 
-/* A long price pushes the stepper down rather than break in two. */
-.line-body p {
-  min-width: auto;
-  max-width: 100%;
-  word-break: normal;
+.line .problem,
+.line .prose {
+  clear: both;
+  font-size: var(--small);
 }
 
 .bounds,
@@ -52,11 +65,16 @@
 }
 
 .line-head {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 2px 12px;
   margin-bottom: 2px;
   line-height: 1.625rem;
 
+  /* The name gives way first. Only a very long amount drops to a row of its own. */
   > :first-child {
-    flex-basis: 9rem;
+    flex: 1 1 9rem;
   }
 
   label {
@@ -85,9 +103,15 @@ summary {
   gap: 8px;
   width: fit-content;
   min-height: 44px;
-  margin: -8px 0 -12px;
-  font-size: 0.875rem;
-  font-weight: 500;
+  margin: -8px -16px -12px;
+  padding: 0 16px;
+  font-size: var(--small);
+
+  /* Hugs the word, not the larger target around it. */
+  &:focus-visible {
+    border-radius: 16px;
+    outline-offset: -11px;
+  }
 
   &::-webkit-details-marker {
     display: none;
@@ -107,7 +131,7 @@ summary {
   }
 
   + .prose {
-    margin-top: 6px;
+    padding-top: 6px;
   }
 }
 
@@ -120,8 +144,7 @@ summary {
   legend {
     margin-left: -4px;
     padding: 0 4px;
-    font-size: 0.9375rem;
-    font-weight: 700;
+    font-weight: 600;
 
     span {
       display: inline-block;

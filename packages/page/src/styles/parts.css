@@ -18,7 +18,7 @@
 
 h2 {
   margin-bottom: 6px;
-  font-size: 1.0625rem;
+  font-size: var(--heading);
   line-height: 1.3;
 }
 
@@ -64,7 +64,6 @@ summary {
 
 .prose {
   color: #3f3f45;
-  font-size: 0.9375rem;
   white-space: pre-wrap;
 }
 
@@ -79,7 +78,7 @@ summary {
   border-radius: 14px;
   background: var(--accent);
   color: var(--on-accent);
-  font-weight: 700;
+  font-weight: 600;
   text-decoration: none;
 
   &.quiet {
@@ -88,8 +87,8 @@ summary {
     border-color: #cfcfd4;
     background: #fff;
     color: inherit;
-    font-size: 0.9375rem;
-    font-weight: 500;
+    font-size: var(--small);
+    font-weight: 400;
   }
 }
 
@@ -107,7 +106,7 @@ button[aria-disabled] {
 
 .problem {
   color: var(--danger);
-  font-size: 0.875rem;
+  font-size: var(--small);
   font-weight: 600;
 }
 
@@ -121,7 +120,7 @@ button[aria-disabled] {
   padding: 14px 16px;
   border: 1px solid #e6c36a;
   border-radius: 12px;
-  font-size: 0.9375rem;
+  font-size: var(--small);
 
   h3 {
     font-size: 1rem;
@@ -140,7 +139,7 @@ button[aria-disabled] {
   margin-left: 6px;
   padding: 1px 8px;
   border-radius: 10px;
-  font-size: 0.75rem;
+  font-size: var(--caption);
   font-weight: 600;
   vertical-align: 1px;
 }

@@ -85,7 +85,7 @@
   .seal,
   .thanks .total,
   .chat,
-  .contact .button::before,
+  .contact svg,
   .stepper,
   button.button,
   summary {

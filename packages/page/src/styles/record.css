@@ -5,7 +5,8 @@
   text-align: center;
 
   h2 {
-    font-size: 1.375rem;
+    font-size: var(--large);
+    text-wrap: balance;
   }
 
   .total {
@@ -17,8 +18,11 @@
   width: 52px;
   height: 52px;
   margin: 0 auto 12px;
-  padding: 11px;
   border-radius: 50%;
+
+  &::before {
+    transform: scale(1.6);
+  }
 }
 
 .record {

@@ -4,7 +4,7 @@
 
   h2 {
     margin-bottom: 16px;
-    font-size: 1.375rem;
+    font-size: var(--large);
   }
 
   fieldset > * + * {
@@ -21,7 +21,7 @@
   gap: 6px;
 
   > :first-child {
-    font-size: 0.875rem;
+    font-size: var(--small);
     font-weight: 600;
   }
 
@@ -69,7 +69,7 @@
     inset: 74% 12px auto;
     padding-top: 4px;
     border-top: 1px dashed #b4b4ba;
-    font-size: 0.75rem;
+    font-size: var(--caption);
     line-height: 1.1;
     text-align: center;
     pointer-events: none;
@@ -90,7 +90,7 @@
     min-height: 44px;
     padding: 0 8px;
     border-radius: 8px;
-    font-size: 0.875rem;
+    font-size: var(--small);
     text-decoration: underline;
     text-underline-offset: 3px;
   }

@@ -25,7 +25,7 @@ body {
     margin-top: 8px;
     padding-top: 10px;
     border-top: 1px solid var(--hairline);
-    font-weight: 700;
+    font-weight: 600;
   }
 }
 
@@ -59,7 +59,7 @@ body {
 
   strong {
     display: block;
-    font-size: clamp(1.25rem, 6.2vw, 1.625rem);
+    font-size: var(--large);
     font-variant-numeric: tabular-nums;
     letter-spacing: -0.01em;
   }

@@ -1,5 +1,6 @@
 // The views only draw. In the browser they are handed these controls; on the server they get none.
-import type { Ref } from 'preact';
+import type { ComponentType, Ref } from 'preact';
+import type { LineRowProps } from './line-row';
 
 export interface Choice {
   lineId: string;
@@ -39,6 +40,7 @@ export interface SignControls {
 }
 
 export interface Controls {
+  Row: ComponentType<LineRowProps>;
   lines: LineControls;
   sign: SignControls;
   changes: Changes | null;

@@ -1,11 +1,7 @@
 import { groupOf, type PublicLine, type PublicProposal } from '@sales-proposal/core';
-import { useMemo } from 'preact/hooks';
 import type { Words } from '../words';
 import type { Controls } from './controls';
-import { LineRow, type LineRowProps } from './line-row';
-
-/** Unchanged lines keep their identity, so a tap redraws one row however many there are. */
-const StableRow = (props: LineRowProps) => useMemo(() => <LineRow {...props} />, Object.values(props));
+import { LineRow } from './line-row';
 
 /** A lone line is a block of its own. A group's lines gather where the first of them stands. */
 function blocksOf(lines: PublicLine[]) {
@@ -27,8 +23,9 @@ interface Props {
 }
 
 export function LineList({ proposal: { lines, currency }, words, controls }: Props) {
+  const Row = controls?.Row ?? LineRow;
   const row = ([line, index]: [PublicLine, number]) => (
-    <StableRow
+    <Row
       key={line.id}
       line={line}
       index={index}

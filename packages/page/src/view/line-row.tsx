@@ -9,7 +9,7 @@ import {
 import type { Words } from '../words';
 import { fill, joinParts } from '../words/fill';
 import type { LineControls } from './controls';
-import { Stepper } from './stepper';
+import { Stepper, StepperSpace } from './stepper';
 import { UNTRANSLATED } from './untranslated';
 
 export interface LineRowProps {
@@ -25,13 +25,37 @@ export interface LineRowProps {
 export const unitPriceText = (line: Pick<PublicLine, 'unitPrice' | 'unitLabel'>, currency: string) =>
   `${formatMoney(line.unitPrice, currency)} ${line.unitLabel ?? ''}`.trim();
 
-export function LineRow({ line, index, currency, words, updated, overLimit, controls }: LineRowProps) {
+/** Rows that start out of view even on a tall screen. */
+export const isFar = (index: number) => index >= 10;
+
+export const rowAttributes = ({ line, index }: LineRowProps) => ({
+  class: `line${isFar(index) ? ' far' : ''}${line.clientSelected ? '' : ' unchosen'}`,
+  'data-line': index,
+});
+
+/** A row as the server draws it. */
+export const LineRow = (props: LineRowProps) => (
+  <div {...rowAttributes(props)}>
+    <LineContent {...props} asServed />
+  </div>
+);
+
+export function LineContent({
+  line,
+  index,
+  currency,
+  words,
+  updated,
+  overLimit,
+  controls,
+  asServed,
+}: LineRowProps & { asServed?: boolean }) {
   const { id: lineId, clientSelected: selected, clientQuantity: quantity } = line;
   const group = groupOf(line);
   const range = quantityRange(line);
   const adjustable = range.min < range.max;
   const amount = formatMoney(lineTotal({ unitPrice: line.unitPrice, quantity }, currency), currency);
-  const amountSaysItAll = !adjustable && quantity === 1 && !line.unitLabel;
+  const amountSaysItAll = !(adjustable && selected) && quantity === 1 && !line.unitLabel;
   const bounds =
     adjustable &&
     joinParts([
@@ -40,9 +64,11 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
     ]);
   const choose = (selected: boolean, quantity: number) =>
     controls?.onChoose({ lineId, selected, quantity }) ?? false;
+  // Chromium's autofill lays out the row of each field that it finds, however far, all in one task.
+  const Quantity = asServed && isFar(index) ? StepperSpace : Stepper;
 
   return (
-    <div class={selected ? 'line' : 'line unchosen'} data-line={index}>
+    <>
       <div class="line-head">
         <label>
           <input
@@ -67,13 +93,8 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
         </span>
       </div>
       <div class="line-body">
-        <p class="muted">
-          {joinParts([!amountSaysItAll && unitPriceText(line, currency), line.required && words.required])}
-          {bounds && <span class="bounds">{bounds}</span>}
-          {updated && <span class="badge">{words.updated}</span>}
-        </p>
         {selected && adjustable && (
-          <Stepper
+          <Quantity
             name={line.nameSnapshot}
             quantity={quantity}
             range={range}
@@ -82,6 +103,11 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
           />
         )}
         {quantity > 1 && <span class="amount muted">{`× ${quantity}`}</span>}
+        <p class="muted">
+          {joinParts([!amountSaysItAll && unitPriceText(line, currency), line.required && words.required])}
+          {bounds && <span class="bounds">{bounds}</span>}
+          {updated && <span class="badge">{words.updated}</span>}
+        </p>
       </div>
       {line.descriptionSnapshot && (
         <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>
@@ -96,6 +122,6 @@ export function LineRow({ line, index, currency, words, updated, overLimit, cont
           {words.totalTooLarge}
         </p>
       )}
-    </div>
+    </>
   );
 }

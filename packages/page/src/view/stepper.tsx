@@ -13,6 +13,9 @@ interface Props {
 export const nearestInRange = (quantity: number, { min, max }: Props['range']) =>
   Math.min(max, Math.max(min, Math.trunc(quantity)));
 
+/** Shows the quantity and holds the stepper's place until the script draws it. */
+export const StepperSpace = ({ quantity }: Props) => <div class="stepper space">{quantity}</div>;
+
 export function Stepper({ name, quantity, range, words, onChange }: Props) {
   function commit(input: HTMLInputElement) {
     const wanted = input.value === '' ? quantity : nearestInRange(input.valueAsNumber, range);

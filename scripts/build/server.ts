@@ -16,7 +16,7 @@ export async function buildServerBundle(outdir = join(root, 'dist/server')): Pro
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: ['apps/server/src/cli.ts'],
+    entryPoints: ['apps/server/src/cli.ts', 'apps/server/src/price-lists/worker.ts'],
     outdir,
     bundle: true,
     // Whatever the source loads with import() becomes a chunk that is read only when it is needed.
@@ -28,6 +28,9 @@ export async function buildServerBundle(outdir = join(root, 'dist/server')): Pro
     minifyWhitespace: true,
     minifySyntax: true,
     lineLimit: 200,
+    legalComments: 'linked',
+    // Node 20's own object spread leaves long-lived garbage: 35 MB more memory after drawing 1,000 pages.
+    supported: { 'object-rest-spread': false },
     external: NATIVE_PACKAGES,
     banner: { js: DEFINE_REQUIRE },
   });

@@ -1,6 +1,5 @@
 import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS, toInstant } from '@sales-proposal/core';
 import Fastify from 'fastify';
@@ -15,9 +14,11 @@ import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
 import { handleBodies } from './http/bodies';
 import { sendError } from './http/errors';
+import { STANDARD_HEADERS } from './http/headers';
 import { logger } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
+import { schemaController } from './http/schemas';
 import { priceListRoutes } from './price-lists/routes';
 import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
@@ -44,12 +45,21 @@ export interface ServerOptions {
   settings: Settings;
   /** The app's browser build. Without it, /app is not served. */
   webAppDir?: string;
+  /** The script that reads price lists in a thread of its own. Without it, they are read in this one. */
+  priceListWorker?: string;
   clock?: () => number;
 }
 
-export async function buildServer({ db, settings, webAppDir, clock = Date.now }: ServerOptions) {
+export async function buildServer({
+  db,
+  settings,
+  webAppDir,
+  priceListWorker,
+  clock = Date.now,
+}: ServerOptions) {
   const server = Fastify({
     logger,
+    schemaController,
     requestTimeout: RECEIVE_REQUEST_MS,
     // While the server stops, a request on an open connection is still answered.
     return503OnClosing: false,
@@ -57,7 +67,8 @@ export async function buildServer({ db, settings, webAppDir, clock = Date.now }:
     routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
-    frameworkErrors: (error, request, reply) => void sendError(error, request, reply),
+    frameworkErrors: (error, request, reply) =>
+      void sendError(error, request, reply.headers(STANDARD_HEADERS)),
   }).withTypeProvider<ZodTypeProvider>();
 
   // Remembered, since a server that is stopping no longer has an address.
@@ -68,6 +79,7 @@ export async function buildServer({ db, settings, webAppDir, clock = Date.now }:
   const context: Context = {
     db,
     settings,
+    priceListWorker,
     now: () => toInstant(clock()),
     publicUrl: () => settings.publicUrl ?? ownOrigin,
     ...(await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow()),
@@ -76,13 +88,8 @@ export async function buildServer({ db, settings, webAppDir, clock = Date.now }:
   handleBodies(server);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(new Refusal(404, 'not_found'), request, reply));
-  // Each page sets its own content policy.
-  await server.register(helmet, {
-    contentSecurityPolicy: false,
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   server.addHook('onRequest', (_request, reply, done) => {
-    reply.headers({ 'x-robots-tag': 'noindex, nofollow', 'cache-control': 'no-store' });
+    reply.headers(STANDARD_HEADERS);
     done();
   });
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { description, name, version } from '../../../package.json';
@@ -9,7 +10,13 @@ import { describeSettings, readSettings } from './settings';
 process.umask(0o077);
 
 const settings = () => readSettings(process.env);
-const webAppDir = fileURLToPath(new URL('../app', import.meta.url));
+
+/** A part that the build puts beside this file. Run from source, the server does without it. */
+function built(path: string) {
+  const file = fileURLToPath(new URL(path, import.meta.url));
+  return existsSync(file) ? file : undefined;
+}
+const builtParts = { webAppDir: built('../app'), priceListWorker: built('price-lists/worker.js') };
 
 program
   .name(name)
@@ -17,7 +24,7 @@ program
   .version(version)
   .addHelpText('after', `\nSettings, from the environment:\n${describeSettings()}`)
   .showHelpAfterError(`Run ${name} --help to see the commands.`)
-  .action(async () => (await import('./commands/serve')).serve(settings(), webAppDir));
+  .action(async () => (await import('./commands/serve')).serve(settings(), builtParts));
 
 program
   .command('reset-password <email>')

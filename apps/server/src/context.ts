@@ -11,6 +11,7 @@ export interface Context {
   publicUrl: () => string;
   /** Generated with the database. It keys hashes that must not be guessable. */
   secret: string;
+  priceListWorker?: string;
 }
 
 /** A context that reads and writes one provider's records. */

@@ -44,7 +44,7 @@ export async function countGuess({ db, now, secret }: Context, email: string, ad
   const allowed = addresses.length < GUESSES.manyAddresses ? GUESSES.perAddress : GUESSES.perAddressOfMany;
   if (tries <= allowed) return;
   const seconds = Math.ceil((Date.parse(expiresAt) - Date.parse(now())) / 1000);
-  throw new Refusal(429, 'rate_limited', { headers: { 'retry-after': seconds } });
+  throw new Refusal(429, 'too_many_guesses', { headers: { 'retry-after': seconds } });
 }
 
 /** Clears an account's count for one address, or for all. */

@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
 import { isLocalAddress } from '@sales-proposal/core';
-import { buildServer } from '../build-server';
+import { buildServer, type ServerOptions } from '../build-server';
 import { openDatabase } from '../database/open';
 import type { Server } from '../http/routes';
 import { explain, OperatorError } from '../operator-error';
@@ -26,9 +25,8 @@ async function stop(server: Server) {
   await server.close();
 }
 
-export async function serve(settings: Settings, builtAppDir: string) {
-  const webAppDir = existsSync(builtAppDir) ? builtAppDir : undefined;
-  const { server, context } = await buildServer({ db: await openDatabase(settings), settings, webAppDir });
+export async function serve(settings: Settings, parts: Pick<ServerOptions, 'webAppDir' | 'priceListWorker'>) {
+  const { server, context } = await buildServer({ db: await openDatabase(settings), settings, ...parts });
   await server.listen({ port: settings.port, host: settings.host }).catch(async (error: Error) => {
     await server.close();
     throw listenFailure(error, settings);
@@ -37,7 +35,9 @@ export async function serve(settings: Settings, builtAppDir: string) {
 
   const url = context.publicUrl();
   if (settings.publicUrl) console.log(`Listening on ${server.listeningOrigin}`);
-  console.log(webAppDir ? `The app is at ${url}/app` : `The API is at ${url} (the browser app is not built)`);
+  console.log(
+    parts.webAppDir ? `The app is at ${url}/app` : `The API is at ${url} (the browser app is not built)`,
+  );
   if (isLocalAddress(url))
     console.log(
       'Clients elsewhere cannot open links to this address. Set PUBLIC_URL to one that they can reach.',

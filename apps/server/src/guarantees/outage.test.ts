@@ -1,8 +1,11 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { startPostgres } from '../../../../scripts/lib/postgres';
+import { isDatabaseAway } from '../database/outage';
+import { connectPostgres } from '../database/postgres';
 import { newInstallation, onPostgres } from '../testing/installation';
 import { startProcess } from '../testing/processes';
 
@@ -61,3 +64,9 @@ it.skipIf(onPostgres)(
     expect((await visitor.sign()).status).toBe(200);
   },
 );
+
+it.runIf(onPostgres)('drops a connection on which PostgreSQL has stopped answering', async () => {
+  const db = await connectPostgres((await newInstallation()).DATABASE_URL, 50);
+  onTestFinished(() => db.destroy());
+  await expect(sql`select pg_sleep(600)`.execute(db)).rejects.toSatisfy(isDatabaseAway);
+});

@@ -33,6 +33,15 @@ it.each([
 });
 
 it.each([
+  ['PUT', '/provider/logo'],
+  ['POST', '/price-lists/read'],
+])('limits %s %s', async (method, path) => {
+  const provider = await server.signUp();
+  const { max } = RATE_LIMITS.upload.rateLimit;
+  expect(await statusCounts(max + 1, () => provider.send(method, path))).toEqual({ 400: max, 429: 1 });
+});
+
+it.each([
   ['with no proxy', direct],
   ['behind a proxy', server],
 ])('takes no address that a visitor claims %s', async (_, target) => {

@@ -1,8 +1,7 @@
-import type { z } from 'zod';
 import { Refusal } from './refusal';
 import type { Server } from './routes';
 
-/** Sets how requests are read and checked, and how replies are written. */
+/** Takes JSON everywhere, and a file's bytes on the routes that ask for one. */
 export function handleBodies(server: Server) {
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.removeAllContentTypeParsers();
@@ -14,13 +13,4 @@ export function handleBodies(server: Server) {
   server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (request, body, done) => {
     done(request.routeOptions.schema?.consumes ? null : new Refusal(415, 'unsupported_type'), body);
   });
-
-  server.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
-    // A malformed id names no record, like any other id that is not there.
-    if (error) return { error: httpPart === 'params' ? new Refusal(404, 'not_found') : error };
-    return { value: data };
-  });
-  // Reply schemas type the handlers and feed the OpenAPI document. Checking our own output again would only cost time.
-  server.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
 }

@@ -6,7 +6,8 @@ const TOKEN = /(?<![\w-])[\w-]{32}(?![\w-])/g;
 /** An error's message may quote a row or a request's body, so only its kind and its place are logged. */
 const describeError = ({ name, code, stack = '', message }: NodeJS.ErrnoException) => ({
   type: name,
-  message: code ?? name,
+  // The engine's own TypeErrors name only code.
+  message: code ?? (name === 'TypeError' ? message : name),
   stack: (stack.replace(message, '').match(/^ +at .*/gm) ?? []).join('\n'),
 });
 

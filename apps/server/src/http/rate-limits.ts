@@ -5,6 +5,6 @@ export const RATE_LIMITS = {
   signUp: perMinute(30),
   signIn: perMinute(60),
   events: perMinute(1200),
-  upload: perMinute(120),
+  upload: perMinute(60),
   signing: perMinute(120),
 };

@@ -5,11 +5,12 @@ import {
   priceListSchema,
   type ProblemCode,
 } from '@sales-proposal/core';
+import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { fileBody, localeOf, type Routes } from '../http/routes';
 import { loadProvider } from '../provider/store';
-import { readPriceList } from './read-price-list';
-import { Unreadable } from './unreadable';
+import type { Job } from './job';
+import { inThread } from './thread';
 
 const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_too_many_rows: 413,
@@ -24,12 +25,16 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_not_workbook: 415,
 };
 
-export const priceListRoutes: Routes = (server) => {
+export const priceListRoutes: Routes = (server, { priceListWorker }) => {
+  const read = priceListWorker
+    ? inThread(priceListWorker)
+    : async (job: Job) => (await import('./job')).runJob(job);
+
   server.post(
     '/price-lists/read',
     {
       bodyLimit: LIMITS.priceListBytes,
-      config: { tooLarge: 'price_list_too_large' },
+      config: { ...RATE_LIMITS.upload, tooLarge: 'price_list_too_large' },
       schema: {
         summary: 'Read a CSV or XLSX file, pasted cells or chat lines, storing nothing',
         ...fileBody,
@@ -40,13 +45,10 @@ export const priceListRoutes: Routes = (server) => {
     async (request) => {
       const { currency } = await loadProvider(request.account);
       const locale = localeOf(request);
-      try {
-        return await readPriceList(request.body, { currency, locale, chosen: request.query });
-      } catch (error) {
-        if (!(error instanceof Unreadable)) throw error;
-        const message = describeProblem(error.code, locale, error.figure);
-        throw new Refusal(STATUSES[error.code] ?? 400, error.code, { body: { message } });
-      }
+      const outcome = await read({ file: request.body, currency, locale, chosen: request.query });
+      if ('rows' in outcome) return outcome;
+      const message = describeProblem(outcome.code, locale, outcome.figure);
+      throw new Refusal(STATUSES[outcome.code] ?? 400, outcome.code, { body: { message } });
     },
   );
 };

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import { publicAuthorisation, publicBrand, publicProposal } from '@sales-proposal/core';
 import { renderProposalPage, renderSignedPage } from '@sales-proposal/page';
 import { contentSecurityPolicy } from '@sales-proposal/page/policy';
@@ -8,21 +8,17 @@ import type { Context, ProviderContext } from '../context';
 import { loadProposal } from '../proposals/store';
 import { linkPreviewOf } from '../provider/set-logo';
 import { loadProvider } from '../provider/store';
-import { findLink } from './links';
+import type { Link } from './links';
+import { byteLength, ENCODERS, type Encoding } from './page-body';
 
-const CACHE_BYTES = 32 * 1024 * 1024;
+const CACHE_BYTES = 24 * 1024 * 1024;
+/** From about 20 lines, Brotli saves enough over gzip to be worth compressing the whole page for. */
+const LONG_PAGE = 85_000;
 
-export const ENCODERS = {
-  br: (html: string) =>
-    brotliCompressSync(html, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 18 },
-    }),
-  gzip: (html: string) => gzipSync(html),
-  identity: (html: string) => Buffer.from(html),
-};
-export type Encoding = keyof typeof ENCODERS;
+const acceptedEncodings = (header: string) =>
+  (['br', 'gzip'] as const).filter((name) => negotiate(header, [name]));
 
-async function renderPage(context: ProviderContext, proposalId: string, encoding: Encoding) {
+async function renderPage(context: ProviderContext, proposalId: string, accepted: Encoding[]) {
   const provider = await loadProvider(context);
   const proposal = await loadProposal(context, proposalId);
   const { authorisation } = proposal;
@@ -35,10 +31,13 @@ async function renderPage(context: ProviderContext, proposalId: string, encoding
     ? renderSignedPage({ ...common, signed: publicAuthorisation(authorisation) })
     : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
 
+  const encoding = accepted.at(html.length > LONG_PAGE ? 0 : -1) ?? 'identity';
+  const body = ENCODERS[encoding](html);
   return {
-    body: ENCODERS[encoding](html),
+    ...body,
     headers: {
       'content-type': 'text/html; charset=utf-8',
+      'content-length': byteLength(body.pieces),
       'content-security-policy': contentSecurityPolicy(common.brand),
       'cache-control': 'private, no-cache',
       vary: 'accept-encoding',
@@ -48,7 +47,7 @@ async function renderPage(context: ProviderContext, proposalId: string, encoding
   };
 }
 
-type Page = Awaited<ReturnType<typeof renderPage>>;
+export type Page = Awaited<ReturnType<typeof renderPage>>;
 
 /**
  * Keeps pages rendered and compressed. Every request still asks the database whether the link works and whether
@@ -57,19 +56,18 @@ type Page = Awaited<ReturnType<typeof renderPage>>;
 export function createPageCache(context: Context) {
   const cache = new LRUCache<string, Page & { version: string }>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: (page) => page.body.length,
+    sizeCalculation: (page) => page.ownBytes,
   });
 
-  return async (token: string, encoding: Encoding): Promise<Page | undefined> => {
-    const link = await findLink(context, token);
-    if (!link) return undefined;
-    const key = `${token} ${encoding}`;
+  return async (link: Link, acceptEncoding = ''): Promise<Page> => {
+    const accepted = acceptedEncodings(acceptEncoding);
+    const key = [link.providerId, link.id, ...accepted].join();
     // After a restore the counters repeat, with other contents.
     const version = `${link.feedEpoch} ${link.seq} ${link.brandSeq}`;
     const cached = cache.get(key);
     if (cached?.version === version) return cached;
 
-    const page = await renderPage({ ...context, providerId: link.providerId }, link.id, encoding);
+    const page = await renderPage({ ...context, providerId: link.providerId }, link.id, accepted);
     cache.set(key, { ...page, version });
     return page;
   };

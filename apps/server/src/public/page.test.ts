@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { line } from '../testing';
 import { serverForFile } from '../testing/use-server';
 
 const server = await serverForFile();
@@ -41,4 +42,34 @@ it.each(['br', 'gzip', 'identity'])('serves the same page as %s', async (encodin
   const { headers, body } = await server.visit(await provider.shared()).page({ 'accept-encoding': encoding });
   expect(headers.get('content-encoding') ?? 'identity').toBe(encoding);
   expect(body).toContain('Garden wedding');
+});
+
+it.each([
+  [10, 'gzip', 30_000],
+  [100, 'br', 40_000],
+])('sends a browser %i lines as %s, within %i bytes', async (length, encoding, budget) => {
+  const lines = Array.from({ length }, (_, index) => line(`Course ${index}`, `${100 + index * 37}`));
+  const { headers } = await server
+    .visit(await provider.shared({ lines }))
+    .page({ 'accept-encoding': 'gzip, deflate, br' });
+  expect(headers.get('content-encoding')).toBe(encoding);
+  expect(Number(headers.get('content-length'))).toBeLessThan(budget);
+});
+
+it('keeps pages and error pages out of indexes and referrers', async () => {
+  const { url } = await provider.shared();
+  for (const [method, path] of [
+    ['GET', url],
+    ['HEAD', url],
+    ['GET', '/p/unknown'],
+    ['GET', '/p/%zz'],
+    ['GET', '/nothing'],
+  ]) {
+    const { headers } = await server.send(method, path, undefined, { accept: 'text/html' });
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
+      'referrer-policy': 'no-referrer',
+      'x-robots-tag': 'noindex, nofollow',
+    });
+  }
 });

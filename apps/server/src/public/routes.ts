@@ -1,4 +1,3 @@
-import { negotiate } from '@fastify/accept-negotiator';
 import {
   errorSchema,
   field,
@@ -12,15 +11,15 @@ import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { noContent, type Routes } from '../http/routes';
 import { authoriseProposal } from './authorise-proposal';
-import { requireLink, writeAsVisitor } from './links';
+import { linkFinder, unavailable, writeAsVisitor } from './links';
 import { sendNotice } from './notice';
 import { isOwnerVisit, redeemOwnerTicket } from './owner-visits';
-import { createPageCache, ENCODERS, type Encoding } from './page-cache';
+import { createPageCache } from './page-cache';
 import { recordVisit } from './record-visit';
 import { isRobot } from './robots';
+import { sendPage } from './send-page';
 
 const params = z.object({ token: z.string() });
-const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
 
 const changedSchema = errorSchema.extend({
   lines: z.array(lineSchema.omit({ proposalId: true, serviceId: true, clientReviewed: true })),
@@ -30,6 +29,7 @@ const changedSchema = errorSchema.extend({
 });
 
 export const publicRoutes: Routes = (server, context) => {
+  const findLink = linkFinder(context);
   const pageFor = createPageCache(context);
 
   server.get('/', { schema: { hide: true } }, (_request, reply) => sendNotice(reply, 404));
@@ -38,13 +38,9 @@ export const publicRoutes: Routes = (server, context) => {
     '/p/:token',
     { compress: false, schema: { summary: "The client's page, or 410", params, produces: ['text/html'] } },
     async (request, reply) => {
-      const encoding = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
-      const page = await pageFor(request.params.token, encoding);
-      if (!page) return sendNotice(reply, 410);
-      reply.headers(page.headers);
-      return request.headers['if-none-match'] === page.headers.etag
-        ? reply.code(304).send()
-        : reply.send(page.body);
+      const link = await findLink(request.params.token);
+      if (!link) return sendNotice(reply, 410);
+      return sendPage(request, reply, await pageFor(link, request.headers['accept-encoding']));
     },
   );
 
@@ -60,7 +56,8 @@ export const publicRoutes: Routes = (server, context) => {
       },
     },
     async (request, reply) => {
-      const link = await requireLink(context, request.params.token);
+      const link = await findLink(request.params.token);
+      if (!link) throw unavailable();
       if (
         !isRobot(request.headers['user-agent']) &&
         !(await isOwnerVisit(context, request, link.providerId))
@@ -82,10 +79,13 @@ export const publicRoutes: Routes = (server, context) => {
         response: { 200: receiptSchema, 409: changedSchema },
       },
     },
-    async (request) =>
-      writeAsVisitor(context, await requireLink(context, request.params.token), (write, proposal) =>
+    async (request) => {
+      const link = await findLink(request.params.token);
+      if (!link) throw unavailable();
+      return writeAsVisitor(context, link, (write, proposal) =>
         authoriseProposal(write, proposal, request.body, request.ip),
-      ),
+      );
+    },
   );
 
   server.get(

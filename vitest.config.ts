@@ -4,7 +4,14 @@ import { defineConfig } from 'vitest/config';
 const SERVER = 'apps/server/src';
 const MOBILE = fileURLToPath(new URL('apps/mobile', import.meta.url));
 /** Generous, since they only end a test that hangs, and must hold on a busy machine. */
-const serverTests = { include: [`${SERVER}/**/*.test.ts`], testTimeout: 180_000, hookTimeout: 60_000 };
+const timeouts = { testTimeout: 180_000, hookTimeout: 60_000 };
+const serverTests = {
+  ...timeouts,
+  include: [`${SERVER}/**/*.test.ts`],
+  setupFiles: `${SERVER}/testing/setup-file.ts`,
+  // Each file has a server and database of its own, and loading the modules anew would add a third to the run.
+  isolate: false,
+};
 
 export default defineConfig({
   test: {
@@ -30,7 +37,7 @@ export default defineConfig({
             'expo-crypto': 'node:crypto',
           },
         },
-        test: { ...serverTests, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] },
+        test: { ...timeouts, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] },
       },
     ],
   },

@@ -1,18 +1,17 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import { createDatabase } from '../../../../scripts/lib/postgres';
+import { afterFile } from './after-file';
 
 const postgresUrl = inject('postgresUrl');
 export const onPostgres = Boolean(postgresUrl);
 
-const folders = [];
-afterAll(() => folders.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
-
 export function temporaryFolder() {
-  folders.push(mkdtempSync(join(tmpdir(), 'proposals-test-')));
-  return folders.at(-1);
+  const folder = mkdtempSync(join(tmpdir(), 'proposals-test-'));
+  afterFile(() => rmSync(folder, { recursive: true }));
+  return folder;
 }
 
 /** The settings of an empty installation, on the database that this run is for. */

@@ -1,10 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { afterAll, expect, inject } from 'vitest';
+import { expect, inject } from 'vitest';
+import { afterFile } from './after-file';
 import { clientsOf } from './test-server';
-
-const started = [];
-afterAll(() => Promise.all(started.map((command) => command.kill())));
 
 /** Runs the built command with only these settings. */
 function spawnCommand(args, environment) {
@@ -15,7 +13,7 @@ function spawnCommand(args, environment) {
   for (const stream of Object.keys(output)) child[stream].on('data', (text) => (output[stream] += text));
   const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
   const kill = (signal = 'SIGKILL') => (child.kill(signal), ended);
-  started.push({ kill });
+  afterFile(kill);
   return { child, output, ended, kill };
 }
 

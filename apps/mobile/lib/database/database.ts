@@ -59,10 +59,12 @@ export async function openDatabase(name: string) {
   return {
     transaction,
     read: <Result>(work: (sql: Sql) => Promise<Result>) => turn.runExclusive(() => work(sql)),
-    close: ({ erase }: { erase: boolean }) =>
+    /** `erase` may be a question to the database. No write can come between its answer and the erasing. */
+    close: ({ erase }: { erase: boolean | ((sql: Sql) => Promise<boolean>) }) =>
       turn.runExclusive(async () => {
+        const mustErase = typeof erase === 'boolean' ? erase : await erase(sql);
         await sqlite.closeAsync();
-        if (erase) await deleteDatabaseAsync(name);
+        if (mustErase) await deleteDatabaseAsync(name);
       }),
   };
 }

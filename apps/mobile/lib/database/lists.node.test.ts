@@ -1,0 +1,59 @@
+import { DAY_MS, later, periodSpan } from '@sales-proposal/core';
+import { aLine } from '@sales-proposal/core/testing';
+import { expect, test } from 'vitest';
+import { deleteDraft } from '@/lib/proposals/moves';
+import { serverWithPhones } from '@/testing/sync/setup';
+import { readTally } from './figures';
+import { readFollowUps, snooze } from './follow-ups';
+import { latestPerClient, listProposals } from './proposal-list';
+
+const server = await serverWithPhones();
+const NOW = '2027-03-20T18:00:00.000Z';
+const span = periodSpan('all', NOW, 'UTC');
+const titles = (rows) => rows.map(({ title }) => title);
+
+test('changes that are still waiting count as the server will count them', async () => {
+  const { account, phone } = await server.provider();
+  const [deleted, repriced] = [await account.draft(), await account.shared()];
+  await phone.sync();
+  await deleteDraft(phone, deleted);
+  await phone.edit(repriced.id, { discountRate: '0.1' });
+  await phone.draft({ currency: 'CLP', taxRate: '0.19', lines: [aLine({ unitPrice: '45990' })] });
+
+  const offline = await phone.read((sql) => readTally(sql, span, phone.now(), 'MXN'));
+  expect(offline.statuses.sent.total).toBe('1566.00');
+  expect(offline.otherCurrencies).toMatchObject([{ statuses: { draft: { total: '54728' } } }]);
+  await phone.sync();
+  expect(await account.get('/dashboard')).toEqual(offline);
+});
+
+test('lists put the latest activity first, and search ignores accents', async () => {
+  server.clock.tickFrom(Date.parse(NOW));
+  const { account, phone } = await server.provider();
+  const opened = await account.shared({ title: 'Boda', clientName: 'Núñez' });
+  await account.draft({ title: 'Bautizo', clientName: 'Nunez' });
+  const other = await account.draft({ title: '100% café', clientName: 'Lulú', clientCompany: 'Peña' });
+  await server.visit(opened).open();
+  await phone.sync();
+
+  const found = async (search) =>
+    titles(await phone.read((sql) => listProposals(sql, { span, status: null, search }, NOW, -1)));
+  expect(await found('')).toEqual(['Boda', '100% café', 'Bautizo']);
+  expect(await found('NUÑEZ')).toEqual(['Boda', 'Bautizo']);
+  expect(await found('pena cafe')).toEqual(['100% café']);
+  expect(await phone.read((sql) => latestPerClient(sql, '', '', 4))).toEqual([opened.id, other.id]);
+});
+
+test('follow-ups are the three that expire soonest, less those snoozed', async () => {
+  server.setTime(NOW);
+  const { account, phone } = await server.provider();
+  for (const day of ['28', '25', '27', '26'])
+    await account.shared({ title: day, validUntil: `2027-04-${day}` });
+  await phone.sync();
+
+  const dueAfter = (days) => phone.read((sql) => readFollowUps(sql, later(NOW, days * DAY_MS)));
+  const [soonest] = await dueAfter(3);
+  await phone.write((sql) => snooze(sql, soonest.id, later(NOW, 5 * DAY_MS)));
+  expect(titles(await dueAfter(4))).toEqual(['26', '27', '28']);
+  expect(titles(await dueAfter(5))).toEqual(['25', '26', '27']);
+});

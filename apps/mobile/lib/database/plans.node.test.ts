@@ -1,0 +1,36 @@
+import { afterAll, expect, test } from 'vitest';
+import { openLongHistory, QUERIES } from '@/testing/dashboard/long-history';
+
+const workspace = await openLongHistory();
+afterAll(() => workspace.close({ erase: true }));
+
+/** Only Insights adds up every summary, and it is read on demand. */
+const INSIGHTS = ['the funnel', 'outcomes by service'];
+
+async function planOf(name) {
+  const steps = [];
+  await workspace.read((sql) => {
+    const explaining =
+      (method) =>
+      async (statement, ...values) => {
+        steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, ...values)));
+        return sql[method](statement, ...values);
+      };
+    return QUERIES[name]({ all: explaining('all'), run: explaining('run') });
+  });
+  return steps.map(({ detail }) => detail).join('\n');
+}
+
+test.each(Object.keys(QUERIES).filter((name) => !INSIGHTS.includes(name)))(
+  'with 10,000 proposals no long table is read without an index for %s',
+  async (name) => {
+    const plan = await planOf(name);
+    expect(plan).toContain('INDEX');
+    expect(plan).not.toMatch(/^SCAN (confirmed|summaries|queue|wizards|events|news)$|\(kind=\?\)/m);
+  },
+);
+
+test.each(['the list', 'a search that finds nothing', 'the status cards', 'the median', 'follow-ups'])(
+  'nothing is sorted for %s',
+  async (name) => expect(await planOf(name)).not.toContain('TEMP B-TREE'),
+);

@@ -1,0 +1,68 @@
+import { DAY_MS, later, periodSpan } from '@sales-proposal/core';
+import { aLine, aProposal, NOW, someContent } from '@sales-proposal/core/testing';
+import { refreshDerived } from '@/lib/database/derived';
+import * as figures from '@/lib/database/figures';
+import { readFollowUps } from '@/lib/database/follow-ups';
+import { noteNews, readUnannounced } from '@/lib/database/news';
+import { latestPerClient, listProposals, readListed } from '@/lib/database/proposal-list';
+import { enqueue } from '@/lib/database/queue';
+import { readProposals, readStale, saveConfirmed } from '@/lib/database/records';
+import { proposalEdit } from '@/lib/sync/change';
+import { openWorkspace } from '@/lib/workspace';
+
+const BRAND = { currency: 'MXN', timeZone: 'America/Mexico_City' };
+const span = periodSpan('all', NOW, BRAND.timeZone);
+const list = (filter) => (sql) => listProposals(sql, { span, status: null, search: '', ...filter }, NOW, 30);
+
+/** What the screens and the sync ask of the database. */
+export const QUERIES = {
+  'one proposal': (sql) => Promise.all([readProposals(sql, 'provider', ['7']), readListed(sql, '7', NOW)]),
+  'a save': async (sql) => {
+    await enqueue(sql, [proposalEdit('0', someContent(), { revision: 1, status: 'draft' })], NOW);
+    await refreshDerived(sql, 'provider', ['0']);
+  },
+  'a deletion': (sql) => refreshDerived(sql, 'provider', ['gone']),
+  'news and stale records': (sql) => Promise.all([readUnannounced(sql), readStale(sql)]),
+  'the list': list({}),
+  'a status that none has': list({ status: 'cancelled' }),
+  'a currency that none has': list({ currency: 'USD' }),
+  'a search that finds nothing': list({ search: 'zzz' }),
+  'the status cards': (sql) => figures.readTally(sql, span, NOW, BRAND.currency),
+  'the median': (sql) => figures.readMedianMsToSign(sql, span, 2500),
+  'monthly totals': (sql) => figures.readMonthlyAuthorised(sql, 12, NOW, BRAND),
+  'follow-ups': (sql) => readFollowUps(sql, NOW),
+  'recent clients': (sql) => latestPerClient(sql, '', '0', 4),
+  'the funnel': (sql) => figures.readFunnel(sql, span),
+  'outcomes by service': (sql) => figures.readServiceOutcomes(sql, span),
+};
+
+/** A phone with 10,000 proposals of five lines, ten a day, evenly draft, sent, viewed and signed. */
+export async function openLongHistory() {
+  const workspace = await openWorkspace({ providerId: 'provider', api: null, onCommit: async () => {} });
+  const model = aProposal({
+    lines: ['Menu', 'Bar', 'Flowers', 'Band', 'Cake'].map((nameSnapshot) => aLine({ nameSnapshot })),
+  });
+  const proposals = Array.from({ length: 10_000 }, (_, index) => {
+    const createdAt = later(NOW, (-index * DAY_MS) / 10);
+    const [sentAt, firstViewedAt, authorisedAt] = [1, 2, 3].map((stage) =>
+      index % 4 >= stage ? later(createdAt, stage * index) : null,
+    );
+    return {
+      ...model,
+      ...{ createdAt, sentAt, firstViewedAt, authorisedAt },
+      id: String(index),
+      clientName: `Client ${index % 2000}`,
+      updatedAt: createdAt,
+      expiresAt: later(createdAt, 15 * DAY_MS),
+    };
+  });
+  await workspace.write(async (transaction) => {
+    await saveConfirmed(transaction, 'proposal', proposals);
+    await noteNews(transaction, proposals, { announced: true });
+    transaction.touch(
+      'proposal',
+      proposals.map(({ id }) => id),
+    );
+  });
+  return workspace;
+}

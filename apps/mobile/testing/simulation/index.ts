@@ -2,8 +2,7 @@ import { afterAll, test } from 'vitest';
 import { serverWithPhones } from '../sync/setup';
 import { playHistory } from './history';
 
-const isLongRun = import.meta.env.MODE === 'long';
-const HISTORIES = isLongRun ? 10_000 : 200;
+const HISTORIES = Number(process.env.HISTORIES ?? 200);
 
 /** How much of what is hard a history met, so that a run which proves little is seen to. */
 function reachOf({ phones, model, story }) {
@@ -24,7 +23,7 @@ function reachOf({ phones, model, story }) {
 export async function simulateFrom(firstSeed) {
   const server = await serverWithPhones();
   const reach = {};
-  if (isLongRun) afterAll(() => console.log(reach));
+  if (process.env.HISTORIES) afterAll(() => console.log(reach));
 
   for (let seed = firstSeed; seed <= HISTORIES; seed += 2) {
     test(`seed ${seed} loses, doubles and revives nothing`, async () => {

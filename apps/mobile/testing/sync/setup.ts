@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { SERVICE_DEFAULTS } from '@sales-proposal/core';
 import { startTestServer } from '@sales-proposal/server/testing';
 import { sql } from 'kysely';
 import { encode } from 'upng-js';
 import { afterAll, afterEach, onTestFinished, vi } from 'vitest';
+import { backup } from '../../../server/src/commands/backup';
+import { restore } from '../../../server/src/commands/restore';
 import { defaultDatabaseDirectory } from '../expo-sqlite';
 import { startPhone } from './phone';
 
@@ -58,6 +62,15 @@ export async function serverWithPhones(options?) {
     async provider(brand?) {
       const account = await server.signUp(brand);
       return { account, phone: await syncedPhone(account) };
+    },
+    /** Backs the server up with the operator's command, and gives a function that restores that backup. */
+    backUp() {
+      const { settings } = server.context;
+      const file = join(settings.dataDir, `${randomUUID()}.backup`);
+      const log = vi.spyOn(console, 'log').mockReturnValue();
+      onTestFinished(() => log.mockRestore());
+      backup(settings, file);
+      return () => restore(settings, file);
     },
     /** Stops the server's clock and the phones' at one time. */
     setTime(time) {

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { deleteDraft } from '@/lib/proposals/moves';
+import { pullEvents } from '@/lib/sync/pull-events';
+import { serverWithPhones } from '@/testing/sync/setup';
+import { snooze } from './follow-ups';
+
+const server = await serverWithPhones();
+
+/** Looks in every table, so that one added later is not forgotten. */
+async function tablesMentioning(phone, id) {
+  const tables = (await phone.rows('sqlite_schema'))
+    .filter(({ type }) => type === 'table')
+    .map(({ name }) => name);
+  const contents = await Promise.all(tables.map(phone.rows));
+  return tables.filter((_, index) => JSON.stringify(contents[index]).includes(id)).sort();
+}
+
+test.each([
+  ['this phone', ({ phone }, draft) => deleteDraft(phone, draft)],
+  ['another phone', ({ account }, draft) => account.delete(`/proposals/${draft.id}`)],
+])('a draft deleted on %s leaves no row', async (_, remove) => {
+  const { account, phone } = await server.provider();
+  const id = await phone.draft({ title: 'Garden wedding' });
+  await phone.sync();
+  expect(await tablesMentioning(phone, id)).toEqual(['confirmed', 'summaries', 'wizards']);
+  await remove({ account, phone }, await phone.proposal(id));
+  await phone.sync();
+  expect(await tablesMentioning(phone, id)).toEqual([]);
+});
+
+test('a proposal that a restored backup lacks leaves no row', async () => {
+  const { account, phone } = await server.provider();
+  const restore = server.backUp();
+  const proposal = await account.shared();
+  const { id } = proposal;
+  await server.visit(proposal).open();
+  await phone.sync();
+  await phone.openWizard(id);
+  await pullEvents(phone, await phone.proposal(id));
+  await phone.write((sql) => snooze(sql, id, phone.now()));
+  expect(await tablesMentioning(phone, id)).toEqual([
+    'confirmed',
+    'events',
+    'news',
+    'snoozes',
+    'summaries',
+    'wizards',
+  ]);
+
+  await restore();
+  await phone.sync();
+  expect(await tablesMentioning(phone, id)).toEqual([]);
+});

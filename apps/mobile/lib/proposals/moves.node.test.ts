@@ -1,0 +1,81 @@
+import { contentOf } from '@sales-proposal/core';
+import { expect, test } from 'vitest';
+import { isUnreachable } from '@/lib/api/api-error';
+import { WAYS } from '@/testing/sync/network';
+import { serverWithPhones } from '@/testing/sync/setup';
+import { addDraft, cancelProposal, shareProposal } from './moves';
+
+const server = await serverWithPhones();
+
+async function readyDraft() {
+  const { account, phone } = await server.provider();
+  const draft = await account.draft();
+  await phone.sync();
+  return { account, phone, draft, share: () => shareProposal(phone, draft.id) };
+}
+
+test.each(['offline', 'portalPage', 'portalBlank'])(
+  'sharing fails when %s, and is not queued',
+  async (way) => {
+    const { phone, draft, share } = await readyDraft();
+    expect(await phone.over(WAYS[way], share)).toSatisfy(isUnreachable);
+    await phone.sync();
+    expect(await phone.proposal(draft.id)).toMatchObject({ status: 'draft' });
+  },
+);
+
+test("sharing first sends that proposal's changes and the brand's, and no others", async () => {
+  const { phone, draft, share } = await readyDraft();
+  const otherId = await phone.draft({ title: 'Another' });
+  await phone.edit(draft.id, { title: 'Beach wedding' });
+  await phone.change('provider', 'update', phone.providerId, { businessName: 'Fiestas Luna' });
+
+  const page = await server.visit(await share()).page();
+  expect(page.body).toContain('Beach wedding');
+  expect(page.body).toContain('Fiestas Luna');
+  expect(await phone.proposal(draft.id)).toMatchObject({ status: 'sent', url: expect.any(String) });
+  expect(await phone.entries()).toMatchObject([{ change: { id: otherId } }]);
+});
+
+test.each([
+  ['proposal', (phone, id) => phone.edit(id, { title: 'x'.repeat(121) })],
+  ['brand', (phone) => phone.change('provider', 'update', phone.providerId, { primaryColor: 'plaid' })],
+])('sharing stops for as long as a change to the %s is refused', async (_, spoil) => {
+  const { account, phone, draft, share } = await readyDraft();
+  await spoil(phone, draft.id);
+  await expect(share()).rejects.toMatchObject({ status: 400 });
+  await expect(share()).rejects.toMatchObject({ status: 400 });
+  expect(await account.reload(draft)).toMatchObject({ status: 'draft' });
+});
+
+test('sharing stops, once, when the edit in flight turns out to conflict', async () => {
+  const { account, phone, draft, share } = await readyDraft();
+  await phone.edit(draft.id, { title: 'Beach wedding' });
+  await account.put(`/proposals/${draft.id}`, { ...draft, title: 'Forest wedding' });
+  let sharing;
+  await phone.over((deliver) => {
+    sharing ??= share().catch((error) => error);
+    return deliver();
+  });
+  expect(await sharing).toMatchObject({ body: { code: 'revision_conflict' } });
+  expect(await account.reload(draft)).toMatchObject({ status: 'draft' });
+  expect(await share()).toMatchObject({ status: 'sent', title: 'Forest wedding' });
+});
+
+test('cancelling a shared proposal needs a connection', async () => {
+  const { phone, draft, share } = await readyDraft();
+  const shared = await share();
+  expect(await phone.over(WAYS.offline, () => cancelProposal(phone, draft.id))).toSatisfy(isUnreachable);
+  expect(await phone.proposal(draft.id)).toMatchObject({ status: 'sent' });
+  await cancelProposal(phone, draft.id);
+  expect(await phone.proposal(draft.id)).toMatchObject({ status: 'cancelled' });
+  expect(await server.visit(shared).page()).toMatchObject({ status: 410 });
+});
+
+test('renewing replaces a draft with a fresh one', async () => {
+  const { account, phone, draft } = await readyDraft();
+  const id = await addDraft(phone, contentOf(draft), draft);
+  expect(await phone.proposals()).toMatchObject([{ id }]);
+  await phone.sync();
+  expect((await account.get('/proposals')).items).toMatchObject([{ id, title: draft.title }]);
+});

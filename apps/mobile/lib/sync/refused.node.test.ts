@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { line } from '@sales-proposal/server/testing';
+import { describe, expect, test } from 'vitest';
+import { readListed } from '@/lib/database/proposal-list';
+import { deleteDraft } from '@/lib/proposals/moves';
+import { aLogo, aService, serverWithPhones } from '@/testing/sync/setup';
+import { pull } from './pull';
+import { push } from './push';
+import { discardRefused, keepAsNewDraft } from './refused';
+
+const server = await serverWithPhones();
+const TOO_LONG = 'x'.repeat(121);
+
+describe('a write that an edit can mend', () => {
+  test('does not block the next, and is kept and flagged with its reason', async () => {
+    const { account, phone } = await server.provider();
+    const [bad, good] = [await phone.draft({ title: TOO_LONG }), await phone.draft({ title: 'Fine' })];
+    await phone.sync();
+    expect((await account.get('/proposals')).items).toMatchObject([{ id: good }]);
+    expect(await phone.entries()).toMatchObject([
+      { refusal: { status: 400, fields: { title: expect.any(String) } } },
+    ]);
+    expect(await phone.read((sql) => readListed(sql, bad, phone.now()))).toMatchObject({
+      title: TOO_LONG,
+      syncMark: 'refused',
+    });
+  });
+
+  test('syncs once it is fixed, and a late discard leaves the fix alone', async () => {
+    const { account, phone } = await server.provider();
+    const id = await phone.draft({ title: TOO_LONG, notes: 'An afternoon of notes' });
+    await phone.sync();
+    const [refused] = await phone.entries();
+    await phone.edit(id, { title: 'Short' });
+    await phone.write((transaction) => discardRefused(transaction, refused));
+    await phone.sync();
+    expect(await account.reload({ id })).toMatchObject({ title: 'Short', notes: 'An afternoon of notes' });
+  });
+
+  test("gives way to the server's record when it is discarded", async () => {
+    const { account, phone } = await server.provider();
+    const service = await account.post('/services', aService());
+    await phone.change('service', 'update', service.id, { name: TOO_LONG });
+    await phone.sync();
+    const [refused] = await phone.entries();
+    await phone.write((transaction) => discardRefused(transaction, refused));
+    expect(await phone.services()).toEqual([service]);
+  });
+
+  test('a refused logo leaves the old one in place', async () => {
+    const { phone } = await server.provider();
+    const logo = aLogo(8);
+    await phone.change('logo', 'update', phone.providerId, logo);
+    await phone.sync();
+    await phone.change('logo', 'update', phone.providerId, { ...logo, uri: 'data:image/png;base64,AAAA' });
+    await phone.sync();
+    expect(await phone.entries()).toMatchObject([{ refusal: { status: 415 } }]);
+    expect(await phone.provider()).toMatchObject({ logoUrl: logo.uri });
+  });
+});
+
+describe('a write that came too late', () => {
+  test('repriced after signing: the signed total stays, and the edit can be kept as a draft', async () => {
+    const { account, phone } = await server.provider();
+    const proposal = await account.shared({ lines: [line('Menu', '5000')] });
+    await phone.sync();
+    const wizard = await phone.openWizard(proposal.id);
+    await wizard.finish({ lines: [{ ...wizard.content.lines[0], unitPrice: '6000.00' }] });
+    await server.visit(proposal).sign();
+
+    await pull(phone);
+    expect(await phone.proposal(proposal.id)).toMatchObject({ status: 'authorised', total: '5800.00' });
+    await push(phone);
+    const [refused] = await phone.entries();
+    expect(refused.refusal.code).toBe('proposal_authorised');
+
+    const keep = () => phone.write((transaction) => keepAsNewDraft(transaction, refused));
+    const [id, second] = await Promise.all([keep(), keep()]);
+    await phone.sync();
+    expect(second).toBeUndefined();
+    expect(await account.reload({ id })).toMatchObject({ status: 'draft', total: '6960.00' });
+    expect(await account.reload(proposal)).toMatchObject({ status: 'authorised', total: '5800.00' });
+  });
+
+  async function refusedBeforeThePhoneKnowsWhy() {
+    const { account, phone } = await server.provider();
+    const draft = await account.draft();
+    await phone.sync();
+    await phone.edit(draft.id, { notes: 'An afternoon of notes' });
+    await account.post(`/proposals/${draft.id}/cancel`);
+    await push(phone);
+    return { phone, draft };
+  }
+
+  test('is not overwritten by a further edit', async () => {
+    const { phone, draft } = await refusedBeforeThePhoneKnowsWhy();
+    await phone.edit(draft.id, { title: 'Beach wedding' });
+    await phone.sync();
+    expect(await phone.entries()).toMatchObject([
+      { change: { body: { title: 'Beach wedding', notes: 'An afternoon of notes' } } },
+    ]);
+  });
+
+  test('is not taken along when its draft is deleted', async () => {
+    const { phone, draft } = await refusedBeforeThePhoneKnowsWhy();
+    await deleteDraft(phone, draft);
+    await phone.sync();
+    expect(await phone.proposals()).toEqual([]);
+    expect(await phone.entries()).toMatchObject([{ change: { body: { notes: 'An afternoon of notes' } } }]);
+  });
+});
+
+describe('a deletion wins', () => {
+  test('over a wizard that is open on another phone, whose work shows as refused', async () => {
+    const { account, phone } = await server.provider();
+    const wizard = await phone.openWizard();
+    await wizard.type({ title: 'Garden' });
+    await phone.sync();
+    await account.delete(`/proposals/${wizard.id}`);
+    await phone.sync();
+
+    for (const title of ['Garden wed', 'Garden wedding']) {
+      await wizard.type({ title });
+      expect(await phone.proposals()).toEqual([]);
+      await phone.sync();
+      expect(await phone.entries()).toMatchObject([
+        { refusal: { code: 'deleted' }, change: { body: { title } } },
+      ]);
+    }
+  });
+
+  test('over a later write on the same phone', async () => {
+    const { account, phone } = await server.provider();
+    const { id } = await account.post('/services', aService());
+    await phone.change('service', 'delete', id);
+    await phone.change('service', 'update', id, { archived: false });
+    await phone.sync();
+    expect((await account.get('/services')).items).toEqual([]);
+    expect(await phone.entries()).toMatchObject([{ refusal: { code: 'deleted' } }]);
+  });
+
+  test('and deleting what is already gone is no refusal', async () => {
+    const { phone } = await server.provider();
+    await phone.change('service', 'delete', randomUUID());
+    await phone.sync();
+    expect(await phone.entries()).toEqual([]);
+  });
+
+  test('except over a share: the proposal returns, and the deletion shows as refused', async () => {
+    const { account, phone } = await server.provider();
+    await deleteDraft(phone, await account.shared());
+    await phone.sync();
+    expect(await phone.proposals()).toMatchObject([{ status: 'sent' }]);
+    expect(await phone.entries()).toMatchObject([{ refusal: { code: 'proposal_shared' } }]);
+  });
+});

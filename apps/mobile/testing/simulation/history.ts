@@ -52,7 +52,8 @@ const MEANWHILE = {
 
 const unreliably = (world, phone) => async (deliver, request) => {
   const { random, story } = world;
-  const way = random.weighted(odds.NETWORK_ODDS);
+  const losesReply = request.method !== 'GET' && random.chance(phone.lossChance);
+  const way = losesReply ? 'replyLost' : random.weighted(odds.NETWORK_ODDS);
   const meanwhile = () => MEANWHILE[random.weighted(odds.MEANWHILE_ODDS)](world, phone, request);
   const isBeforeArrival = random.chance(0.5);
   if (isBeforeArrival) await meanwhile();
@@ -113,7 +114,10 @@ export async function playHistory(server, seed, story) {
     for (const name of ['A', 'B']) {
       const phone = await startPhone(server.url, account, { onDelivery: model.observe });
       const clockError = random.pick(odds.CLOCK_ERRORS_MS);
-      world.phones.push(Object.assign(phone, { name, clockError, check: watchPhone(world, phone) }));
+      const lossChance = random.pick(odds.LOST_WRITE_REPLY_CHANCES);
+      world.phones.push(
+        Object.assign(phone, { name, clockError, lossChance, check: watchPhone(world, phone) }),
+      );
     }
     const [a, b] = world.phones;
     await syncInTurn(world, [a]);

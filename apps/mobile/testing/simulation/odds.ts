@@ -49,6 +49,9 @@ export const NETWORK_ODDS = {
   portalForbids: 1,
 };
 
+/** One a phone. Where most writes lose their reply, the feed runs ahead of entries that still wait. */
+export const LOST_WRITE_REPLY_CHANCES = [0, 0, 0.8];
+
 /** While a request is in flight. */
 export const MEANWHILE_ODDS = { nothing: 40, providerActs: 6, outsideActs: 2, providerShares: 2, appDies: 1 };
 

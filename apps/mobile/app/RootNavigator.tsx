@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { enableScreens } from 'react-native-screens';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccount } from '@/stores/account';
 import { useSession } from '@/stores/session';
@@ -19,6 +20,9 @@ import { WizardScreen } from './proposal/WizardScreen';
 import { LINKING, type Routes } from './routes';
 import { InsightsScreen } from './tabs/InsightsScreen';
 import { TabNavigator } from './tabs/TabNavigator';
+
+// In the browser this is off by default, which leaves hidden tabs within reach of the keyboard.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator<Routes>();
 

@@ -11,7 +11,7 @@ import i18next, { use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
 import { declareLanguage } from '@/lib/platform/host';
-import { type Texts, textsIn } from '@/locales';
+import { BLANK_START, type Texts, textsIn } from '@/locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -31,7 +31,7 @@ void addPlugin(initReactI18next).init({
   lng: deviceLocale(),
   resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: textsIn(locale) }])),
   // React already shows every value as text.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, prefix: BLANK_START },
   initAsync: false,
   showSupportNotice: false,
 });

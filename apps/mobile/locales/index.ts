@@ -23,5 +23,10 @@ export type Texts = { [Group in keyof typeof ALL_TEXTS]: Record<keyof (typeof AL
 const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To) =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
 
+/** i18next would also fill a "{{title}}" that a user typed into a name, so blanks start with what nobody can type. */
+export const BLANK_START = '\0{{';
+
 export const textsIn = (locale: Locale) =>
-  mapValues(ALL_TEXTS as Pairs, (group) => mapValues(group, (pair) => inLanguage(pair, locale)));
+  mapValues(ALL_TEXTS as Pairs, (group) =>
+    mapValues(group, (pair) => inLanguage(pair, locale).replace(/{{/g, BLANK_START)),
+  );

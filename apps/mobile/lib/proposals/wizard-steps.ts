@@ -15,6 +15,9 @@ export type StepName = (typeof STEPS)[number];
 export const RATE_FIELDS = ['discountRate', 'depositRate', 'taxRate'] as const;
 export type RateField = (typeof RATE_FIELDS)[number];
 
+// The zone is not typed here, and a phone's engine may not know every valid name.
+const typedContentSchema = proposalContentSchema.omit({ timeZone: true });
+
 /** The step that shows a field, given its path, such as `lines.3.quantity`. */
 export function stepOf(field: string) {
   if (field.startsWith('client')) return STEPS.indexOf('client');
@@ -28,7 +31,7 @@ export function findProblems(content: ProposalContent, typedRates: Record<RateFi
     { ...sharingProblems(content, now), ...contentProblems(content) },
     currentLocale(),
   );
-  for (const issue of proposalContentSchema.safeParse(content).error?.issues ?? [])
+  for (const issue of typedContentSchema.safeParse(content).error?.issues ?? [])
     problems[issue.path.join('.')] = issue.message;
   for (const field of RATE_FIELDS) {
     const { problem } = parsePercent(typedRates[field]);

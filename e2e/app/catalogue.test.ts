@@ -1,0 +1,154 @@
+import { CATERING, expect, onServer, stock, test } from '../support/app';
+
+async function openCatalogue(app, provider, services = CATERING) {
+  if (services.length > 0) await stock(provider, services);
+  await app.openAs(provider);
+  await app.openTab('Catalogue');
+}
+const named = (...names) => names.map((name) => ({ name }));
+const rows = (app) => app.button(/\$[\d,.]+$/);
+
+test('search covers names and descriptions, whatever the case and accents', async ({ app, provider }) => {
+  await openCatalogue(app, provider);
+  await app.fill({ 'Search services': 'CAFE' });
+  await expect(rows(app)).toHaveText([/Three-course menu/]);
+  await app.fill({ 'Search services': 'mariachi' });
+  await app.sees('No service matches');
+  await app.tap('Clear search');
+  await expect(rows(app)).toHaveCount(4);
+});
+
+test('a swipe archives without opening the editor, and Undo or Restore brings the service back', async ({
+  app,
+  provider,
+}) => {
+  await openCatalogue(app, provider);
+  async function swipeAway() {
+    const { y, height } = await app.button(/^Open bar/).boundingBox();
+    await app.page.mouse.move(300, y + height / 2);
+    await app.page.mouse.down();
+    await app.page.mouse.move(120, y + height / 2, { steps: 6 });
+    await app.page.mouse.up();
+    await expect(rows(app)).toHaveCount(3);
+  }
+  await swipeAway();
+  await app.tap('Undo');
+  await expect(rows(app)).toHaveCount(4);
+
+  await swipeAway();
+  await onServer(provider, '/services').toMatchObject([{}, { archived: true }, {}, {}]);
+  await app.tap(app.radio('Archived 1'));
+  await app.tap('Restore Open bar');
+  await app.sees('Nothing archived');
+});
+
+test('offline, services can be duplicated, reordered and deleted, and it all syncs', async ({
+  app,
+  provider,
+}) => {
+  await openCatalogue(app, provider);
+  await app.goOffline();
+  await app.tap(/^Open bar/);
+  await app.fromMenu('More actions', 'Duplicate');
+  await expect(app.field('Name')).toHaveValue('Open bar (copy)');
+  await app.fill({ Name: 'Premium bar' });
+  await app.tap('Save');
+  await app.tap(/^Dessert table/);
+  await app.fromMenu('More actions', 'Delete');
+  await expect(app.sheet()).toContainText('Proposals that include it stay as they are');
+  await app.tap('Delete');
+  await app.sees('Service deleted');
+  await app.fromMenu('More actions', 'Reorder');
+  await app.tap('Move to top: Late-night tacos');
+  await expect(app.button('Move up: Late-night tacos')).toBeDisabled();
+  await app.tap('Move down: Three-course menu');
+
+  await app.goOnline();
+  await onServer(provider, '/services').toMatchObject(
+    named('Late-night tacos', 'Open bar', 'Three-course menu', 'Premium bar'),
+  );
+});
+
+test('several services can be repriced with a preview, or archived', async ({ app, provider }) => {
+  await openCatalogue(app, provider);
+  await app.fromMenu('More actions', 'Select several');
+  await app.tickServices('Three-course menu', 'Open bar');
+  await app.tap('Change prices');
+  await app.fill({ Percentage: '7,5' });
+  await app.sees('$485.00 → $521.38');
+  await app.tap('Change 2 prices');
+  await onServer(provider, '/services').toMatchObject(
+    ['521.38', '279.50', '6500.00', '95.00'].map((unitPrice) => ({ unitPrice })),
+  );
+
+  await app.fromMenu('More actions', 'Select several');
+  await app.tap('Select all');
+  await app.tap('Archive');
+  await expect(app.radio('Archived 4')).toBeVisible();
+});
+
+test('the editor reads typed prices, counts near a limit, keeps bad input and adds another', async ({
+  app,
+  provider,
+}) => {
+  await openCatalogue(app, provider, []);
+  await app.tap('Add service');
+  await app.fill({ Name: 'x'.repeat(81), Price: '1.400.00' });
+  await app.sees('81/80');
+  await app.tap('Save');
+  await app.expectError('Name', 'Use at most 80 characters');
+  await app.expectError('Price', /unclear/);
+
+  for (const [typed, understood] of [
+    ['349,50', '349.50'],
+    ['1.250', '1,250.00'],
+    ['$1,250.00', '1,250.00'],
+  ]) {
+    await app.fill({ Price: typed, Name: 'Taquiza' });
+    await expect(app.field('Price')).toHaveValue(understood);
+  }
+  await app.tap(app.radio('per guest'));
+  await app.tap(app.radio('With a minimum'));
+  await app.fill({ 'Minimum quantity': '50' });
+  await app.tap('Save and add another');
+  await expect(app.field('Name')).toHaveValue('');
+  await expect(app.field('Name')).toBeFocused();
+  await onServer(provider, '/services').toMatchObject([
+    { name: 'Taquiza', unitPrice: '1250.00', unitLabel: 'per guest', minQuantity: 50 },
+  ]);
+});
+
+test("leaving the editor with unsaved changes asks first, also by the browser's Back", async ({
+  app,
+  provider,
+}) => {
+  await openCatalogue(app, provider);
+  await app.tap(/^Open bar/);
+  await app.fill({ Price: '999' });
+  await app.page.goBack();
+  await app.tap('Keep editing');
+  await expect(app.field('Price')).toHaveValue('999.00');
+  await app.tap('Back');
+  await app.tap('Discard');
+  await expect(app.button(/^Open bar.*\$260\.00/)).toBeVisible();
+});
+
+test('starter services come without prices, and are added with those that the provider types', async ({
+  app,
+  provider,
+}) => {
+  await openCatalogue(app, provider, []);
+  await app.tap('Start from your trade');
+  await expect(app.page.getByRole('radio')).toHaveCount(9);
+  await app.tap(app.radio('Music and DJs'));
+  await app.tickServices('DJ, 5 hours', 'Extra hour');
+  await app.fill({ 'Price of DJ, 5 hours': '4,500' });
+  await app.tap('Add 2 services');
+  await app.expectError('Price of Extra hour', 'Enter a price');
+  await app.fill({ 'Price of Extra hour': '800' });
+  await app.tap('Add 2 services');
+  await onServer(provider, '/services').toMatchObject([
+    { name: 'DJ, 5 hours', unitPrice: '4500.00' },
+    { unitPrice: '800.00', unitLabel: 'per hour' },
+  ]);
+});

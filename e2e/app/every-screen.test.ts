@@ -1,0 +1,127 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, line, stock, test } from '../support/app';
+
+const LONG = 'Extraordinariamente'.repeat(5).slice(0, 80);
+const SPANISH = { locale: 'es-MX' };
+
+/** Texts that stick out of the window, other than inside a strip that scrolls sideways. */
+const textsOutOfSight = () =>
+  [...document.querySelectorAll('[dir=auto], input')]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    .filter((element) => {
+      for (let parent = element; parent; parent = parent.parentElement)
+        if (getComputedStyle(parent).overflowX === 'auto') return false;
+      const { left, right } = element.getBoundingClientRect();
+      return left < 0 || right > innerWidth;
+    })
+    .map((element) => element.textContent);
+
+/** What a phone does at 130% text size: each text grows, and nothing else does. */
+function enlargeText() {
+  const texts = [...document.querySelectorAll('[dir=auto]:not([aria-hidden]):not([data-enlarged])')];
+  const sizes = texts.map((element) => parseFloat(getComputedStyle(element).fontSize));
+  texts.forEach((element, index) => {
+    element.dataset.enlarged = '';
+    if (sizes[index] < 28) element.style.fontSize = `${sizes[index] * 1.3}px`;
+  });
+}
+
+for (const [name, options, largeText] of [
+  ['light', { colorScheme: 'light' }],
+  ['dark', { colorScheme: 'dark' }],
+  ['320 px wide with 130% text', { viewport: { width: 320, height: 640 } }, true],
+]) {
+  test.describe(name, () => {
+    test.use({ ...SPANISH, ...options, reducedMotion: 'reduce' });
+
+    test('every screen holds long names and twelve-digit amounts, with no axe violation', async ({
+      app,
+      provider,
+      server,
+      page,
+    }, testInfo) => {
+      test.slow();
+      let screens = 0;
+      async function check(landmark) {
+        await landmark.first().scrollIntoViewIfNeeded();
+        if (largeText) await page.evaluate(enlargeText);
+        const { violations } = await new AxeBuilder({ page })
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+          .exclude('iframe')
+          .analyze();
+        await page.screenshot({ path: testInfo.outputPath(`${String(++screens).padStart(2, '0')}.png`) });
+        expect
+          .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${screens} ${id}: ${html}`)))
+          .toEqual([]);
+        expect.soft(await page.evaluate(textsOutOfSight), `screen ${screens}`).toEqual([]);
+      }
+      async function visit(control, landmark, leave = 'Atrás') {
+        await app.tap(control);
+        await check(landmark);
+        await app.tap(leave);
+      }
+
+      await provider.put('/provider', { businessName: LONG, ...SPANISH });
+      await stock(provider, [
+        { name: LONG, unitPrice: '999999999.99', unitLabel: 'por persona' },
+        { name: 'Silla', unitPrice: '25' },
+      ]);
+      await app.reopen();
+      await check(app.button('Crear cuenta'));
+      await visit('Crear cuenta', app.field('Correo'));
+      await app.openAs(provider);
+      await check(app.text('Falta un paso'));
+
+      const huge = {
+        clientName: LONG,
+        title: LONG,
+        taxRate: null,
+        lines: [line(LONG, '999999999.99', { quantity: 999 })],
+      };
+      await provider.shared(huge);
+      server.clock.advanceDays(4);
+      await server.visit(await provider.shared({ ...huge, title: 'Firmada' })).sign({ signerName: LONG });
+      await app.tap('Ver');
+      await check(app.text('Total firmado · MXN'));
+      await check(app.text('Firmó y autorizó'));
+      await visit('Más acciones', app.sheet().getByText('Duplicar'), 'Cerrar');
+      await app.tap('Atrás');
+      await check(app.text('Aceptación'));
+      await check(app.button(`Acciones de ${LONG}`));
+      await visit(/Análisis/, app.text('firmado'));
+
+      await app.openTab('Catálogo');
+      await check(app.text('Silla'));
+      await visit(new RegExp(`^${LONG}`), app.field('Precio'));
+      await app.tap('Importar lista de precios');
+      await app.fill({ 'O pega tu lista': `nombre\tprecio\n${LONG}\t999999999.99\nMariachi\tpor cotizar` });
+      await check(app.field('O pega tu lista'));
+      await visit('Vista previa', app.text(/^Fila 3/));
+      await app.fromMenu('Atrás', 'Descartar');
+      await app.fromMenu('Más acciones', 'Empezar con tu giro');
+      await visit(app.radio('Banquetes'), app.text('Taquiza'));
+      await app.openTab('Ajustes');
+      await check(app.text('Eliminar cuenta'));
+      await app.tap(/^Tu marca/);
+      await check(app.field('Principal'));
+      await visit('Elegir el color principal', app.button('Listo'), 'Listo');
+      await visit(/^Moneda/, app.text(/^USD/), 'Cerrar');
+      await app.tap('Atrás');
+
+      await app.goOffline();
+      await app.openTab('Panel');
+      await app.fromMenu('Acciones de Firmada', 'Duplicar');
+      await check(app.field('Nombre del cliente'));
+      await app.tap('Describir el proyecto');
+      await check(app.radio('15 días'));
+      await app.tap('Elegir servicios');
+      await check(app.field(`Cantidad de ${LONG}`));
+      await visit(/^Precio de /, app.field('Precio'), 'Cerrar');
+      await app.tap(/^Revisar /);
+      await check(app.text('Subtotal'));
+      await app.tap('Cerrar');
+      await visit('Revisar', app.text('Intentar ahora'), 'Cerrar');
+      await check(app.text(/^Sin conexión/));
+    });
+  });
+}

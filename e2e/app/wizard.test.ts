@@ -1,0 +1,201 @@
+import { tick, total } from '../page/client';
+import { CATERING, expect, onServer, stock, test } from '../support/app';
+
+test.beforeEach(({ provider }) =>
+  stock(provider, [
+    ...CATERING,
+    { name: 'Waiters', unitPrice: '900', minQuantity: 4, defaultSelected: true },
+  ]),
+);
+
+const linesOnServer = (provider, lines) => onServer(provider, '/proposals').toMatchObject([{ lines }]);
+
+test('an untouched wizard leaves no draft', async ({ app, provider }) => {
+  await app.openAs(provider);
+  await app.tap('New proposal');
+  await app.tap('Describe the project');
+  await app.tap('Back');
+  await app.reopen();
+  await app.sees('Make your first proposal');
+});
+
+test('killed at any step, the app reopens the draft there with what was typed', async ({ app, provider }) => {
+  async function killAndResume() {
+    await app.sees('Saved');
+    await app.reopen();
+    await app.tap(/Hacienda Norte.*Draft/);
+  }
+  await app.openAs(provider);
+  await app.tap('New proposal');
+  await app.fill({ 'Client name': 'Hacienda Norte', 'E-mail': 'eventos@exa' });
+  await killAndResume();
+  await expect(app.field('E-mail')).toHaveValue('eventos@exa');
+
+  await app.fill({ 'E-mail': '' });
+  await app.tap('Describe the project');
+  await app.field('Notes · your client sees these').pressSequentially('Set-up from 14:');
+  await killAndResume();
+  await expect(app.field('Notes · your client sees these')).toHaveValue('Set-up from 14:');
+});
+
+test('errors stand beside their fields and take the focus, and going back keeps values', async ({
+  app,
+  provider,
+}) => {
+  await app.openAs(provider);
+  await app.tap('New proposal');
+  await app.fill({ 'E-mail': 'eventos@' });
+  await app.tap('Step 4: Review');
+  await app.expectError('Client name', "Enter the client's name");
+  await app.expectError('E-mail', /^Enter an e-mail address/);
+  for (const [name, text] of [
+    ['Client name', 'Hacienda Norte'],
+    ['E-mail', 'eventos@example.com'],
+    ['Phone', '4421234567'],
+  ]) {
+    await expect(app.field(name)).toBeFocused();
+    await app.field(name).fill(text);
+    await app.page.keyboard.press('Enter');
+  }
+  await expect(app.field('Phone')).toHaveAttribute('inputmode', 'tel');
+
+  await app.tap('Step 4: Review');
+  await app.expectError('Title', 'Enter a title');
+  await app.fill({ Title: 'Garden wedding' });
+  await app.tap('Step 4: Review');
+  await app.sees('Choose at least one service');
+  await app.tap('Back');
+  await expect(app.field('Title')).toHaveValue('Garden wedding');
+  await app.tap('Step 1: Client');
+  await expect(app.field('Phone')).toHaveValue('4421234567');
+});
+
+test('recent clients narrow as the name is typed', async ({ app, provider }) => {
+  for (const clientName of ['Galería Poniente', 'Hacienda Norte', 'Galería Poniente'])
+    await provider.draft({ clientName });
+  await app.openAs(provider);
+  await app.tap('New proposal');
+  await expect(app.button(/^(Galería Poniente|Hacienda Norte)$/)).toHaveCount(2);
+  await app.fill({ 'Client name': 'galeria' });
+  await expect(app.button(/^(Galería Poniente|Hacienda Norte)$/)).toHaveText([/Galería Poniente/]);
+});
+
+test('dates are calendar days by the server clock, a past validity is refused, and terms come from the brand', async ({
+  app,
+  provider,
+  server,
+}) => {
+  await provider.put('/provider', { defaultTerms: 'Half in advance.' });
+  server.clock.jumpTo('2026-03-05T19:30:00-06:00');
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tap('Back');
+  await expect(app.field('Terms · shown above the signature')).toHaveValue('Half in advance.');
+  await expect(app.radio('15 days')).toBeChecked();
+  await app.sees('Valid until · Mar 20, 2026');
+
+  await app.page.getByLabel('Event or start date').fill('2026-03-20');
+  await app.tap(app.radio('Pick a date'));
+  await app.page.getByLabel('Last day to sign').fill('2026-03-04');
+  await app.tap('Choose services');
+  await app.sees('This date has passed. Choose today or later');
+  await app.tap(app.radio('7 days'));
+  await onServer(provider, '/proposals').toMatchObject([
+    { status: 'draft', eventDate: '2026-03-20', validUntil: '2026-03-12' },
+  ]);
+});
+
+test("a line inherits its service's rules, and takes its own price, description and range", async ({
+  app,
+  provider,
+}) => {
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tickServices('Waiters', 'Three-course menu');
+  await app.tap('One fewer: Waiters');
+  await app.tap(/^Review /);
+  await app.sees('Waiters: The quantity is outside the allowed range');
+  await app.tap('One more: Waiters');
+
+  await app.tap(/^Price of Three-course menu/);
+  await app.flip('The client may change the quantity');
+  await app.fill({ Price: '450', Quantity: '90', Minimum: '100', Maximum: '150', Description: 'Vegetarian' });
+  await app.sees('Catalogue price: $485.00');
+  await app.tap('Save line');
+  await app.expectError('Quantity', 'The quantity is outside the allowed range');
+  await app.fill({ Quantity: '120' });
+  await app.tap('Save line');
+  await linesOnServer(provider, [
+    {
+      required: true,
+      unitPrice: '450.00',
+      quantity: 120,
+      minQuantity: 100,
+      maxQuantity: 150,
+      descriptionSnapshot: 'Vegetarian',
+    },
+    { required: false, preselected: true, quantity: 4, minQuantity: 4 },
+  ]);
+
+  await app.tap(/^Price of Three-course menu/);
+  await app.tap('Use the catalogue price');
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await app.tap('Save line');
+  await app.fromMenu(/^How Waiters is offered/, 'Optional');
+  await linesOnServer(provider, [{ unitPrice: '485.00' }, { preselected: false }]);
+});
+
+test('a one-off line can go to the catalogue too, and lines can be moved, removed and brought back', async ({
+  app,
+  provider,
+}) => {
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tickServices('Open bar', 'Dessert table');
+  await app.fill({ 'Quantity of Open bar': '80', 'Search services': 'Ice sculpture' });
+  await app.tap('New line');
+  await app.fill({ Price: '3.200' });
+  await app.flip('Also save to my catalogue');
+  await app.tap('Save line');
+  await app.fromMenu('Actions for Ice sculpture', 'Move to top');
+  await app.tap(app.checkbox('Open bar'));
+  await app.tap('Undo');
+
+  await linesOnServer(provider, [
+    { nameSnapshot: 'Ice sculpture', serviceId: expect.any(String) },
+    { nameSnapshot: 'Open bar', quantity: 80 },
+    {},
+  ]);
+  await onServer(provider, '/services').toContainEqual(
+    expect.objectContaining({ name: 'Ice sculpture', unitPrice: '3200.00' }),
+  );
+});
+
+test('offline, the review shows the real page, where nothing is saved, tracked or signable', async ({
+  app,
+  provider,
+}) => {
+  await app.openAs(provider);
+  await app.goOffline();
+  await app.startProposal('<b>Hacienda</b>', '</script><h1>Wedding');
+  await app.tickServices('Dessert table', 'Late-night tacos');
+  await app.tap(/^Review /);
+  const preview = app.page.frameLocator('iframe');
+  await expect(preview.getByRole('heading', { level: 1 })).toHaveText('</script><h1>Wedding');
+  await tick(preview, 'Late-night tacos').check();
+  await expect(total(preview)).toHaveText('$7,650.20');
+  await expect(app.button('Finish $7,540.00')).toBeVisible();
+  await expect(preview.getByRole('button', { name: 'Authorise proposal' })).toBeDisabled();
+
+  await app.choose('IVA', '8%');
+  await app.tap(app.radio('Español'));
+  await expect(total(preview)).toHaveText('$7,020.00');
+  await expect(preview.locator('html')).toHaveAttribute('lang', 'es-MX');
+  await app.tap('Client <b>Hacienda</b>');
+  await expect(app.field('Client name')).toHaveValue('<b>Hacienda</b>');
+  await app.goOnline();
+  await onServer(provider, '/proposals').toMatchObject([
+    { total: '7020.00', locale: 'es-MX', eventCount: 0 },
+  ]);
+});

@@ -1,6 +1,6 @@
 // Random business histories, as plain facts, and the way to make them happen on a server.
 import { line } from '@sales-proposal/server/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const DAY_MS = 86_400_000;
 const HOUR_MS = 3_600_000;

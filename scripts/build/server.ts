@@ -1,11 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
 
 const root = join(import.meta.dirname, '../..');
 
 /** These hold compiled code, so they are installed beside the bundle. */
-const NATIVE_PACKAGES = ['better-sqlite3', 'sharp', '@node-rs/argon2'];
+const NATIVE_PACKAGES = Object.keys(manifest.dependencies);
 
 /** Bundled CommonJS packages still ask for Node's own modules with `require`, which an ES module lacks. */
 const DEFINE_REQUIRE =

@@ -70,8 +70,8 @@ export const baseRevision = (change: Change) => ('base' in change ? change.base.
 export function canMerge(entry: Entry, made: Change) {
   // A waiting deletion wins over what follows it.
   if (!entry.refusal) return !entry.sent && entry.change.action !== 'delete';
-  // Deleting a record must not take with it refused work that was out of sight.
-  return made.action !== 'delete' || entry.change.action === 'delete' || isFixable(entry);
+  // A refused edit may be out of sight, so deleting its draft must not take it along.
+  return !(made.kind === 'proposal' && made.action === 'delete' && entry.change.action === 'update');
 }
 
 /** One change with the effect of two to the same record, or null when together they come to nothing. */

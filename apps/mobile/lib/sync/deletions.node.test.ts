@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { deleteDraft } from '@/lib/proposals/moves';
+import { cancelProposal, deleteDraft } from '@/lib/proposals/moves';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
 
 const server = await serverWithPhones();
@@ -39,6 +39,22 @@ describe('a deletion wins', () => {
     await phone.change('service', 'delete', randomUUID());
     await phone.sync();
     expect(await phone.entries()).toEqual([]);
+  });
+
+  test('but leaves a refused edit that the cancelled draft no longer showed', async () => {
+    const { account, phone } = await server.provider();
+    const { id } = await account.draft();
+    await phone.sync();
+    await phone.edit(id, { title: 'x'.repeat(121), notes: 'An afternoon of notes' });
+    await deleteDraft(phone, await cancelProposal(phone, id));
+    await phone.sync();
+    expect(await phone.proposals()).toEqual([]);
+
+    await phone.edit(id, { title: 'Short' });
+    await phone.sync();
+    expect(await phone.entries()).toMatchObject([
+      { refusal: { code: 'deleted' }, change: { body: { title: 'Short', notes: 'An afternoon of notes' } } },
+    ]);
   });
 
   test('except over a share: the proposal returns, and the deletion shows as refused', async () => {

@@ -52,6 +52,24 @@ test('a quantity is stepped or typed, and held to its range', async ({ page, pro
   }
 });
 
+test('on a small phone the stepper neither breaks nor indents the price and the details', async ({
+  page,
+  provider,
+}) => {
+  const lines = [line('Bar', '99999999.99', { quantity: 2, descriptionSnapshot: 'Five hours' })];
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto((await provider.shared({ lines, locale: 'es-MX' })).url);
+  const name = await page.getByText('Bar').boundingBox();
+  for (const text of ['$99,999,999.99', 'Detalles']) {
+    const lineStarts = await page.getByText(text).evaluate((element) => {
+      const range = new Range();
+      range.selectNodeContents(element);
+      return [...range.getClientRects()].map(({ x }) => x);
+    });
+    expect(lineStarts).toEqual([name.x]);
+  }
+});
+
 test('a group always has exactly one choice, and discount and deposit follow it', async ({
   page,
   provider,

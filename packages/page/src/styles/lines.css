@@ -40,7 +40,11 @@
     margin-left: 12px;
   }
 
+  /* A long price goes under the stepper rather than break in two. */
   p {
+    display: flow-root;
+    width: fit-content;
+    max-width: 100%;
     word-break: normal;
   }
 
@@ -103,14 +107,22 @@ summary {
   gap: 8px;
   width: fit-content;
   min-height: 44px;
-  margin: -8px -16px -12px;
-  padding: 0 16px;
+  margin: -8px 0 -12px;
   font-size: var(--small);
+  white-space: nowrap;
 
   /* Hugs the word, not the larger target around it. */
   &:focus-visible {
-    border-radius: 16px;
-    outline-offset: -11px;
+    position: relative;
+    outline: 0;
+
+    &::before {
+      content: '';
+      position: absolute;
+      inset: 10px -5px;
+      border-radius: 6px;
+      outline: 2px solid;
+    }
   }
 
   &::-webkit-details-marker {

@@ -94,7 +94,7 @@ export const COMMON_TEXTS = {
     waiting_other: ['{{count}} changes waiting', '{{count}} cambios pendientes'],
     refused_one: ['{{count}} change was not accepted', '{{count}} cambio no se aceptó'],
     refused_other: ['{{count}} changes were not accepted', '{{count}} cambios no se aceptaron'],
-    lastSynced: ['Last synced {{time}}', 'Última sincronización: {{time}}'],
+    lastSynced: ['Last synced {{time}}', 'Actualizado el {{time}}'],
     progress: ['Syncing {{done}} of {{total}}', 'Sincronizando {{done}} de {{total}}'],
     review: ['Review', 'Revisar'],
     title: ['Changes on this phone', 'Cambios en este teléfono'],

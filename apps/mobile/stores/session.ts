@@ -52,7 +52,7 @@ async function leave({ keepUnsent } = { keepUnsent: true }) {
   const opened = workspace();
   try {
     await removeStored(KEY);
-    await opened.close({ erase: !(keepUnsent && (await opened.read(hasUnsentWork))) });
+    await opened.close({ erase: async (sql) => !(keepUnsent && (await hasUnsentWork(sql))) });
   } finally {
     dismissSheets();
     useSession.setState({ email: null });

@@ -25,19 +25,21 @@ export const useSync = create<SyncState>(() => ({ trouble: null, syncedAt: null,
 let scheduler: ReturnType<typeof startScheduler> | undefined;
 
 async function syncOnce(opened: Workspace, afterPull: () => Promise<void>) {
+  // A sync that outlives its sign-in must not speak for the next account.
+  const report = (state: Partial<SyncState>) => workspace() === opened && useSync.setState(state);
   try {
     // A server that fails on one write may still have news, and a signature must not wait behind that write.
     const pushed = await push(opened).then(
       () => true,
       (error: unknown) => (isUnreachable(error) ? Promise.reject(error as Error) : false),
     );
-    await pull(opened, (progress) => useSync.setState({ progress, trouble: null }));
+    await pull(opened, (progress) => report({ progress, trouble: null }));
     await afterPull();
     await pullLogo(opened);
-    useSync.setState({ trouble: pushed ? null : 'failing', syncedAt: opened.now(), progress: null });
+    report({ trouble: pushed ? null : 'failing', syncedAt: opened.now(), progress: null });
     return pushed;
   } catch (error) {
-    useSync.setState({ trouble: isUnreachable(error) ? 'offline' : 'failing', progress: null });
+    report({ trouble: isUnreachable(error) ? 'offline' : 'failing', progress: null });
     return false;
   }
 }

@@ -60,7 +60,7 @@ export function StartersScreen() {
     <Screen
       footer={
         <PillButton
-          label={t('starters.add', { count: chosen.length })}
+          label={chosen.length > 0 ? t('starters.add', { count: chosen.length }) : t('common.add')}
           disabled={chosen.length === 0}
           onPress={add}
         />

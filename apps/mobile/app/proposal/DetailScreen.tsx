@@ -58,7 +58,7 @@ export function DetailScreen({
       footer={
         <ButtonPair>
           {others.includes('copyLink') && <PillButton kind="quiet" {...item('copyLink')} icon={undefined} />}
-          <PillButton {...item(main)} />
+          <PillButton {...item(main)} icon={undefined} />
         </ButtonPair>
       }
     >

@@ -7,7 +7,7 @@ import { BigAmount } from '@/components/ui/BigAmount';
 import { Hairline, HeroCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LONG_FIGURE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH } from '@/constants/theme';
 import type { Figures } from '@/hooks/queries';
@@ -31,7 +31,9 @@ export function MoneyHero({ figures }: { figures: Figures }) {
   const navigation = useStack();
   const [spelledOut, setSpelledOut] = useState(false);
   const { currency, statuses, acceptanceRate, sentCount, medianMsToSign, months } = figures;
-  const hasBars = months.some(({ total }) => !isZero(total));
+  const hasBars =
+    formatMoney(statuses.authorised.total, currency).length < LONG_FIGURE &&
+    months.some(({ total }) => !isZero(total));
   const rate = acceptanceRate === null ? NO_FIGURE : formatShare(acceptanceRate);
 
   return (

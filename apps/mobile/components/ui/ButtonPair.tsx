@@ -11,4 +11,4 @@ export function ButtonPair({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1, minWidth: 116 } });
+const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1, minWidth: 138 } });

@@ -54,7 +54,12 @@ export function PillButton({
         onPress={flight.run}
         onPressIn={() => setPressed(true)}
         onPressOut={() => setPressed(false)}
-        style={[styles.pill, kind !== 'quiet' && styles.raised, { backgroundColor: palette[fill] }]}
+        style={[
+          styles.pill,
+          kind !== 'quiet' && styles.raised,
+          Boolean(trailing) && styles.wrapping,
+          { backgroundColor: palette[fill] },
+        ]}
       >
         {busy ? (
           <ActivityIndicator aria-hidden color={palette[tone]} />
@@ -84,5 +89,7 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   raised: { boxShadow: `inset 0 1.5px 0 rgba(255, 255, 255, 0.28), ${RAISED_SHADOW}` },
-  beforeTrailing: { flexGrow: 1 },
+  // A very long total drops under the label instead of squeezing it.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  beforeTrailing: { flexGrow: 1, flexBasis: 100 },
 });

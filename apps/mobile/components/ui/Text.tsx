@@ -16,7 +16,10 @@ export const textStyles = StyleSheet.create({
   mono: { fontFamily: TYPEFACES.mono, fontSize: 14 },
 });
 
-export interface Props extends TextProps {
+/** An amount of more characters is set smaller, so that it never breaks across lines. */
+export const LONG_FIGURE = 15;
+
+interface Props extends TextProps {
   variant?: keyof typeof textStyles;
   tone?: Tone;
   /** Takes the free width of its row. */
@@ -26,12 +29,15 @@ export interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone, grow, centred, style, ...props }: Props) {
   const color = usePalette()[tone ?? (variant === 'small' || variant === 'label' ? 'secondary' : 'text')];
+  const isLongFigure =
+    variant === 'figure' && typeof props.children === 'string' && props.children.length > LONG_FIGURE;
   return (
     <PlainText
       maxFontSizeMultiplier={variant === 'display' ? 1.2 : 2}
       style={[
         styles.text,
         textStyles[variant],
+        isLongFigure && styles.longFigure,
         grow && styles.grow,
         centred && styles.centred,
         { color },
@@ -44,6 +50,7 @@ export function Text({ variant = 'body', tone, grow, centred, style, ...props }:
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  longFigure: { fontSize: 19 },
   grow: { flex: 1 },
   centred: { textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
-import { announce, EXPO_ENVIRONMENT, MOBILE, run } from './lib/run';
+import { exportPhoneBundles } from './lib/phone-bundles';
+import { announce, MOBILE, run } from './lib/run';
 import { ensureTestPrograms } from './lib/test-programs';
 
 ensureTestPrograms();
@@ -20,11 +21,6 @@ announce('End to end in Chromium');
 run('npx playwright test');
 
 announce('The iOS and Android bundles');
-// Hermes' compiler is not published for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
-run(`npx expo export --platform ios --platform android --output-dir dist/phones ${bytecode}`, {
-  cwd: MOBILE,
-  env: EXPO_ENVIRONMENT,
-});
+exportPhoneBundles();
 
 announce('All checks passed');

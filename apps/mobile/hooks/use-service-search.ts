@@ -1,14 +1,24 @@
 import { foldAll, searchMatcher, type Service } from '@sales-proposal/core';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
-/** Searches names and descriptions. They are folded once per catalogue, not once per keystroke. */
+const SCREENFUL = 10;
+
+/**
+ * Searches names and descriptions, which are folded once per catalogue. A keystroke changes only the first screenful
+ * at once, and the rows below it a frame later, so that a long catalogue answers as quickly as a short one.
+ */
 export function useServiceSearch(services: Service[], search: string) {
-  const texts = useMemo(
-    () => services.map(({ name, description }) => foldAll(name, description)),
-    [services],
-  );
-  return useMemo(() => {
-    const matches = searchMatcher(search);
-    return services.filter((_, index) => matches(texts[index] ?? ''));
-  }, [services, texts, search]);
+  const find = useMemo(() => {
+    const texts = services.map(({ name, description }) => foldAll(name, description));
+    return (query: string) => {
+      const matches = searchMatcher(query);
+      return services.filter((_, index) => matches(texts[index] ?? ''));
+    };
+  }, [services]);
+
+  const settledSearch = useDeferredValue(search);
+  const settled = useMemo(() => find(settledSearch), [find, settledSearch]);
+  if (search === settledSearch) return settled;
+  const found = find(search);
+  return found.length <= SCREENFUL ? found : [...found.slice(0, SCREENFUL), ...settled.slice(SCREENFUL)];
 }

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyCatalogue } from '@/components/catalogue/EmptyCatalogue';
 import { SelectionBar } from '@/components/catalogue/SelectionBar';
 import { exportCatalogue } from '@/components/catalogue/service-actions';
-import { ActiveRow, ArchivedRow, ReorderRow, ServiceRow } from '@/components/catalogue/ServiceRows';
+import { type CatalogueView, ServiceList } from '@/components/catalogue/ServiceList';
 import { showMenu } from '@/components/sheets/menu';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { CardSlice } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { LargeTitle } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { PillButton } from '@/components/ui/PillButton';
-import { Screen, ScreenHead, ScreenList } from '@/components/ui/Screen';
+import { Screen, ScreenHead, ScreenScroll } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Row } from '@/components/ui/Stack';
 import { useServiceSearch } from '@/hooks/use-service-search';
@@ -26,7 +24,7 @@ export function CatalogueScreen() {
   const navigation = useStack();
   const services = useServices();
   const [search, setSearch] = useState('');
-  const [view, setView] = useState<'active' | 'archived' | 'reorder'>('active');
+  const [view, setView] = useState<CatalogueView>('active');
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
 
   const [active, archived] = useMemo(
@@ -34,7 +32,6 @@ export function CatalogueScreen() {
     [services],
   );
   const shown = useServiceSearch(view === 'archived' ? archived : active, search);
-  const edit = useCallback(({ id }: Service) => navigation.navigate('ServiceEditor', { id }), [navigation]);
   const toggle = useCallback(({ id }: Service) => setSelection((current) => toggled(current, id)), []);
   const isBrowsing = !selection && view !== 'reorder';
 
@@ -57,19 +54,7 @@ export function CatalogueScreen() {
       { icon: 'upload', label: t('common.exportCsv'), onPress: () => exportCatalogue(services) },
     ]);
 
-  function row(service: Service, index: number) {
-    if (selection)
-      return <ServiceRow service={service} checked={selection.has(service.id)} onPress={toggle} />;
-    if (view === 'reorder') return <ReorderRow service={service} index={index} list={shown} />;
-    return view === 'archived' ? (
-      <ArchivedRow service={service} onPress={edit} />
-    ) : (
-      <ActiveRow service={service} onPress={edit} onLongPress={toggle} />
-    );
-  }
-
   const isEmpty = services.length === 0;
-  const whyNone = search ? 'noMatch' : view === 'archived' ? 'noneArchived' : 'noneActive';
   return (
     <Screen
       floating={
@@ -128,25 +113,19 @@ export function CatalogueScreen() {
           </Row>
         )}
       </ScreenHead>
-      <ScreenList
-        data={shown}
-        ListEmptyComponent={
-          isEmpty ? (
-            <EmptyCatalogue />
-          ) : (
-            <EmptyState
-              icon={search ? 'search' : 'archive'}
-              title={t(`catalogue.${whyNone}`)}
-              text={t(`catalogue.${whyNone}Text`)}
-            />
-          )
-        }
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === shown.length - 1}>
-            {row(item, index)}
-          </CardSlice>
-        )}
-      />
+      {isEmpty ? (
+        <ScreenScroll>
+          <EmptyCatalogue />
+        </ScreenScroll>
+      ) : (
+        <ServiceList
+          services={shown}
+          view={view}
+          isSearch={search !== ''}
+          selection={selection}
+          onToggle={toggle}
+        />
+      )}
     </Screen>
   );
 }

@@ -31,6 +31,8 @@ import { usePeriod } from '@/stores/dashboard';
 import { useNotifications } from '@/stores/notifications';
 import { syncNow } from '@/stores/sync';
 
+/** What is in sight is drawn first, and the rest follows a page at a time. */
+const FIRST_SCREENFUL = 9;
 const PAGE = 30;
 
 export function DashboardScreen() {
@@ -44,10 +46,10 @@ export function DashboardScreen() {
   const [{ status, search, limit }, setView] = useState({
     status: null as Status | null,
     search: null as string | null,
-    limit: PAGE,
+    limit: FIRST_SCREENFUL,
   });
-  const setStatus = (next: Status | null) => setView({ status: next, search, limit: PAGE });
-  const setSearch = (next: string | null) => setView({ status, search: next, limit: PAGE });
+  const setStatus = (next: Status | null) => setView({ status: next, search, limit: FIRST_SCREENFUL });
+  const setSearch = (next: string | null) => setView({ status, search: next, limit: FIRST_SCREENFUL });
 
   const filter = { period, status, search: search ?? '' };
   const figuresQuery = useFigures(period);

@@ -1,6 +1,6 @@
 import { formatMoney, type Service } from '@sales-proposal/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,7 +21,6 @@ interface RowProps {
 }
 
 export const ServiceRow = memo(function ServiceRow({ service, checked, onPress, onLongPress }: RowProps) {
-  const { t } = useTranslation();
   const { currency } = useProvider();
   const flag = service.required ? t('offer.required') : service.defaultSelected && t('offer.preselected');
   return (
@@ -40,7 +39,6 @@ export const ServiceRow = memo(function ServiceRow({ service, checked, onPress, 
 const ignore = () => {};
 
 export const ActiveRow = memo(function ActiveRow(props: RowProps) {
-  const { t } = useTranslation();
   return (
     <SwipeAction
       icon="archive"
@@ -53,7 +51,6 @@ export const ActiveRow = memo(function ActiveRow(props: RowProps) {
 });
 
 export function ArchivedRow(props: RowProps) {
-  const { t } = useTranslation();
   const { service } = props;
   return (
     <Row gap={0} style={styles.withButtons}>
@@ -76,7 +73,6 @@ export function ReorderRow({
   index: number;
   list: Service[];
 }) {
-  const { t } = useTranslation();
   const moveAfter = (position: number) => () => moveService(id, list[position]?.id ?? null);
   return (
     <Row gap={0} style={[styles.reorder, styles.withButtons]}>

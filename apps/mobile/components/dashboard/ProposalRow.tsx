@@ -1,6 +1,6 @@
 import { formatMoney } from '@sales-proposal/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { openProposalMenu } from '@/components/proposal/proposal-actions';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +14,6 @@ import type { ListedProposal } from '@/lib/database/proposal-list';
 import { useProvider } from '@/stores/account';
 
 export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: ListedProposal; ago: string }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const { id, currency, status } = row;
   const title = row.title || t('proposal.untitled');

@@ -1,5 +1,5 @@
 import { formatMoney, sameAmount } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
@@ -17,7 +17,6 @@ export function ImportRow({
   taken: boolean;
   onToggle: () => void;
 }) {
-  const { t } = useTranslation();
   const { currency } = useProvider();
   const money = (amount: string) => formatMoney(amount, currency);
   const { service, unitPrice: listed, withTaxAgain, currentPrice } = row;

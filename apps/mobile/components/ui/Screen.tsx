@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
@@ -62,12 +63,19 @@ export function ScreenScroll({ centred, children }: PropsWithChildren<{ centred?
   });
 }
 
+/** A search or filter then refills the rows that exist instead of building new ones. */
+const byPosition = (_item: unknown, index: number) => String(index);
+
+/** It is redrawn when the language changes, which spares each row the cost of following the language itself. */
 export function ScreenList<Item>(props: FlatListProps<Item>) {
+  const { language } = useTranslation().i18n;
   return (
     <FlatList
+      key={language}
+      keyExtractor={byPosition}
       renderScrollComponent={scroller}
       contentContainerStyle={useContentStyle()}
-      windowSize={5}
+      windowSize={4}
       {...props}
     />
   );

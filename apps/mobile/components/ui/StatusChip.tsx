@@ -1,5 +1,5 @@
 import type { Status } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { statusTint } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -7,7 +7,6 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 export function StatusChip({ status, bare }: { status: Status; bare?: boolean }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <Row

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -26,17 +26,26 @@ export function SwipeAction({ icon, label, onSwipe, children }: Props) {
   const [swiping, setSwiping] = useState(false);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(-12)
-    .failOffsetY([-12, 12])
-    .onStart(() => setSwiping(true))
-    .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
-    .onEnd(({ translationX }, completed) => {
-      shift.set(withTiming(0, { duration: MOTION_MS }));
-      setTimeout(() => setSwiping(false), MOTION_MS);
-      if (completed && translationX < -ACTION_WIDTH) void attempt(onSwipe);
-    });
+  const [swipes, countSwipe] = useReducer((count: number) => count + 1, 0);
+  const act = useEffectEvent(() => void attempt(onSwipe));
+  useEffect(() => {
+    if (swipes > 0) act();
+  }, [swipes]);
+
+  // Built once, since a list hands the same row another item at every search keystroke.
+  const [swipe] = useState(() =>
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX(-12)
+      .failOffsetY([-12, 12])
+      .onStart(() => setSwiping(true))
+      .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
+      .onEnd(({ translationX }, completed) => {
+        shift.set(withTiming(0, { duration: MOTION_MS }));
+        setTimeout(() => setSwiping(false), MOTION_MS);
+        if (completed && translationX < -ACTION_WIDTH) countSwipe();
+      }),
+  );
 
   return (
     <>

@@ -61,7 +61,7 @@ export function ServicesStep() {
   const below = found.flatMap((service): (Service | string)[] =>
     used.has(service.id) ? lineIds.filter((id) => id === inPlace.get(service.id)) : [service],
   );
-  const rows = [...lineIds.filter((id) => !below.includes(id)), ...below];
+  const rows = [...new Set([...lineIds.filter((id) => !below.includes(id)), ...below])];
 
   function add(service: Service) {
     const line = lineFromService(service, randomUUID(), currency);
@@ -95,6 +95,7 @@ export function ServicesStep() {
       </ScreenHead>
       <ScreenList
         data={rows}
+        initialNumToRender={lineIds.length > 5 ? 5 : 10}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         ListHeaderComponent={
           used.size === 0 && !search ? (

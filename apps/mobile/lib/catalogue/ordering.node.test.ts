@@ -1,5 +1,5 @@
 import { SEEDED } from '@sales-proposal/core/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { placeAfter } from './ordering';
 

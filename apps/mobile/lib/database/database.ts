@@ -46,7 +46,9 @@ export async function openDatabase(name: string) {
       return result as Result;
     });
 
-  await sqlite.execAsync('PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
+  await sqlite.execAsync(
+    'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY',
+  );
   const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>(
     'PRAGMA user_version',
   );

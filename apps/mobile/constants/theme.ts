@@ -20,7 +20,7 @@ export const LIGHT = {
   error: '#B01C1C',
 };
 
-export type Palette = typeof LIGHT;
+type Palette = typeof LIGHT;
 export type Tone = Exclude<keyof Palette, 'dark'>;
 
 export const DARK: Palette = {

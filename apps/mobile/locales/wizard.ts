@@ -12,7 +12,6 @@ export const WIZARD_TEXTS = {
     servicesNext: ['Review', 'Revisar'],
     finish: ['Finish', 'Terminar'],
     update: ['Update', 'Actualizar'],
-    saving: ['Saving', 'Guardando'],
     saved: ['Saved', 'Guardado'],
     failed: ['Not saved', 'Sin guardar'],
     editingSent: [

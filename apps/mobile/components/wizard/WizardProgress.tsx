@@ -2,6 +2,7 @@ import { formatDate } from '@sales-proposal/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { FillingLine } from '@/components/ui/ProgressBar';
 import { ScreenHead } from '@/components/ui/Screen';
@@ -15,7 +16,7 @@ import { STEPS } from '@/lib/proposals/wizard-steps';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
 const ICONS = { client: 'user', project: 'calendar', services: 'layers', review: 'eye' } as const;
-const SAVING_TONES = { saving: 'secondary', saved: 'authorised', failed: 'error' } as const;
+const PAUSE_MS = 400;
 
 function Dots() {
   const { t } = useTranslation();
@@ -65,15 +66,20 @@ function Recap() {
   );
 }
 
+/** Fades in once typing pauses, so that it does not blink at every key. */
 function SavingMark() {
   const { t } = useTranslation();
   const saving = useWizardState((state) => state.saving);
+  const isSettled = saving === 'saved' || saving === 'failed';
+  const fade = useAnimatedStyle(() => ({ opacity: isSettled ? withDelay(PAUSE_MS, withTiming(1)) : 0 }));
   return (
-    saving !== 'untouched' && (
-      <Text variant="label" tone={SAVING_TONES[saving]}>
-        {t(`wizard.${saving}`)}
-      </Text>
-    )
+    <Animated.View style={fade}>
+      {isSettled && (
+        <Text variant="label" tone={saving === 'saved' ? 'authorised' : 'error'}>
+          {t(`wizard.${saving}`)}
+        </Text>
+      )}
+    </Animated.View>
   );
 }
 

@@ -19,7 +19,7 @@ interface CallOptions extends AxiosRequestConfig {
 }
 
 /** Tells our server's reply from a Wi-Fi portal's 200. Taking that for success would drop a queued write. */
-export type Recogniser = (response: AxiosResponse<unknown>) => boolean;
+type Recogniser = (response: AxiosResponse<unknown>) => boolean;
 
 export const holding =
   (field: string): Recogniser =>

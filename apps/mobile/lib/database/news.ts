@@ -1,7 +1,7 @@
 import type { Proposal } from '@sales-proposal/core';
 import { insertRows, type Sql } from './database';
 
-export interface NewsItem {
+interface NewsItem {
   proposalId: string;
   type: 'opened' | 'authorised';
 }

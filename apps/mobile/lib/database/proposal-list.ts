@@ -13,7 +13,7 @@ export interface ListFilter {
   currency?: string;
 }
 
-export type SyncMark = 'waiting' | 'refused' | null;
+type SyncMark = 'waiting' | 'refused' | null;
 
 export type ListedProposal = Pick<
   Summary,

@@ -6,7 +6,7 @@ export interface Announcement {
   proposal: Proposal;
 }
 
-export type AnnouncementHandler = (announcement: Announcement) => void;
+type AnnouncementHandler = (announcement: Announcement) => void;
 
 export interface Notifier {
   /** Asks for permission, and gives the token by which this device is reached, or null if it was refused. */

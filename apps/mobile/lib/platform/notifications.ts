@@ -2,7 +2,7 @@ import type { NotificationPermissionsStatus } from 'expo-notifications';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
-export interface DeviceNotification {
+interface DeviceNotification {
   title: string;
   body: string;
   proposalId: string;

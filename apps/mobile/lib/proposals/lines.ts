@@ -1,6 +1,6 @@
 import { fold, groupOf, type LineContent, roundAmount, sameAmount, type Service } from '@sales-proposal/core';
 
-export type Offer = 'required' | 'preselected' | 'optional' | 'group';
+type Offer = 'required' | 'preselected' | 'optional' | 'group';
 
 export function offerOf(line: LineContent): Offer {
   if (line.required) return 'required';

@@ -1,6 +1,6 @@
 import type { ViewEvent } from '@sales-proposal/core';
 
-export interface Happening {
+interface Happening {
   kind: 'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'signed';
   names: string[];
   quantity: number | null;

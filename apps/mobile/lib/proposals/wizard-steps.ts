@@ -12,7 +12,7 @@ import { currentLocale, problemText } from '@/lib/i18n';
 export const STEPS = ['client', 'project', 'services', 'review'] as const;
 export type StepName = (typeof STEPS)[number];
 
-export const RATE_FIELDS = ['discountRate', 'depositRate', 'taxRate'] as const;
+const RATE_FIELDS = ['discountRate', 'depositRate', 'taxRate'] as const;
 export type RateField = (typeof RATE_FIELDS)[number];
 
 // The zone is not typed here, and a phone's engine may not know every valid name.

@@ -8,7 +8,7 @@ const BLACK = '#000000';
 /** WCAG's least contrast for the edge of a control. */
 const VISIBLE_EDGE = 3;
 
-export const contrast = (a: string, b: string) => colord(a).contrast(b);
+const contrast = (a: string, b: string) => colord(a).contrast(b);
 
 /** Reads "7a2e3b" or "#F80" as "#7A2E3B" or "#FF8800". */
 export function parseHexColor(text: string): string | null {

@@ -14,7 +14,7 @@ export const later = (instant: Instant, byMs: number) => toInstant(Date.parse(in
 export const isTimeZone = (name: string) => IANAZone.isValidZone(name);
 
 /** Some phones do not know every valid zone. Theirs is then the nearest truth until the server answers. */
-export const zoneOf = (name: string) => (IANAZone.create(name).isValid ? name : 'system');
+const zoneOf = (name: string) => (IANAZone.create(name).isValid ? name : 'system');
 
 export const inZone = (instant: Instant, timeZone: string) =>
   DateTime.fromMillis(Date.parse(instant), { zone: zoneOf(timeZone) });

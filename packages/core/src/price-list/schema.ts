@@ -40,7 +40,7 @@ export type PriceListSettings = z.infer<typeof settingsSchema>;
 
 const line = z.int().describe('The line or spreadsheet row, counted from 1.');
 
-export const priceListRowSchema = z.object({
+const priceListRowSchema = z.object({
   line,
   name: z.string(),
   unitPrice: field.amount.nullable(),

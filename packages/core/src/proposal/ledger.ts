@@ -8,7 +8,7 @@ const WORDS = {
   'es-MX': { discount: 'Descuento', deposit: 'Anticipo', included: 'incluido' },
 };
 
-export interface LedgerRow {
+interface LedgerRow {
   kind: keyof Totals;
   label: string;
   /** Ready to show. Empty on the row that only says that tax is included. */

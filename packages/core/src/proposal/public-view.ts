@@ -4,7 +4,7 @@ import type { Provider } from '../schemas/provider';
 
 // Anyone with the link can read these. Each field is named, so that a new private one stays private.
 
-export const publicLine = (line: Line) => ({
+const publicLine = (line: Line) => ({
   id: line.id,
   nameSnapshot: line.nameSnapshot,
   descriptionSnapshot: line.descriptionSnapshot,

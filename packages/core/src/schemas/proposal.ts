@@ -7,7 +7,6 @@ import * as field from './fields';
 import { lineContentSchema, proposalContentSchema, totalsSchema } from './proposal-content';
 
 const lineInputSchema = lineContentSchema.partial().required({ nameSnapshot: true, unitPrice: true });
-export type LineInput = z.infer<typeof lineInputSchema>;
 
 const proposalInputSchema = proposalContentSchema
   .extend({

@@ -41,7 +41,7 @@ export const DEFAULT_BRAND: Brand = {
   notifyOnEvents: true,
 };
 
-export const logoShapeSchema = z.object({
+const logoShapeSchema = z.object({
   width: z.int(),
   height: z.int(),
   backing: z.enum(['light', 'dark', 'none']).describe('The tile that a transparent logo needs behind it.'),

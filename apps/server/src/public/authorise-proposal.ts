@@ -26,9 +26,10 @@ import { saveWithEvents } from './event-log';
 /** Shows the proposal as it now stands, with the visitor's choices kept wherever they are still allowed. */
 function askAgain(proposal: Proposal, signing: Signing): Refusal {
   const wanted = new Map(signing.lines.map(({ id, quantity }) => [id, quantity]));
-  const lines = proposal.lines.reduce((current, { id }) => {
-    // A line that the visitor left out may be one that they have not seen yet, so it stays as it is stored.
-    if (!wanted.has(id) && signing.revision !== proposal.revision) return current;
+  const lines = proposal.lines.reduce((current, { id, quantity, clientSelected, resetAtRevision = 0 }) => {
+    // The visitor has not seen this line as it is now, so what they sent for it is no choice.
+    if (resetAtRevision > signing.revision)
+      return choose(current, { lineId: id, selected: clientSelected, quantity }) ?? current;
     const change = { lineId: id, selected: wanted.has(id) };
     return choose(current, { ...change, quantity: wanted.get(id) }) ?? choose(current, change) ?? current;
   }, proposal.lines);

@@ -120,6 +120,22 @@ it('asks again when the total or the revision is not what the client saw', async
   );
 });
 
+it("asks again with the provider's corrected quantity, not the one on the stale page", async () => {
+  const sent = await provider.shared({
+    taxRate: null,
+    lines: [line('Menu', '485', { quantity: 100 }), line('Bar', '500')],
+  });
+  const [menu, bar] = sent.lines;
+  await provider.put(`/proposals/${sent.id}`, { ...sent, lines: [{ ...menu, quantity: 150 }, bar] });
+  const { body } = await server
+    .visit(sent)
+    .sign({ lines: [{ id: menu.id, quantity: 100 }], expectedTotal: '48500' });
+  expect(body).toMatchObject({
+    total: '72750.00',
+    lines: [{ clientQuantity: 150 }, { clientSelected: false }],
+  });
+});
+
 it('gives every repeat the first result', async () => {
   const sent = await provider.shared();
   const replies = await Promise.all([server.visit(sent).sign(), server.visit(sent).sign()]);

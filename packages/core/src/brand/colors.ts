@@ -5,7 +5,8 @@ extend([a11y]);
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
-/** WCAG's least contrast for the edge of a control. */
+/** WCAG's least contrasts for text and for the edge of a control. */
+const READABLE_TEXT = 4.5;
 const VISIBLE_EDGE = 3;
 
 const contrast = (a: string, b: string) => colord(a).contrast(b);
@@ -18,7 +19,7 @@ export function parseHexColor(text: string): string | null {
 
 export interface Paint {
   fill: string;
-  /** Black or white, whichever reads better on the fill. */
+  /** White wherever it is readable, since black looks muddy on a strong colour. Otherwise black always is. */
   text: string;
   /** The fill itself, or a darker shade when the fill is too pale to show on white. */
   edge: string;
@@ -29,7 +30,7 @@ const edgeOf = (color: string): string =>
 
 export const paintOf = (fill: string): Paint => ({
   fill,
-  text: contrast(fill, WHITE) >= contrast(fill, BLACK) ? WHITE : BLACK,
+  text: contrast(fill, WHITE) >= READABLE_TEXT ? WHITE : BLACK,
   edge: edgeOf(fill),
 });
 

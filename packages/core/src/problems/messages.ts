@@ -85,6 +85,7 @@ const MESSAGES = {
 
   // Signing
   unavailable: ['This proposal is no longer available', 'Esta propuesta ya no está disponible'],
+  signer_name_missing: ['Enter your name', 'Escribe tu nombre'],
   signature_missing: ['Please sign', 'Por favor, firma'],
   choice_not_allowed: [
     'That choice of services is not allowed',

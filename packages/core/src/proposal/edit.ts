@@ -20,8 +20,9 @@ function editedLines(before: History, content: ProposalContent): Line[] {
   return settleGroups(
     content.lines.map((line) => {
       const old = earlier.get(line.id);
-      const { clientSelected, clientQuantity } =
-        old && CHOICE_RULES.every((rule) => old[rule] === line[rule]) ? old : initialChoice(line);
+      const kept = old && CHOICE_RULES.every((rule) => old[rule] === line[rule]) ? old : undefined;
+      const { clientSelected, clientQuantity } = kept ?? initialChoice(line);
+      const resetAtRevision = before.sentAt && !kept ? before.revision + 1 : kept?.resetAtRevision;
       return {
         ...line,
         proposalId: before.id,
@@ -29,6 +30,7 @@ function editedLines(before: History, content: ProposalContent): Line[] {
         clientSelected,
         clientQuantity,
         clientReviewed: old?.clientReviewed ?? false,
+        ...(resetAtRevision && { resetAtRevision }),
       };
     }),
   );

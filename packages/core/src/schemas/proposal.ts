@@ -30,6 +30,10 @@ export const lineSchema = lineContentSchema.extend({
   clientSelected: z.boolean(),
   clientQuantity: field.quantity,
   clientReviewed: z.boolean(),
+  resetAtRevision: z
+    .int()
+    .optional()
+    .describe("The last edit after sharing that added the line or reset the client's choice."),
 });
 export type Line = z.infer<typeof lineSchema>;
 

@@ -10,7 +10,12 @@ export function fold(text: string): string {
 
 export const foldAll = (...texts: (string | null)[]) => fold(texts.join(' '));
 
-export const searchWords = (query: string) => fold(query).split(' ').filter(Boolean);
+/** A query's words without their plural endings, so that "meseros" finds "Mesero". */
+export const searchWords = (query: string) =>
+  fold(query)
+    .replace(/([a-z]{4,}?)e?s\b/g, '$1')
+    .split(' ')
+    .filter(Boolean);
 
 /** Tests folded text for every word of the query, in any order. */
 export function searchMatcher(query: string): (folded: string) => boolean {

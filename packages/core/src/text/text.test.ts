@@ -10,6 +10,10 @@ it('searches without regard to case, accents or word order', () => {
   expect(matches(fold('Menú de adultos'))).toBe(false);
 });
 
+it('finds the singular of a plural', () => {
+  expect(searchMatcher('meseros dólares')(fold('Mesero, un dólar'))).toBe(true);
+});
+
 it('tells an e-mail address from half of one', () => {
   expect(['núñez@example.com.mx', "o'k+x@a-b.example"].filter(isEmail)).toHaveLength(2);
   expect(

@@ -89,3 +89,23 @@ h1 {
     stroke-linejoin: round;
   }
 }
+
+/* In a short window, such as the wizard's preview, the header leaves room for the first services. */
+@media screen and (max-height: 520px) {
+  .masthead .column {
+    padding-top: 10px;
+  }
+  .logo {
+    width: auto;
+    height: 28px;
+    &.backed {
+      padding: 4px;
+    }
+  }
+  .hero {
+    padding: 8px 0 10px;
+  }
+  .hero .facts {
+    margin-top: 4px;
+  }
+}

@@ -6,7 +6,7 @@ export const es: typeof en = {
   preparedFor: 'Para {client}',
   eventDate: 'Fecha',
   location: 'Lugar',
-  validUntil: 'Válida hasta',
+  validUntil: 'Vigente hasta',
   notes: 'Notas',
   terms: 'Términos y condiciones',
   contact: '¿Tienes dudas? Contacta a {business}',

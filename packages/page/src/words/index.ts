@@ -5,7 +5,7 @@ import { es } from './es';
 /** One language's words. They travel with the page, so the script itself holds none. */
 export const wordsFor = (locale: Locale) => ({
   ...(locale === 'es-MX' ? es : en),
-  nameMissing: describeProblem('required', locale),
+  nameMissing: describeProblem('signer_name_missing', locale),
   nameTooShort: describeProblem('text_too_short', locale, SIGNER_NAME_MIN),
   emailInvalid: describeProblem('email_invalid', locale),
   signatureMissing: describeProblem('signature_missing', locale),

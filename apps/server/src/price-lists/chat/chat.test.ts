@@ -43,6 +43,9 @@ it.each([
 
 it.each([
   ['Mesa para 10', 'Check that this is the price'],
+  ['Pastel 2 mil 800', 'Check that this is the price'],
+  ['DJ 3 mil 500 pesos', 'Check that this is the price'],
+  ['Tacos 3 x $50', 'Check that this is the price'],
   ['Paquete 2 500', 'Check that this is the price'],
   ['Descuento -$500', 'Check that this is the price'],
   ['Fotografía desde $8,000', 'starting price'],

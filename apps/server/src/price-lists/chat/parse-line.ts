@@ -41,7 +41,9 @@ function isUnsure(before: string, figure: string, after: string, evidence: numbe
     evidence === EVIDENCE.endsLine &&
     (/^(\d\d?|20[2-4]\d)$/.test(figure) || /(\d|\b(para|for|de|hasta)) $/i.test(before));
   const mayBeGrouped = /\d $/.test(before) && /^\d{3}(?!\d)/.test(figure);
-  return evidence === EVIDENCE.amidWords || mayBeMinus || mayRunOn || mayBeName || mayBeGrouped;
+  // "2 mil 800" is 2,800, and "3 x $50" is the price of three.
+  const mayBePart = /\b(mil|\d+ ?(k|mil|x|×|por|for)) $/i.test(before);
+  return mayBePart || evidence === EVIDENCE.amidWords || mayBeMinus || mayRunOn || mayBeName || mayBeGrouped;
 }
 
 /** Takes a line such as "• *Barra libre* $260 por persona, 5 horas" apart. */

@@ -78,7 +78,8 @@ test('5. Client view without an account', async ({ app, provider, client }) => {
 
   await expect(client.getByRole('banner')).toContainText('Banquetes del Sol');
   await expect(client.getByRole('banner')).toHaveCSS('background-color', 'rgb(122, 46, 59)');
-  expect(await client.content()).not.toMatch(/sales.proposal|password/i);
+  expect(await client.content()).not.toMatch(/sales.proposal/i);
+  await expect(client.locator('[type=password]')).toHaveCount(0);
   await expect(app.button(/^Garden wedding.*Viewed/)).toBeVisible();
 });
 

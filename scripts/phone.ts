@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
-import { EXPO_ENVIRONMENT, MOBILE, ROOT } from './lib/run';
+import { MOBILE, ROOT } from './lib/run';
 
 /** Containers and VPNs add interfaces that a phone cannot reach. */
 const VIRTUAL = /^(docker|br-|veth|virbr|vmnet|vEthernet|utun|tun)/;
@@ -25,7 +25,8 @@ const processes = [
   spawn(process.execPath, [`${ROOT}/node_modules/expo/bin/cli`, 'start', ...process.argv.slice(2)], {
     cwd: MOBILE,
     stdio: 'inherit',
-    env: { ...EXPO_ENVIRONMENT, ...process.env, API_URL: url },
+    // Not offline, since Expo Go on an iPhone opens only projects that are served by its own Expo account.
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_NO_DEPENDENCY_VALIDATION: '1', ...process.env, API_URL: url },
   }),
 ];
 

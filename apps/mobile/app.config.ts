@@ -11,6 +11,7 @@ export default {
   scheme: 'sales-proposal',
   version,
   icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: identifier, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
@@ -20,7 +21,10 @@ export default {
       monochromeImage: './assets/mark.png',
       backgroundColor,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   locales: {

@@ -81,6 +81,7 @@ test('plain http away from localhost gets a clear screen', async ({ app, context
   );
   await app.page.goto('http://studio.test/app');
   await app.sees('This address is not secure');
+  await context.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('the browser app picks up a new build, and its service worker leaves public pages alone', async ({

@@ -31,12 +31,13 @@ export function App() {
               <StatusBar style="auto" />
               <View style={styles.column}>
                 <CrashBoundary>
-                  {phase === 'ready' ? (
-                    <RootNavigator />
-                  ) : (
-                    phase !== 'starting' && <ObstacleScreen obstacle={phase} />
-                  )}
-                  <Overlays />
+                  <Overlays>
+                    {phase === 'ready' ? (
+                      <RootNavigator />
+                    ) : (
+                      phase !== 'starting' && <ObstacleScreen obstacle={phase} />
+                    )}
+                  </Overlays>
                 </CrashBoundary>
               </View>
             </PaletteContext>

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 import { usePalette } from '@/hooks/use-palette';
+import { closeSheetInstead } from '@/lib/feedback/sheets';
 import { useAccount } from '@/stores/account';
 import { useSession } from '@/stores/session';
 import { ConnectingScreen } from './auth/ConnectingScreen';
@@ -58,6 +59,7 @@ export function RootNavigator() {
       }}
     >
       <Stack.Navigator
+        screenListeners={{ beforeRemove: closeSheetInstead }}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: still ? 'none' : 'default' }}
       >
         {stage === 'signedOut' && (

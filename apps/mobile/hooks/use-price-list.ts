@@ -2,6 +2,7 @@ import { type ImportedService, LIMITS, type PriceList, type PriceListQuery } fro
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { describeError, needingConnection, ToldError } from '@/lib/describe-error';
 import { problemText } from '@/lib/i18n';
 import { fileSize, readFile } from '@/lib/platform/files';
@@ -49,8 +50,10 @@ export function usePriceList() {
     startOver: () => setSource(null),
 
     pickFile: async () => {
-      // Any type is offered, since phones report CSV files under many.
-      const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
+      // Any type is offered, since phones report CSV files under many. Android reads the file where it is.
+      const [file] =
+        (await getDocumentAsync({ base64: false, copyToCacheDirectory: Platform.OS !== 'android' })).assets ??
+        [];
       if (!file) return;
       await read(async () => {
         if ((await fileSize(file.uri)) > LIMITS.priceListBytes)

@@ -65,6 +65,7 @@ export const BRAND_TEXTS = {
     ],
     defaultValidity: ['Default validity in days', 'Vigencia habitual en días'],
     timeZone: ['Time zone', 'Zona horaria'],
+    mexicoCity: ['America/Mexico City', 'Ciudad de México (CDMX, hora del centro)'],
     saveFirst: ['Save and add services', 'Guardar y agregar servicios'],
     saved: ['Brand saved', 'Marca guardada'],
   },

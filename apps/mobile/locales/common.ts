@@ -34,6 +34,10 @@ export const COMMON_TEXTS = {
     fewer: ['One fewer: {{name}}', 'Uno menos: {{name}}'],
     more: ['One more: {{name}}', 'Uno más: {{name}}'],
     quantityOf: ['Quantity of {{name}}', 'Cantidad de {{name}}'],
+    wholeQuantity: [
+      'A quantity is a whole number from 1 to {{max}}',
+      'La cantidad debe ser un número entero de 1 a {{max}}',
+    ],
     priceOf: ['Price of {{name}}', 'Precio de {{name}}'],
     asPercent: ['{{label}} as a percentage', '{{label}} en porcentaje'],
     pickDate: ['Pick a date', 'Elegir fecha'],

@@ -10,7 +10,7 @@ export const DASHBOARD_TEXTS = {
     ofSent_one: ['{{signed}} of {{count}} sent', '{{signed}} de {{count}} enviada'],
     ofSent_other: ['{{signed}} of {{count}} sent', '{{signed}} de {{count}} enviadas'],
     open: ['Open', 'Por cerrar'],
-    toSign: ['To sign', 'Firman en'],
+    toSign: ['To sign', 'Cierre en'],
     recent: ['Recent', 'Recientes'],
     results: ['Results', 'Resultados'],
     allStatuses: ['All', 'Todas'],
@@ -41,7 +41,7 @@ export const DASHBOARD_TEXTS = {
   },
   period: {
     title: ['Period', 'Periodo'],
-    all: ['All time', 'Siempre'],
+    all: ['All time', 'Todo'],
     thisMonth: ['This month', 'Este mes'],
     lastMonth: ['Last month', 'Mes pasado'],
     thisYear: ['This year', 'Este año'],

@@ -30,7 +30,7 @@ export const PROPOSAL_TEXTS = {
     signedBy: ['Signed by', 'Firmada por'],
     signatureOf: ['Signature of {{name}}', 'Firma de {{name}}'],
     finalSelection: ['Final selection', 'Selección final'],
-    notChosen: ['Offered, not in the total', 'Ofrecidos, fuera del total'],
+    notChosen: ['Offered, not in the total', 'Opcionales no incluidos'],
     gone: ['This proposal is not here', 'Esta propuesta no está aquí'],
     goneText: [
       'It may have been deleted on another device.',
@@ -52,6 +52,8 @@ export const PROPOSAL_TEXTS = {
     connectToShare: ['Connect to share', 'Conéctate para compartir'],
     connectToCancel: ['Connect to cancel', 'Conéctate para cancelar'],
     connectToOpen: ['Connect to open the page', 'Conéctate para abrir la página'],
+    preparing: ['Getting the link ready…', 'Preparando el enlace…'],
+    cancelling: ['Cancelling…', 'Cancelando…'],
     linkCopied: ['Link copied', 'Enlace copiado'],
     messageCopied: ['Message and link copied', 'Mensaje y enlace copiados'],
     notCopied: [

@@ -5,7 +5,7 @@ import { toast } from '@/lib/feedback/toasts';
 import type { Announcement, Notifier } from '@/lib/notifier/notifier';
 import { describeAnnouncement } from '@/lib/notifier/wording';
 import { listenForTaps, type Permission, readPermission } from '@/lib/platform/notifications';
-import { useAccount } from './account';
+import { currentProvider, useAccount } from './account';
 
 interface NotificationState {
   permission: Permission;
@@ -53,7 +53,7 @@ export function connectNotifier(notifier: Notifier) {
 
 /** Asked at the first share, when the reason for it is plain. */
 export async function askToNotify() {
-  if (connected && useNotifications.getState().permission !== 'denied') {
+  if (connected && currentProvider().notifyOnEvents && useNotifications.getState().permission !== 'denied') {
     await notePermission(connected.register().then((token) => (token ? 'granted' : 'denied')));
   }
 }

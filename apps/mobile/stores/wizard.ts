@@ -14,6 +14,7 @@ import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
 import { describeError } from '@/lib/describe-error';
 import { buzz } from '@/lib/feedback/haptics';
+import { raiseShield } from '@/lib/feedback/shield';
 import { toast } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
 import { beginEditing, type Editing } from '@/lib/proposals/editing';
@@ -114,18 +115,22 @@ function createWizard(id: string, editing: Editing) {
       update({ lines: change(getState().content.lines) }),
 
     typeRate: (field: RateField, text: string) => {
-      setState({ typedRates: { ...getState().typedRates, [field]: text } });
       const parsed = parsePercent(text);
-      if (parsed.problem)
-        setState({ problems: { ...getState().problems, [field]: problemText(parsed.problem) } });
-      else if (!update({ [field]: parsed.rate }))
-        setState({
-          typedRates: { ...getState().typedRates, [field]: percentText(getState().content[field]) },
-        });
+      // On the way to a refused "500", "50" was valid. That must not stay saved.
+      if (!update({ [field]: parsed.problem ? editing.content[field] : parsed.rate })) return;
+      const {
+        typedRates,
+        problems: { [field]: _mended, ...problems },
+      } = getState();
+      setState({
+        typedRates: { ...typedRates, [field]: text },
+        problems: parsed.problem ? { ...problems, [field]: problemText(parsed.problem) } : problems,
+      });
     },
 
     goTo: (step: number) => {
       if (step === getState().step || (step > getState().step && !isClearUpTo(step))) return;
+      raiseShield();
       setState({ step, focus: null });
       save();
     },

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { TopBar } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,14 +11,16 @@ import { ProjectStep } from '@/components/wizard/ProjectStep';
 import { ReviewStep } from '@/components/wizard/ReviewStep';
 import { ServicesStep } from '@/components/wizard/ServicesStep';
 import { WizardProgress } from '@/components/wizard/WizardProgress';
-import { useAndroidBack } from '@/hooks/use-android-back';
 import { useStack } from '@/hooks/use-stack';
 import { describeError } from '@/lib/describe-error';
-import { toast } from '@/lib/feedback/toasts';
+import { dismissToast, toast } from '@/lib/feedback/toasts';
 import { STEPS } from '@/lib/proposals/wizard-steps';
 import { openWizard, useWizard, useWizardState, type Wizard, WizardContext } from '@/stores/wizard';
 
 const STEP_VIEWS = { client: ClientStep, project: ProjectStep, services: ServicesStep, review: ReviewStep };
+
+/** A browser's keyboard shrinks the window below this, and the fields need what is left. */
+const SHOWS_PROGRESS_FROM = 460;
 
 function Steps() {
   const { t } = useTranslation();
@@ -29,14 +31,24 @@ function Steps() {
   const Step = STEP_VIEWS[name];
 
   const stepBack = useCallback(() => goTo(step - 1), [goTo, step]);
-  useAndroidBack(useIsFocused() && step > 0 ? stepBack : null);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        // Android's and the browser's Back go back one step. Closing and finishing pop the screen.
+        if (step === 0 || event.data.action.type.startsWith('POP') || event.defaultPrevented) return;
+        event.preventDefault();
+        stepBack();
+      }),
+    [navigation, step, stepBack],
+  );
+  const hasRoom = useWindowDimensions().height >= SHOWS_PROGRESS_FROM;
 
   return (
     <Screen footer={<NextButton from={name} />}>
       <TopBar title={t(`wizard.${name}`)} onBack={step > 0 ? stepBack : undefined}>
-        {step > 0 && <IconButton icon="x" label={t('common.close')} onPress={() => navigation.goBack()} />}
+        {step > 0 && <IconButton icon="x" label={t('common.close')} onPress={() => navigation.pop()} />}
       </TopBar>
-      <WizardProgress />
+      {hasRoom && <WizardProgress />}
       <Step />
     </Screen>
   );
@@ -50,6 +62,7 @@ export function WizardScreen({
 }: ScreenProps<'Wizard'>) {
   const [wizard, setWizard] = useState<Wizard | null>(null);
   useEffect(() => {
+    dismissToast();
     openWizard(id).then(setWizard, (error: unknown) => {
       toast(describeError(error), { kind: 'error' });
       navigation.goBack();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NotificationsBanner } from '@/components/dashboard/NotificationsBanner';
 import { confirm } from '@/components/sheets/confirm';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { RowsCard } from '@/components/ui/Card';
@@ -6,7 +7,6 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { LargeTitle } from '@/components/ui/Headers';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -16,7 +16,7 @@ import { needingConnection } from '@/lib/describe-error';
 import { useProvider } from '@/stores/account';
 import { saveBrand } from '@/stores/brand';
 import { chooseLanguage, type LanguageChoice, useLanguage } from '@/stores/language';
-import { askToNotify, useNotifications } from '@/stores/notifications';
+import { askToNotify } from '@/stores/notifications';
 import { deleteAccount, holdsUnsentWork, signOut, useSession } from '@/stores/session';
 
 export function SettingsScreen() {
@@ -25,7 +25,6 @@ export function SettingsScreen() {
   const { businessName, notifyOnEvents } = useProvider();
   const email = useSession((session) => session.email);
   const language = useLanguage((state) => state.choice);
-  const denied = useNotifications((state) => state.permission === 'denied');
 
   async function setNotifications(on: boolean) {
     await saveBrand({ notifyOnEvents: on });
@@ -70,7 +69,7 @@ export function SettingsScreen() {
             onChange={setNotifications}
           />
         </RowsCard>
-        {denied && notifyOnEvents && <PermissionNotice icon="bell-off" message={t('notifications.denied')} />}
+        <NotificationsBanner />
         <ChoiceChips<LanguageChoice>
           label={t('settings.language')}
           options={[{ value: 'device', label: t('settings.automatic') }, ...LANGUAGES]}

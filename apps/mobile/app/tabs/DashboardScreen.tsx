@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { FollowUps } from '@/components/dashboard/FollowUps';
 import { ListHeading } from '@/components/dashboard/ListHeading';
 import { MoneyHero } from '@/components/dashboard/MoneyHero';
+import { NotificationsBanner } from '@/components/dashboard/NotificationsBanner';
 import { PeriodChip } from '@/components/dashboard/PeriodChip';
 import { ProposalRow } from '@/components/dashboard/ProposalRow';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
@@ -17,7 +18,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LargeTitle } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Pending';
-import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenHead, ScreenList } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -28,7 +28,6 @@ import { useStack } from '@/hooks/use-stack';
 import { formatAgo } from '@/lib/relative-time';
 import { useProvider } from '@/stores/account';
 import { usePeriod } from '@/stores/dashboard';
-import { useNotifications } from '@/stores/notifications';
 import { syncNow } from '@/stores/sync';
 
 /** What is in sight is drawn first, and the rest follows a page at a time. */
@@ -38,9 +37,8 @@ const PAGE = 30;
 export function DashboardScreen() {
   const { t } = useTranslation();
   const navigation = useStack();
-  const { businessName, timeZone, notifyOnEvents } = useProvider();
+  const { businessName, timeZone } = useProvider();
   const period = usePeriod((state) => state.period);
-  const denied = useNotifications((state) => state.permission === 'denied');
   const refresh = useSingleFlight(syncNow);
   // `search` is null while its field is closed.
   const [{ status, search, limit }, setView] = useState({
@@ -61,7 +59,7 @@ export function DashboardScreen() {
   const header = (
     <Column gap={12} style={styles.header}>
       <SyncNotice />
-      {denied && notifyOnEvents && <PermissionNotice icon="bell-off" message={t('notifications.denied')} />}
+      <NotificationsBanner />
       {!figures && <Pending query={figuresQuery} heights={[180, 140, 220]} />}
       {figures?.hasProposals === false && <SetupChecklist onNewProposal={startProposal} />}
       {figures?.hasProposals && search === null && (

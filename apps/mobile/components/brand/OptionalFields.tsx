@@ -1,4 +1,4 @@
-import { LIMITS, TIME_ZONES } from '@sales-proposal/core';
+import { DEFAULT_BRAND, LIMITS, TIME_ZONES } from '@sales-proposal/core';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +15,6 @@ import type { BrandForm } from '@/lib/brand/brand-form';
 
 const TYPED = ['contactPhone', 'contactEmail', 'defaultTerms', 'defaultValidityDays'] as const;
 
-const zoneName = (zone: string) => zone.replace(/_/g, ' ');
-
 export function OptionalFields({
   form: { control, setValue },
   startOpen,
@@ -29,6 +27,9 @@ export function OptionalFields({
   const { errors } = useFormState({ control });
   const [phone, locale, timeZone] = useWatch({ control, name: ['contactPhone', 'locale', 'timeZone'] });
   if (!open && TYPED.some((name) => errors[name])) setOpen(true);
+
+  const zoneName = (zone: string) =>
+    zone === DEFAULT_BRAND.timeZone ? t('brand.mexicoCity') : zone.replace(/_/g, ' ');
 
   async function chooseZone() {
     const picked = await pickFromList(

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, HERO_GRADIENT, MOTION_MS, ON_HERO, RADIUS, RAISED_SHADOW } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
+import { useSpoken } from '@/hooks/use-spoken';
 import { dismissToast, type ToastContent } from '@/lib/feedback/toasts';
 import { KeyboardStickyView } from '@/lib/platform/keyboard';
 import { Confetti } from './Confetti';
@@ -16,6 +17,7 @@ const LOOKS = {
   success: { name: 'check-circle', tone: 'authorised' },
   celebration: { name: 'award', tone: 'authorised', size: 26 },
   error: { name: 'alert-circle', tone: 'error' },
+  waiting: { name: 'clock', tone: 'expired' },
   info: { name: 'info', tone: 'viewed' },
 } as const;
 
@@ -26,10 +28,12 @@ const ABOVE_BUTTONS = 144;
 export function ToastView({ message, kind = 'success', action }: ToastContent) {
   const { bottom } = useSafeAreaInsets();
   const duration = kind === 'success' && !action ? 3000 : 7000;
+  useSpoken(message);
   useEffect(() => {
+    if (kind === 'waiting') return;
     const timer = setTimeout(dismissToast, duration);
     return () => clearTimeout(timer);
-  }, [duration]);
+  }, [kind, duration]);
 
   return (
     <KeyboardStickyView

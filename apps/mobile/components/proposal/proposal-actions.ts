@@ -4,7 +4,7 @@ import { confirm } from '@/components/sheets/confirm';
 import { type MenuItem, showMenu } from '@/components/sheets/menu';
 import type { IconName } from '@/components/ui/Icon';
 import type { Stack } from '@/hooks/use-stack';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { addDraft, cancel, copyOf, deleteDraft, findProposal, openPage, renew } from '@/stores/proposals';
 import { handOverLink } from './sharing';
 import { offerTodaysPrices } from './todays-prices';
@@ -47,7 +47,7 @@ const ACTIONS: Record<ProposalAction, Action> = {
     destructive: true,
     run: async (proposal) => {
       if (!(await askBefore('cancel'))) return;
-      await cancel(proposal);
+      await whileWaiting(t('proposal.cancelling'), cancel(proposal));
       toast(t('proposal.didCancel'));
     },
   },

@@ -1,11 +1,12 @@
 import { formatDate, isLocalAddress, type Proposal } from '@sales-proposal/core';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { confirm } from '@/components/sheets/confirm';
 import type { Stack } from '@/hooks/use-stack';
 import type { FollowUp } from '@/lib/database/follow-ups';
 import { ToldError } from '@/lib/describe-error';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
 import { shareMessage } from '@/lib/platform/share';
 import { currentProvider } from '@/stores/account';
@@ -53,7 +54,9 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
     });
   }
 
-  const shared = await share(proposal);
+  const shared = await whileWaiting(t('proposal.preparing'), share(proposal));
+  // On a phone the question would land on top of the share sheet. In a browser it would use up the tap that allows sharing.
+  if (Platform.OS !== 'web') await askToNotify();
   const url = shared.url ?? '';
   const text = message ? messageFor(shared, message) : url;
   const usedSheet = message !== null && (await shareMessage(text));
@@ -64,6 +67,6 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
     isLocalAddress(url) && t('proposal.localLink'),
   ].filter(Boolean);
   if (notes.length > 0) toast(notes.join('. '), { kind: isLocalAddress(url) ? 'info' : 'success' });
-  if (currentProvider().notifyOnEvents) void askToNotify();
+  if (Platform.OS === 'web') void askToNotify();
   if (!proposal.sentAt) await offerToCancelOriginal(shared);
 }

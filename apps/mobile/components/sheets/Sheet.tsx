@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ComponentProps, useCallback, useState } from 'react';
+import { type ComponentProps, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MOTION_MS, RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import type { OpenSheet } from '@/lib/feedback/sheets';
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
+import { closeRequests, type OpenSheet } from '@/lib/feedback/sheets';
 
 import { confirmDiscard } from './confirm';
 import { UnsavedContext } from './SheetForm';
@@ -39,7 +40,7 @@ function Surface() {
   return <View style={[StyleSheet.absoluteFill, styles.surface, { backgroundColor: usePalette().card }]} />;
 }
 
-export function Sheet({ title, titleIsTyped, tall, content, dismiss }: OpenSheet) {
+export function Sheet({ id, title, titleIsTyped, tall, content, dismiss }: OpenSheet) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [hasChanges, setHasChanges] = useState(false);
@@ -51,6 +52,12 @@ export function Sheet({ title, titleIsTyped, tall, content, dismiss }: OpenSheet
   async function close() {
     if (!hasChanges || (await confirmDiscard())) dismiss();
   }
+
+  useUnloadGuard(hasChanges);
+  useEffect(() => {
+    closeRequests.set(id, () => void close());
+    return () => void closeRequests.delete(id);
+  });
 
   const body = (
     <InSheetContext value>

@@ -1,7 +1,7 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, use, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { PillButton } from '@/components/ui/PillButton';
+import { FormScroll } from '@/components/ui/Screen';
 
 /** How a form tells its sheet that closing would lose something. */
 export const UnsavedContext = createContext((_hasChanges: boolean) => {});
@@ -18,9 +18,7 @@ export function SheetForm({ hasChanges, submitLabel, onSubmit, children }: Props
   useEffect(() => reportUnsaved(hasChanges), [reportUnsaved, hasChanges]);
   return (
     <>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        {children}
-      </BottomSheetScrollView>
+      <FormScroll contentContainerStyle={styles.fields}>{children}</FormScroll>
       <PillButton label={submitLabel} onPress={onSubmit} style={styles.button} />
     </>
   );

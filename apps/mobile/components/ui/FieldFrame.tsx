@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useSpoken } from '@/hooks/use-spoken';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -21,6 +22,7 @@ export function FieldFrame({
 }
 
 export function FieldError({ message, id }: { message: string | undefined; id?: string }) {
+  useSpoken(message);
   if (!message) return null;
   return (
     <Row gap={6} role="alert">

@@ -30,6 +30,6 @@ export function LedgerLine({ label, detail, value, tone, strong }: Props) {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'baseline' },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  label: { flexGrow: 1, flexBasis: 100 },
   value: { marginLeft: 'auto', textAlign: 'right' },
 });

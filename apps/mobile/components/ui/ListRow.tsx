@@ -43,6 +43,7 @@ export function ListRow({ title, detail, tone, checked, leading, value, trailing
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48, paddingVertical: 10 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  // On phones, a lone child that can both grow and shrink loses its basis, and the row then never wraps.
+  texts: { flexGrow: 1, flexBasis: 110, maxWidth: '100%' },
   value: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 });

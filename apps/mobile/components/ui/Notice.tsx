@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, statusTint } from '@/constants/theme';
 import { PaletteContext, usePalette } from '@/hooks/use-palette';
+import { useSpoken } from '@/hooks/use-spoken';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ export function Notice({
   children,
 }: PropsWithChildren<Props>) {
   const palette = usePalette();
+  useSpoken(kind === 'error' ? message : undefined);
   return (
     <Row wrap style={[styles.notice, { backgroundColor: statusTint(TONES[kind], palette) }]}>
       <Row gap={10} role={kind === 'error' ? 'alert' : 'status'} style={styles.message}>
@@ -44,5 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: 9 },
+  message: { flexGrow: 1, flexBasis: 170, paddingVertical: 9 },
 });

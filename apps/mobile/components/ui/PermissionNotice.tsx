@@ -2,10 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { openAppSettings } from '@/lib/platform/host';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 
 /** Explains a refused permission, and links to the phone's Settings or says where the browser keeps it. */
-export function PermissionNotice({ icon, message }: { icon: IconName; message: string }) {
+export function PermissionNotice({
+  icon,
+  message,
+  onClose,
+}: {
+  icon: IconName;
+  message: string;
+  onClose?: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <Notice
@@ -14,6 +23,7 @@ export function PermissionNotice({ icon, message }: { icon: IconName; message: s
       message={openAppSettings ? message : `${message} ${t('common.allowInBrowser')}`}
     >
       {openAppSettings && <Chip label={t('common.openSettings')} onPress={openAppSettings} />}
+      {onClose && <IconButton kind="bare" icon="x" label={t('common.close')} onPress={onClose} />}
     </Notice>
   );
 }

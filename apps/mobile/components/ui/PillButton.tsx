@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   raised: { boxShadow: `inset 0 1.5px 0 rgba(255, 255, 255, 0.28), ${RAISED_SHADOW}` },
   // A very long total drops under the label instead of squeezing it.
   wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
-  beforeTrailing: { flexGrow: 1, flexBasis: 100 },
+  beforeTrailing: { flexGrow: 1, flexShrink: 0, flexBasis: 100 },
 });

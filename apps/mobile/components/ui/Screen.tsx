@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { raiseShield } from '@/lib/feedback/shield';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/platform/keyboard';
 
 /** The pinned button rides on the keyboard, and the focused field with its error must clear both. */
@@ -22,6 +23,12 @@ export function Screen({ footer, floating, children }: PropsWithChildren<Props>)
   const { page: backgroundColor, hairline: borderColor } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const tabBar = use(BottomTabBarHeightContext) ?? 0;
+  const hasFooter = Boolean(footer);
+  useLayoutEffect(() => {
+    if (!hasFooter) return;
+    raiseShield();
+    return raiseShield;
+  }, [hasFooter]);
   return (
     <View role="main" style={[styles.screen, { backgroundColor, paddingTop: top }]}>
       {children}
@@ -48,7 +55,8 @@ function useContentStyle() {
   ];
 }
 
-const scroller = (props: ScrollViewProps) => (
+/** Scrolls the focused field clear of the keyboard. */
+export const FormScroll = (props: ScrollViewProps) => (
   <KeyboardAwareScrollView
     {...props}
     bottomOffset={ABOVE_PINNED_BUTTON}
@@ -57,10 +65,11 @@ const scroller = (props: ScrollViewProps) => (
 );
 
 export function ScreenScroll({ centred, children }: PropsWithChildren<{ centred?: boolean }>) {
-  return scroller({
-    children,
-    contentContainerStyle: [useContentStyle(), styles.spaced, centred && styles.centred],
-  });
+  return (
+    <FormScroll contentContainerStyle={[useContentStyle(), styles.spaced, centred && styles.centred]}>
+      {children}
+    </FormScroll>
+  );
 }
 
 /** A search or filter then refills the rows that exist instead of building new ones. */
@@ -73,7 +82,7 @@ export function ScreenList<Item>(props: FlatListProps<Item>) {
     <FlatList
       key={language}
       keyExtractor={byPosition}
-      renderScrollComponent={scroller}
+      renderScrollComponent={FormScroll}
       contentContainerStyle={useContentStyle()}
       windowSize={4}
       {...props}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { RADIUS, TOUCH } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { toast } from '@/lib/feedback/toasts';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { textStyles } from './Text';
@@ -18,12 +19,16 @@ interface Props {
 export function Stepper({ name, value, max, onChange }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [isBlank, setBlank] = useState(false);
+  /** Text that is no quantity. It stays in sight, so that "1.5" never turns into 15. */
+  const [refused, setRefused] = useState<string | null>(null);
+  const [beforeTyping, setBeforeTyping] = useState(value);
 
   function type(text: string) {
-    const typed = /^\d*$/.test(text) ? Number(text) : NaN;
-    setBlank(typed === 0);
-    if (typed >= 1 && typed <= max) onChange(typed);
+    const typed = /^\d+$/.test(text) ? Number(text) : 0;
+    const isQuantity = typed >= 1 && typed <= max;
+    setRefused(isQuantity ? null : text);
+    onChange(isQuantity ? typed : beforeTyping);
+    if (!isQuantity && text !== '') toast(t('common.wholeQuantity', { max }), { kind: 'error' });
   }
 
   return (
@@ -40,10 +45,11 @@ export function Stepper({ name, value, max, onChange }: Props) {
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={1.2}
-        value={isBlank ? '' : String(value)}
+        value={refused ?? String(value)}
         onChangeText={type}
-        onBlur={() => setBlank(false)}
-        style={[textStyles.strong, styles.input, { color: palette.text }]}
+        onFocus={() => setBeforeTyping(value)}
+        onBlur={() => setRefused(null)}
+        style={[textStyles.strong, styles.input, { color: refused ? palette.error : palette.text }]}
       />
       <IconButton
         kind="bare"

@@ -12,14 +12,24 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 }
 
 export function Touchable({ onPress, haptic, style, ...props }: TouchableProps) {
+  function press() {
+    if (haptic) buzz(haptic);
+    void attempt(onPress);
+  }
+
+  /** In a browser, Space presses only buttons by itself. */
+  function pressOnSpace(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    press();
+  }
+
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
-      onPress={() => {
-        if (haptic) buzz(haptic);
-        void attempt(onPress);
-      }}
+      onPress={press}
+      {...(props['aria-checked'] !== undefined && { onKeyDown: pressOnSpace })}
       {...props}
     />
   );

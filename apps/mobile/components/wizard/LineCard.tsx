@@ -18,6 +18,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { Tick } from '@/components/ui/Tick';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -69,13 +70,21 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Row gap={0} style={styles.heading}>
-        <ListRow
-          checked
+        <Touchable
+          role="checkbox"
+          aria-checked
           aria-label={name}
-          title={name}
           haptic="select"
-          style={styles.name}
+          style={styles.tick}
           onPress={() => removeLine(wizard, line)}
+        >
+          <Tick checked />
+        </Touchable>
+        <ListRow
+          title={name}
+          detail={line.unitLabel}
+          style={styles.name}
+          onPress={() => editLine(wizard, line)}
           value={
             <Text variant="figure" tone={counts ? 'text' : 'secondary'}>
               {formatMoney(lineTotal(line, currency), currency)}
@@ -93,7 +102,7 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
         <Stepper name={name} value={line.quantity} max={LIMITS.quantity} onChange={setQuantity} />
         <Touchable
           aria-label={`${t('common.priceOf', { name })}: ${price}`}
-          onPress={() => editLine(wizard, line)}
+          onPress={() => editLine(wizard, line, { startAtPrice: true })}
           style={[styles.control, styles.price, { backgroundColor: palette.control }]}
         >
           <Text variant="mono">{price}</Text>
@@ -119,7 +128,8 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: 12, paddingHorizontal: 12, gap: 4, marginBottom: 8 },
-  heading: { marginRight: -12, marginBottom: -4 },
+  heading: { marginHorizontal: -12, marginBottom: -6 },
+  tick: { padding: 12 },
   name: { flex: 1 },
   controls: { rowGap: 4, columnGap: 6 },
   control: { minHeight: TOUCH, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -18,10 +18,11 @@ interface Props {
   /** A line that still needs a price has an empty one. */
   line: LineContent;
   currency: string;
+  startAtPrice: boolean;
   onSave: (edited: EditedLine) => unknown;
 }
 
-export function LineSheet({ line, currency, onSave }: Props) {
+export function LineSheet({ line, currency, startAtPrice, onSave }: Props) {
   const { t } = useTranslation();
   const sharesCatalogueCurrency = useProvider().currency === currency;
   const listed = sharesCatalogueCurrency ? findService(line.serviceId)?.unitPrice : undefined;
@@ -47,7 +48,7 @@ export function LineSheet({ line, currency, onSave }: Props) {
           name="unitPrice"
           label={t('service.price')}
           currency={currency}
-          autoFocus={!isUnnamed && line.unitPrice === ''}
+          autoFocus={!isUnnamed && startAtPrice}
           hint={listed && t('line.cataloguePrice', { price: formatMoney(listed, currency) })}
         />
         {listed && price !== priceText(listed, currency) && (

@@ -10,7 +10,14 @@ import { useWizard, useWizardState } from '@/stores/wizard';
 function RunningTotal() {
   const total = useWizardState(({ totals, content }) => formatMoney(totals.total, content.currency));
   return (
-    <Text variant="figure" tone="onAction" aria-live="polite" maxFontSizeMultiplier={1} style={styles.total}>
+    <Text
+      variant="figure"
+      tone="onAction"
+      aria-live="polite"
+      accessibilityLiveRegion="polite"
+      maxFontSizeMultiplier={1}
+      style={styles.total}
+    >
       {total}
     </Text>
   );

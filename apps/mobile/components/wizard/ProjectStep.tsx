@@ -5,6 +5,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { currentLocale } from '@/lib/i18n';
 import { workspace } from '@/stores/account';
@@ -22,6 +23,7 @@ function Validity() {
     useWizardState(({ content }) => content.timeZone),
   );
   const error = useWizardState(({ problems }) => problems.validUntil);
+  const eventDate = useWizardState(({ content }) => content.eventDate);
   const [picking, setPicking] = useState(false);
   const days = daysBetween(today, validUntil);
   const preset = !picking && USUAL_DAYS.includes(days) ? days : null;
@@ -51,6 +53,12 @@ function Validity() {
         />
       )}
       <FieldError message={error} />
+      {eventDate && eventDate < validUntil && (
+        <Notice
+          kind="warning"
+          message={t(eventDate < today ? 'wizard.eventPassed' : 'wizard.validAfterEvent')}
+        />
+      )}
     </ChoiceChips>
   );
 }

@@ -15,6 +15,7 @@ import { ScreenHead, ScreenList } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useRecentClients } from '@/hooks/queries';
 import { useServiceSearch } from '@/hooks/use-service-search';
 import { dismissToast } from '@/lib/feedback/toasts';
 import { insertLine } from '@/lib/proposals/lines';
@@ -37,6 +38,7 @@ export function ServicesStep() {
   const catalogueCurrency = useProvider().currency;
   const currency = useWizardState(({ content }) => content.currency);
   const problem = useWizardState(problemWithLines);
+  const hasEarlier = Boolean(useRecentClients('', wizard.id).data?.length);
   const [search, setSearch] = useState('');
   const [lastQuantitySet, setLastQuantitySet] = useState<string>();
   // A service opens in place when ticked, so that the list does not reshuffle under the thumb. Other lines stand on top.
@@ -98,7 +100,7 @@ export function ServicesStep() {
         initialNumToRender={lineIds.length > 5 ? 5 : 10}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         ListHeaderComponent={
-          used.size === 0 && !search ? (
+          hasEarlier && used.size === 0 && !search ? (
             <Chip
               icon="clock"
               label={t('wizard.fromEarlier')}

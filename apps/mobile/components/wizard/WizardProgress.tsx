@@ -31,6 +31,7 @@ function Dots() {
           <Touchable
             aria-label={t('wizard.step', { number: index + 1, name: t(`wizard.${name}`) })}
             aria-current={index === step && 'step'}
+            accessibilityState={{ selected: index === step }}
             haptic="select"
             onPress={() => goTo(index)}
             style={styles.target}

@@ -14,6 +14,7 @@ import {
   insertLine,
   joinGroup,
   makeGroupDefault,
+  moveLine,
   offerOf,
   withoutLine,
 } from '@/lib/proposals/lines';
@@ -44,7 +45,11 @@ async function saveToCatalogue(wizard: Wizard, line: LineContent) {
 }
 
 /** Edits a line in a sheet. One that the proposal does not have yet is added at its end. */
-export function editLine(wizard: Wizard, line: LineContent) {
+export function editLine(
+  wizard: Wizard,
+  line: LineContent,
+  { startAtPrice } = { startAtPrice: line.unitPrice === '' },
+) {
   const { lines, currency } = contentIn(wizard);
   const isNew = !lines.some(({ id }) => id === line.id);
   if (isNew && lines.length >= LIMITS.lines) return toast(problemText('too_many_lines'), { kind: 'error' });
@@ -60,7 +65,7 @@ export function editLine(wizard: Wizard, line: LineContent) {
       close();
       if (edited.toCatalogue) await saveToCatalogue(wizard, edited.line);
     }
-    return <LineSheet line={line} currency={currency} onSave={save} />;
+    return <LineSheet line={line} currency={currency} startAtPrice={startAtPrice} onSave={save} />;
   });
 }
 
@@ -90,7 +95,7 @@ export function openLineMenu(wizard: Wizard, line: LineContent, onMove: () => vo
   const { lines } = contentIn(wizard);
   const index = lines.indexOf(line);
   const moveTo = (place: number) => () => {
-    wizard.updateLines((current) => insertLine(withoutLine(current, line.id), line, place));
+    wizard.updateLines((current) => moveLine(current, line.id, place));
     onMove();
   };
   return showMenu({ title: line.nameSnapshot, titleIsTyped: true }, [

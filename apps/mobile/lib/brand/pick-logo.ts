@@ -12,7 +12,9 @@ import type { Logo } from '@/lib/sync/change';
 async function redraw(uri: string, side: number, format: SaveFormat) {
   const context = ImageManipulator.manipulate(uri);
   const { width, height } = await context.renderAsync();
-  const resized = await context.resize(width >= height ? { width: side } : { height: side }).renderAsync();
+  // Both sides are given in whole pixels, since iOS draws a fractional one with a see-through edge.
+  const fit = (length: number) => Math.max(1, Math.round((length * side) / Math.max(width, height)));
+  const resized = await context.resize({ width: fit(width), height: fit(height) }).renderAsync();
   const { base64 = '', ...saved } = await resized.saveAsync({ format, compress: 0.92, base64: true });
   return { ...saved, base64 };
 }

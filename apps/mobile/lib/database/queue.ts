@@ -47,7 +47,7 @@ export async function nextToSend(sql: Sql, ids?: string[]) {
 
 export async function countEntries(sql: Sql) {
   const [counts = { waiting: 0, refused: 0 }] = await sql.all<{ waiting: number; refused: number }>(
-    'SELECT count(*) - count(refusal) AS waiting, count(refusal) AS refused FROM queue',
+    'SELECT count(DISTINCT iif(refusal IS NULL, kind || id, NULL)) AS waiting, count(refusal) AS refused FROM queue',
   );
   return counts;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { raiseShield } from './shield';
 import { dismissToast } from './toasts';
 
 export interface OpenSheet {
@@ -16,6 +17,9 @@ export interface OpenSheet {
 
 export const useSheets = create<{ stack: OpenSheet[] }>(() => ({ stack: [] }));
 
+/** By sheet: closes it as its Close button would, asking first if that would lose something. */
+export const closeRequests = new Map<number, () => void>();
+
 let opened = 0;
 
 /** Shows a bottom sheet. Gives what it was closed with, or undefined if it was dismissed. */
@@ -27,6 +31,7 @@ export function showSheet<Result>(
     const id = ++opened;
     const close = (result?: Result) => {
       useSheets.setState(({ stack }) => ({ stack: stack.filter((sheet) => sheet.id !== id) }));
+      raiseShield();
       resolve(result);
     };
     Keyboard.dismiss();
@@ -38,3 +43,11 @@ export function showSheet<Result>(
 }
 
 export const dismissSheets = () => useSheets.getState().stack.forEach((sheet) => sheet.dismiss());
+
+/** Makes going back close the top sheet instead of the screen under it. */
+export function closeSheetInstead(leaving: { preventDefault: () => void }) {
+  const top = useSheets.getState().stack.at(-1);
+  if (!top) return;
+  leaving.preventDefault();
+  closeRequests.get(top.id)?.();
+}

@@ -25,6 +25,11 @@ export const insertLine = (lines: LineContent[], line: LineContent, index: numbe
 
 export const withoutLine = (lines: LineContent[], id: string) => lines.filter((line) => line.id !== id);
 
+export function moveLine(lines: LineContent[], id: string, index: number) {
+  const moved = lines.find((line) => line.id === id);
+  return moved ? insertLine(withoutLine(lines, id), moved, index) : lines;
+}
+
 export const groupNames = (lines: LineContent[]) => [
   ...new Set(lines.flatMap((line) => groupOf(line) ?? [])),
 ];
@@ -38,15 +43,16 @@ export function joinGroup(lines: LineContent[], id: string, name: string) {
 export const makeGroupDefault = (lines: LineContent[], { id, groupName }: LineContent) =>
   lines.map((line) => (groupOf(line) === groupName ? { ...line, preselected: line.id === id } : line));
 
+/** Price lists write one unit in many ways: "por persona", "x persona", "p/p". */
+const unitOf = ({ unitLabel }: LineContent) =>
+  fold(unitLabel ?? '')
+    .replace(/^(p\/?p|pax)$/, 'persona')
+    .replace(/^((por|per|x) |p?\/ ?)|s$/g, '');
+
 /** The lines in the same unit as this one that have another quantity. */
-export function sameUnitLines(lines: LineContent[], { unitLabel, quantity }: LineContent) {
-  const unit = fold(unitLabel ?? '');
-  return unit
-    ? lines.filter(
-        (line) =>
-          line.quantity !== quantity && (line.unitLabel === unitLabel || fold(line.unitLabel ?? '') === unit),
-      )
-    : [];
+export function sameUnitLines(lines: LineContent[], line: LineContent) {
+  const unit = unitOf(line);
+  return unit ? lines.filter((other) => other.quantity !== line.quantity && unitOf(other) === unit) : [];
 }
 
 /** The lines whose service has another price in the catalogue today, each with that price. */

@@ -10,13 +10,6 @@ export const BRAND = {
   defaultTerms: 'The deposit holds the date. The balance is due one week before the event.',
 };
 
-const RAYS = Array.from(
-  { length: 8 },
-  (_, ray) => `<path d="M256 40v60" transform="rotate(${ray * 45} 256 256)"/>`,
-).join('');
-export const LOGO = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512" stroke="#7A2E3B" stroke-width="40" stroke-linecap="round">
-  <circle cx="256" cy="256" r="96" fill="#E3A83B"/>${RAYS}</svg>`;
-
 export const SERVICES = [
   {
     name: 'Three-course menu',

@@ -8,8 +8,8 @@ import {
   toInstant,
 } from '@sales-proposal/core';
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
-import { BRAND, LOGO, PROPOSALS, SERVICES } from './sample-business';
+import { readFile } from 'node:fs/promises';
+import { BRAND, PROPOSALS, SERVICES } from './sample-business';
 
 /** Calls a route as the provider, or as a visitor on a public path. */
 export type Call = <Reply>(method: 'POST' | 'PUT', url: string, payload?: object) => Promise<Reply>;
@@ -22,7 +22,7 @@ const FLOURISH = Array.from({ length: 160 }, (_, step) => [
 /** Plays the sample business's history through the API, moving the server's clock with `setTime`. */
 export async function seed(call: Call, setTime: (time: number) => void) {
   await call('PUT', '/provider', BRAND);
-  await call('PUT', '/provider/logo', await sharp(Buffer.from(LOGO)).png().toBuffer());
+  await call('PUT', '/provider/logo', await readFile(new URL('logo.png', import.meta.url)));
   const services: Service[] = [];
   for (const service of SERVICES) services.push(await call('POST', '/services', service));
 

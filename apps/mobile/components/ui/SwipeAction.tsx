@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { createContext, memo, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,37 @@ import { Text } from './Text';
 
 const ACTION_WIDTH = 88;
 
+type Phase = 'resting' | 'dragging' | 'swiped';
+
+// A search hands each row another item at every keystroke. Passed by context, that does not rebuild the gesture.
+const ContentContext = createContext<ReactNode>(null);
+const Content = () => use(ContentContext);
+
+const Slider = memo(function Slider({ onPhase }: { onPhase: (phase: Phase) => void }) {
+  const backgroundColor = usePalette().card;
+  const shift = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(-12)
+    .failOffsetY([-12, 12])
+    .onStart(() => onPhase('dragging'))
+    .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
+    .onEnd(({ translationX }, completed) => {
+      shift.set(withTiming(0, { duration: MOTION_MS }));
+      if (completed && translationX < -ACTION_WIDTH) onPhase('swiped');
+      else setTimeout(() => onPhase('resting'), MOTION_MS);
+    });
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <Animated.View style={[{ backgroundColor }, slide]}>
+        <Content />
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
 interface Props {
   icon: IconName;
   label: string;
@@ -21,39 +52,17 @@ interface Props {
 
 /** A row that acts when it is dragged to the left past its label. The action must also have a button somewhere. */
 export function SwipeAction({ icon, label, onSwipe, children }: Props) {
-  const palette = usePalette();
-  const shift = useSharedValue(0);
-  const [swiping, setSwiping] = useState(false);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-
-  const [swipes, countSwipe] = useReducer((count: number) => count + 1, 0);
-  const act = useEffectEvent(() => void attempt(onSwipe));
+  const backgroundColor = usePalette().action;
+  const [phase, setPhase] = useState<Phase>('resting');
+  const act = useEffectEvent(() => attempt(onSwipe).then(() => setPhase('resting')));
   useEffect(() => {
-    if (swipes > 0) act();
-  }, [swipes]);
-
-  // Built once, since a list hands the same row another item at every search keystroke.
-  const [swipe] = useState(() =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX(-12)
-      .failOffsetY([-12, 12])
-      .onStart(() => setSwiping(true))
-      .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
-      .onEnd(({ translationX }, completed) => {
-        shift.set(withTiming(0, { duration: MOTION_MS }));
-        setTimeout(() => setSwiping(false), MOTION_MS);
-        if (completed && translationX < -ACTION_WIDTH) countSwipe();
-      }),
-  );
+    if (phase === 'swiped') void act();
+  }, [phase]);
 
   return (
-    <>
-      {swiping && (
-        <Column
-          aria-hidden
-          style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor: palette.action }]}
-        >
+    <ContentContext value={children(phase !== 'resting')}>
+      {phase !== 'resting' && (
+        <Column aria-hidden style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor }]}>
           <Column gap={2} style={styles.action}>
             <Icon name={icon} tone="onAction" />
             <Text variant="small" tone="onAction">
@@ -62,10 +71,8 @@ export function SwipeAction({ icon, label, onSwipe, children }: Props) {
           </Column>
         </Column>
       )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: palette.card }, slide]}>{children(swiping)}</Animated.View>
-      </GestureDetector>
-    </>
+      <Slider onPhase={setPhase} />
+    </ContentContext>
   );
 }
 

@@ -1,11 +1,12 @@
 import { foldAll, searchMatcher, type Service } from '@sales-proposal/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 const SCREENFUL = 10;
+const PAUSE_MS = 120;
 
 /**
  * Searches names and descriptions, which are folded once per catalogue. A keystroke changes only the first screenful
- * at once, and the rows below it a frame later, so that a long catalogue answers as quickly as a short one.
+ * at once, and the rows below it when typing pauses, so that a long catalogue answers as quickly as a short one.
  */
 export function useServiceSearch(services: Service[], search: string) {
   const find = useMemo(() => {
@@ -16,7 +17,12 @@ export function useServiceSearch(services: Service[], search: string) {
     };
   }, [services]);
 
-  const settledSearch = useDeferredValue(search);
+  const [settledSearch, settle] = useState(search);
+  useEffect(() => {
+    const pause = setTimeout(() => settle(search), PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [search]);
+
   const settled = useMemo(() => find(settledSearch), [find, settledSearch]);
   if (search === settledSearch) return settled;
   const found = find(search);

@@ -75,12 +75,16 @@ export function ScreenScroll({ centred, children }: PropsWithChildren<{ centred?
 /** A search or filter then refills the rows that exist instead of building new ones. */
 const byPosition = (_item: unknown, index: number) => String(index);
 
+/** FlatList takes this prop, though its types leave it out. */
+const REDRAWS_CHANGED_ROWS_ONLY = { strictMode: true };
+
 /** It is redrawn when the language changes, which spares each row the cost of following the language itself. */
 export function ScreenList<Item>(props: FlatListProps<Item>) {
   const { language } = useTranslation().i18n;
   return (
     <FlatList
       key={language}
+      {...REDRAWS_CHANGED_ROWS_ONLY}
       keyExtractor={byPosition}
       renderScrollComponent={FormScroll}
       contentContainerStyle={useContentStyle()}

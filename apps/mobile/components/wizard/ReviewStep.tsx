@@ -1,5 +1,5 @@
 import { formatDate } from '@sales-proposal/core';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Ledger } from '@/components/proposal/Ledger';
@@ -42,6 +42,8 @@ export function ReviewStep() {
   const content = useWizardState((state) => state.content);
   const chosen = useWizardState((state) => state.chosen);
   const totals = useWizardState((state) => state.totals);
+  // They stand below the fold, so the step appears without waiting for them.
+  const ledgerLines = useDeferredValue(chosen, []);
   const [enlarged, setEnlarged] = useState(false);
   const { height } = useWindowDimensions();
 
@@ -90,7 +92,7 @@ export function ReviewStep() {
         value={content.locale}
         onChange={(locale) => update({ locale })}
       />
-      <Ledger lines={chosen} figures={{ ...content, ...totals }} />
+      <Ledger lines={ledgerLines} figures={{ ...content, ...totals }} />
       <RowsCard>
         {(['client', 'project', 'services'] as const).map((step) => (
           <ListRow

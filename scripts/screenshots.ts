@@ -10,7 +10,7 @@ const viewport = { width: 390, height: 844 };
 const SCALE = 1.5;
 const [WIDTH, HEIGHT, GAP] = [viewport.width * SCALE, viewport.height * SCALE, 30];
 const BACKGROUND = '#D1D0CA';
-const ROUND_CORNERS = `html::after { content: ''; position: fixed; inset: 0; z-index: 99; border-radius: 24px; box-shadow: 0 0 0 24px ${BACKGROUND} }`;
+const ROUND_CORNERS = `@media (height: ${viewport.height}px) { html::after { content: ''; position: fixed; inset: 0; z-index: 99; border-radius: 24px; box-shadow: 0 0 0 24px ${BACKGROUND} } }`;
 
 async function shoot(page: Page) {
   await page.waitForTimeout(1000);

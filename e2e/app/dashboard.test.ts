@@ -180,7 +180,8 @@ test('a first sync of many proposals shows progress, and the floating button nev
   await page.mouse.move(100, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    const last = await app.button(/^The oldest/).boundingBox({ timeout: 100 });
+    expect(await page.getByText('The oldest').count()).toBe(1);
+    const last = await app.button(/^The oldest/).boundingBox();
     expect(last.y + last.height).toBeLessThan((await app.button('New proposal').boundingBox()).y);
   }).toPass({ intervals: [50] });
 });

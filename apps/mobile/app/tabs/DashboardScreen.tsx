@@ -22,6 +22,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenHead, ScreenList } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
+import { WhenDrawn } from '@/components/ui/WhenDrawn';
 import { useFigures, useProposalList } from '@/hooks/queries';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useStack } from '@/hooks/use-stack';
@@ -97,7 +98,7 @@ export function DashboardScreen() {
         data={list?.rows}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
-        onEndReached={() => list?.rows.length === limit && setView({ status, search, limit: limit + PAGE })}
+
         ListHeaderComponent={header}
         ListEmptyComponent={
           list && <EmptyState icon="inbox" title={t('dashboard.noMatch')} text={t('dashboard.noMatchText')} />
@@ -108,6 +109,9 @@ export function DashboardScreen() {
               row={item}
               ago={formatAgo(item.activityAt, list?.now ?? item.activityAt, timeZone)}
             />
+            {index + 1 === limit && !listQuery.isPlaceholderData && (
+              <WhenDrawn onDrawn={() => setView({ status, search, limit: limit + PAGE })} />
+            )}
           </CardSlice>
         )}
       />

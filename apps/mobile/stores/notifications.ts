@@ -1,9 +1,9 @@
 import { t } from 'i18next';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { toast } from '@/lib/feedback/toasts';
 import type { Announcement, Notifier } from '@/lib/notifier/notifier';
 import { describeAnnouncement } from '@/lib/notifier/wording';
+import { onForeground } from '@/lib/platform/foreground';
 import { listenForTaps, type Permission, readPermission } from '@/lib/platform/notifications';
 import { currentProvider, useAccount } from './account';
 
@@ -43,11 +43,11 @@ export function connectNotifier(notifier: Notifier) {
   followSwitch();
   void notePermission(readPermission());
 
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && void notePermission(readPermission()),
-  );
-  const stops = [notifier.onEvent(tellInApp), useAccount.subscribe(followSwitch), () => foreground.remove()];
+  const stops = [
+    notifier.onEvent(tellInApp),
+    useAccount.subscribe(followSwitch),
+    onForeground(() => void notePermission(readPermission())),
+  ];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -1,9 +1,9 @@
 import type { Instant } from '@sales-proposal/core';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { isUnreachable } from '@/lib/api/api-error';
 import { readFeedState } from '@/lib/database/settings';
 import { onConnectivityChange } from '@/lib/platform/connectivity';
+import { onForeground } from '@/lib/platform/foreground';
 import type { Entry } from '@/lib/sync/change';
 import { type Progress, pull, pullLogo } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
@@ -50,14 +50,10 @@ export async function startSync(opened: Workspace, afterPull: () => Promise<void
   const started = startScheduler(() => syncOnce(opened, afterPull));
   scheduler = started;
 
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && void started.retryNow(),
-  );
   const stops = [
     onConnectivityChange(() => void started.retryNow()),
     useAccount.subscribe(({ waiting }) => waiting > 0 && started.changeWasMade()),
-    () => foreground.remove(),
+    onForeground(() => void started.retryNow()),
     () => started.stop(),
   ];
   return () => stops.forEach((stop) => stop());

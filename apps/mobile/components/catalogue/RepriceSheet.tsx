@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import {
   changeByRate,
   exceedsPriceLimit,
-  formatMoney,
+  formatPriceChange,
   isZero,
   parsePercent,
   type Service,
@@ -74,10 +74,7 @@ export function RepriceSheet({
         focusable
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
-          <LedgerLine
-            label={item.name}
-            value={`${formatMoney(item.was, currency)} → ${formatMoney(item.unitPrice, currency)}`}
-          />
+          <LedgerLine label={item.name} value={formatPriceChange(item.was, item.unitPrice, currency)} />
         )}
       />
     </>

@@ -1,4 +1,4 @@
-import { formatMoney, type ProposalContent } from '@sales-proposal/core';
+import { formatPriceChange, type ProposalContent } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { LedgerLine } from '@/components/ui/LedgerLine';
@@ -23,7 +23,7 @@ export async function offerTodaysPrices(content: ProposalContent): Promise<Propo
       <LedgerLine
         key={line.id}
         label={line.nameSnapshot}
-        value={`${formatMoney(line.unitPrice, currency)} → ${formatMoney(today, currency)}`}
+        value={formatPriceChange(line.unitPrice, today, currency)}
       />
     )),
   });

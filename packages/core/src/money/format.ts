@@ -22,3 +22,6 @@ export const formatRate = (rate: Rate) => `${rateAsPercent(rate)}%`;
 
 /** A statistic from 0 to 1 as a whole percentage. */
 export const formatShare = (share: number) => `${Math.round(share * 100)}%`;
+
+export const formatPriceChange = (from: Amount, to: Amount, currency: string) =>
+  `${formatMoney(from, currency)} → ${formatMoney(to, currency)}`;

@@ -17,7 +17,7 @@ run('npx vitest run');
 announce('The app under the iOS and Android presets');
 run('npx jest', { cwd: MOBILE });
 
-announce('End to end in Chromium');
+announce('End to end in Chromium, WebKit and Firefox');
 run('npx playwright test');
 
 announce('The iOS and Android bundles');

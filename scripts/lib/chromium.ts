@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { onPath } from './files';
 
 const NAMES = [
   'chromium',
@@ -22,11 +22,7 @@ const QUIET_FLAGS = [
 /** Chromium or Chrome from CHROMIUM_PATH, from PATH, or as Playwright installed it. */
 export function findChromium(): string | undefined {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const folders = process.env.PATH?.split(delimiter) ?? [];
-  return [
-    ...NAMES.flatMap((name) => folders.map((folder) => join(folder, name))),
-    chromium.executablePath(),
-  ].find(existsSync);
+  return onPath(...NAMES) ?? [chromium.executablePath()].find(existsSync);
 }
 
 export const launchOptions = () => ({ executablePath: findChromium(), args: QUIET_FLAGS });

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { findChromium } from './chromium';
+import { CAN_RUN_WEBKIT, findFirefox, findWebKitDriver, findXvfb } from './engines';
 import { findPostgres } from './postgres';
 import { announce, run } from './run';
 
@@ -10,13 +11,20 @@ function tryDebianPackage(name: string) {
   spawnSync(`${apt} update && ${apt} install -y ${name}`, { shell: true, stdio: 'inherit' });
 }
 
-/** The tests need a real browser and a real PostgreSQL, and never go on without them. */
+function ensure(find: () => string | undefined, debianPackage: string, advice: string) {
+  if (!find()) tryDebianPackage(debianPackage);
+  if (find()) return;
+  console.error(`${advice}, and run this again.`);
+  process.exit(1);
+}
+
+/** The tests need real browsers and a real PostgreSQL, and never go on without them. */
 export function ensureTestPrograms() {
   if (!findChromium()) tryDebianPackage('chromium');
   if (!findChromium()) run('npx playwright install chromium');
-  if (!findPostgres()) tryDebianPackage('postgresql');
-  if (!findPostgres()) {
-    console.error('Install PostgreSQL, so that initdb is on PATH, and run this again.');
-    process.exit(1);
-  }
+  ensure(findPostgres, 'postgresql', 'Install PostgreSQL, so that initdb is on PATH');
+  ensure(findFirefox, 'firefox-esr', 'Install Firefox, so that it is on PATH or named by FIREFOX_PATH');
+  if (!CAN_RUN_WEBKIT) return;
+  ensure(findWebKitDriver, 'webkit2gtk-driver', 'Install WebKitGTK, so that WebKitWebDriver is on PATH');
+  ensure(findXvfb, 'xvfb', 'Install Xvfb');
 }

@@ -129,6 +129,7 @@ export const COMMON_TEXTS = {
     proposal: ['Proposal', 'Propuesta'],
     create: ['New', 'Alta'],
     update: ['Edit', 'Edición'],
+    cancel: ['Cancellation', 'Cancelación'],
     delete: ['Deletion', 'Eliminación'],
   },
 } satisfies Pairs;

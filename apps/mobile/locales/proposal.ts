@@ -73,6 +73,11 @@ export const PROPOSAL_TEXTS = {
     didCancel: ['Proposal cancelled', 'Propuesta cancelada'],
     deleteTitle: ['Delete this draft?', '¿Eliminar este borrador?'],
     deleteText: ['This cannot be undone.', 'Esto no se puede deshacer.'],
+    deleting: ['Deleting…', 'Eliminando…'],
+    willDelete: [
+      'The draft will be deleted at the next sync',
+      'El borrador se eliminará en la próxima sincronización',
+    ],
     didDelete: ['Draft deleted', 'Borrador eliminado'],
     pricesTitle: ["Use today's prices?", '¿Usar los precios de hoy?'],
     pricesText: [

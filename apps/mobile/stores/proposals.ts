@@ -9,6 +9,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { needingConnection } from '@/lib/describe-error';
+import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { openInBrowser } from '@/lib/platform/host';
 import { discardUnfinishedEdit } from '@/lib/proposals/editing';
 import * as moves from '@/lib/proposals/moves';
@@ -23,8 +24,11 @@ export const firstLack = (proposal: Proposal) =>
 export const share = ({ id }: Proposal) =>
   needingConnection(t('proposal.connectToShare'), moves.shareProposal(workspace(), id));
 
-export const cancel = ({ id }: Proposal) =>
-  needingConnection(t('proposal.connectToCancel'), moves.cancelProposal(workspace(), id));
+export async function cancel({ id }: Proposal) {
+  const cancelling = needingConnection(t('proposal.connectToCancel'), moves.cancelProposal(workspace(), id));
+  await whileWaiting(t('proposal.cancelling'), cancelling);
+  toast(t('proposal.didCancel'));
+}
 
 export const openPage = ({ id }: Proposal) =>
   needingConnection(
@@ -45,7 +49,17 @@ export const addDraft = (content: ProposalContent) => moves.addDraft(workspace()
 export const renew = (draft: Proposal) =>
   moves.addDraft(workspace(), { ...copyOf(draft), duplicateOf: draft.duplicateOf }, draft);
 
-export const deleteDraft = (draft: Proposal) => moves.deleteDraft(workspace(), draft);
+/** The draft leaves the screen at once, but another phone may have shared it, so only the server can say that it is gone. */
+export async function deleteDraft(draft: Proposal, onHidden: () => void) {
+  await moves.deleteDraft(workspace(), draft);
+  onHidden();
+  const isGone = await whileWaiting(
+    t('proposal.deleting'),
+    moves.reachesServer(workspace(), draft.id, 'delete'),
+  );
+  if (isGone) toast(t('proposal.didDelete'));
+  else toast(t('proposal.willDelete'), { kind: 'info' });
+}
 
 export const discardEdit = ({ id }: Proposal) => discardUnfinishedEdit(workspace(), id);
 

@@ -1,4 +1,4 @@
-import { fold, LIMITS, searchMatcher } from '@sales-proposal/core';
+import { foldAll, LIMITS, searchMatcher } from '@sales-proposal/core';
 import { useMemo } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,7 @@ export function UnitField<Values extends FieldValues, Output>(props: Props<Value
       />
       <Row wrap>
         {units
-          .filter((unit) => matches(fold(unit)))
+          .filter((unit) => matches(foldAll(unit)))
           .slice(0, SUGGESTED)
           .map((unit) => (
             <Chip key={unit} label={unit} selected={unit === typed} onPress={() => field.onChange(unit)} />

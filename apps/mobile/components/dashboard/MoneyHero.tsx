@@ -30,7 +30,7 @@ export function MoneyHero({ figures }: { figures: Figures }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const [spelledOut, setSpelledOut] = useState(false);
-  const { currency, statuses, acceptanceRate, sentCount, medianMsToSign, months } = figures;
+  const { currency, statuses, acceptanceRate, sentCount, signedCount, medianMsToSign, months } = figures;
   const hasBars =
     formatMoney(statuses.authorised.total, currency).length < LONG_FIGURE &&
     months.some(({ total }) => !isZero(total));
@@ -62,11 +62,7 @@ export function MoneyHero({ figures }: { figures: Figures }) {
         <Touchable haptic="select" onPress={() => setSpelledOut(!spelledOut)}>
           <Figure
             label={t('dashboard.acceptance')}
-            value={
-              spelledOut
-                ? t('dashboard.ofSent', { signed: statuses.authorised.count, count: sentCount })
-                : rate
-            }
+            value={spelledOut ? t('dashboard.ofSent', { signed: signedCount, count: sentCount }) : rate}
           />
         </Touchable>
         <Figure

@@ -4,7 +4,6 @@ import { confirm } from '@/components/sheets/confirm';
 import { type MenuItem, showMenu } from '@/components/sheets/menu';
 import type { IconName } from '@/components/ui/Icon';
 import type { Stack } from '@/hooks/use-stack';
-import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { addDraft, cancel, copyOf, deleteDraft, findProposal, openPage, renew } from '@/stores/proposals';
 import { handOverLink } from './sharing';
 import { offerTodaysPrices } from './todays-prices';
@@ -46,19 +45,14 @@ const ACTIONS: Record<ProposalAction, Action> = {
     icon: 'x-circle',
     destructive: true,
     run: async (proposal) => {
-      if (!(await askBefore('cancel'))) return;
-      await whileWaiting(t('proposal.cancelling'), cancel(proposal));
-      toast(t('proposal.didCancel'));
+      if (await askBefore('cancel')) await cancel(proposal);
     },
   },
   delete: {
     icon: 'trash-2',
     destructive: true,
     run: async (draft, navigation) => {
-      if (!(await askBefore('delete'))) return;
-      await deleteDraft(draft);
-      navigation.popTo('Tabs');
-      toast(t('proposal.didDelete'));
+      if (await askBefore('delete')) await deleteDraft(draft, () => navigation.popTo('Tabs'));
     },
   },
 };

@@ -38,10 +38,8 @@ async function offerToCancelOriginal(duplicate: Proposal) {
       yes: t('proposal.originalYes'),
       no: t('proposal.originalNo'),
     })
-  ) {
+  )
     await cancel(original);
-    toast(t('proposal.didCancel'));
-  }
 }
 
 /** Saves the link on the server, then opens the share sheet with a message, or copies the bare link. */

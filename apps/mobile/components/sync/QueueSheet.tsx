@@ -20,7 +20,7 @@ interface Props {
 
 function WaysOut({ entry, navigation, onClose }: Props & { entry: Entry }) {
   const { t } = useTranslation();
-  const { kind, action, id } = entry.change;
+  const { kind, id } = entry.change;
 
   function fix() {
     onClose();
@@ -47,7 +47,7 @@ function WaysOut({ entry, navigation, onClose }: Props & { entry: Entry }) {
   return (
     <Row wrap>
       {isFixable(entry) && <Chip label={t('sync.fix')} onPress={fix} />}
-      {!isFixable(entry) && kind === 'proposal' && action !== 'delete' && (
+      {!isFixable(entry) && kind === 'proposal' && 'body' in entry.change && (
         <Chip label={t('sync.keepAsDraft')} onPress={keep} />
       )}
       <Chip label={t('common.discard')} onPress={discard} />

@@ -79,6 +79,8 @@ export function createApi(connection: Connection) {
       const headers = { 'Idempotency-Key': key };
       if (change.action === 'delete')
         return call('DELETE', pathOf(change), isEmpty, { headers }).then(() => null);
+      if (change.action === 'cancel')
+        return call('POST', `${pathOf(change)}/cancel`, isRecord, { headers, data: {} });
       if (change.action === 'create')
         return call('POST', `/${change.kind}s`, isRecord, {
           headers,

@@ -18,15 +18,15 @@ import { listProposals } from './proposal-list';
 
 const server = await serverWithPhones();
 
-async function checkPeriod(sql, period, outcomes, brand, now) {
+async function checkPeriod(sql, period, outcomes, sent, brand, now) {
   const span = periodSpan(period, now, brand.timeZone);
   const tally = await readTally(sql, span, now, brand.currency);
-  expect(tally).toEqual(count.dashboardOf(outcomes, brand));
+  expect(tally).toEqual(count.dashboardOf(outcomes, sent, brand));
   expect(await readMedianMsToSign(sql, span, tally.statuses.authorised.count)).toBe(
     count.medianMsToSignOf(outcomes),
   );
-  expect(await readFunnel(sql, span)).toEqual(count.funnelOf(outcomes));
-  expect(await readServiceOutcomes(sql, span)).toMatchObject(count.servicesOf(outcomes));
+  expect(await readFunnel(sql, span)).toEqual(count.funnelOf(sent));
+  expect(await readServiceOutcomes(sql, span)).toMatchObject(count.servicesOf(sent));
 
   for (const { currency, statuses } of [{ statuses: tally.statuses }, ...tally.otherCurrencies]) {
     for (const status of STATUSES) {
@@ -57,8 +57,10 @@ async function checkAt(time, { brand, proposals, syncedAt }, account, phones) {
     .filter(({ did }) => did.create);
   for (const period of PERIODS) {
     const within = count.inPeriod(outcomes, period, brand, time);
-    expect(await account.get(`/dashboard?period=${period}`)).toEqual(count.dashboardOf(within, brand));
-    for (const { read, now } of phones) await read((sql) => checkPeriod(sql, period, within, brand, now()));
+    const sent = count.sentInPeriod(outcomes, period, brand, time);
+    expect(await account.get(`/dashboard?period=${period}`)).toEqual(count.dashboardOf(within, sent, brand));
+    for (const { read, now } of phones)
+      await read((sql) => checkPeriod(sql, period, within, sent, brand, now()));
   }
   for (const { read, now } of phones) {
     expect(await read((sql) => readMonthlyAuthorised(sql, 6, now(), brand))).toEqual(

@@ -2,6 +2,7 @@ import {
   fromHundredths,
   type Instant,
   recentMonths,
+  type SentCounts,
   type Span,
   type Status,
   tally,
@@ -11,11 +12,13 @@ import {
 import type { Sql } from './database';
 
 const IN_SPAN = 'datedAt >= ? AND datedAt < ?';
+/** What was sent in a period stays there when it is signed in a later one. */
+const SENT_IN_SPAN = 'sentAt >= ? AND sentAt < ?';
 
 export async function readTally(sql: Sql, span: Span, now: Instant, currency: string) {
   // Two passes in the index's own order are several times quicker than one that must sort by status.
   const groups = (lapsed: 0 | 1) => `
-    SELECT stage, ${lapsed} AS lapsed, currency, count(*) AS count, count(sentAt) AS sentCount, CAST(sum(totalHundredths) AS TEXT) AS hundredths
+    SELECT stage, ${lapsed} AS lapsed, currency, count(*) AS count, CAST(sum(totalHundredths) AS TEXT) AS hundredths
     FROM summaries WHERE expiresAt ${lapsed ? '<=' : '>'} ? AND ${IN_SPAN} GROUP BY stage, currency`;
   const bounds = [now, span.from, span.to];
   const rows = await sql.all<Omit<TallyGroup, 'status'> & { stage: Status; lapsed: number }>(
@@ -23,11 +26,17 @@ export async function readTally(sql: Sql, span: Span, now: Instant, currency: st
     ...bounds,
     ...bounds,
   );
+  const [sent = { sentCount: 0, signedCount: 0 }] = await sql.all<SentCounts>(
+    `SELECT count(*) AS sentCount, count(*) FILTER (WHERE stage = 'authorised') AS signedCount FROM summaries WHERE ${SENT_IN_SPAN}`,
+    span.from,
+    span.to,
+  );
   return tally(
     rows.map((row) => ({
       ...row,
       status: row.lapsed && EXPIRING_STATUSES.includes(row.stage) ? 'expired' : row.stage,
     })),
+    sent,
     currency,
   );
 }
@@ -72,7 +81,7 @@ export async function readFunnel(sql: Sql, span: Span) {
   const [funnel = { sent: 0, viewed: 0, authorised: 0 }] = await sql.all<
     Record<'sent' | 'viewed' | 'authorised', number>
   >(
-    `SELECT count(sentAt) AS sent, count(coalesce(firstViewedAt, msToSign)) AS viewed, count(msToSign) AS authorised FROM summaries WHERE ${IN_SPAN}`,
+    `SELECT count(sentAt) AS sent, count(coalesce(firstViewedAt, msToSign)) AS viewed, count(msToSign) AS authorised FROM summaries WHERE ${SENT_IN_SPAN}`,
     span.from,
     span.to,
   );
@@ -90,7 +99,7 @@ export const readServiceOutcomes = (sql: Sql, span: Span) =>
     `SELECT value ->> 'service' AS service, value ->> 'name' AS name, max(datedAt) AS latest, count(*) AS offered,
        sum(value ->> 'reviewed') AS reviewed, sum(value ->> 'added') AS added,
        sum(value ->> 'dropped') AS dropped, sum(value ->> 'signed') AS signed
-     FROM summaries, json_each(lineFacts) WHERE ${IN_SPAN} GROUP BY service ORDER BY offered DESC, name`,
+     FROM summaries, json_each(lineFacts) WHERE ${SENT_IN_SPAN} GROUP BY service ORDER BY offered DESC, name`,
     span.from,
     span.to,
   );

@@ -3,7 +3,7 @@ import { aLine } from '@sales-proposal/core/testing';
 import { expect, test } from 'vitest';
 import { deleteDraft } from '@/lib/proposals/moves';
 import { serverWithPhones } from '@/testing/sync/setup';
-import { readTally } from './figures';
+import { readFunnel, readServiceOutcomes, readTally } from './figures';
 import { readFollowUps, snooze } from './follow-ups';
 import { latestPerClient, listProposals } from './proposal-list';
 
@@ -42,6 +42,53 @@ test('lists put the latest activity first, and search ignores accents', async ()
   expect(await found('NUÑEZ')).toEqual(['Boda', 'Bautizo']);
   expect(await found('pena cafe')).toEqual(['100% café']);
   expect(await phone.read((sql) => latestPerClient(sql, '', '', 4))).toEqual([opened.id, other.id]);
+});
+
+test('a search finds the people who have that name, and no others', async () => {
+  const { account, phone } = await server.provider();
+  for (const clientName of [
+    'Andrés Ruiz',
+    'Luis-Andres',
+    'Alejandra',
+    'Andrea',
+    'André',
+    "O'Brien",
+    'D’Angelo',
+  ])
+    await account.draft({ clientName });
+  await phone.sync();
+
+  const found = async (search) =>
+    (await phone.read((sql) => listProposals(sql, { span, status: null, search }, NOW, -1)))
+      .map((row) => row.clientName)
+      .sort();
+  expect(await found('Andrés')).toEqual(['Andrés Ruiz', 'Luis-Andres']);
+  expect(await found('andr')).toEqual(['Andrea', 'André', 'Andrés Ruiz', 'Luis-Andres']);
+  expect(await found('O’Brien')).toEqual(["O'Brien"]);
+  expect(await found("d'angelo")).toEqual(['D’Angelo']);
+});
+
+test('a proposal stays sent in its month when it is signed in the next', async () => {
+  server.setTime('2027-02-25T18:00:00.000Z');
+  const { account, phone } = await server.provider();
+  const [signed] = [await account.shared(), await account.shared()];
+  server.setTime('2027-03-02T18:00:00.000Z');
+  await server.visit(signed).sign();
+  await phone.sync();
+
+  const february = periodSpan('lastMonth', phone.now(), 'UTC');
+  const sent = { sentCount: 2, signedCount: 1, acceptanceRate: 0.5 };
+  expect(await account.get('/dashboard?period=lastMonth')).toMatchObject(sent);
+  expect(await account.get('/dashboard?period=thisMonth')).toMatchObject({
+    sentCount: 0,
+    acceptanceRate: null,
+    statuses: { authorised: { count: 1 } },
+  });
+  await phone.read(async (sql) => {
+    expect(await readTally(sql, february, phone.now(), 'MXN')).toMatchObject(sent);
+    expect(await readFunnel(sql, february)).toEqual({ sent: 2, viewed: 1, authorised: 1 });
+    expect(await readServiceOutcomes(sql, february)).toMatchObject([{ offered: 2 }, { offered: 2 }]);
+  });
 });
 
 test('follow-ups are the three that expire soonest, less those snoozed', async () => {

@@ -30,8 +30,8 @@ const LISTED = `
     EXISTS (SELECT 1 FROM wizards WHERE proposalId = summaries.id AND content IS NOT NULL) AS hasUnfinishedEdit
   FROM summaries`;
 
-const containingAll = (column: string, words: string[]) =>
-  words.map(() => `AND instr(${column}, ?)`).join(' ');
+const startingWords = (column: string, words: string[]) =>
+  words.map(() => `AND instr(' ' || ${column}, ' ' || ?)`).join(' ');
 
 /** Latest activity first. A negative limit means all. */
 export function listProposals(
@@ -44,7 +44,7 @@ export function listProposals(
   return sql.all<ListedProposal>(
     `${LISTED} INDEXED BY summariesByActivity
      WHERE datedAt >= ? AND datedAt < ? ${status ? 'AND status = ?' : ''} ${currency ? 'AND currency = ?' : ''}
-       ${containingAll('searchText', words)}
+       ${startingWords('searchText', words)}
      ORDER BY activityAt DESC, id DESC LIMIT ?`,
     ...[now, span.from, span.to, status ?? [], currency ?? [], words, limit].flat(),
   );
@@ -57,7 +57,7 @@ export const readListed = async (sql: Sql, id: string, now: Instant) =>
 export async function latestPerClient(sql: Sql, search: string, exceptId: string, limit: number) {
   const words = searchWords(search);
   const rows = await sql.all<{ id: string }>(
-    `SELECT id, max(activityAt) AS latest FROM summaries WHERE clientName <> '' AND id <> ? ${containingAll('clientText', words)}
+    `SELECT id, max(activityAt) AS latest FROM summaries WHERE clientName <> '' AND id <> ? ${startingWords('clientText', words)}
      GROUP BY clientText ORDER BY latest DESC LIMIT ?`,
     exceptId,
     ...words,

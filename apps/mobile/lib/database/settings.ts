@@ -1,4 +1,5 @@
 import type { Instant } from '@sales-proposal/core';
+import type { Logo } from '@/lib/sync/change';
 import { insertRows, type Sql } from './database';
 
 export interface FeedState {
@@ -13,6 +14,9 @@ interface Settings {
   feed: FeedState;
   /** The logo at `url`, kept as a data URI. */
   logo: { url: string; uri: string };
+  /** A first Brand Setup that is yet to be saved: its fields as they were typed, and its logo. */
+  unfinishedBrand: object;
+  unfinishedLogo: Logo;
 }
 
 export async function readSetting<Name extends keyof Settings>(sql: Sql, name: Name) {
@@ -22,6 +26,9 @@ export async function readSetting<Name extends keyof Settings>(sql: Sql, name: N
 
 export const writeSetting = <Name extends keyof Settings>(sql: Sql, name: Name, value: Settings[Name]) =>
   insertRows(sql, 'settings', [{ name, value }]);
+
+export const removeSetting = (sql: Sql, name: keyof Settings) =>
+  sql.run('DELETE FROM settings WHERE name = ?', name);
 
 export const readFeedState = async (sql: Sql): Promise<FeedState> =>
   (await readSetting(sql, 'feed')) ?? { cursor: '', syncedAt: null, clockOffset: 0 };

@@ -21,7 +21,7 @@ function baseStatus(proposal: Proposal | undefined): EditBase['status'] {
 /** The next save replaces the last queued one, so it must start from that one, even if a refusal hides it. */
 async function lastQueuedSave(sql: Sql, id: string) {
   const change = (await readEntries(sql, 'proposal', [id])).at(-1)?.change;
-  return change?.kind === 'proposal' && change.action !== 'delete' ? change : undefined;
+  return change?.kind === 'proposal' && 'body' in change ? change : undefined;
 }
 
 /** Where a wizard starts. There is no content for a proposal that is yet to be made. */

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { isUnreachable } from '@/lib/api/api-error';
 import { WAYS } from '@/testing/sync/network';
 import { serverWithPhones } from '@/testing/sync/setup';
-import { addDraft, cancelProposal, shareProposal } from './moves';
+import { addDraft, cancelProposal, deleteDraft, reachesServer, shareProposal } from './moves';
 
 const server = await serverWithPhones();
 
@@ -70,6 +70,40 @@ test('cancelling a shared proposal needs a connection', async () => {
   await cancelProposal(phone, draft.id);
   expect(await phone.proposal(draft.id)).toMatchObject({ status: 'cancelled' });
   expect(await server.visit(shared).page()).toMatchObject({ status: 410 });
+});
+
+test('an unshared draft is cancelled offline, and reaches the server with all that was typed', async () => {
+  const { account, phone } = await server.provider();
+  const id = await phone.draft({ title: 'Beach wedding' });
+  expect(await phone.over(WAYS.offline, () => cancelProposal(phone, id))).toBeUndefined();
+  await phone.restart();
+  expect(await phone.proposal(id)).toMatchObject({ status: 'cancelled' });
+  await phone.sync();
+  expect(await account.reload({ id })).toMatchObject({ status: 'cancelled', title: 'Beach wedding' });
+  expect(await phone.entries()).toEqual([]);
+});
+
+test('a waiting cancellation gives way to a signature', async () => {
+  const { account, phone, draft } = await readyDraft();
+  await phone.over(WAYS.offline, () => cancelProposal(phone, draft.id));
+  await server.visit(await account.post(`/proposals/${draft.id}/share`)).sign();
+  await phone.sync();
+  expect(await phone.proposal(draft.id)).toMatchObject({ status: 'authorised' });
+  expect(await phone.entries()).toMatchObject([{ refusal: { code: 'proposal_authorised' } }]);
+});
+
+test('a deletion is told as done, waiting or refused', async () => {
+  const { account, phone, draft } = await readyDraft();
+  const outcome = ({ id }) => reachesServer(phone, id, 'delete');
+  await deleteDraft(phone, draft);
+  expect(await phone.over(WAYS.offline, () => outcome(draft))).toBe(false);
+  expect(await outcome(draft)).toBe(true);
+
+  const sharedElsewhere = await account.draft();
+  await phone.sync();
+  await account.post(`/proposals/${sharedElsewhere.id}/share`);
+  await deleteDraft(phone, sharedElsewhere);
+  await expect(outcome(sharedElsewhere)).rejects.toMatchObject({ body: { code: 'proposal_shared' } });
 });
 
 test('renewing replaces a draft with a fresh one', async () => {

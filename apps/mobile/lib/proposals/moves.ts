@@ -64,7 +64,29 @@ export async function shareProposal(workspace: Workspace, id: string) {
   return moveOnServer(workspace, id, 'share');
 }
 
+/**
+ * Sends a draft's queued deletion or cancellation now, and says whether the server has it. Fails if it is refused,
+ * as when another phone has shared the draft.
+ */
+export async function reachesServer(workspace: Workspace, id: string, action: 'delete' | 'cancel') {
+  await push(workspace, [id]).catch((error: unknown) => {
+    // The change stays in the queue for the next sync.
+    if (!(error instanceof ApiError)) throw error;
+  });
+  const entries = await workspace.read((sql) => readEntries(sql, 'proposal', [id]));
+  const left = entries.filter(({ change }) => change.action === action).at(-1);
+  if (left?.refusal) throw new ApiError(left.refusal.status, left.refusal);
+  return !left;
+}
+
+/** A link must be dead by the time the provider is told so, which needs a connection. A draft has none, and can wait. */
 export async function cancelProposal(workspace: Workspace, id: string) {
-  await push(workspace, [id]);
-  return moveOnServer(workspace, id, 'cancel');
+  const [proposal] = await findProposals(workspace, [id]);
+  if (proposal && !proposal.sentAt) {
+    await workspace.queue([{ kind: 'proposal', action: 'cancel', id, label: proposalLabel(proposal) }]);
+    await reachesServer(workspace, id, 'cancel');
+  } else {
+    await push(workspace, [id]);
+    await moveOnServer(workspace, id, 'cancel');
+  }
 }

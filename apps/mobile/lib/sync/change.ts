@@ -22,6 +22,7 @@ export type Change = { id: string; label: string } & (
   | { kind: 'service'; action: 'update'; body: Partial<ServiceContent> }
   | { kind: 'proposal'; action: 'create'; body: ProposalContent }
   | { kind: 'proposal'; action: 'update'; body: ProposalContent; base: EditBase }
+  | { kind: 'proposal'; action: 'cancel' }
   | { kind: 'service' | 'proposal'; action: 'delete' }
 );
 
@@ -68,6 +69,7 @@ export const baseRevision = (change: Change) => ('base' in change ? change.base.
 
 /** Whether a new change may be merged into the last entry of its record. */
 export function canMerge(entry: Entry, made: Change) {
+  if (entry.change.action === 'cancel' || made.action === 'cancel') return false;
   // A waiting deletion wins over what follows it.
   if (!entry.refusal) return !entry.sent && entry.change.action !== 'delete';
   // A refused edit may be out of sight, so deleting its draft must not take it along.
@@ -77,7 +79,7 @@ export function canMerge(entry: Entry, made: Change) {
 /** One change with the effect of two to the same record, or null when together they come to nothing. */
 export function combine(earlier: Change, later: Change): Change | null {
   if (later.action === 'delete') return earlier.action === 'create' ? null : later;
-  if (earlier.action === 'delete' || later.kind === 'logo') return later;
+  if (!('body' in earlier) || !('body' in later) || later.kind === 'logo') return later;
   // The earlier one says whether the record is new and which revision the edit began from.
   return { ...earlier, label: later.label, body: { ...earlier.body, ...later.body } } as Change;
 }

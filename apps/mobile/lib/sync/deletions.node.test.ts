@@ -46,7 +46,8 @@ describe('a deletion wins', () => {
     const { id } = await account.draft();
     await phone.sync();
     await phone.edit(id, { title: 'x'.repeat(121), notes: 'An afternoon of notes' });
-    await deleteDraft(phone, await cancelProposal(phone, id));
+    await cancelProposal(phone, id);
+    await deleteDraft(phone, await phone.proposal(id));
     await phone.sync();
     expect(await phone.proposals()).toEqual([]);
 

@@ -34,6 +34,8 @@ export function overlayProposal(
   }
   // The server will refuse this edit, so it must not hide what was signed even for a moment.
   if (proposal.authorisedAt || proposal.cancelledAt) return proposal;
+  if (change.action === 'cancel')
+    return { ...proposal, status: 'cancelled', cancelledAt: madeAt, updatedAt: madeAt };
   // With this phone's content goes the revision that it began from, so that a further edit overwrites nothing unseen.
   return { ...applyContent(proposal, change.body, madeAt), revision: baseRevision(change) };
 }

@@ -17,7 +17,7 @@ export async function discardRefused(transaction: Transaction, { change, key }: 
 /** Turns a refused change to a proposal into a new draft, and gives the draft's id. */
 export async function keepAsNewDraft(transaction: Transaction, entry: Entry) {
   const { change } = entry;
-  if (change.kind !== 'proposal' || change.action === 'delete' || !(await discardRefused(transaction, entry)))
+  if (change.kind !== 'proposal' || !('body' in change) || !(await discardRefused(transaction, entry)))
     return undefined;
 
   const id = randomUUID();

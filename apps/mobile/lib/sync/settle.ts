@@ -48,12 +48,11 @@ export async function acknowledge(
 /** Keeps an entry that the server refused, where it holds up nothing else. */
 export async function setAside(transaction: Transaction, entry: Entry, refusal: Refusal) {
   const { change } = entry;
-  if (change.action === 'delete' && refusal.status === 404)
-    return acknowledge(transaction, entry, null, null);
+  if (!('body' in change) && refusal.status === 404) return acknowledge(transaction, entry, null, null);
   transaction.touch(change.kind, [change.id]);
 
   const [follower] = await followersOf(transaction, entry);
-  if (follower) {
+  if (follower && follower.change.action !== 'cancel') {
     // What was typed since may mend it, so the two are merged and tried as one.
     const merged = combine(change, follower.change);
     await removeEntries(transaction, [entry, follower]);

@@ -48,12 +48,25 @@ function monthIn(timeZone, time) {
   return year * 12 + month - 1;
 }
 
-export const inPeriod = (outcomes, period, { timeZone }, now) =>
+export const inPeriod = (
+  outcomes,
+  period,
+  { timeZone },
+  now,
+  dateOf = (did) => did.sign ?? did.share ?? did.create,
+) =>
   outcomes.filter(({ did }) => {
-    const [month, current] = [monthIn(timeZone, did.sign ?? did.share ?? did.create), monthIn(timeZone, now)];
+    const [month, current] = [monthIn(timeZone, dateOf(did)), monthIn(timeZone, now)];
     const thisYear = Math.floor(month / 12) === Math.floor(current / 12);
     return { all: true, thisMonth: month === current, lastMonth: month === current - 1, thisYear }[period];
   });
+
+export const sentInPeriod = (outcomes, ...period) =>
+  inPeriod(
+    outcomes.filter(({ did }) => did.share),
+    ...period,
+    (did) => did.share,
+  );
 
 const moneyOf = (outcomes, currency) =>
   asAmount(
@@ -75,8 +88,8 @@ export const funnelOf = (outcomes) => ({
   authorised: outcomes.filter(({ did }) => did.sign).length,
 });
 
-export function dashboardOf(outcomes, { currency }) {
-  const { sent, authorised } = funnelOf(outcomes);
+export function dashboardOf(outcomes, sentOutcomes, { currency }) {
+  const { sent, authorised } = funnelOf(sentOutcomes);
   const others = new Set(outcomes.map((outcome) => outcome.currency).filter((other) => other !== currency));
   return {
     currency,
@@ -89,6 +102,7 @@ export function dashboardOf(outcomes, { currency }) {
       ),
     })),
     sentCount: sent,
+    signedCount: authorised,
     acceptanceRate: sent ? authorised / sent : null,
   };
 }

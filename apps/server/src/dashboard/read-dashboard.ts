@@ -16,7 +16,6 @@ export async function readDashboard(context: ProviderContext, period: Period) {
       ),
       'currency',
       sql<number>`count(*)`.as('count'),
-      sql<number>`count("sentAt")`.as('sentCount'),
       sql<string>`cast(sum("totalHundredths") as text)`.as('hundredths'),
     ])
     .where('providerId', '=', context.providerId)
@@ -24,5 +23,15 @@ export async function readDashboard(context: ProviderContext, period: Period) {
     .where('datedAt', '<', to)
     .groupBy(['status', 'currency'])
     .execute();
-  return tally(groups, currency);
+  const sent = await context.db
+    .selectFrom('proposals')
+    .select([
+      sql<number>`count(*)`.as('sentCount'),
+      sql<number>`count(*) filter (where stage = 'authorised')`.as('signedCount'),
+    ])
+    .where('providerId', '=', context.providerId)
+    .where('sentAt', '>=', from)
+    .where('sentAt', '<', to)
+    .executeTakeFirstOrThrow();
+  return tally(groups, sent, currency);
 }

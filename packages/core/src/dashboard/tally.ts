@@ -10,7 +10,8 @@ export const dashboardSchema = z.object({
   currency: z.string(),
   statuses: statusFiguresSchema.describe('Counts cover every currency; totals only `currency`.'),
   otherCurrencies: z.array(z.object({ currency: z.string(), statuses: statusFiguresSchema })),
-  sentCount: z.int().describe('Proposals that were ever shared.'),
+  sentCount: z.int().describe('Proposals that were shared in the period, whatever became of them.'),
+  signedCount: z.int().describe('How many of those are signed by now.'),
   acceptanceRate: z.number().nullable(),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
@@ -28,7 +29,6 @@ export interface TallyGroup {
   status: Status;
   currency: string;
   count: number;
-  sentCount: number;
   /** As text, since a sum can pass what a number holds exactly. */
   hundredths: string;
 }
@@ -49,9 +49,14 @@ function figuresByStatus(groups: readonly TallyGroup[], currency: string): Dashb
   return Object.fromEntries(figures) as Dashboard['statuses'];
 }
 
-export function tally(groups: readonly TallyGroup[], currency: string): Dashboard {
+export type SentCounts = Pick<Dashboard, 'sentCount' | 'signedCount'>;
+
+export function tally(
+  groups: readonly TallyGroup[],
+  { sentCount, signedCount }: SentCounts,
+  currency: string,
+): Dashboard {
   const statuses = figuresByStatus(groups, currency);
-  const sentCount = add(groups.map((group) => group.sentCount));
   const others = [...new Set(groups.map((group) => group.currency))]
     .filter((other) => other !== currency)
     .sort();
@@ -66,6 +71,7 @@ export function tally(groups: readonly TallyGroup[], currency: string): Dashboar
       ),
     })),
     sentCount,
-    acceptanceRate: sentCount === 0 ? null : statuses.authorised.count / sentCount,
+    signedCount,
+    acceptanceRate: sentCount === 0 ? null : signedCount / sentCount,
   };
 }

@@ -1,24 +1,40 @@
-/** The form in which texts are compared: no case, accents or stray spaces. */
+/** The form in which texts are compared: no case, accents, curly quotes or stray spaces. */
 export function fold(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’ʼ´`]/g, "'")
+    .replace(/[“”]/g, '"')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-export const foldAll = (...texts: (string | null)[]) => fold(texts.join(' '));
+/** A mark, or a character of Chinese or Japanese, which are written without spaces. */
+const WORD_BY_ITSELF = /[^\p{L}\p{M}\p{N}\s]|[\u3040-\u9fff]/gu;
 
-/** A query's words without their plural endings, so that "meseros" finds "Mesero". */
+/** The form in which texts are searched: folded, with a space between each two words. */
+export const foldAll = (...texts: (string | null)[]) =>
+  fold(texts.join(' ')).replace(WORD_BY_ITSELF, ' $& ').replace(/ +/g, ' ').trim();
+
+/** A query's words, each of which must begin a word of the text: "ana" finds Anabel, and not Mariana. */
 export const searchWords = (query: string) =>
   fold(query)
-    .replace(/([a-z]{4,}?)e?s\b/g, '$1')
     .split(' ')
-    .filter(Boolean);
+    .filter(Boolean)
+    .map((word) => foldAll(word));
 
-/** Tests folded text for every word of the query, in any order. */
+const singularsOf = (word: string) =>
+  [/^(.{4,})s$/, /^(.{4,})es$/].flatMap((plural) => plural.exec(word)?.[1] ?? []);
+
+/**
+ * Tests text from `foldAll` for every word of the query, in any order. A plural also finds its singular, which suits
+ * things and not people: Marcos is not Marco.
+ */
 export function searchMatcher(query: string): (folded: string) => boolean {
-  const words = searchWords(query);
-  return (folded) => words.every((word) => folded.includes(word));
+  const wanted = searchWords(query).map((word) => [
+    ` ${word}`,
+    ...singularsOf(word).map((singular) => ` ${singular} `),
+  ]);
+  return (folded) => wanted.every((forms) => forms.some((form) => ` ${folded} `.includes(form)));
 }

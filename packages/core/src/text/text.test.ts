@@ -1,17 +1,29 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
-import { fold, isEmail, preferredLocale, searchMatcher, toCsv, unguardCell } from '..';
+import { foldAll, isEmail, preferredLocale, searchMatcher, toCsv, unguardCell } from '..';
 import { SEEDED } from '../testing';
 
 it('searches without regard to case, accents or word order', () => {
   const matches = searchMatcher(' NINOS  menu');
-  expect(matches(fold('Menú para niños'))).toBe(true);
-  expect(matches(fold('Menú de adultos'))).toBe(false);
+  expect(matches(foldAll('Menú para niños'))).toBe(true);
+  expect(matches(foldAll('Menú de adultos'))).toBe(false);
 });
 
 it('finds the singular of a plural', () => {
-  expect(searchMatcher('meseros dólares')(fold('Mesero, un dólar'))).toBe(true);
+  expect(searchMatcher('meseros dólares')(foldAll('Mesero, un dólar'))).toBe(true);
+});
+
+it.each([
+  ['mesas', 'Mesa de dulces', true],
+  ['flores', 'Florero', false],
+  ['arco', 'Marco para fotos', false],
+  ['cancun', 'America/Cancun', true],
+  ['chef’s', "Chef's table", true],
+  ['林', '王林', true],
+  ['%', 'Open bar', false],
+])('searches for %s at the starts of the words of %s', (query, text, found) => {
+  expect(searchMatcher(query)(foldAll(text))).toBe(found);
 });
 
 it('tells an e-mail address from half of one', () => {

@@ -9,13 +9,29 @@ const here = await serverForFile();
 const elsewhere = await startProcess(here.installation);
 const times = (count, work) => Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 
-/** Head starts in milliseconds, so that each side of a race gets to win and to lose. */
+/** Head starts in milliseconds, so that the two sides meet at every step. */
 const HEAD_STARTS = [-12, -6, -3, -2, -1, 0, 0, 1, 2, 3, 6, 12];
-const race = (headStart, first, second) =>
-  Promise.all([
-    headStart < 0 ? pause(-headStart).then(first) : first(),
-    headStart > 0 ? pause(headStart).then(second) : second(),
-  ]);
+
+/** Ways to run two requests: each wholly before the other, which no busy machine can upset, and then overlapping. */
+const RACES = [
+  async (first, second) => [await first(), await second()],
+  async (first, second) => [await second(), await first()].reverse(),
+  ...HEAD_STARTS.map(
+    (headStart) => (first, second) =>
+      Promise.all([
+        headStart < 0 ? pause(-headStart).then(first) : first(),
+        headStart > 0 ? pause(headStart).then(second) : second(),
+      ]),
+  ),
+];
+
+/** Plays a round in each of those ways. Both outcomes must occur, and no other. */
+async function expectBothOrders(outcomes, round) {
+  const seen = [];
+  for (const race of RACES) seen.push(await round(race));
+  expect(seen.slice(0, 2)).toEqual(outcomes);
+  for (const outcome of seen) expect(outcomes).toContainEqual(outcome);
+}
 
 describe.each([
   ['one process', here],
@@ -43,29 +59,29 @@ describe.each([
 
   it('a signing and an edit have one winner, and the signed total is the one that the client saw', async () => {
     const provider = await here.signUp();
-    for (const headStart of HEAD_STARTS) {
+    const outcomes = [
+      [200, 409, 'authorised', '1740.00', '1740.00'],
+      [409, 200, 'sent', '6960.00', undefined],
+    ];
+    await expectBothOrders(outcomes, async (race) => {
       const sent = await provider.shared();
       const lines = sent.lines.map((line) => ({ ...line, unitPrice: '3000' }));
       const [signing, edit] = await race(
-        headStart,
         () => there.visit(sent).sign(),
         () => provider.send('PUT', `/proposals/${sent.id}`, { ...sent, lines }),
       );
       const { status, total, authorisation } = await provider.reload(sent);
-      expect([
-        [200, 409, 'authorised', '1740.00', '1740.00'],
-        [409, 200, 'sent', '6960.00', undefined],
-      ]).toContainEqual([signing.status, edit.status, status, total, authorisation?.totalAtSigning]);
-    }
+      return [signing.status, edit.status, status, total, authorisation?.totalAtSigning];
+    });
   });
 
   it("another visitor's choices never change what is signed", async () => {
     const provider = await here.signUp();
-    for (const headStart of HEAD_STARTS) {
+    const outcomes = [['authorised'], ['selection_changed', 'authorised']];
+    await expectBothOrders(outcomes, async (race) => {
       const sent = await provider.shared();
       const change = { type: 'selection_changed', lineId: sent.lines[0].id, selected: true, quantity: 9 };
       await race(
-        headStart,
         () => there.visit(sent).sign(),
         () => here.visit(sent).report([change]),
       );
@@ -73,39 +89,34 @@ describe.each([
         total: '1740.00',
         authorisation: { totalAtSigning: '1740.00' },
       });
-    }
+      return (await provider.get(`/proposals/${sent.id}/events`)).items.map(({ type }) => type);
+    });
   });
 
   it('a signing and a cancellation have one winner', async () => {
     const provider = await here.signUp();
-    for (const headStart of HEAD_STARTS) {
+    const outcomes = [
+      [200, 409, 'authorised', true, false],
+      [410, 200, 'cancelled', false, true],
+    ];
+    await expectBothOrders(outcomes, async (race) => {
       const sent = await provider.shared();
       const [signing, cancelling] = await race(
-        headStart,
         () => there.visit(sent).sign(),
         () => provider.send('POST', `/proposals/${sent.id}/cancel`),
       );
       const { status, authorisation, cancelledAt } = await provider.reload(sent);
-      expect([
-        [200, 409, 'authorised', true, false],
-        [410, 200, 'cancelled', false, true],
-      ]).toContainEqual([
-        signing.status,
-        cancelling.status,
-        status,
-        Boolean(authorisation),
-        Boolean(cancelledAt),
-      ]);
-    }
+      return [signing.status, cancelling.status, status, Boolean(authorisation), Boolean(cancelledAt)];
+    });
   });
 
   it("an account's deletion leaves nothing of a signing or any other write that races it", async () => {
-    for (const headStart of HEAD_STARTS) {
+    const outcomes = [200, 410];
+    await expectBothOrders(outcomes, async (race) => {
       const provider = await here.signUp();
       const sent = await provider.shared();
       const phone = there.as(provider);
       const [[signing, ...others], deletion] = await race(
-        headStart,
         () =>
           Promise.all([
             there.visit(sent).sign(),
@@ -116,7 +127,6 @@ describe.each([
         () => provider.send('DELETE', '/account'),
       );
       expect(deletion.status).toBe(204);
-      expect([200, 410]).toContain(signing.status);
       for (const { status } of others) expect([200, 401]).toContain(status);
       for (const table of ['authorisations', 'events', 'proposals', 'sessions', 'ownerTickets'])
         expect(
@@ -126,7 +136,8 @@ describe.each([
             .where('providerId', '=', provider.providerId)
             .execute(),
         ).toEqual([]);
-    }
+      return signing.status;
+    });
   });
 
   it('one write sent many times at once lands once', async () => {

@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-import { negotiate } from '@fastify/accept-negotiator';
 import { publicAuthorisation, publicBrand, publicProposal } from '@sales-proposal/core';
 import { renderProposalPage, renderSignedPage } from '@sales-proposal/page';
 import { contentSecurityPolicy } from '@sales-proposal/page/policy';
@@ -9,16 +7,11 @@ import { loadProposal } from '../proposals/store';
 import { linkPreviewOf } from '../provider/set-logo';
 import { loadProvider } from '../provider/store';
 import type { Link } from './links';
-import { byteLength, ENCODERS, type Encoding } from './page-body';
+import { encodePage, type Encoding, encodingFor, type Page } from './send-page';
 
-const CACHE_BYTES = 24 * 1024 * 1024;
-/** From about 20 lines, Brotli saves enough over gzip to be worth compressing the whole page for. */
-const LONG_PAGE = 85_000;
+const CACHE_BYTES = 32 * 1024 * 1024;
 
-const acceptedEncodings = (header: string) =>
-  (['br', 'gzip'] as const).filter((name) => negotiate(header, [name]));
-
-async function renderPage(context: ProviderContext, proposalId: string, accepted: Encoding[]) {
+async function renderPage(context: ProviderContext, proposalId: string, encoding: Encoding) {
   const provider = await loadProvider(context);
   const proposal = await loadProposal(context, proposalId);
   const { authorisation } = proposal;
@@ -30,24 +23,8 @@ async function renderPage(context: ProviderContext, proposalId: string, accepted
   const html = authorisation
     ? renderSignedPage({ ...common, signed: publicAuthorisation(authorisation) })
     : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
-
-  const encoding = accepted.at(html.length > LONG_PAGE ? 0 : -1) ?? 'identity';
-  const body = ENCODERS[encoding](html);
-  return {
-    ...body,
-    headers: {
-      'content-type': 'text/html; charset=utf-8',
-      'content-length': byteLength(body.pieces),
-      'content-security-policy': contentSecurityPolicy(common.brand),
-      'cache-control': 'private, no-cache',
-      vary: 'accept-encoding',
-      etag: `W/"${hash('sha1', html, 'base64url')}"`,
-      ...(encoding !== 'identity' && { 'content-encoding': encoding }),
-    },
-  };
+  return encodePage(html, contentSecurityPolicy(common.brand), encoding);
 }
-
-export type Page = Awaited<ReturnType<typeof renderPage>>;
 
 /**
  * Keeps pages rendered and compressed. Every request still asks the database whether the link works and whether
@@ -56,18 +33,18 @@ export type Page = Awaited<ReturnType<typeof renderPage>>;
 export function createPageCache(context: Context) {
   const cache = new LRUCache<string, Page & { version: string }>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: (page) => page.ownBytes,
+    sizeCalculation: (page) => page.body.buffer.byteLength,
   });
 
   return async (link: Link, acceptEncoding = ''): Promise<Page> => {
-    const accepted = acceptedEncodings(acceptEncoding);
-    const key = [link.providerId, link.id, ...accepted].join();
+    const encoding = encodingFor(acceptEncoding);
+    const key = [link.providerId, link.id, encoding].join();
     // After a restore the counters repeat, with other contents.
     const version = `${link.feedEpoch} ${link.seq} ${link.brandSeq}`;
     const cached = cache.get(key);
     if (cached?.version === version) return cached;
 
-    const page = await renderPage({ ...context, providerId: link.providerId }, link.id, accepted);
+    const page = await renderPage({ ...context, providerId: link.providerId }, link.id, encoding);
     cache.set(key, { ...page, version });
     return page;
   };

@@ -1,5 +1,9 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { SEEDED } from '@sales-proposal/core/testing';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { line } from '../testing';
 import { serverForFile } from '../testing/use-server';
 
 const server = await serverForFile();
@@ -45,15 +49,27 @@ it.each(['br', 'gzip', 'identity'])('serves the same page as %s', async (encodin
 });
 
 it.each([
-  [10, 'gzip', 30_000],
-  [100, 'br', 40_000],
-])('sends a browser %i lines as %s, within %i bytes', async (length, encoding, budget) => {
-  const lines = Array.from({ length }, (_, index) => line(`Course ${index}`, `${100 + index * 37}`));
-  const { headers } = await server
-    .visit(await provider.shared({ lines }))
-    .page({ 'accept-encoding': 'gzip, deflate, br' });
-  expect(headers.get('content-encoding')).toBe(encoding);
-  expect(Number(headers.get('content-length'))).toBeLessThan(budget);
+  [10, 30_000],
+  [100, 40_000],
+])('sends a browser %i described lines within %i bytes', async (numRuns, budget) => {
+  const words = (count) =>
+    fc.array(fc.lorem({ maxCount: 1 }), { minLength: count, maxLength: count }).map((all) => all.join(' '));
+  const anyLine = fc.record({
+    nameSnapshot: words(3),
+    descriptionSnapshot: words(20),
+    unitPrice: fc.nat(99_999).map(String),
+    quantity: fc.integer({ min: 1, max: 200 }),
+  });
+  const lines = fc.sample(anyLine, { ...SEEDED, numRuns, unbiased: true });
+  const { url } = await provider.shared({ lines, locale: 'es-MX' });
+
+  // fetch would decode the body.
+  const [response] = await once(
+    get(url, { headers: { 'accept-encoding': 'gzip, deflate, br, zstd' } }),
+    'response',
+  );
+  expect(response.headers['content-encoding']).toBe('br');
+  expect((await buffer(response)).length).toBeLessThan(budget);
 });
 
 it('keeps pages and error pages out of indexes and referrers', async () => {
@@ -70,6 +86,9 @@ it('keeps pages and error pages out of indexes and referrers', async () => {
       'content-security-policy': expect.stringContaining("default-src 'none'"),
       'referrer-policy': 'no-referrer',
       'x-robots-tag': 'noindex, nofollow',
+      'x-content-type-options': 'nosniff',
+      'strict-transport-security': 'max-age=31536000',
     });
+    expect([...headers].join()).not.toMatch(/upgrade-insecure|powered|fastify|helmet/i);
   }
 });

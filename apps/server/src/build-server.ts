@@ -1,5 +1,6 @@
 import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS, toInstant } from '@sales-proposal/core';
 import Fastify from 'fastify';
@@ -14,7 +15,7 @@ import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
 import { handleBodies } from './http/bodies';
 import { sendError } from './http/errors';
-import { STANDARD_HEADERS } from './http/headers';
+import { setStandardHeaders } from './http/headers';
 import { logger } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
@@ -68,7 +69,7 @@ export async function buildServer({
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: (error, request, reply) =>
-      void sendError(error, request, reply.headers(STANDARD_HEADERS)),
+      setStandardHeaders(request, reply, () => void sendError(error, request, reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
   // Remembered, since a server that is stopping no longer has an address.
@@ -88,10 +89,8 @@ export async function buildServer({
   handleBodies(server);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(new Refusal(404, 'not_found'), request, reply));
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(STANDARD_HEADERS);
-    done();
-  });
+  server.addHook('onRequest', setStandardHeaders);
+  await server.register(cookie);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   if (settings.rateLimit) await server.register(rateLimit, { global: false });
   await publishOpenApi(server);

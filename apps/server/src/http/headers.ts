@@ -1,11 +1,16 @@
-/** Sent with every reply, unless its route says otherwise. Each page adds a content policy of its own. */
-export const STANDARD_HEADERS = {
-  'cache-control': 'no-store',
-  'cross-origin-opener-policy': 'same-origin',
-  'cross-origin-resource-policy': 'same-origin',
-  'referrer-policy': 'no-referrer',
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
-  'x-frame-options': 'SAMEORIGIN',
-  'x-robots-tag': 'noindex, nofollow',
-};
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
+
+// Not as a Fastify plugin, whose hooks would miss the reply to an address that cannot be decoded.
+const setSecurityHeaders = helmet({
+  // Each page sends a policy of its own. The default one would stop its script on a plain-http address.
+  contentSecurityPolicy: false,
+  // Other sites under the provider's domain are not ours to decide for.
+  strictTransportSecurity: { includeSubDomains: false },
+});
+
+/** Sent with every reply, unless its route says otherwise. */
+export function setStandardHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void) {
+  reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });
+  setSecurityHeaders(request.raw, reply.raw, done);
+}

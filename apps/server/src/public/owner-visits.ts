@@ -1,5 +1,5 @@
 import { later } from '@sales-proposal/core';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { bearerToken, providerOfSession } from '../accounts/sessions';
 import type { Context, ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
@@ -11,8 +11,8 @@ const TICKET_MS = 60_000;
 const COOKIE_SECONDS = 34_560_000;
 
 /** Marks a browser as one provider's own. It grants nothing, and cannot be made for another provider. */
-const ownerCookie = ({ secret }: Context, providerId: string) =>
-  `o${keyedHash(secret, `owner ${providerId}`).slice(0, 24)}=1`;
+const ownerCookieName = ({ secret }: Context, providerId: string) =>
+  `o${keyedHash(secret, `owner ${providerId}`).slice(0, 24)}`;
 
 export async function issueOwnerLink(context: ProviderContext, proposalId: string) {
   const { db, providerId, now, publicUrl } = context;
@@ -27,7 +27,8 @@ export async function issueOwnerLink(context: ProviderContext, proposalId: strin
   return { url: `${publicUrl()}/o/${ticket}` };
 }
 
-export async function redeemOwnerTicket(context: Context, ticket: string) {
+/** Spends a ticket, marks the browser that brought it, and gives the path of the proposal's page. */
+export async function redeemOwnerTicket(context: Context, reply: FastifyReply, ticket: string) {
   const redeemed = await context.db
     .deleteFrom('ownerTickets')
     .where('tokenHash', '=', hashToken(ticket))
@@ -36,14 +37,17 @@ export async function redeemOwnerTicket(context: Context, ticket: string) {
     .executeTakeFirst();
   if (!redeemed) return undefined;
 
-  const secure = context.publicUrl().startsWith('https:') ? '; Secure' : '';
-  return {
-    path: `/p/${redeemed.publicToken}`,
-    cookie: `${ownerCookie(context, redeemed.providerId)}; Path=/p; Max-Age=${COOKIE_SECONDS}; HttpOnly; SameSite=Lax${secure}`,
-  };
+  reply.setCookie(ownerCookieName(context, redeemed.providerId), '1', {
+    path: '/p',
+    maxAge: COOKIE_SECONDS,
+    httpOnly: true,
+    sameSite: 'lax',
+    secure: context.publicUrl().startsWith('https:'),
+  });
+  return `/p/${redeemed.publicToken}`;
 }
 
 export async function isOwnerVisit(context: Context, request: FastifyRequest, providerId: string) {
-  if (request.headers.cookie?.includes(ownerCookie(context, providerId))) return true;
+  if (request.cookies[ownerCookieName(context, providerId)]) return true;
   return (await providerOfSession(context, bearerToken(request))) === providerId;
 }

@@ -95,10 +95,8 @@ export const publicRoutes: Routes = (server, context) => {
       schema: { summary: "Mark this browser as the provider's own, and go to the page", params },
     },
     async (request, reply) => {
-      const visit = await redeemOwnerTicket(context, request.params.token);
-      return visit
-        ? reply.header('set-cookie', visit.cookie).redirect(visit.path, 303)
-        : sendNotice(reply, 410);
+      const path = await redeemOwnerTicket(context, reply, request.params.token);
+      return path ? reply.redirect(path, 303) : sendNotice(reply, 410);
     },
   );
 

@@ -36,6 +36,10 @@ test.describe('on first run', () => {
     await expect(app.field('Default terms')).toBeHidden();
 
     await app.fill({ 'Business name': 'Fiestas Lulú 🎉' });
+    await app.giveFile('Add logo', 'logo.png', 'image/png', await twoColourLogo());
+    await app.tap("Your logo's two main colours");
+    await app.reopen();
+    await expect(app.button('Remove logo')).toBeVisible();
     await expect(preview(app)).toContainText('Fiestas Lulú 🎉');
     await app.tap('Save and add services');
     await app.sees('Add your first service');
@@ -65,6 +69,10 @@ test('colours come from hex, a pair, the picker or the logo, and the preview fol
 
   await app.tap('Pink and indigo');
   await expect(name).toHaveCSS('color', 'rgb(255, 255, 255)');
+  await app.tap('Pick the primary colour');
+  await app.sheet().getByLabel('Hue').click();
+  await app.tap('Close');
+  await expect(app.field('Primary')).toHaveValue('#C2186B');
   await app.tap('Pick the primary colour');
   await app.sheet().getByLabel('Hue').click();
   await app.tap('Done');

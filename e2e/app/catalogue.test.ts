@@ -152,3 +152,42 @@ test('starter services come without prices, and are added with those that the pr
     { unitPrice: '800.00', unitLabel: 'per hour' },
   ]);
 });
+
+test('a double tap restores one service, and a second of the same name is warned of', async ({
+  app,
+  provider,
+}) => {
+  for (const name of ['Arch', 'Bar', 'Cake'])
+    await provider.post('/services', { name, unitPrice: '1', archived: true });
+  await openCatalogue(app, provider, []);
+  await app.tap(app.radio('Archived 3'));
+  await app.button('Restore Arch').click({ trial: true });
+  // Time stands still, so the second tap is within the double tap however slow the machine is.
+  await app.page.clock.install();
+  const { x, y } = await app.button('Restore Arch').boundingBox();
+  await app.page.clock.pauseAt(Date.now() + 60_000);
+  await app.page.mouse.click(x + 20, y + 20);
+  await expect(app.radio('Archived 2')).toBeVisible();
+  await app.page.mouse.click(x + 20, y + 20);
+  await app.page.clock.resume();
+
+  await app.tap('Add service');
+  await app.fill({ Name: 'árch ' });
+  await app.sees('You already have a service called “Arch”.');
+  await app.fill({ Name: 'bar' });
+  await app.sees(/^You have an archived service called “Bar”/);
+  await onServer(provider, '/services').toMatchObject([false, true, true].map((archived) => ({ archived })));
+});
+
+test('after a switch to a currency without cents, editing a description leaves the price', async ({
+  app,
+  provider,
+}) => {
+  await stock(provider, [{ name: 'Taquiza', unitPrice: '349.50' }]);
+  await provider.put('/provider', { currency: 'CLP' });
+  await openCatalogue(app, provider, []);
+  await app.tap(/^Taquiza/);
+  await app.fill({ Description: 'Cinco guisos' });
+  await app.tap('Save');
+  await onServer(provider, '/services').toMatchObject([{ description: 'Cinco guisos', unitPrice: '349.50' }]);
+});

@@ -78,7 +78,7 @@ test('cards, statuses, periods and search filter the list, which exports as it i
   expect(heading).toMatch(/^Title,Client,Company,/);
   expect(exported).toEqual([
     expect.stringMatching(
-      /^"'=SUM\(A1\)",Hacienda Norte,Galería Poniente,,\u2060\+524421234567,Draft,MXN,1500.00,0.00,240.00,1740.00,,2026-02-16,2026-02-01/,
+      /^"'=SUM\(A1\)",Hacienda Norte,Galería Poniente,,"'\+524421234567",Draft,MXN,1500.00,0.00,240.00,1740.00,,2026-02-16,2026-02-01/,
     ),
   ]);
 });
@@ -184,4 +184,35 @@ test('a first sync of many proposals shows progress, and the floating button nev
     const last = await app.button(/^The oldest/).boundingBox();
     expect(last.y + last.height).toBeLessThan((await app.button('New proposal').boundingBox()).y);
   }).toPass({ intervals: [50] });
+});
+
+test('no reminder is written for a proposal that was signed a moment ago', async ({
+  app,
+  provider,
+  server,
+  context,
+}) => {
+  const sent = await provider.shared();
+  server.clock.advanceDays(4);
+  await app.openAs(provider);
+  await expect(app.button('Remind Hacienda Norte')).toBeVisible();
+  await context.route('**/changes?*', (route) => route.abort());
+  await app.sees(/^Offline/);
+  await server.visit(sent).sign();
+  await app.tap('Remind Hacienda Norte');
+  await app.sees('Hacienda Norte has already signed, so no reminder is needed');
+  expect(await app.clipboard()).not.toContain(sent.url);
+});
+
+test('new search results start at the top', async ({ app, provider, page }) => {
+  await Promise.all(Array.from({ length: 40 }, () => provider.draft()));
+  await app.openAs(provider);
+  await app.tap('Search');
+  await page.mouse.move(100, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(app.button('Export as CSV')).not.toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await app.fill({ 'Client, company or title': 'garden' });
+  await expect(app.button('Export as CSV')).toBeInViewport();
 });

@@ -225,3 +225,22 @@ test('an expired draft offers Renew, which replaces it', async ({ app, provider,
     { status: 'draft', total: draft.total, id: expect.not.stringMatching(draft.id) },
   ]);
 });
+
+test('activity that fails to load says so, and a late signature has its own date', async ({
+  app,
+  provider,
+  server,
+  context,
+}) => {
+  server.clock.jumpTo('2026-01-07T12:00:00-06:00');
+  const visitor = server.visit(await provider.shared());
+  await visitor.open();
+  server.clock.advanceDays(4);
+  await visitor.sign();
+  await context.route('**/events?*', (route) => route.fulfill({ status: 500 }));
+  await app.openAs(provider);
+  await app.tap(/^Garden wedding/);
+  await app.sees("The client's activity could not be loaded.");
+  await context.unrouteAll();
+  await expect(app.text('Signed and authorised').locator('../..')).toContainText(/^Jan 11, 2026.*12:0\d/);
+});

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { dayOf, type Period, periodSpan, type Proposal } from '@sales-proposal/core';
+import { dayOf, type Period, periodSpan } from '@sales-proposal/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { Sql } from '@/lib/database/database';
 import { readLatestEvents } from '@/lib/database/events';
 import {
@@ -15,10 +14,8 @@ import { readFollowUps } from '@/lib/database/follow-ups';
 import { hasProposals, latestPerClient, readListed } from '@/lib/database/proposal-list';
 import { readQueue } from '@/lib/database/queue';
 import { findProposals } from '@/lib/proposals/moves';
-import { pullEvents } from '@/lib/sync/pull-events';
 import { currentProvider, workspace } from '@/stores/account';
 import { filteredProposals, type ProposalFilter } from '@/stores/dashboard';
-import { useSync } from '@/stores/sync';
 
 const RECENT_CLIENTS = 4;
 const QUEUE_SHOWN = 50;
@@ -88,15 +85,9 @@ export const useProposal = (id: string) =>
     useIsFocused(),
   );
 
-/** A proposal's latest events, newest first. Missing ones are fetched whenever a sync shows that the server answers. */
-export function useEvents({ id, eventCount }: Proposal, limit: number) {
-  const syncedAt = useSync((sync) => sync.syncedAt);
-  useEffect(() => {
-    // Offline, the timeline shows what the phone holds and says that there is more.
-    pullEvents(workspace(), { id, eventCount }).catch(() => {});
-  }, [id, eventCount, syncedAt]);
-  return useLive(['events', id, limit], () => workspace().read((sql) => readLatestEvents(sql, id, limit)));
-}
+/** A proposal's latest events that the phone holds, newest first. */
+export const useEvents = (id: string, limit: number) =>
+  useLive(['events', id, limit], () => workspace().read((sql) => readLatestEvents(sql, id, limit)));
 
 export const useRecentClients = (search: string, exceptId: string) =>
   useLive(['clients', search, exceptId], async () =>

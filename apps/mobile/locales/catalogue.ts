@@ -60,6 +60,11 @@ export const CATALOGUE_TEXTS = {
     new: ['New service', 'Nuevo servicio'],
     edit: ['Edit service', 'Editar servicio'],
     name: ['Name', 'Nombre'],
+    sameName: ['You already have a service called “{{name}}”.', 'Ya tienes un servicio llamado “{{name}}”.'],
+    sameNameArchived: [
+      'You have an archived service called “{{name}}”, which you can restore.',
+      'Tienes un servicio archivado llamado “{{name}}”, que puedes restaurar.',
+    ],
     price: ['Price', 'Precio'],
     unit: ['Unit', 'Unidad'],
     unitPlaceholder: ['Such as per guest', 'Por ejemplo, por persona'],

@@ -54,6 +54,10 @@ export const PROPOSAL_TEXTS = {
     connectToOpen: ['Connect to open the page', 'Conéctate para abrir la página'],
     preparing: ['Getting the link ready…', 'Preparando el enlace…'],
     cancelling: ['Cancelling…', 'Cancelando…'],
+    alreadySigned: [
+      '{{client}} has already signed, so no reminder is needed',
+      '{{client}} ya firmó, así que no hace falta el recordatorio',
+    ],
     linkCopied: ['Link copied', 'Enlace copiado'],
     messageCopied: ['Message and link copied', 'Mensaje y enlace copiados'],
     notCopied: [
@@ -129,6 +133,7 @@ export const PROPOSAL_TEXTS = {
     cancelled: ['You cancelled the proposal', 'Cancelaste la propuesta'],
     notOpened: ['The client has not opened it yet.', 'El cliente aún no la abre.'],
     connectForMore: ['Connect to see the latest activity.', 'Conéctate para ver la actividad más reciente.'],
+    notLoaded: ["The client's activity could not be loaded.", 'No se pudo cargar la actividad del cliente.'],
     earlier: ['Show earlier activity', 'Ver actividad anterior'],
   },
   columns: {

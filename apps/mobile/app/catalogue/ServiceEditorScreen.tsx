@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, type Service } from '@sales-proposal/core';
+import { fold, LIMITS, type Service } from '@sales-proposal/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { FormField, PriceField } from '@/components/ui/FormField';
 import { FormSwitch } from '@/components/ui/FormSwitch';
 import { TopBar } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { RowsCard } from '@/components/ui/Card';
@@ -20,11 +21,15 @@ import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useStack } from '@/hooks/use-stack';
-import { QUANTITY_RULES, serviceFormSchema, serviceFormValues } from '@/lib/catalogue/service-form';
-import { changedFields } from '@/lib/changed-fields';
+import {
+  QUANTITY_RULES,
+  serviceChanges,
+  serviceFormSchema,
+  serviceFormValues,
+} from '@/lib/catalogue/service-form';
 import { toast } from '@/lib/feedback/toasts';
 import { useProvider } from '@/stores/account';
-import { addServices, duplicateService, findService, updateServices } from '@/stores/catalogue';
+import { addServices, duplicateService, findService, updateServices, useServices } from '@/stores/catalogue';
 
 export function ServiceEditorScreen({ route }: ScreenProps<'ServiceEditor'>) {
   const [added, setAdded] = useState(0);
@@ -42,13 +47,17 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
     resolver: zodResolver(serviceFormSchema(currency)),
     defaultValues: serviceFormValues(service, currency),
   });
-  const [required, quantityRule] = useWatch({ control, name: ['required', 'quantityRule'] });
+  const [name, required, quantityRule] = useWatch({ control, name: ['name', 'required', 'quantityRule'] });
+  // As the form opened, so that a new service is not its own namesake once it is saved.
+  const [others] = useState(useServices().filter((other) => other.id !== id));
+  const namesake = others.find((other) => fold(other.name) === fold(name));
   const leave = useLeaveGuard(formState.isDirty);
 
   const saveThen = (next: () => unknown) =>
     handleSubmit(async (content) => {
       if (!service) await addServices([content]);
-      else if (formState.isDirty) await updateServices([service], () => changedFields(service, content));
+      else if (formState.isDirty)
+        await updateServices([service], () => serviceChanges(service, content, currency));
       toast(t('service.saved'));
       await next();
     });
@@ -113,6 +122,14 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
           autoFocus={!service}
           {...movesOnTo(() => setFocus('unitPrice'))}
         />
+        {namesake && (
+          <Notice
+            kind="warning"
+            message={t(namesake.archived ? 'service.sameNameArchived' : 'service.sameName', {
+              name: namesake.name,
+            })}
+          />
+        )}
         <PriceField
           control={control}
           name="unitPrice"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS } from '@sales-proposal/core';
-import { useState } from 'react';
+import { LIMITS, type Provider } from '@sales-proposal/core';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -19,26 +19,60 @@ import { Segments } from '@/components/ui/Segments';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { brandFormSchema, brandFormValues } from '@/lib/brand/brand-form';
 import { changedFields } from '@/lib/changed-fields';
-import { toast } from '@/lib/feedback/toasts';
+import { attempt, toast } from '@/lib/feedback/toasts';
 import type { Logo } from '@/lib/sync/change';
 import { currentProvider } from '@/stores/account';
-import { saveBrand } from '@/stores/brand';
+import {
+  keepUnfinishedBrand,
+  keepUnfinishedLogo,
+  readUnfinishedBrand,
+  saveBrand,
+  type UnfinishedBrand,
+} from '@/stores/brand';
 import { signOut } from '@/stores/session';
 
 /** In a shorter window a pinned preview would leave the keyboard no room for the fields. */
 const PINS_PREVIEW_FROM = 780;
 
 export function BrandScreen() {
-  const { t } = useTranslation();
   const [before] = useState(currentProvider);
-  const isFirstRun = before.businessName === '';
-  const form = useForm({ resolver: zodResolver(brandFormSchema), defaultValues: brandFormValues(before) });
+  return before.businessName === '' ? <FirstSetup before={before} /> : <BrandEditor before={before} />;
+}
+
+/** The first setup has no saved brand to fall back on, so it is kept as it is typed, and resumed after a restart. */
+function FirstSetup({ before }: { before: Provider }) {
+  const [unfinished, setUnfinished] = useState<UnfinishedBrand>();
+  useEffect(() => void attempt(() => readUnfinishedBrand().then(setUnfinished)), []);
+  return unfinished ? <BrandEditor before={before} unfinished={unfinished} /> : <Screen />;
+}
+
+function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: UnfinishedBrand }) {
+  const { t } = useTranslation();
+  const isFirstRun = unfinished !== undefined;
+  const form = useForm({
+    resolver: zodResolver(brandFormSchema),
+    defaultValues: { ...brandFormValues(before), ...unfinished?.typed },
+  });
   const [logo, setLogo] = useState<Logo | null>(
-    before.logoUrl && before.logoShape ? { uri: before.logoUrl, shape: before.logoShape } : null,
+    unfinished?.logo ??
+      (before.logoUrl && before.logoShape ? { uri: before.logoUrl, shape: before.logoShape } : null),
   );
   const logoChanged = (logo?.uri ?? null) !== before.logoUrl;
   const leave = useLeaveGuard(!isFirstRun && (form.formState.isDirty || logoChanged));
   const pinsPreview = useWindowDimensions().height >= PINS_PREVIEW_FROM;
+
+  useEffect(() => {
+    if (!isFirstRun) return;
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => void attempt(() => keepUnfinishedBrand(values)),
+    });
+  }, [form, isFirstRun]);
+
+  function changeLogo(next: Logo | null) {
+    setLogo(next);
+    if (isFirstRun) void attempt(() => keepUnfinishedLogo(next));
+  }
 
   const save = form.handleSubmit(async (brand) => {
     await saveBrand(changedFields(before, brand), logoChanged ? logo : undefined);
@@ -76,7 +110,7 @@ export function BrandScreen() {
           autoCapitalize="words"
           autoComplete="organization"
         />
-        <LogoCard logo={logo} onChange={setLogo} />
+        <LogoCard logo={logo} onChange={changeLogo} />
         <ColorFields form={form} logo={logo} />
         <MoneyFields form={form} />
         <OptionalFields form={form} startOpen={!isFirstRun} />

@@ -118,13 +118,7 @@ export function CatalogueScreen() {
           <EmptyCatalogue />
         </ScreenScroll>
       ) : (
-        <ServiceList
-          services={shown}
-          view={view}
-          isSearch={search !== ''}
-          selection={selection}
-          onToggle={toggle}
-        />
+        <ServiceList services={shown} view={view} search={search} selection={selection} onToggle={toggle} />
       )}
     </Screen>
   );

@@ -96,6 +96,7 @@ export function DashboardScreen() {
       )}
       <ScreenList
         data={list?.rows}
+        resultsFor={JSON.stringify([period, search])}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
 

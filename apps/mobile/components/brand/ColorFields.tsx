@@ -60,15 +60,19 @@ export function ColorFields({ form, logo }: { form: BrandForm; logo: Logo | null
   const typed = useWatch({ control, name: ROLES });
   const fromLogo = useLogoColors(logo);
   const set = (role: Role, color?: string) =>
-    color && setValue(role, color, { shouldDirty: true, shouldValidate: true });
+    color !== undefined && setValue(role, color, { shouldDirty: true, shouldValidate: true });
   const setPair = (colors: readonly string[]) => ROLES.forEach((role, index) => set(role, colors[index]));
 
-  const openPicker = (role: Role, start: string) =>
-    showSheet({ title: t(`brand.${role}`) }, (close) => (
-      <ColorSheet start={start} onChange={(color) => set(role, color)} onDone={() => close()}>
+  /** The form follows the picker, so that the preview does. Only Done keeps the change. */
+  async function openPicker(role: Role, start: string) {
+    const before = form.getValues(role);
+    const kept = await showSheet<boolean>({ title: t(`brand.${role}`) }, (close) => (
+      <ColorSheet start={start} onChange={(color) => set(role, color)} onDone={() => close(true)}>
         <BrandPreview form={form} logo={logo} />
       </ColorSheet>
     ));
+    if (!kept) set(role, before);
+  }
 
   const askRole = (color: string) =>
     showMenu(

@@ -13,13 +13,13 @@ export type CatalogueView = 'active' | 'archived' | 'reorder';
 interface Props {
   services: Service[];
   view: CatalogueView;
-  isSearch: boolean;
+  search: string;
   /** Null unless the provider is selecting several. */
   selection: ReadonlySet<string> | null;
   onToggle: (service: Service) => void;
 }
 
-export function ServiceList({ services, view, isSearch, selection, onToggle }: Props) {
+export function ServiceList({ services, view, search, selection, onToggle }: Props) {
   const { t } = useTranslation();
   const navigation = useStack();
   const edit = useCallback(({ id }: Service) => navigation.navigate('ServiceEditor', { id }), [navigation]);
@@ -47,10 +47,12 @@ export function ServiceList({ services, view, isSearch, selection, onToggle }: P
     [selection, reordering, count, edit, onToggle],
   );
 
+  const isSearch = search !== '';
   const whyNone = isSearch ? 'noMatch' : view === 'archived' ? 'noneArchived' : 'noneActive';
   return (
     <ScreenList
       data={services}
+      resultsFor={JSON.stringify([view === 'archived', search])}
       renderItem={renderItem}
       ListEmptyComponent={
         <EmptyState

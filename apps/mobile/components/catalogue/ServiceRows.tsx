@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Stack';
 import { SwipeAction } from '@/components/ui/SwipeAction';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
+import { raiseShield, useShield } from '@/lib/feedback/shield';
 import { useProvider } from '@/stores/account';
 import { moveService } from '@/stores/catalogue';
 import { setArchived } from './service-actions';
@@ -50,15 +51,24 @@ export const ActiveRow = memo(function ActiveRow(props: RowProps) {
   );
 });
 
+/** Runs an action after which another row stands under the finger. */
+function shiftingRows(action: () => Promise<unknown>) {
+  raiseShield();
+  return action().finally(raiseShield);
+}
+
+const useShieldedStyle = () => useShield((shield) => shield.raised) && styles.shielded;
+
 export function ArchivedRow(props: RowProps) {
   const { service } = props;
+  const shielded = useShieldedStyle();
   return (
-    <Row gap={0} style={styles.withButtons}>
+    <Row gap={0} style={[styles.withButtons, shielded]}>
       <ServiceRow {...props} />
       <Chip
         label={t('catalogue.restore')}
         aria-label={`${t('catalogue.restore')} ${service.name}`}
-        onPress={() => setArchived([service], false)}
+        onPress={() => shiftingRows(() => setArchived([service], false))}
       />
     </Row>
   );
@@ -73,9 +83,11 @@ export function ReorderRow({
   index: number;
   list: Service[];
 }) {
-  const moveAfter = (position: number) => () => moveService(id, list[position]?.id ?? null);
+  const moveAfter = (position: number) => () =>
+    shiftingRows(() => moveService(id, list[position]?.id ?? null));
+  const shielded = useShieldedStyle();
   return (
-    <Row gap={0} style={[styles.reorder, styles.withButtons]}>
+    <Row gap={0} style={[styles.reorder, styles.withButtons, shielded]}>
       <Text grow variant="strong">
         {name}
       </Text>
@@ -104,5 +116,6 @@ export function ReorderRow({
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GUTTER, minHeight: 60 },
   reorder: { paddingLeft: GUTTER, paddingVertical: 8 },
+  shielded: { pointerEvents: 'none' },
   withButtons: { paddingRight: 10 },
 });

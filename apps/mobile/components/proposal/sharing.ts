@@ -53,6 +53,12 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
   }
 
   const shared = await whileWaiting(t('proposal.preparing'), share(proposal));
+  // The server's reply is newer than the list that offered the reminder.
+  if (shared.authorisedAt && message && message !== 'record') {
+    if (message !== 'first')
+      return toast(t('proposal.alreadySigned', { client: shared.clientName }), { kind: 'info' });
+    message = 'record';
+  }
   // On a phone the question would land on top of the share sheet. In a browser it would use up the tap that allows sharing.
   if (Platform.OS !== 'web') await askToNotify();
   const url = shared.url ?? '';

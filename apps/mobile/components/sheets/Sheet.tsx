@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ComponentProps, useCallback, useEffect, useState } from 'react';
+import { type ComponentProps, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { MOTION_MS, RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useUnloadGuard } from '@/hooks/use-unload-guard';
-import { closeRequests, type OpenSheet } from '@/lib/feedback/sheets';
-
-import { confirmDiscard } from './confirm';
+import { markChanges, type OpenSheet } from '@/lib/feedback/sheets';
+import { closeAfterAsking } from './confirm';
 import { UnsavedContext } from './SheetForm';
 import { SheetLayer } from './SheetLayer';
 
@@ -40,24 +39,18 @@ function Surface() {
   return <View style={[StyleSheet.absoluteFill, styles.surface, { backgroundColor: usePalette().card }]} />;
 }
 
-export function Sheet({ id, title, titleIsTyped, tall, content, dismiss }: OpenSheet) {
+export function Sheet(sheet: OpenSheet) {
+  const { id, title, titleIsTyped, tall, content, hasChanges = false, dismiss } = sheet;
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const [hasChanges, setHasChanges] = useState(false);
+  const setHasChanges = useCallback((changed: boolean) => markChanges(id, changed), [id]);
   const backdrop = useCallback<typeof Backdrop>(
     (props) => <Backdrop {...props} pressBehavior={hasChanges ? 'none' : 'close'} />,
     [hasChanges],
   );
 
-  async function close() {
-    if (!hasChanges || (await confirmDiscard())) dismiss();
-  }
-
+  const close = () => closeAfterAsking(sheet);
   useUnloadGuard(hasChanges);
-  useEffect(() => {
-    closeRequests.set(id, () => void close());
-    return () => void closeRequests.delete(id);
-  });
 
   const body = (
     <InSheetContext value>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PillButton } from '@/components/ui/PillButton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showSheet } from '@/lib/feedback/sheets';
+import { type OpenSheet, showSheet, useSheets } from '@/lib/feedback/sheets';
 
 interface Question {
   title: string;
@@ -35,3 +35,15 @@ export const confirmDiscard = () =>
     no: t('common.keepEditing'),
     destructive: true,
   });
+
+export async function closeAfterAsking({ hasChanges, dismiss }: OpenSheet) {
+  if (!hasChanges || (await confirmDiscard())) dismiss();
+}
+
+/** Makes going back close the top sheet instead of the screen under it. */
+export function closeSheetInstead(leaving: { preventDefault: () => void }) {
+  const top = useSheets.getState().stack.at(-1);
+  if (!top) return;
+  leaving.preventDefault();
+  void closeAfterAsking(top);
+}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, use, useLayoutEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,12 +78,20 @@ const byPosition = (_item: unknown, index: number) => String(index);
 /** FlatList takes this prop, though its types leave it out. */
 const REDRAWS_CHANGED_ROWS_ONLY = { strictMode: true };
 
+interface ListProps<Item> extends FlatListProps<Item> {
+  /** The search or filter that the rows answer. When it changes, the list returns to its top. */
+  resultsFor?: string;
+}
+
 /** It is redrawn when the language changes, which spares each row the cost of following the language itself. */
-export function ScreenList<Item>(props: FlatListProps<Item>) {
+export function ScreenList<Item>({ resultsFor, ...props }: ListProps<Item>) {
   const { language } = useTranslation().i18n;
+  const list = useRef<FlatList<Item>>(null);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resultsFor]);
   return (
     <FlatList
       key={language}
+      ref={list}
       {...REDRAWS_CHANGED_ROWS_ONLY}
       keyExtractor={byPosition}
       renderScrollComponent={FormScroll}

@@ -1,5 +1,12 @@
-import { failsWith, type Service, serviceContentSchema } from '@sales-proposal/core';
+import {
+  failsWith,
+  roundAmount,
+  type Service,
+  type ServiceContent,
+  serviceContentSchema,
+} from '@sales-proposal/core';
 import { z } from 'zod';
+import { changedFields } from '@/lib/changed-fields';
 import { priceText, typedPrice, typedWholeNumber } from '@/lib/typed-fields';
 
 export const QUANTITY_RULES = ['any', 'fixed', 'minimum'] as const;
@@ -32,3 +39,7 @@ export const serviceFormValues = (
   quantityRule: service?.quantityFixed ? 'fixed' : service?.minQuantity ? 'minimum' : 'any',
   minQuantity: String(service?.minQuantity ?? ''),
 });
+
+/** What the provider changed. The form shows a price in the currency's digits, and that rounding is no change. */
+export const serviceChanges = (service: Service, content: Partial<ServiceContent>, currency: string) =>
+  changedFields({ ...service, unitPrice: roundAmount(service.unitPrice, currency) }, content);

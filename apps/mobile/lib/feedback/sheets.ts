@@ -12,13 +12,17 @@ export interface OpenSheet {
   /** A tall sheet has a fixed height, and its content scrolls by itself. */
   tall?: boolean;
   content: ReactNode;
+  /** Closing it would lose something. */
+  hasChanges?: boolean;
   dismiss: () => void;
 }
 
 export const useSheets = create<{ stack: OpenSheet[] }>(() => ({ stack: [] }));
 
-/** By sheet: closes it as its Close button would, asking first if that would lose something. */
-export const closeRequests = new Map<number, () => void>();
+export const markChanges = (id: number, hasChanges: boolean) =>
+  useSheets.setState(({ stack }) => ({
+    stack: stack.map((sheet) => (sheet.id === id ? { ...sheet, hasChanges } : sheet)),
+  }));
 
 let opened = 0;
 
@@ -43,11 +47,3 @@ export function showSheet<Result>(
 }
 
 export const dismissSheets = () => useSheets.getState().stack.forEach((sheet) => sheet.dismiss());
-
-/** Makes going back close the top sheet instead of the screen under it. */
-export function closeSheetInstead(leaving: { preventDefault: () => void }) {
-  const top = useSheets.getState().stack.at(-1);
-  if (!top) return;
-  leaving.preventDefault();
-  closeRequests.get(top.id)?.();
-}

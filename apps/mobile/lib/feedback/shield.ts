@@ -6,7 +6,7 @@ export const useShield = create(() => ({ raised: false }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** The pinned buttons of one screen and the next share a place. This keeps a double tap from pressing both. */
+/** Keeps a double tap from also pressing what takes the first button's place: the next screen's, or the next row's. */
 export function raiseShield() {
   useShield.setState({ raised: true });
   clearTimeout(timer);

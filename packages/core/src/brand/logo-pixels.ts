@@ -50,10 +50,10 @@ export function logoColors(rgba: ArrayLike<number>): string[] {
         shade.map((pixel) => pixel[channel]).sort((a, b) => a - b)[shade.length >> 1] ?? 0;
       const color = { r: median('r'), g: median('g'), b: median('b') };
       const chroma = (Math.max(color.r, color.g, color.b) - Math.min(color.r, color.g, color.b)) / 255;
-      // White is nearly always the paper, however much of it there is.
-      const appeal = chroma + (colord(color).brightness() > 0.9 ? 0.0001 : 0.1);
-      return { color, score: shade.length * appeal };
+      return { color, chroma, score: shade.length * (chroma + 0.1) };
     })
+    // White, cream or pale grey is nearly always the paper, and would vanish on the client's page.
+    .filter(({ color, chroma }) => chroma > 0.15 || colord(color).brightness() < 0.85)
     .sort((a, b) => b.score - a.score);
 
   const picked: Rgb[] = [];

@@ -9,6 +9,7 @@ const STYLES = {
   short: { day: 'numeric', month: 'short' },
   month: { month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
   dayAndTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
   dateAndTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
   record: {

@@ -5,7 +5,7 @@ import manifest from '../../package.json' with { type: 'json' };
 
 const root = join(import.meta.dirname, '../..');
 
-/** These hold compiled code, so they are installed beside the bundle. */
+/** These hold compiled code or start threads from their own files, so they are installed beside the bundle. */
 const NATIVE_PACKAGES = Object.keys(manifest.dependencies);
 
 /** Bundled CommonJS packages still ask for Node's own modules with `require`, which an ES module lacks. */
@@ -17,7 +17,7 @@ export async function buildServerBundle(outdir = join(root, 'dist/server')): Pro
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: ['apps/server/src/cli.ts', 'apps/server/src/price-lists/worker.ts'],
+    entryPoints: ['apps/server/src/cli.ts', 'apps/server/src/heavy-work/tasks.ts'],
     outdir,
     bundle: true,
     // Whatever the source loads with import() becomes a chunk that is read only when it is needed.

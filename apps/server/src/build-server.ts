@@ -13,6 +13,7 @@ import type { Context } from './context';
 import { dashboardRoutes } from './dashboard/routes';
 import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
+import { inThisThread, inThreads } from './heavy-work/pool';
 import { handleBodies } from './http/bodies';
 import { sendError } from './http/errors';
 import { setStandardHeaders } from './http/headers';
@@ -46,18 +47,12 @@ export interface ServerOptions {
   settings: Settings;
   /** The app's browser build. Without it, /app is not served. */
   webAppDir?: string;
-  /** The script that reads price lists in a thread of its own. Without it, they are read in this one. */
-  priceListWorker?: string;
+  /** The built `heavy-work/tasks.ts`. Without it, heavy work runs in this thread. */
+  tasksScript?: string;
   clock?: () => number;
 }
 
-export async function buildServer({
-  db,
-  settings,
-  webAppDir,
-  priceListWorker,
-  clock = Date.now,
-}: ServerOptions) {
+export async function buildServer({ db, settings, webAppDir, tasksScript, clock = Date.now }: ServerOptions) {
   const server = Fastify({
     logger,
     schemaController,
@@ -80,7 +75,7 @@ export async function buildServer({
   const context: Context = {
     db,
     settings,
-    priceListWorker,
+    heavyWork: tasksScript ? inThreads(tasksScript) : inThisThread,
     now: () => toInstant(clock()),
     publicUrl: () => settings.publicUrl ?? ownOrigin,
     ...(await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow()),

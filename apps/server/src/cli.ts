@@ -16,7 +16,7 @@ function built(path: string) {
   const file = fileURLToPath(new URL(path, import.meta.url));
   return existsSync(file) ? file : undefined;
 }
-const builtParts = { webAppDir: built('../app'), priceListWorker: built('price-lists/worker.js') };
+const builtParts = { webAppDir: built('../app'), tasksScript: built('heavy-work/tasks.js') };
 
 program
   .name(name)

@@ -1,5 +1,6 @@
 import type { Instant } from '@sales-proposal/core';
 import type { Database } from './database/tables';
+import type { HeavyWork } from './heavy-work/pool';
 import type { Settings } from './settings';
 
 /** All that an operation needs from outside. */
@@ -11,7 +12,7 @@ export interface Context {
   publicUrl: () => string;
   /** Generated with the database. It keys hashes that must not be guessable. */
   secret: string;
-  priceListWorker?: string;
+  heavyWork: HeavyWork;
 }
 
 /** A context that reads and writes one provider's records. */

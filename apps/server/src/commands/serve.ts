@@ -25,7 +25,7 @@ async function stop(server: Server) {
   await server.close();
 }
 
-export async function serve(settings: Settings, parts: Pick<ServerOptions, 'webAppDir' | 'priceListWorker'>) {
+export async function serve(settings: Settings, parts: Pick<ServerOptions, 'webAppDir' | 'tasksScript'>) {
   const { server, context } = await buildServer({ db: await openDatabase(settings), settings, ...parts });
   await server.listen({ port: settings.port, host: settings.host }).catch(async (error: Error) => {
     await server.close();

@@ -9,8 +9,6 @@ import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { fileBody, localeOf, type Routes } from '../http/routes';
 import { loadProvider } from '../provider/store';
-import type { Job } from './job';
-import { inThread } from './thread';
 
 const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_too_many_rows: 413,
@@ -25,11 +23,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_not_workbook: 415,
 };
 
-export const priceListRoutes: Routes = (server, { priceListWorker }) => {
-  const read = priceListWorker
-    ? inThread(priceListWorker)
-    : async (job: Job) => (await import('./job')).runJob(job);
-
+export const priceListRoutes: Routes = (server, { heavyWork }) => {
   server.post(
     '/price-lists/read',
     {
@@ -45,7 +39,12 @@ export const priceListRoutes: Routes = (server, { priceListWorker }) => {
     async (request) => {
       const { currency } = await loadProvider(request.account);
       const locale = localeOf(request);
-      const outcome = await read({ file: request.body, currency, locale, chosen: request.query });
+      const outcome = await heavyWork('readPriceList', {
+        file: request.body,
+        currency,
+        locale,
+        chosen: request.query,
+      });
       if ('rows' in outcome) return outcome;
       const message = describeProblem(outcome.code, locale, outcome.figure);
       throw new Refusal(STATUSES[outcome.code] ?? 400, outcome.code, { body: { message } });

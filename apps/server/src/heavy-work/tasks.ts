@@ -1,0 +1,5 @@
+// The script of the pool's threads. Each export is a task from plain data to plain data, which can pass between
+// threads. A task loads its code on first use, so that neither the server nor a thread holds what it never runs.
+import type { Job } from '../price-lists/job';
+
+export const readPriceList = async (job: Job) => (await import('../price-lists/job')).runJob(job);

@@ -17,6 +17,10 @@ test('a refused quantity or percentage leaves nothing of itself behind', async (
     await expect(app.button('Review $1,740.00')).toBeVisible();
   }
   await app.tap(/^Review /);
+  await expect(app.field('Quantity of Menu')).toHaveValue('12000');
+  await expect(app.field('Quantity of Menu')).toBeFocused();
+  await app.fill({ 'Quantity of Menu': '1' });
+  await app.tap(/^Review /);
   await app.choose('Deposit', '50%');
   await app.choose('Discount', 'Other');
   await app.field('Discount as a percentage').pressSequentially('1000', { delay: 30 });
@@ -24,6 +28,34 @@ test('a refused quantity or percentage leaves nothing of itself behind', async (
   await app.tap('Close');
   await expect(app.button(/^Garden wedding.*\$1,740\.00 Draft$/)).toBeVisible();
   await onServer(provider, '/proposals').toMatchObject([{ depositRate: '0.5', discountRate: null }]);
+});
+
+test('a mistyped rate keeps the chosen one, outlasts a restart and blocks finishing', async ({
+  app,
+  provider,
+  page,
+}) => {
+  const discount = app.field('Discount as a percentage');
+  await app.tap(/^Review /);
+  await app.choose('Discount', '15%');
+  await app.choose('Discount', 'Other');
+  await discount.clear();
+  await page.keyboard.type('10..5', { delay: 30 });
+  await app.sees('Not saved');
+  await onServer(provider, '/proposals').toMatchObject([{ discountRate: '0.15' }]);
+
+  await app.reopen();
+  await app.tap(/^Garden wedding/);
+  await app.tap('Finish $1,479.00');
+  await expect(discount).toBeFocused();
+  await expect(discount).toHaveValue('10..5');
+  await app.expectError('Discount as a percentage', 'Enter a percentage from 0 to 100');
+  await discount.fill('10,50');
+  await expect(discount).toHaveValue('10,50');
+  await discount.blur();
+  await expect(discount).toHaveValue('10.5');
+  await app.tap(/^Finish/);
+  await onServer(provider, '/proposals').toMatchObject([{ discountRate: '0.105' }]);
 });
 
 test('a double tap on Finish does not also share', async ({ app, page }) => {

@@ -1,5 +1,5 @@
 import { tick, total } from '../page/client';
-import { CATERING, expect, onServer, stock, test } from '../support/app';
+import { CATERING, expect, line, onServer, stock, test } from '../support/app';
 
 test.beforeEach(({ provider }) =>
   stock(provider, [
@@ -36,6 +36,102 @@ test('killed at any step, the app reopens the draft there with what was typed', 
   await app.field('Notes · your client sees these').pressSequentially('Set-up from 14:');
   await killAndResume();
   await expect(app.field('Notes · your client sees these')).toHaveValue('Set-up from 14:');
+});
+
+test('killed in a sheet, the app reopens that sheet with what was typed', async ({ app, provider, page }) => {
+  const { id } = await provider.draft();
+  async function killAndResume() {
+    await expect(page.getByText('Saved', { exact: true })).toBeAttached();
+    await app.reopen();
+    await app.tap(/^Garden wedding/);
+  }
+  await app.openAs(provider);
+  await app.tap(/^Garden wedding/);
+  await app.tap('Step 3: Services');
+  await app.tap('Add a one-off line');
+  await app.fill({ Name: 'Ice sculpture', Price: '32..0', Description: 'A swan, two me' });
+  await app.expectError('Price', /^The points and commas are unclear/);
+  await killAndResume();
+  await expect(app.field('Description')).toHaveValue('A swan, two me');
+  await expect(app.field('Price')).toHaveValue('32..0');
+  await app.fill({ Price: '3200' });
+  await app.tap('Save line');
+
+  await app.fromMenu(/^How Ice sculpture is offered/, 'New choose-one group');
+  await app.fill({ 'Group name': 'Centrepiece' });
+  await killAndResume();
+  await expect(app.field('Group name')).toHaveValue('Centrepiece');
+  await app.tap('Create group');
+  await onServer(provider, `/proposals/${id}`).toMatchObject({
+    lines: [{}, {}, { nameSnapshot: 'Ice sculpture', unitPrice: '3200.00', groupName: 'Centrepiece' }],
+  });
+});
+
+test('Review warns of a past event, and a draft deleted elsewhere says so and can be kept', async ({
+  app,
+  provider,
+}) => {
+  const { id } = await provider.draft({ eventDate: '2020-03-20' });
+  await app.openAs(provider);
+  await app.tap(/^Garden wedding/);
+  await app.tap('Step 4: Review');
+  await app.sees('The event date has already passed.');
+  await app.sees('Saved');
+
+  await provider.delete(`/proposals/${id}`);
+  await app.sees('This was deleted on another device');
+  await app.sees('Not saved');
+  await app.tap('Keep as a new draft');
+  await app.sees('Saved');
+  await onServer(provider, '/proposals').toMatchObject([{ title: 'Garden wedding', total: '1740.00' }]);
+});
+
+test('an unfinished edit to a signed proposal offers a new draft, not Resume', async ({
+  app,
+  provider,
+  server,
+}) => {
+  const sent = await provider.shared();
+  await app.openAs(provider);
+  await app.tap(/^Garden wedding/);
+  await app.tap('Edit');
+  await app.fill({ 'Client name': 'Hacienda Sur' });
+  await app.tap('Back');
+  await server.visit(sent).sign();
+  await app.sees(/^This proposal can no longer be changed/);
+  await expect(app.button('Resume')).toBeHidden();
+  await app.tap('Keep as a new draft');
+  await expect(app.field('Client name')).toHaveValue('Hacienda Sur');
+});
+
+test("closing the question about today's prices copies nothing, and an override is not asked about", async ({
+  app,
+  provider,
+}) => {
+  const service = await provider.post('/services', { name: 'Band', unitPrice: '1200' });
+  const band = (price, fields) => line('Band', price, { serviceId: service.id, ...fields });
+  await provider.shared({
+    discountRate: '0.1',
+    lines: [band('1000'), band('900', { priceOverridden: true })],
+  });
+  await app.openAs(provider);
+  await app.fromMenu('Actions for Garden wedding', 'Duplicate');
+  await expect(app.text(/→ \$1,200\.00$/)).toHaveText(['$1,000.00 → $1,200.00']);
+  await app.tap('Close');
+
+  await app.tap('New proposal');
+  await app.tap(app.button('Hacienda Norte'));
+  await expect(app.field('Client name')).toHaveValue('Hacienda Norte');
+  await app.tap('Describe the project');
+  await app.fill({ Title: 'Anniversary' });
+  await app.tap('Choose services');
+  await app.tap('Start from an earlier proposal');
+  await app.tap(/^Garden wedding/);
+  await app.tap("Use today's prices");
+  await onServer(provider, '/proposals').toMatchObject([
+    { title: 'Anniversary', discountRate: '0.1', lines: [{ unitPrice: '1200.00' }, { unitPrice: '900.00' }] },
+    { status: 'sent' },
+  ]);
 });
 
 test('errors stand beside their fields and take the focus, and going back keeps values', async ({
@@ -112,10 +208,12 @@ test("a line inherits its service's rules, and takes its own price, description 
   await app.openAs(provider);
   await app.startProposal();
   await app.tickServices('Waiters', 'Three-course menu');
-  await app.tap('One fewer: Waiters');
+  await expect(app.button('One fewer: Waiters')).toBeDisabled();
+  await app.fill({ 'Quantity of Waiters': '3' });
   await app.tap(/^Review /);
-  await app.sees('Waiters: The quantity is outside the allowed range');
-  await app.tap('One more: Waiters');
+  await app.sees(/^Waiters: This line allows 4 to 9999/);
+  await expect(app.field('Quantity of Waiters')).toHaveValue('3');
+  await app.fill({ 'Quantity of Waiters': '4' });
 
   await app.tap(/^Price of Three-course menu/);
   await app.flip('The client may change the quantity');

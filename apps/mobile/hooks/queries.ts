@@ -11,13 +11,15 @@ import {
   readTally,
 } from '@/lib/database/figures';
 import { readFollowUps } from '@/lib/database/follow-ups';
-import { hasProposals, latestPerClient, readListed } from '@/lib/database/proposal-list';
+import { hasProposals, latestPerClient, readListed, someProposalsIn } from '@/lib/database/proposal-list';
 import { readQueue } from '@/lib/database/queue';
-import { findProposals } from '@/lib/proposals/moves';
+import { findProposals, withoutEmptyDrafts } from '@/lib/proposals/moves';
 import { currentProvider, workspace } from '@/stores/account';
 import { filteredProposals, type ProposalFilter } from '@/stores/dashboard';
+import type { Wizard } from '@/stores/wizard';
 
 const RECENT_CLIENTS = 4;
+const EARLIER_SHOWN = 40;
 const QUEUE_SHOWN = 50;
 
 /** A read of the phone's database that follows every write. The last result stays on screen while the next is read. */
@@ -96,6 +98,24 @@ export const useRecentClients = (search: string, exceptId: string) =>
       await workspace().read((sql) => latestPerClient(sql, search, exceptId, RECENT_CLIENTS)),
     ),
   );
+
+/** The proposals that a new one can start from. Prices are never carried from one currency to another. */
+export const useEarlierProposals = (search: string, currency: string) =>
+  useLive(['earlier', search, currency], async () =>
+    withoutEmptyDrafts(
+      workspace(),
+      await filteredProposals({ period: 'all', status: null, search, currency }, EARLIER_SHOWN),
+    ),
+  );
+
+export const useHasEarlierProposal = (currency: string, exceptId: string) =>
+  useLive(['hasEarlier', currency, exceptId], async () => {
+    const some = await workspace().read((sql) => someProposalsIn(sql, currency, EARLIER_SHOWN));
+    const others = some.filter(({ id }) => id !== exceptId);
+    return others.some(({ sentAt }) => sentAt) || (await withoutEmptyDrafts(workspace(), others)).length > 0;
+  });
+
+export const useEditObstacle = ({ id, obstacle }: Wizard) => useLive(['obstacle', id], obstacle);
 
 export const useQueue = () =>
   useLive(['queue'], () => workspace().read((sql) => readQueue(sql, QUEUE_SHOWN)));

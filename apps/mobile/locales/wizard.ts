@@ -18,6 +18,10 @@ export const WIZARD_TEXTS = {
       'Your client sees these changes only when you finish.',
       'Tu cliente verá estos cambios solo cuando termines.',
     ],
+    tooLate: [
+      'This proposal can no longer be changed, so your unfinished edit cannot reach it.',
+      'Esta propuesta ya no se puede cambiar, así que tu edición sin terminar no se le aplicará.',
+    ],
     clientName: ['Client name', 'Nombre del cliente'],
     recentClients: ['Recent clients', 'Clientes recientes'],
     titlePlaceholder: ['Such as Garden wedding', 'Por ejemplo, Boda en jardín'],

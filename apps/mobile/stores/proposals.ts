@@ -11,14 +11,14 @@ import { t } from 'i18next';
 import { needingConnection } from '@/lib/describe-error';
 import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { openInBrowser } from '@/lib/platform/host';
-import { discardUnfinishedEdit } from '@/lib/proposals/editing';
+import { discardUnfinishedEdit, keepUnfinishedEditAsDraft } from '@/lib/proposals/editing';
 import * as moves from '@/lib/proposals/moves';
 import { currentProvider, workspace } from './account';
 
 export const findProposal = async (id: string) => (await moves.findProposals(workspace(), [id]))[0];
 
 /** The first thing that a draft lacks for sharing, if any. */
-export const firstLack = (proposal: Proposal) =>
+export const firstSharingProblem = (proposal: Proposal) =>
   proposal.sentAt ? undefined : Object.values(sharingProblems(proposal, workspace().now()))[0];
 
 export const share = ({ id }: Proposal) =>
@@ -62,6 +62,8 @@ export async function deleteDraft(draft: Proposal, onHidden: () => void) {
 }
 
 export const discardEdit = ({ id }: Proposal) => discardUnfinishedEdit(workspace(), id);
+
+export const keepEditAsDraft = ({ id }: Proposal) => keepUnfinishedEditAsDraft(workspace(), id);
 
 /** The proposal that this one duplicates, if the same client could still sign it. */
 export async function stillOpenOriginal({ duplicateOf, clientName }: Proposal) {

@@ -4,8 +4,6 @@ import {
   computeTotals,
   exceedsTotalLimit,
   LIMITS,
-  type LineContent,
-  parsePercent,
   type ProposalContent,
   withInitialChoices,
 } from '@sales-proposal/core';
@@ -17,9 +15,11 @@ import { buzz } from '@/lib/feedback/haptics';
 import { raiseShield } from '@/lib/feedback/shield';
 import { toast } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
+import { type Client, knownClient } from '@/lib/proposals/clients';
 import { beginEditing, type Editing } from '@/lib/proposals/editing';
-import { findProblems, type RateField, stepOf, STEPS } from '@/lib/proposals/wizard-steps';
-import { percentText } from '@/lib/typed-fields';
+import { editOffer, type OfferAction } from '@/lib/proposals/offer-actions';
+import { type Mistyped, type SheetText, typingAfter, withMistyped } from '@/lib/proposals/typing';
+import { findProblems, stepOf, STEPS } from '@/lib/proposals/wizard-steps';
 import { currentProvider, workspace } from './account';
 
 /** The content with what the client would first find chosen, and its totals. */
@@ -28,15 +28,13 @@ function figuresOf(content: ProposalContent) {
   return { content, chosen, totals: computeTotals(chosen, content) };
 }
 
-const initialState = ({ content, step }: Editing) => ({
+const initialState = ({ content, step, typing, isSent }: Editing) => ({
   ...figuresOf(content),
   step,
+  typing,
+  isSent,
   saving: 'untouched' as 'untouched' | 'saving' | 'saved' | 'failed',
-  typedRates: {
-    discountRate: percentText(content.discountRate),
-    depositRate: percentText(content.depositRate),
-    taxRate: percentText(content.taxRate),
-  },
+  /** By path, the problems that have stopped the provider and are not yet mended. */
   problems: {} as Record<string, string>,
   /** A new object each time a field should take the focus. */
   focus: null as { field: string } | null,
@@ -49,11 +47,19 @@ function createWizard(id: string, editing: Editing) {
   const { getState, setState } = store;
   const turn = new Mutex();
   let unsaved = false;
+  let untypedClient: Client = editing.content;
 
-  /** Saves at once. Keystrokes that arrive during a save are taken together by the next. */
-  function save() {
+  const currentProblems = () =>
+    Object.entries(findProblems(getState().content, getState().typing, workspace().now()));
+
+  /** Changes the state and saves it at once. Keystrokes that arrive during a save are taken together by the next. */
+  function save(changes: Partial<WizardState>) {
     unsaved = true;
-    setState({ saving: 'saving' });
+    setState({ ...changes, saving: 'saving' });
+    const shown = getState().problems;
+    if (Object.keys(shown).length > 0)
+      setState({ problems: Object.fromEntries(currentProblems().filter(([field]) => field in shown)) });
+
     void turn.runExclusive(async () => {
       if (!unsaved) return;
       unsaved = false;
@@ -67,26 +73,21 @@ function createWizard(id: string, editing: Editing) {
     });
   }
 
-  const currentProblems = () =>
-    Object.entries(findProblems(getState().content, getState().typedRates, workspace().now()));
+  /** Makes an edit, or gives the reason why no proposal may hold its result. */
+  function attempt(action: OfferAction) {
+    const { content, typing } = getState();
+    const next = figuresOf(editOffer(content, action));
+    if (next.content.lines.length > LIMITS.lines) return problemText('too_many_lines');
+    if (exceedsTotalLimit(next.totals)) return problemText('total_too_large');
+    save({ ...next, typing: typingAfter(typing, content, next.content) });
+    return undefined;
+  }
 
-  /** Says whether the change was taken. One that no proposal may hold is refused with a message. */
-  function update(changes: Partial<ProposalContent>) {
-    const next = figuresOf({ ...getState().content, ...changes });
-    const refusal =
-      next.content.lines.length > LIMITS.lines
-        ? 'too_many_lines'
-        : exceedsTotalLimit(next.totals) && 'total_too_large';
-    if (refusal) {
-      toast(problemText(refusal), { kind: 'error' });
-      return false;
-    }
-    setState(next);
-    const shown = getState().problems;
-    if (Object.keys(shown).length > 0)
-      setState({ problems: Object.fromEntries(currentProblems().filter(([field]) => field in shown)) });
-    save();
-    return true;
+  /** Says whether the edit was made. If not, it tells the provider why. */
+  function dispatch(action: OfferAction) {
+    const refusal = attempt(action);
+    if (refusal) toast(refusal, { kind: 'error' });
+    return !refusal;
   }
 
   /** Stops at the first step before `target` that has a problem, and shows it. Says whether the way was clear. */
@@ -106,38 +107,48 @@ function createWizard(id: string, editing: Editing) {
     return false;
   }
 
+  /** Does nothing if the way has cleared meanwhile, so that a double tap makes one draft. */
+  const keepAsNewDraft = () =>
+    turn.runExclusive(async () => {
+      if (!(await editing.obstacle())) return;
+      await editing.moveToNewDraft(getState());
+      save({ isSent: false });
+    });
+
   return {
     id,
     store,
-    isSent: editing.isSent,
-    update,
-    updateLines: (change: (lines: LineContent[]) => LineContent[]) =>
-      update({ lines: change(getState().content.lines) }),
+    attempt,
+    dispatch,
+    obstacle: editing.obstacle,
+    keepAsNewDraft,
 
-    typeRate: (field: RateField, text: string) => {
-      const parsed = parsePercent(text);
-      // On the way to a refused "500", "50" was valid. That must not stay saved.
-      if (!update({ [field]: parsed.problem ? editing.content[field] : parsed.rate })) return;
-      const {
-        typedRates,
-        problems: { [field]: _mended, ...problems },
-      } = getState();
-      setState({
-        typedRates: { ...typedRates, [field]: text },
-        problems: parsed.problem ? { ...problems, [field]: problemText(parsed.problem) } : problems,
-      });
+    keepMistyped: (path: string, entry: Mistyped | null) =>
+      save({ typing: withMistyped(getState().typing, path, entry) }),
+
+    keepSheetText: (sheet: SheetText | null) => {
+      const { typing } = getState();
+      if (sheet !== typing.sheet) save({ typing: { ...typing, sheet } });
+    },
+
+    pickClientOf: async (proposal: Client & { id: string }) => {
+      const client = await knownClient(workspace(), proposal, id);
+      dispatch({ type: 'pickClient', client, untyped: untypedClient });
+      untypedClient = client;
     },
 
     goTo: (step: number) => {
       if (step === getState().step || (step > getState().step && !isClearUpTo(step))) return;
       raiseShield();
-      setState({ step, focus: null });
-      save();
+      save({ step, focus: null });
     },
 
     /** Gives the proposal's id, or null if something must be fixed first. */
-    finish: async () =>
-      isClearUpTo(STEPS.length) ? turn.runExclusive(() => editing.save(getState(), { finish: true })) : null,
+    finish: async () => {
+      if (!isClearUpTo(STEPS.length)) return null;
+      if ((await editing.obstacle()) === 'deleted') await keepAsNewDraft();
+      return turn.runExclusive(() => editing.save(getState(), { finish: true }));
+    },
   };
 }
 

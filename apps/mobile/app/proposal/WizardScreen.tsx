@@ -6,6 +6,7 @@ import { TopBar } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ClientStep } from '@/components/wizard/ClientStep';
+import { reopenSheet } from '@/components/wizard/line-actions';
 import { NextButton } from '@/components/wizard/NextButton';
 import { ProjectStep } from '@/components/wizard/ProjectStep';
 import { ReviewStep } from '@/components/wizard/ReviewStep';
@@ -25,7 +26,9 @@ const SHOWS_PROGRESS_FROM = 460;
 function Steps() {
   const { t } = useTranslation();
   const navigation = useStack();
-  const { goTo } = useWizard();
+  const wizard = useWizard();
+  const { goTo } = wizard;
+  useEffect(() => void reopenSheet(wizard), [wizard]);
   const step = useWizardState((state) => state.step);
   const name = STEPS[step] ?? 'client';
   const Step = STEP_VIEWS[name];

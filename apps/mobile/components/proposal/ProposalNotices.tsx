@@ -1,4 +1,4 @@
-import type { Proposal } from '@sales-proposal/core';
+import { closedReason, type Proposal } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '@/components/sheets/confirm';
 import { ReviewChanges } from '@/components/sync/SyncNotice';
@@ -6,13 +6,33 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { useStack } from '@/hooks/use-stack';
 import type { ListedProposal } from '@/lib/database/proposal-list';
-import { discardEdit } from '@/stores/proposals';
+import { discardEdit, keepEditAsDraft } from '@/stores/proposals';
 import { useSync } from '@/stores/sync';
+
+function UnfinishedEdit({ proposal }: { proposal: Proposal }) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const isClosed = closedReason(proposal) !== null;
+
+  async function carryOn() {
+    const id = isClosed ? await keepEditAsDraft(proposal) : proposal.id;
+    if (id) navigation.navigate('Wizard', { id });
+  }
+
+  return (
+    <Notice kind="warning" icon="edit-2" message={t(isClosed ? 'wizard.tooLate' : 'proposal.unfinishedText')}>
+      <Chip label={t(isClosed ? 'sync.keepAsDraft' : 'proposal.resume')} onPress={carryOn} />
+      <Chip
+        label={t('common.discard')}
+        onPress={async () => (await confirmDiscard()) && discardEdit(proposal)}
+      />
+    </Notice>
+  );
+}
 
 /** Tells where this phone's copy of a proposal differs from what the client would see. */
 export function ProposalNotices({ proposal }: { proposal: Proposal & ListedProposal }) {
   const { t } = useTranslation();
-  const navigation = useStack();
   const cutOff = useSync((sync) => sync.trouble !== null);
   return (
     <>
@@ -27,18 +47,7 @@ export function ProposalNotices({ proposal }: { proposal: Proposal & ListedPropo
       {proposal.status === 'expired' && !proposal.sentAt && (
         <Notice kind="warning" icon="clock" message={t('proposal.draftExpired')} />
       )}
-      {proposal.hasUnfinishedEdit === 1 && (
-        <Notice kind="warning" icon="edit-2" message={t('proposal.unfinishedText')}>
-          <Chip
-            label={t('proposal.resume')}
-            onPress={() => navigation.navigate('Wizard', { id: proposal.id })}
-          />
-          <Chip
-            label={t('common.discard')}
-            onPress={async () => (await confirmDiscard()) && discardEdit(proposal)}
-          />
-        </Notice>
-      )}
+      {proposal.hasUnfinishedEdit === 1 && <UnfinishedEdit proposal={proposal} />}
     </>
   );
 }

@@ -38,8 +38,10 @@ const ACTIONS: Record<ProposalAction, Action> = {
   },
   duplicate: {
     icon: 'copy',
-    run: async (proposal, navigation) =>
-      navigation.navigate('Wizard', { id: await addDraft(await offerTodaysPrices(copyOf(proposal))) }),
+    run: async (proposal, navigation) => {
+      const copy = await offerTodaysPrices(copyOf(proposal));
+      if (copy) navigation.navigate('Wizard', { id: await addDraft(copy) });
+    },
   },
   cancel: {
     icon: 'x-circle',

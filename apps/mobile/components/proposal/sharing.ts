@@ -11,7 +11,7 @@ import { problemText } from '@/lib/i18n';
 import { shareMessage } from '@/lib/platform/share';
 import { currentProvider } from '@/stores/account';
 import { askToNotify } from '@/stores/notifications';
-import { cancel, firstLack, share, stillOpenOriginal } from '@/stores/proposals';
+import { cancel, firstSharingProblem, share, stillOpenOriginal } from '@/stores/proposals';
 import { useSync } from '@/stores/sync';
 
 type Message = 'first' | 'record' | FollowUp['reason'];
@@ -44,9 +44,9 @@ async function offerToCancelOriginal(duplicate: Proposal) {
 
 /** Saves the link on the server, then opens the share sheet with a message, or copies the bare link. */
 export async function handOverLink(proposal: Proposal, navigation: Stack, message: Message | null) {
-  const lack = firstLack(proposal);
-  if (lack && useSync.getState().trouble !== 'offline') {
-    return toast(problemText(lack), {
+  const problem = firstSharingProblem(proposal);
+  if (problem && useSync.getState().trouble !== 'offline') {
+    return toast(problemText(problem), {
       kind: 'error',
       action: { label: t('actions.edit'), onPress: () => navigation.navigate('Wizard', { id: proposal.id }) },
     });

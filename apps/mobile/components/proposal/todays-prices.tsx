@@ -5,8 +5,11 @@ import { LedgerLine } from '@/components/ui/LedgerLine';
 import { changeLine, outdatedPrices } from '@/lib/proposals/lines';
 import { currentProvider, useAccount } from '@/stores/account';
 
-/** Where the catalogue's prices have moved on, asks which to use, and gives the content with the answer applied. */
-export async function offerTodaysPrices(content: ProposalContent): Promise<ProposalContent> {
+/**
+ * Where the catalogue's prices have moved on, asks which to use, and gives the content with the answer applied.
+ * Gives nothing if the question was closed.
+ */
+export async function offerTodaysPrices(content: ProposalContent): Promise<ProposalContent | undefined> {
   const { currency } = content;
   const outdated =
     currency === currentProvider().currency
@@ -27,6 +30,7 @@ export async function offerTodaysPrices(content: ProposalContent): Promise<Propo
       />
     )),
   });
+  if (update === undefined) return undefined;
   if (!update) return content;
   return {
     ...content,

@@ -11,6 +11,9 @@ interface Props {
   /** The percentage as typed. Empty is none. */
   value: string;
   onChange: (value: string) => void;
+  /** Takes a preset, where that differs from typing it. */
+  onChoose?: (value: string) => void;
+  onBlur?: () => void;
   error?: string;
   ref?: Ref<TextInput>;
 }
@@ -18,7 +21,16 @@ interface Props {
 /** Mexico's rates of IVA: at the borders, and everywhere else. */
 export const TAX_PRESETS = ['8', '16'];
 
-export function PercentChoice({ label, presets, value, onChange, error, ref }: Props) {
+export function PercentChoice({
+  label,
+  presets,
+  value,
+  onChange,
+  onChoose = onChange,
+  onBlur,
+  error,
+  ref,
+}: Props) {
   const { t } = useTranslation();
   const [typing, setTyping] = useState(false);
   const isOther = typing || (value !== '' && !presets.includes(value));
@@ -30,7 +42,7 @@ export function PercentChoice({ label, presets, value, onChange, error, ref }: P
 
   function choose(choice: string | null) {
     setTyping(choice === null);
-    if (choice !== null) onChange(choice);
+    if (choice !== null) onChoose(choice);
   }
 
   return (
@@ -47,6 +59,7 @@ export function PercentChoice({ label, presets, value, onChange, error, ref }: P
           error={error}
           onFocus={() => setTyping(true)}
           onChangeText={onChange}
+          onBlur={onBlur}
           trailing={<Suffix text="%" />}
         />
       )}

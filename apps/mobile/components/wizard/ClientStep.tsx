@@ -13,16 +13,16 @@ import { WizardField } from './WizardField';
 
 function RecentClients() {
   const { t } = useTranslation();
-  const { id, update } = useWizard();
+  const { id, pickClientOf } = useWizard();
   const { data = [] } = useRecentClients(
     useWizardState(({ content }) => content.clientName),
     id,
   );
   if (data.length === 0) return null;
 
-  function fill({ clientName, clientEmail, clientPhone, clientCompany }: Proposal) {
+  function pick(earlier: Proposal) {
     Keyboard.dismiss();
-    update({ clientName, clientEmail, clientPhone, clientCompany });
+    return pickClientOf(earlier);
   }
 
   return (
@@ -33,7 +33,7 @@ function RecentClients() {
             key={earlier.id}
             icon="user"
             label={[earlier.clientName, earlier.clientCompany].filter(Boolean).join(' · ')}
-            onPress={() => fill(earlier)}
+            onPress={() => pick(earlier)}
           />
         ))}
       </ChipStrip>
@@ -43,9 +43,10 @@ function RecentClients() {
 
 export function ClientStep() {
   const { t } = useTranslation();
+  const isSent = useWizardState((state) => state.isSent);
   return (
     <ScreenScroll>
-      {useWizard().isSent && <Notice icon="info" message={t('wizard.editingSent')} />}
+      {isSent && <Notice icon="info" message={t('wizard.editingSent')} />}
       <WizardField
         name="clientName"
         next="clientEmail"

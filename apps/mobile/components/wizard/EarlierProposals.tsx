@@ -2,11 +2,8 @@ import { formatMoney } from '@sales-proposal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchList } from '@/components/sheets/SearchList';
-import { useProposalList } from '@/hooks/queries';
+import { useEarlierProposals } from '@/hooks/queries';
 
-const SHOWN = 40;
-
-/** Only proposals in the same currency, since prices are never carried from one currency to another. */
 export function EarlierProposals({
   currency,
   exceptId,
@@ -18,10 +15,10 @@ export function EarlierProposals({
 }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const { data } = useProposalList({ period: 'all', status: null, search, currency }, SHOWN);
+  const { data } = useEarlierProposals(search, currency);
   if (!data) return null;
 
-  const options = data.rows
+  const options = data
     .filter((row) => row.id !== exceptId)
     .map((row) => ({
       value: row.id,

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { field, LIMITS } from '@sales-proposal/core';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,12 +9,22 @@ import { PillButton } from '@/components/ui/PillButton';
 
 const schema = z.object({ name: field.text(LIMITS.name).min(1) });
 
-export function GroupSheet({ suggestion, onSave }: { suggestion: string; onSave: (name: string) => void }) {
+interface Props {
+  suggestion: string;
+  onType: (name: string) => void;
+  onSave: (name: string) => void;
+}
+
+export function GroupSheet({ suggestion, onType, onSave }: Props) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: suggestion },
   });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onType(values.name) }),
+    [subscribe, onType],
+  );
   return (
     <>
       <FormField

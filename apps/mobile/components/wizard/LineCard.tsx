@@ -1,42 +1,31 @@
-import {
-  allowsQuantity,
-  formatMoney,
-  LIMITS,
-  type LineContent,
-  lineTotal,
-  quantityRange,
-} from '@sales-proposal/core';
+import { formatMoney, type LineContent, lineTotal } from '@sales-proposal/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { FieldError } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
-import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { changeLine, offerOf, sameUnitLines } from '@/lib/proposals/lines';
+import { offeringOf, sameUnitLines } from '@/lib/proposals/lines';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { chooseOffer, editLine, openLineMenu, removeLine } from './line-actions';
+import { LineQuantity } from './LineQuantity';
 
 function SameQuantityOffer({ line }: { line: LineContent }) {
   const { t } = useTranslation();
-  const { updateLines } = useWizard();
+  const { dispatch } = useWizard();
   const count = useWizardState(({ content }) => sameUnitLines(content.lines, line).length);
   if (count === 0) return null;
 
   const { quantity, unitLabel: unit } = line;
-  const apply = () =>
-    updateLines((lines) =>
-      sameUnitLines(lines, line).reduce((all, { id }) => changeLine(all, id, { quantity }), lines),
-    );
+  const apply = () => dispatch({ type: 'copyQuantityToSameUnit', line });
   return <Chip icon="copy" label={t('line.sameQuantity', { count, quantity, unit })} onPress={apply} />;
 }
 
@@ -60,12 +49,7 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
 
   const name = line.nameSnapshot;
   const price = formatMoney(line.unitPrice, currency);
-  const offer = t(`offer.${offerOf(line)}`, { name: line.groupName });
-
-  function setQuantity(quantity: number) {
-    wizard.updateLines((lines) => changeLine(lines, id, { quantity }));
-    onQuantitySet(id);
-  }
+  const offer = t(`offer.${offeringOf(line)}`, { name: line.groupName });
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -98,8 +82,7 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
           onPress={() => openLineMenu(wizard, line, onMove)}
         />
       </Row>
-      <Row wrap style={styles.controls}>
-        <Stepper name={name} value={line.quantity} max={LIMITS.quantity} onChange={setQuantity} />
+      <LineQuantity line={line} onSet={() => onQuantitySet(id)}>
         <Touchable
           aria-label={`${t('common.priceOf', { name })}: ${price}`}
           onPress={() => editLine(wizard, line, { startAtPrice: true })}
@@ -117,10 +100,7 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
           </Text>
           <Icon name="chevron-down" size={14} tone="secondary" />
         </Touchable>
-      </Row>
-      {!allowsQuantity(line, line.quantity) && (
-        <FieldError message={t('line.outsideRange', quantityRange(line))} />
-      )}
+      </LineQuantity>
       {offersQuantity && <SameQuantityOffer line={line} />}
     </Card>
   );
@@ -131,7 +111,6 @@ const styles = StyleSheet.create({
   heading: { marginHorizontal: -12, marginBottom: -6 },
   tick: { padding: 12 },
   name: { flex: 1 },
-  controls: { rowGap: 4, columnGap: 6 },
   control: { minHeight: TOUCH, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   price: { borderRadius: RADIUS.control, paddingHorizontal: 9 },
   offer: { marginLeft: 'auto' },

@@ -1,15 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatMoney, LIMITS, type LineContent } from '@sales-proposal/core';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { UnitField } from '@/components/catalogue/UnitField';
 import { SheetForm } from '@/components/sheets/SheetForm';
 import { Chip } from '@/components/ui/Chip';
 import { FormField, PriceField } from '@/components/ui/FormField';
 import { FormSwitch } from '@/components/ui/FormSwitch';
 import { Column, Row } from '@/components/ui/Stack';
-import { type EditedLine, lineFormSchema, lineFormValues } from '@/lib/proposals/line-form';
+import {
+  type EditedLine,
+  lineFormSchema,
+  type LineFormValues,
+  lineFormValues,
+} from '@/lib/proposals/line-form';
 import { priceText } from '@/lib/typed-fields';
 import { useProvider } from '@/stores/account';
 import { findService } from '@/stores/catalogue';
@@ -19,22 +26,31 @@ interface Props {
   line: LineContent;
   currency: string;
   startAtPrice: boolean;
+  /** What was typed before the app closed. */
+  typed?: LineFormValues;
+  /** Gets null while nothing differs from the line. */
+  onType: (values: LineFormValues | null) => void;
   onSave: (edited: EditedLine) => unknown;
 }
 
-export function LineSheet({ line, currency, startAtPrice, onSave }: Props) {
+export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave }: Props) {
   const { t } = useTranslation();
   const sharesCatalogueCurrency = useProvider().currency === currency;
   const listed = sharesCatalogueCurrency ? findService(line.serviceId)?.unitPrice : undefined;
+  const untouched = lineFormValues(line, currency);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(lineFormSchema(line, currency)),
-    defaultValues: lineFormValues(line, currency),
+    mode: 'onTouched',
+    resolver: zodResolver(lineFormSchema(line, currency, listed)),
+    defaultValues: { ...untouched, ...typed },
   });
-  const [price, adjustable] = useWatch({ control, name: ['unitPrice', 'adjustable'] });
+  const values = useWatch({ control }) as LineFormValues;
+  const { unitPrice: price, adjustable } = values;
+  const hasChanges = !shallow(values, untouched);
+  useEffect(() => onType(hasChanges ? values : null), [onType, hasChanges, values]);
   const isUnnamed = line.nameSnapshot === '';
 
   return (
-    <SheetForm hasChanges={formState.isDirty} submitLabel={t('line.save')} onSubmit={handleSubmit(onSave)}>
+    <SheetForm hasChanges={hasChanges} submitLabel={t('line.save')} onSubmit={handleSubmit(onSave)}>
       <FormField
         control={control}
         name="nameSnapshot"
@@ -58,7 +74,6 @@ export function LineSheet({ line, currency, startAtPrice, onSave }: Props) {
               label={t('line.useCataloguePrice')}
               onPress={() =>
                 setValue('unitPrice', priceText(listed, currency), {
-                  shouldDirty: true,
                   shouldValidate: true,
                 })
               }

@@ -26,7 +26,8 @@ function RunningTotal() {
 export function NextButton({ from }: { from: StepName }) {
   const { t } = useTranslation();
   const navigation = useStack();
-  const { goTo, finish, isSent } = useWizard();
+  const { goTo, finish } = useWizard();
+  const isSent = useWizardState((state) => state.isSent);
 
   async function finishAndShow() {
     const id = await finish();

@@ -5,32 +5,32 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { currentLocale } from '@/lib/i18n';
 import { workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
+import { EventDateWarning } from './EventDateWarning';
 import { WizardField } from './WizardField';
 
 const USUAL_DAYS = [7, 15, 30];
 
 function Validity() {
   const { t } = useTranslation();
-  const { update } = useWizard();
+  const { dispatch } = useWizard();
+  const setValidity = (validUntil: string) => dispatch({ type: 'setDetails', details: { validUntil } });
   const validUntil = useWizardState(({ content }) => content.validUntil);
   const today = dayOf(
     workspace().now(),
     useWizardState(({ content }) => content.timeZone),
   );
   const error = useWizardState(({ problems }) => problems.validUntil);
-  const eventDate = useWizardState(({ content }) => content.eventDate);
   const [picking, setPicking] = useState(false);
   const days = daysBetween(today, validUntil);
   const preset = !picking && USUAL_DAYS.includes(days) ? days : null;
 
   function choose(choice: number | null) {
     setPicking(choice === null);
-    if (choice !== null) update({ validUntil: addDays(today, choice) });
+    if (choice !== null) setValidity(addDays(today, choice));
   }
 
   const options = [
@@ -45,27 +45,19 @@ function Validity() {
       onChange={choose}
     >
       {preset === null && (
-        <DateField
-          label={t('wizard.lastDay')}
-          value={validUntil}
-          earliest={today}
-          onChange={(date) => update({ validUntil: date })}
-        />
+        <DateField label={t('wizard.lastDay')} value={validUntil} earliest={today} onChange={setValidity} />
       )}
       <FieldError message={error} />
-      {eventDate && eventDate < validUntil && (
-        <Notice
-          kind="warning"
-          message={t(eventDate < today ? 'wizard.eventPassed' : 'wizard.validAfterEvent')}
-        />
-      )}
+      <EventDateWarning />
     </ChoiceChips>
   );
 }
 
 export function ProjectStep() {
   const { t } = useTranslation();
-  const { update, store } = useWizard();
+  const { dispatch, store } = useWizard();
+  const setEventDate = (date: string | null) =>
+    dispatch({ type: 'setDetails', details: { eventDate: date } });
   const eventDate = useWizardState(({ content }) => content.eventDate);
   return (
     <ScreenScroll>
@@ -80,14 +72,14 @@ export function ProjectStep() {
       <DateField
         label={t('columns.eventDate')}
         value={eventDate}
-        onChange={(date) => update({ eventDate: date })}
+        onChange={setEventDate}
         trailing={
           eventDate && (
             <IconButton
               kind="bare"
               icon="x"
               label={t('wizard.clearDate')}
-              onPress={() => update({ eventDate: null })}
+              onPress={() => setEventDate(null)}
             />
           )
         }

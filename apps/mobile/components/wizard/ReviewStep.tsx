@@ -1,4 +1,4 @@
-import { formatDate } from '@sales-proposal/core';
+import { formatDate, parsePercent, type Rate } from '@sales-proposal/core';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -12,33 +12,44 @@ import { PercentChoice, TAX_PRESETS } from '@/components/ui/PercentChoice';
 import { ScreenHead, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { LANGUAGES } from '@/constants/languages';
-import { currentLocale } from '@/lib/i18n';
-import { type RateField, STEPS } from '@/lib/proposals/wizard-steps';
+import { currentLocale, problemText } from '@/lib/i18n';
+import type { RateField } from '@/lib/proposals/offer-actions';
+import { STEPS } from '@/lib/proposals/wizard-steps';
+import { percentText } from '@/lib/typed-fields';
 import { useWizard, useWizardState } from '@/stores/wizard';
+import { EventDateWarning } from './EventDateWarning';
 import { PagePreview } from './PagePreview';
-import { useFocusRequest } from './WizardField';
+import { type Reading, useTypedValue } from './use-typed-value';
 
 const PRESETS = { discountRate: ['5', '10', '15'], depositRate: ['30', '50'], taxRate: TAX_PRESETS };
 
+function readRate(text: string): Reading<Rate | null> {
+  const parsed = parsePercent(text);
+  return parsed.problem ? { message: problemText(parsed.problem) } : { value: parsed.rate };
+}
+
 function RateChoice({ field, label }: { field: RateField; label: string }) {
-  const { typeRate } = useWizard();
-  const value = useWizardState(({ typedRates }) => typedRates[field]);
-  const error = useWizardState(({ problems }) => problems[field]);
+  const { input, enter } = useTypedValue({
+    path: field,
+    value: useWizardState(({ content }) => content[field]),
+    show: percentText,
+    read: readRate,
+    set: (rate) => ({ type: 'setRate', field, rate }),
+  });
   return (
     <PercentChoice
-      ref={useFocusRequest(field)}
+      {...input}
       label={label}
       presets={PRESETS[field]}
-      value={value}
-      error={error}
-      onChange={(text) => typeRate(field, text)}
+      onChange={input.onChangeText}
+      onChoose={enter}
     />
   );
 }
 
 export function ReviewStep() {
   const { t } = useTranslation();
-  const { goTo, update } = useWizard();
+  const { goTo, dispatch } = useWizard();
   const content = useWizardState((state) => state.content);
   const chosen = useWizardState((state) => state.chosen);
   const totals = useWizardState((state) => state.totals);
@@ -80,6 +91,7 @@ export function ReviewStep() {
 
   return (
     <ScreenScroll>
+      <EventDateWarning onlyIfPassed />
       <Section title={t('wizard.preview')} aside={resize}>
         <PagePreview style={{ height: height * 0.54 }} />
       </Section>
@@ -90,7 +102,7 @@ export function ReviewStep() {
         label={t('common.pageLanguage')}
         options={LANGUAGES}
         value={content.locale}
-        onChange={(locale) => update({ locale })}
+        onChange={(locale) => dispatch({ type: 'setDetails', details: { locale } })}
       />
       <Ledger lines={ledgerLines} figures={{ ...content, ...totals }} />
       <RowsCard>

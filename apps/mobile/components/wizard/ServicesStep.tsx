@@ -15,10 +15,11 @@ import { ScreenHead, ScreenList } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useRecentClients } from '@/hooks/queries';
+import { useHasEarlierProposal } from '@/hooks/queries';
 import { useServiceSearch } from '@/hooks/use-service-search';
 import { dismissToast } from '@/lib/feedback/toasts';
-import { insertLine } from '@/lib/proposals/lines';
+import { servicesRows } from '@/lib/proposals/lines';
+import { lineAt } from '@/lib/proposals/typing';
 import { useProvider } from '@/stores/account';
 import { useServices } from '@/stores/catalogue';
 import { useWizard, useWizardState, type WizardState } from '@/stores/wizard';
@@ -27,8 +28,22 @@ import { LineCard } from './LineCard';
 
 function problemWithLines({ problems, content }: WizardState) {
   const [field, message] = Object.entries(problems).find(([path]) => path.startsWith('lines')) ?? [];
-  const line = content.lines[Number(field?.split('.')[1])];
+  const line = field && lineAt(content, field);
   return line ? `${line.nameSnapshot}: ${message}` : message;
+}
+
+function StartFromEarlier({ currency }: { currency: string }) {
+  const { t } = useTranslation();
+  const wizard = useWizard();
+  if (!useHasEarlierProposal(currency, wizard.id).data) return null;
+  return (
+    <Chip
+      icon="clock"
+      label={t('wizard.fromEarlier')}
+      style={styles.earlier}
+      onPress={() => startFromEarlier(wizard)}
+    />
+  );
 }
 
 export function ServicesStep() {
@@ -38,7 +53,6 @@ export function ServicesStep() {
   const catalogueCurrency = useProvider().currency;
   const currency = useWizardState(({ content }) => content.currency);
   const problem = useWizardState(problemWithLines);
-  const hasEarlier = Boolean(useRecentClients('', wizard.id).data?.length);
   const [search, setSearch] = useState('');
   const [lastQuantitySet, setLastQuantitySet] = useState<string>();
   // A service opens in place when ticked, so that the list does not reshuffle under the thumb. Other lines stand on top.
@@ -60,26 +74,22 @@ export function ServicesStep() {
   const used = new Set(
     useWizardState(useShallow(({ content }) => content.lines.map((line) => line.serviceId))),
   );
-  const below = found.flatMap((service): (Service | string)[] =>
-    used.has(service.id) ? lineIds.filter((id) => id === inPlace.get(service.id)) : [service],
-  );
-  const rows = [...new Set([...lineIds.filter((id) => !below.includes(id)), ...below])];
+  const rows = servicesRows({ lineIds, services: found, used, inPlace });
 
   function add(service: Service) {
     const line = lineFromService(service, randomUUID(), currency);
     // A price is never carried from one currency to another.
-    if (currency !== catalogueCurrency) return editLine(wizard, { ...line, unitPrice: '' });
+    if (currency !== catalogueCurrency) return void editLine(wizard, { ...line, unitPrice: '' });
     // The proposal lists its lines in the order in which they stand on this screen.
     const following = new Set(active.slice(active.indexOf(service)).map(({ id }) => inPlace.get(id)));
-    wizard.updateLines((lines) => {
-      const place = lines.findIndex(({ id }) => following.has(id));
-      return insertLine(lines, line, place < 0 ? lines.length : place);
-    });
+    const { lines } = wizard.store.getState().content;
+    const place = lines.findIndex(({ id }) => following.has(id));
+    wizard.dispatch({ type: 'addLine', line, index: place < 0 ? lines.length : place });
     setInPlace(new Map(inPlace).set(service.id, line.id));
   }
 
   function addOneOff() {
-    addOneOffLine(wizard, search);
+    void addOneOffLine(wizard, search);
     setSearch('');
     gather();
   }
@@ -99,16 +109,7 @@ export function ServicesStep() {
         data={rows}
         initialNumToRender={lineIds.length > 5 ? 5 : 10}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        ListHeaderComponent={
-          hasEarlier && used.size === 0 && !search ? (
-            <Chip
-              icon="clock"
-              label={t('wizard.fromEarlier')}
-              style={styles.earlier}
-              onPress={() => startFromEarlier(wizard)}
-            />
-          ) : null
-        }
+        ListHeaderComponent={used.size === 0 && !search ? <StartFromEarlier currency={currency} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="layers"

@@ -17,7 +17,7 @@ export function useFocusRequest(field: string): RefObject<TextInput | null> {
 }
 
 export function WizardField({ name, next, ...props }: FieldProps & { name: TextField; next?: TextField }) {
-  const { update, store } = useWizard();
+  const { dispatch, store } = useWizard();
   const value = useWizardState(({ content }) => content[name]);
   const error = useWizardState(({ problems }) => problems[name]);
   return (
@@ -26,7 +26,7 @@ export function WizardField({ name, next, ...props }: FieldProps & { name: TextF
       value={value ?? ''}
       error={error}
       autoComplete="off"
-      onChangeText={(text) => update({ [name]: text })}
+      onChangeText={(text) => dispatch({ type: 'setDetails', details: { [name]: text } })}
       {...(next && movesOnTo(() => store.setState({ focus: { field: next } })))}
       {...props}
     />

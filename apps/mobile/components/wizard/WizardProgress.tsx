@@ -3,15 +3,18 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { FillingLine } from '@/components/ui/ProgressBar';
 import { ScreenHead } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH } from '@/constants/theme';
+import { useEditObstacle } from '@/hooks/queries';
 import { usePalette } from '@/hooks/use-palette';
-import { currentLocale } from '@/lib/i18n';
+import { currentLocale, problemText } from '@/lib/i18n';
 import { STEPS } from '@/lib/proposals/wizard-steps';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
@@ -68,9 +71,11 @@ function Recap() {
 }
 
 /** Fades in once typing pauses, so that it does not blink at every key. */
-function SavingMark() {
+function SavingMark({ isObstructed }: { isObstructed: boolean }) {
   const { t } = useTranslation();
-  const saving = useWizardState((state) => state.saving);
+  const saving = useWizardState(({ saving, typing }) =>
+    saving !== 'saving' && (isObstructed || Object.keys(typing.mistyped).length > 0) ? 'failed' : saving,
+  );
   const isSettled = saving === 'saved' || saving === 'failed';
   const fade = useAnimatedStyle(() => ({ opacity: isSettled ? withDelay(PAUSE_MS, withTiming(1)) : 0 }));
   return (
@@ -85,13 +90,21 @@ function SavingMark() {
 }
 
 export function WizardProgress() {
+  const { t } = useTranslation();
+  const wizard = useWizard();
+  const obstacle = useEditObstacle(wizard).data;
   return (
     <ScreenHead>
       <Dots />
       <Row style={styles.recap}>
         <Recap />
-        <SavingMark />
+        <SavingMark isObstructed={Boolean(obstacle)} />
       </Row>
+      {obstacle && (
+        <Notice kind="error" message={problemText(obstacle)}>
+          <Chip label={t('sync.keepAsDraft')} onPress={wizard.keepAsNewDraft} />
+        </Notice>
+      )}
     </ScreenHead>
   );
 }

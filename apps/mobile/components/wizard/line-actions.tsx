@@ -6,18 +6,10 @@ import { showMenu } from '@/components/sheets/menu';
 import { showSheet } from '@/lib/feedback/sheets';
 import { toast } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
-import type { EditedLine } from '@/lib/proposals/line-form';
-import {
-  changeLine,
-  flagsFor,
-  groupNames,
-  insertLine,
-  joinGroup,
-  makeGroupDefault,
-  moveLine,
-  offerOf,
-  withoutLine,
-} from '@/lib/proposals/lines';
+import type { EditedLine, LineFormValues } from '@/lib/proposals/line-form';
+import { groupNames, offeringOf } from '@/lib/proposals/lines';
+import { linePath } from '@/lib/proposals/typing';
+import { currentProvider } from '@/stores/account';
 import { addServices } from '@/stores/catalogue';
 import { findProposal } from '@/stores/proposals';
 import type { Wizard } from '@/stores/wizard';
@@ -41,32 +33,52 @@ async function saveToCatalogue(wizard: Wizard, line: LineContent) {
   const [serviceId] = await addServices([
     { name, description, defaultSelected, unitPrice, unitLabel, required, quantityFixed, minQuantity },
   ]);
-  wizard.updateLines((lines) => changeLine(lines, line.id, { serviceId }));
+  if (serviceId) wizard.dispatch({ type: 'linkToService', id: line.id, serviceId });
 }
 
 /** Edits a line in a sheet. One that the proposal does not have yet is added at its end. */
-export function editLine(
+export async function editLine(
   wizard: Wizard,
   line: LineContent,
-  { startAtPrice } = { startAtPrice: line.unitPrice === '' },
+  { startAtPrice = line.unitPrice === '', typed }: { startAtPrice?: boolean; typed?: LineFormValues } = {},
 ) {
   const { lines, currency } = contentIn(wizard);
   const isNew = !lines.some(({ id }) => id === line.id);
   if (isNew && lines.length >= LIMITS.lines) return toast(problemText('too_many_lines'), { kind: 'error' });
 
-  void showSheet({ title: t(isNew ? 'line.new' : 'line.edit'), tall: true }, (close) => {
-    async function save(edited: EditedLine) {
-      if (
-        !wizard.updateLines((current) =>
-          isNew ? [...current, edited.line] : changeLine(current, line.id, edited.line),
-        )
-      )
-        return;
-      close();
-      if (edited.toCatalogue) await saveToCatalogue(wizard, edited.line);
-    }
-    return <LineSheet line={line} currency={currency} startAtPrice={startAtPrice} onSave={save} />;
-  });
+  const edited = await showSheet<EditedLine>(
+    { title: t(isNew ? 'line.new' : 'line.edit'), tall: true },
+    (close) => (
+      <LineSheet
+        {...{ line, currency, startAtPrice, typed }}
+        onType={(values) => wizard.keepSheetText(values && { kind: 'line', line, values })}
+        onSave={(result) => wizard.dispatch({ type: 'saveLine', line: result.line }) && close(result)}
+      />
+    ),
+  );
+  wizard.keepSheetText(null);
+  if (!edited) return;
+  wizard.keepMistyped(linePath(line.id, 'quantity'), null);
+  if (edited.toCatalogue) await saveToCatalogue(wizard, edited.line);
+}
+
+async function startGroup(wizard: Wizard, lineId: string, suggestion: string) {
+  const name = await showSheet<string>({ title: t('line.newGroup') }, (close) => (
+    <GroupSheet
+      suggestion={suggestion}
+      onType={(typed) => wizard.keepSheetText({ kind: 'group', lineId, name: typed })}
+      onSave={close}
+    />
+  ));
+  if (name) wizard.dispatch({ type: 'joinGroup', id: lineId, name });
+  wizard.keepSheetText(null);
+}
+
+/** Opens again the sheet that was being typed in when the app closed. */
+export async function reopenSheet(wizard: Wizard) {
+  const { sheet } = wizard.store.getState().typing;
+  if (sheet?.kind === 'line') await editLine(wizard, sheet.line, { typed: sheet.values });
+  if (sheet?.kind === 'group') await startGroup(wizard, sheet.lineId, sheet.name);
 }
 
 export const addOneOffLine = (wizard: Wizard, name: string) =>
@@ -80,11 +92,8 @@ export const addOneOffLine = (wizard: Wizard, name: string) =>
 
 export function removeLine(wizard: Wizard, line: LineContent) {
   const index = contentIn(wizard).lines.indexOf(line);
-  wizard.updateLines((lines) => withoutLine(lines, line.id));
-  // The service may have been ticked again since, and Undo must not leave it there twice.
-  const others = (lines: LineContent[]) =>
-    lines.filter(({ serviceId }) => !serviceId || serviceId !== line.serviceId);
-  const restore = () => wizard.updateLines((lines) => insertLine(others(lines), line, index));
+  wizard.dispatch({ type: 'removeLine', id: line.id });
+  const restore = () => wizard.dispatch({ type: 'restoreLine', line, index });
   toast(t('line.removed', { name: line.nameSnapshot }), {
     kind: 'info',
     action: { label: t('common.undo'), onPress: restore },
@@ -95,7 +104,7 @@ export function openLineMenu(wizard: Wizard, line: LineContent, onMove: () => vo
   const { lines } = contentIn(wizard);
   const index = lines.indexOf(line);
   const moveTo = (place: number) => () => {
-    wizard.updateLines((current) => moveLine(current, line.id, place));
+    wizard.dispatch({ type: 'moveLine', id: line.id, index: place });
     onMove();
   };
   return showMenu({ title: line.nameSnapshot, titleIsTyped: true }, [
@@ -117,12 +126,10 @@ export function openLineMenu(wizard: Wizard, line: LineContent, onMove: () => vo
 }
 
 export function chooseOffer(wizard: Wizard, line: LineContent) {
-  const { updateLines } = wizard;
+  const { dispatch } = wizard;
   const { lines, locale } = contentIn(wizard);
   const groups = groupNames(lines);
-  const current = offerOf(line);
-  const join = (name?: string) =>
-    name && name !== line.groupName && updateLines((all) => joinGroup(all, line.id, name));
+  const current = offeringOf(line);
   const suggestion = groups.length === 0 ? t('line.package', { lng: locale }) : '';
 
   return showMenu({ title: line.nameSnapshot, titleIsTyped: true }, [
@@ -130,30 +137,25 @@ export function chooseOffer(wizard: Wizard, line: LineContent) {
       label: t(`offer.${offer}`),
       detail: t(`offer.${offer}Hint`),
       selected: offer === current,
-      onPress: () => updateLines((all) => changeLine(all, line.id, flagsFor(offer))),
+      onPress: () => dispatch({ type: 'offerLine', id: line.id, as: offer }),
     })),
     ...groups.map((name) => ({
       label: t('offer.group', { name }),
       detail: t('offer.groupHint'),
       selected: current === 'group' && name === line.groupName,
-      onPress: () => join(name),
+      onPress: () => dispatch({ type: 'joinGroup', id: line.id, name }),
     })),
     current === 'group' &&
       !line.preselected && {
         icon: 'star',
         label: t('line.makeDefault'),
-        onPress: () => updateLines((all) => makeGroupDefault(all, line)),
+        onPress: () => dispatch({ type: 'makeGroupDefault', line }),
       },
     {
       icon: 'plus',
       label: t('line.newGroup'),
       detail: t('line.newGroupHint'),
-      onPress: async () =>
-        join(
-          await showSheet<string>({ title: t('line.newGroup') }, (close) => (
-            <GroupSheet suggestion={suggestion} onSave={close} />
-          )),
-        ),
+      onPress: () => startGroup(wizard, line.id, suggestion),
     },
   ]);
 }
@@ -164,6 +166,11 @@ export async function startFromEarlier(wizard: Wizard) {
   ));
   const earlier = id && (await findProposal(id));
   if (!earlier) return;
-  const { lines } = await offerTodaysPrices(contentOf(earlier));
-  wizard.update({ lines: lines.map((line) => ({ ...line, id: randomUUID() })) });
+  const priced = await offerTodaysPrices(contentOf(earlier));
+  if (!priced) return;
+  wizard.dispatch({
+    type: 'startFromEarlier',
+    earlier: { ...priced, lines: priced.lines.map((line) => ({ ...line, id: randomUUID() })) },
+    defaultTerms: currentProvider().defaultTerms,
+  });
 }

@@ -66,4 +66,24 @@ export async function latestPerClient(sql: Sql, search: string, exceptId: string
   return rows.map((row) => row.id);
 }
 
+/** The proposals for the same client as this one, most recent first. */
+export async function proposalsOfSameClient(sql: Sql, id: string, exceptId: string, limit: number) {
+  const rows = await sql.all<{ id: string }>(
+    `SELECT id FROM summaries WHERE clientName <> '' AND id <> ?
+       AND clientText = (SELECT clientText FROM summaries WHERE id = ?) ORDER BY activityAt DESC LIMIT ?`,
+    exceptId,
+    id,
+    limit,
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Any few proposals in a currency, unordered, so that a long history costs nothing. */
+export const someProposalsIn = (sql: Sql, currency: string, limit: number) =>
+  sql.all<Pick<Summary, 'id' | 'sentAt'>>(
+    'SELECT id, sentAt FROM summaries WHERE currency = ? LIMIT ?',
+    currency,
+    limit,
+  );
+
 export const hasProposals = async (sql: Sql) => (await sql.all('SELECT 1 FROM summaries LIMIT 1')).length > 0;

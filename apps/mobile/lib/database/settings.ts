@@ -1,4 +1,5 @@
 import type { Instant } from '@sales-proposal/core';
+import type { Typing } from '@/lib/proposals/typing';
 import type { Logo } from '@/lib/sync/change';
 import { insertRows, type Sql } from './database';
 
@@ -17,6 +18,8 @@ interface Settings {
   /** A first Brand Setup that is yet to be saved: its fields as they were typed, and its logo. */
   unfinishedBrand: object;
   unfinishedLogo: Logo;
+  /** A wizard's loose text. It goes by the session, so that it follows the wizard into a copy. */
+  [name: `typing/${string}`]: Partial<Typing>;
 }
 
 export async function readSetting<Name extends keyof Settings>(sql: Sql, name: Name) {

@@ -1,5 +1,7 @@
 import type { EditBase, ProposalContent } from '@sales-proposal/core';
+import { holdsText, NO_TYPING, type Typing } from '@/lib/proposals/typing';
 import { IN_LIST, insertRows, type Sql } from './database';
+import { readSetting, removeSetting, writeSetting } from './settings';
 
 /** Where a wizard stands. `revision` and `status` are what its edit began from, whatever the feed brings meanwhile. */
 export interface WizardRow extends EditBase {
@@ -36,4 +38,19 @@ export const moveWizard = (sql: Sql, draftId: string, copyId: string) =>
     "UPDATE wizards SET proposalId = ?, revision = 1 WHERE proposalId = ? AND status = 'draft'",
     copyId,
     draftId,
+  );
+
+export const readTyping = async (sql: Sql, session: string): Promise<Typing> => ({
+  ...NO_TYPING,
+  ...(await readSetting(sql, `typing/${session}`)),
+});
+
+export const saveTyping = (sql: Sql, session: string, typing: Typing) =>
+  holdsText(typing)
+    ? writeSetting(sql, `typing/${session}`, typing)
+    : removeSetting(sql, `typing/${session}`);
+
+export const removeAbandonedTyping = (sql: Sql) =>
+  sql.run(
+    "DELETE FROM settings WHERE name LIKE 'typing/%' AND name NOT IN (SELECT 'typing/' || session FROM wizards)",
   );

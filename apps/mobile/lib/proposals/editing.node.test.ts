@@ -1,9 +1,31 @@
 import { describe, expect, test } from 'vitest';
 import { readListed } from '@/lib/database/proposal-list';
 import { serverWithPhones } from '@/testing/sync/setup';
-import { discardUnfinishedEdit, hasUnsentWork } from './editing';
+import { knownClient } from './clients';
+import { discardUnfinishedEdit, hasUnsentWork, keepUnfinishedEditAsDraft } from './editing';
+import { withoutEmptyDrafts } from './moves';
+import { NO_TYPING } from './typing';
 
 const server = await serverWithPhones();
+
+const typing = {
+  mistyped: { discountRate: { text: '10..5', message: 'Not a rate' } },
+  sheet: { kind: 'group', lineId: 'a', name: 'Pack' },
+};
+
+test("a recent client's contacts come from all their proposals, and an empty draft is nothing to start from", async () => {
+  const { account, phone } = await server.provider();
+  const first = await account.draft({ clientEmail: 'old@example.com', clientPhone: '4421234567' });
+  server.clock.advanceDays(1);
+  const latest = await account.draft({ clientEmail: 'new@example.com', clientPhone: null, lines: [] });
+  const other = await account.draft({ clientName: 'Somebody else', clientPhone: '5550001111' });
+  await phone.sync();
+  expect(await knownClient(phone, latest, '')).toMatchObject({
+    clientEmail: 'new@example.com',
+    clientPhone: '4421234567',
+  });
+  expect(await withoutEmptyDrafts(phone, [first, latest, other])).toEqual([first, other]);
+});
 
 describe('a draft', () => {
   test('is not made, and leaves nothing, until something is typed', async () => {
@@ -25,6 +47,36 @@ describe('a draft', () => {
       isSent: false,
       content: { clientName: 'Hacienda Norte' },
     });
+  });
+
+  test('keeps loose text through restarts, and sends none of it', async () => {
+    const { account, phone } = await server.provider();
+    const { id } = await account.draft();
+    await phone.sync();
+    const wizard = await phone.openWizard(id);
+    await wizard.save({ ...wizard, typing });
+    expect(await phone.entries()).toEqual([]);
+    await phone.openWizard(id);
+    await phone.restart();
+    expect((await phone.openWizard(id)).typing).toEqual(typing);
+  });
+
+  test('that another phone deletes says so, and carries on as a new one', async () => {
+    const { account, phone } = await server.provider();
+    const wizard = await phone.openWizard();
+    expect(await wizard.obstacle()).toBeNull();
+    const deletedId = await wizard.type({ title: 'Garden' });
+    await phone.sync();
+    await account.delete(`/proposals/${deletedId}`);
+    await wizard.type({ title: 'Garden wed' });
+    await phone.sync();
+    expect(await wizard.obstacle()).toBe('deleted');
+
+    await wizard.moveToNewDraft(wizard);
+    const id = await wizard.type({ title: 'Garden wedding' });
+    await phone.sync();
+    expect([await wizard.obstacle(), await phone.entries()]).toEqual([null, []]);
+    expect((await account.get('/proposals')).items).toMatchObject([{ id, title: 'Garden wedding' }]);
   });
 
   test('gets a new revision for each edit, and none for a look', async () => {
@@ -73,6 +125,29 @@ describe('an edit to a sent proposal', () => {
     await phone.sync();
     expect(await account.reload(proposal)).toMatchObject({ title: 'Beach wedding', revision: 2 });
     expect(await listed()).toMatchObject({ hasUnfinishedEdit: 0 });
+  });
+
+  test("is unfinished with only a sheet's text, which Discard takes too", async () => {
+    const { account, phone } = await server.provider();
+    const { id } = await account.shared();
+    await phone.sync();
+    const wizard = await phone.openWizard(id);
+    await wizard.save({ ...wizard, typing });
+    expect(await phone.read(hasUnsentWork)).toBe(true);
+    expect((await phone.openWizard(id)).typing).toEqual(typing);
+    await discardUnfinishedEdit(phone, id);
+    expect((await phone.openWizard(id)).typing).toEqual(NO_TYPING);
+  });
+
+  test('becomes a draft if it is still unfinished when the client signs', async () => {
+    const { account, phone, proposal, wizard, listed } = await begun();
+    await server.visit(proposal).sign();
+    await phone.sync();
+    expect(await wizard.obstacle()).toBe('proposal_authorised');
+    const id = await keepUnfinishedEditAsDraft(phone, proposal.id);
+    await phone.sync();
+    expect(await account.reload({ id })).toMatchObject({ status: 'draft', title: 'Beach wedding' });
+    expect(await listed()).toMatchObject({ title: proposal.title, hasUnfinishedEdit: 0 });
   });
 
   test('can be discarded', async () => {

@@ -1,15 +1,33 @@
-import { contentOf, type EditBase, type Proposal, type ProposalContent } from '@sales-proposal/core';
+import {
+  closedReason,
+  contentOf,
+  type EditBase,
+  type ProblemCode,
+  type Proposal,
+  type ProposalContent,
+} from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import type { Sql } from '@/lib/database/database';
-import { readEntries } from '@/lib/database/queue';
+import { readListed } from '@/lib/database/proposal-list';
+import { readEntries, removeEntries } from '@/lib/database/queue';
 import { readProposals } from '@/lib/database/records';
-import { readWizards, removeWizard, saveWizard, type WizardRow } from '@/lib/database/wizards';
+import {
+  readTyping,
+  readWizards,
+  removeAbandonedTyping,
+  removeWizard,
+  saveTyping,
+  saveWizard,
+  type WizardRow,
+} from '@/lib/database/wizards';
 import { baseRevision, proposalCreation, proposalEdit } from '@/lib/sync/change';
-import type { Workspace } from '@/lib/workspace';
+import type { Transaction, Workspace } from '@/lib/workspace';
+import { holdsText, NO_TYPING, type Typing } from './typing';
 
 export interface WizardProgress {
   content: ProposalContent;
   step: number;
+  typing: Typing;
 }
 
 /** The server lets an edit reach an opened page only if it began before the page was opened. */
@@ -37,8 +55,26 @@ async function startWizard(sql: Sql, providerId: string, id: string) {
     content: null,
   };
   const row: WizardRow = { ...(earlier?.content ? earlier : fresh), session: randomUUID() };
+  const resumes = earlier && (earlier.content !== null || row.status === 'draft');
+  const typing = resumes ? await readTyping(sql, earlier.session) : NO_TYPING;
   if (proposal) await saveWizard(sql, row);
-  return { row, content: row.content ?? queued?.body ?? (proposal && contentOf(proposal)) };
+  await saveTyping(sql, row.session, typing);
+  await removeAbandonedTyping(sql);
+  return { row, typing, content: row.content ?? queued?.body ?? (proposal && contentOf(proposal)) };
+}
+
+/** Moves a wizard whose proposal takes no more edits into a new draft, which supersedes its queued saves. */
+async function continueInNewDraft(transaction: Transaction, row: WizardRow, content: ProposalContent) {
+  const entries = await readEntries(transaction, 'proposal', [row.proposalId]);
+  await removeEntries(
+    transaction,
+    entries.filter(({ change, sent, refusal }) => change.action === 'update' && (refusal !== null || !sent)),
+  );
+  transaction.touch('proposal', [row.proposalId]);
+  const moved: WizardRow = { ...row, proposalId: randomUUID(), revision: 1, status: 'draft', content: null };
+  await transaction.queue([proposalCreation(moved.proposalId, { ...content, duplicateOf: row.proposalId })]);
+  await saveWizard(transaction, moved);
+  return moved;
 }
 
 /**
@@ -49,12 +85,13 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Prop
   const start = await workspace.write((transaction) => startWizard(transaction, workspace.providerId, id));
   const { session, step, status } = start.row;
   let last = { row: start.row, content: start.content ?? blank, isMade: start.content !== undefined };
+  // The stored row is missing before the first save, and after another phone has deleted the proposal.
+  const storedRow = async (sql: Sql) => (await readWizards(sql, 'session', [session]))[0];
 
   /** Gives the proposal's id, which changes if a conflict has moved this edit into a copy. */
-  async function save({ content, step }: WizardProgress, { finish } = { finish: false }) {
+  async function save({ content, step, typing }: WizardProgress, { finish } = { finish: false }) {
     last = await workspace.write(async (transaction) => {
-      // The stored row is missing before the first save, and after another phone has deleted the proposal.
-      const [stored] = await readWizards(transaction, 'session', [session]);
+      const stored = await storedRow(transaction);
       const before = stored ?? last.row;
       const { proposalId, revision, status } = before;
       const isMade = last.isMade || stored !== undefined;
@@ -67,15 +104,33 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Prop
           isMade ? proposalEdit(proposalId, body, { revision, status }) : proposalCreation(proposalId, body),
         ]);
       }
-      const row = { ...before, step, content: edited && heldBack ? content : null };
+      const row = { ...before, step, content: heldBack && (edited || holdsText(typing)) ? content : null };
       await saveWizard(transaction, row);
+      await saveTyping(transaction, session, typing);
       transaction.touch('proposal', [proposalId]);
       return { row, content, isMade: isMade || edited };
     });
     return last.row.proposalId;
   }
 
-  return { content: last.content, step, isSent: status !== 'draft', save };
+  /** Why this edit can no longer land, if its proposal has been deleted or closed meanwhile. */
+  const obstacle = () =>
+    workspace.read(async (sql): Promise<ProblemCode | null> => {
+      if (!last.isMade) return null;
+      const { proposalId } = (await storedRow(sql)) ?? last.row;
+      const listed = await readListed(sql, proposalId, workspace.now());
+      return listed ? closedReason(listed) : 'deleted';
+    });
+
+  async function moveToNewDraft({ content }: WizardProgress) {
+    const row = await workspace.write(async (transaction) =>
+      continueInNewDraft(transaction, (await storedRow(transaction)) ?? last.row, content),
+    );
+    last = { row, content, isMade: true };
+  }
+
+  const { typing } = start;
+  return { content: last.content, step, typing, isSent: status !== 'draft', save, obstacle, moveToNewDraft };
 }
 
 export type Editing = Awaited<ReturnType<typeof beginEditing>>;
@@ -83,7 +138,15 @@ export type Editing = Awaited<ReturnType<typeof beginEditing>>;
 export const discardUnfinishedEdit = (workspace: Workspace, id: string) =>
   workspace.write(async (transaction) => {
     await removeWizard(transaction, id);
+    await removeAbandonedTyping(transaction);
     transaction.touch('proposal', [id]);
+  });
+
+/** Gives the new draft's id, if there was an unfinished edit to keep. */
+export const keepUnfinishedEditAsDraft = (workspace: Workspace, id: string) =>
+  workspace.write(async (transaction) => {
+    const [row] = await readWizards(transaction, 'proposalId', [id]);
+    return row?.content ? (await continueInNewDraft(transaction, row, row.content)).proposalId : undefined;
   });
 
 /** Whether the phone holds anything that the server does not. */

@@ -1,17 +1,19 @@
 import {
   allowsQuantity,
+  type Amount,
   failsWith,
   type LineContent,
   lineContentSchema,
   quantityRange,
+  sameAmount,
 } from '@sales-proposal/core';
 import { z } from 'zod';
 import { priceText, typedPrice, typedWholeNumber } from '@/lib/typed-fields';
 
 const { shape } = lineContentSchema;
 
-/** Reads the line sheet's fields into the edited line. */
-export const lineFormSchema = (line: LineContent, currency: string) =>
+/** Reads the line sheet's fields into the edited line. `listed` is its service's price in the catalogue. */
+export const lineFormSchema = (line: LineContent, currency: string, listed: Amount | undefined) =>
   lineContentSchema
     .pick({ nameSnapshot: true, descriptionSnapshot: true, unitLabel: true })
     .extend({
@@ -27,19 +29,22 @@ export const lineFormSchema = (line: LineContent, currency: string) =>
       const rule = adjustable
         ? { quantityFixed: false, minQuantity: minQuantity ?? (line.required ? 1 : null), maxQuantity }
         : { quantityFixed: line.quantityFixed || !line.required, minQuantity: null, maxQuantity: null };
-      return { toCatalogue, line: { ...line, ...fields, ...rule } };
+      const isRepriced = !line.unitPrice || !sameAmount(fields.unitPrice, line.unitPrice);
+      const override = isRepriced && { priceOverridden: !listed || !sameAmount(fields.unitPrice, listed) };
+      return { toCatalogue, line: { ...line, ...fields, ...rule, ...override } };
     })
-    .refine((edited) => allowsQuantity(edited.line, edited.line.quantity), {
-      ...failsWith('quantity_outside_range'),
-      path: ['quantity'],
+    .superRefine(({ line: edited }, context) => {
+      const { min, max } = quantityRange(edited);
+      if (min > max)
+        context.addIssue({ code: 'custom', ...failsWith('minimum_above_maximum'), path: ['minQuantity'] });
+      else if (!allowsQuantity(edited, edited.quantity))
+        context.addIssue({ code: 'custom', ...failsWith('quantity_outside_range'), path: ['quantity'] });
     });
 
+export type LineFormValues = z.input<ReturnType<typeof lineFormSchema>>;
 export type EditedLine = z.output<ReturnType<typeof lineFormSchema>>;
 
-export function lineFormValues(
-  line: LineContent,
-  currency: string,
-): z.input<ReturnType<typeof lineFormSchema>> {
+export function lineFormValues(line: LineContent, currency: string): LineFormValues {
   const { min, max } = quantityRange(line);
   return {
     nameSnapshot: line.nameSnapshot,

@@ -1,18 +1,40 @@
-import { fold, groupOf, type LineContent, roundAmount, sameAmount, type Service } from '@sales-proposal/core';
+import {
+  fold,
+  groupOf,
+  LIMITS,
+  type LineContent,
+  quantityRange,
+  roundAmount,
+  sameAmount,
+  type Service,
+} from '@sales-proposal/core';
 
-type Offer = 'required' | 'preselected' | 'optional' | 'group';
+export type Offering = 'required' | 'preselected' | 'optional' | 'group';
 
-export function offerOf(line: LineContent): Offer {
+export function offeringOf(line: LineContent): Offering {
   if (line.required) return 'required';
   if (line.groupName) return 'group';
   return line.preselected ? 'preselected' : 'optional';
 }
 
-export const flagsFor = (offer: Exclude<Offer, 'group'>) => ({
-  required: offer === 'required',
-  preselected: offer !== 'optional',
-  groupName: null,
-});
+const hasRange = (line: LineContent) => line.minQuantity !== null || line.maxQuantity !== null;
+
+/** The quantities that the provider may set. A range binds only where the client may change the quantity. */
+export const providerRange = (line: LineContent) =>
+  hasRange(line) && !line.quantityFixed ? quantityRange(line) : { min: 1, max: LIMITS.quantity };
+
+/** With no range, a required line is fixed and any other is free. Crossing over spells out which this one was. */
+function withRequired(line: LineContent, required: boolean): LineContent {
+  if (required === line.required || line.quantityFixed || hasRange(line)) return { ...line, required };
+  return required ? { ...line, required, minQuantity: 1 } : { ...line, required, quantityFixed: true };
+}
+
+export const offerLine = (lines: LineContent[], id: string, as: Exclude<Offering, 'group'>) =>
+  lines.map((line) =>
+    line.id === id
+      ? { ...withRequired(line, as === 'required'), preselected: as !== 'optional', groupName: null }
+      : line,
+  );
 
 export const changeLine = (lines: LineContent[], id: string, changes: Partial<LineContent>) =>
   lines.map((line) => (line.id === id ? { ...line, ...changes } : line));
@@ -36,8 +58,11 @@ export const groupNames = (lines: LineContent[]) => [
 
 /** Puts a line in a choose-one group, matching an existing name loosely. A group's first line is its default. */
 export function joinGroup(lines: LineContent[], id: string, name: string) {
+  if (lines.some((line) => line.id === id && groupOf(line) === name)) return lines;
   const existing = groupNames(withoutLine(lines, id)).find((group) => fold(group) === fold(name));
-  return changeLine(lines, id, { required: false, groupName: existing ?? name, preselected: !existing });
+  return changeLine(offerLine(lines, id, existing ? 'optional' : 'preselected'), id, {
+    groupName: existing ?? name,
+  });
 }
 
 export const makeGroupDefault = (lines: LineContent[], { id, groupName }: LineContent) =>
@@ -55,11 +80,31 @@ export function sameUnitLines(lines: LineContent[], line: LineContent) {
   return unit ? lines.filter((other) => other.quantity !== line.quantity && unitOf(other) === unit) : [];
 }
 
-/** The lines whose service has another price in the catalogue today, each with that price. */
+/** The lines whose service has another price in the catalogue today, each with that price. Overrides stay. */
 export function outdatedPrices(lines: LineContent[], services: Service[], currency: string) {
   const prices = new Map(services.map((service) => [service.id, roundAmount(service.unitPrice, currency)]));
   return lines.flatMap((line) => {
     const today = prices.get(line.serviceId ?? '');
-    return today && !sameAmount(today, line.unitPrice) ? [{ line, today }] : [];
+    return today && !line.priceOverridden && !sameAmount(today, line.unitPrice) ? [{ line, today }] : [];
   });
+}
+
+interface Listing {
+  lineIds: string[];
+  services: Service[];
+  /** The services that have a line. */
+  used: ReadonlySet<string | null>;
+  /** By service, the line that stands in its place. */
+  inPlace: ReadonlyMap<string, string>;
+}
+
+/** The rows of the Services step, each a line's id or an unticked service. Lines with no place stand on top. */
+export function servicesRows({ lineIds, services, used, inPlace }: Listing) {
+  const unplaced = new Set(lineIds);
+  const below = services.flatMap((service): (Service | string)[] => {
+    if (!used.has(service.id)) return [service];
+    const lineId = inPlace.get(service.id);
+    return lineId && unplaced.delete(lineId) ? [lineId] : [];
+  });
+  return [...unplaced, ...below];
 }

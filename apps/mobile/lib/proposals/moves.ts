@@ -20,6 +20,19 @@ export async function findProposals(
     .map((proposal) => ({ ...proposal, status: statusAt(proposal, now()) }));
 }
 
+/** Leaves out the drafts that have no lines. Whatever was sent has some. */
+export async function withoutEmptyDrafts<Row extends Pick<Proposal, 'id' | 'sentAt'>>(
+  workspace: Workspace,
+  rows: Row[],
+) {
+  const drafts = await findProposals(
+    workspace,
+    rows.flatMap(({ id, sentAt }) => (sentAt ? [] : id)),
+  );
+  const empty = new Set(drafts.flatMap(({ id, lines }) => (lines.length === 0 ? id : [])));
+  return rows.filter(({ id }) => !empty.has(id));
+}
+
 const deletion = (draft: Proposal): Change => ({
   kind: 'proposal',
   action: 'delete',

@@ -22,7 +22,9 @@ import { sendPage } from './send-page';
 const params = z.object({ token: z.string() });
 
 const changedSchema = errorSchema.extend({
-  lines: z.array(lineSchema.omit({ proposalId: true, serviceId: true, clientReviewed: true })),
+  lines: z.array(
+    lineSchema.omit({ proposalId: true, serviceId: true, priceOverridden: true, clientReviewed: true }),
+  ),
   total: field.amount,
   revision: z.int(),
   proposal: z.looseObject({}).describe('All that the page shows, as it now stands.'),

@@ -61,6 +61,7 @@ const MESSAGES = {
     `Una propuesta admite máximo ${LIMITS.lines} conceptos`,
   ],
   id_repeated: ['The same id appears twice', 'El mismo identificador aparece dos veces'],
+  minimum_above_maximum: ['The minimum is above the maximum', 'El mínimo es mayor que el máximo'],
   quantity_outside_range: [
     'The quantity is outside the allowed range',
     'La cantidad está fuera del rango permitido',

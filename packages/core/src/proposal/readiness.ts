@@ -4,7 +4,7 @@ import { exceedsTotalLimit } from '../money/totals';
 import type { FieldProblems } from '../problems/issues';
 import type { ProposalContent } from '../schemas/proposal-content';
 import { isEmail } from '../text/email';
-import { allowsQuantity, totalsOf, withInitialChoices } from './choices';
+import { allowsQuantity, quantityRange, totalsOf, withInitialChoices } from './choices';
 
 /** What no proposal may hold, not even a draft, and no single field can tell. */
 export function contentProblems(content: ProposalContent): FieldProblems {
@@ -31,7 +31,10 @@ export function sharingProblems(content: ProposalContent, now: Instant): FieldPr
   if (content.validUntil < dayOf(now, content.timeZone)) problems.validUntil = 'validity_passed';
   if (content.lines.length === 0) problems.lines = 'lines_missing';
   content.lines.forEach((line, index) => {
-    if (!allowsQuantity(line, line.quantity)) problems[`lines.${index}.quantity`] = 'quantity_outside_range';
+    const { min, max } = quantityRange(line);
+    if (min > max) problems[`lines.${index}.minQuantity`] = 'minimum_above_maximum';
+    else if (!allowsQuantity(line, line.quantity))
+      problems[`lines.${index}.quantity`] = 'quantity_outside_range';
   });
   return problems;
 }

@@ -14,6 +14,10 @@ export const lineContentSchema = z.object({
   descriptionSnapshot: service.description,
   unitLabel: service.unitLabel,
   unitPrice: field.price,
+  priceOverridden: z
+    .boolean()
+    .optional()
+    .describe("The provider chose this price over the catalogue's, so a copy is not offered today's."),
   quantity: field.quantity,
   required: z.boolean(),
   preselected: z.boolean(),

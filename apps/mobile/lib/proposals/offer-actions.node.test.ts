@@ -1,0 +1,132 @@
+import { LINE_DEFAULTS, quantityRange } from '@sales-proposal/core';
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { lineFormSchema, lineFormValues } from './line-form';
+import { outdatedPrices, servicesRows } from './lines';
+import { editOffer } from './offer-actions';
+import { linePath, NO_TYPING, typingAfter, withMistyped } from './typing';
+
+const aLine = (fields) => ({
+  ...LINE_DEFAULTS,
+  id: 'a',
+  nameSnapshot: 'Menu',
+  unitPrice: '700.00',
+  ...fields,
+});
+const aClient = (clientName, fields) => ({
+  clientName,
+  clientEmail: null,
+  clientPhone: null,
+  clientCompany: null,
+  ...fields,
+});
+
+describe('how a line is offered', () => {
+  test('leaves 10 required units fixed, and a free quantity free', () => {
+    const rangeAs = (as, fields) =>
+      quantityRange(
+        editOffer({ lines: [aLine({ quantity: 10, ...fields })] }, { type: 'offerLine', id: 'a', as })
+          .lines[0],
+      );
+    expect(rangeAs('preselected', { required: true })).toEqual({ min: 10, max: 10 });
+    expect(rangeAs('required', { preselected: true })).toEqual({ min: 1, max: 9999 });
+  });
+
+  test('never changes the quantities that the client may choose', () => {
+    const rules = fc.record({
+      required: fc.boolean(),
+      quantityFixed: fc.boolean(),
+      minQuantity: fc.constantFrom(null, 1, 10),
+      maxQuantity: fc.constantFrom(null, 10, 50),
+    });
+    const action = fc.constantFrom(
+      ...['required', 'preselected', 'optional'].map((as) => ({ type: 'offerLine', id: 'a', as })),
+      { type: 'joinGroup', id: 'a', name: 'Package' },
+    );
+    fc.assert(
+      fc.property(rules, fc.array(action, { minLength: 1 }), (fields, actions) => {
+        const line = aLine({ quantity: 10, ...fields });
+        const { lines } = actions.reduce(editOffer, { lines: [line] });
+        expect(quantityRange(lines[0])).toEqual(quantityRange(line));
+      }),
+      { seed: 11 },
+    );
+  });
+});
+
+describe('picking a recent client', () => {
+  const ana = aClient('Ana', { clientEmail: 'ana@example.com' });
+  const pick = (offer, client, untyped) => editOffer(offer, { type: 'pickClient', client, untyped });
+
+  test('keeps the contacts that were just typed', () => {
+    const typed = aClient('an', { clientPhone: '4421234567' });
+    expect(pick(typed, ana, aClient(''))).toEqual({ ...ana, clientPhone: '4421234567' });
+    expect(pick({ ...typed, clientEmail: 'new@example.com' }, ana, aClient('')).clientEmail).toBe(
+      'new@example.com',
+    );
+  });
+
+  test("keeps a reopened draft's contacts for the same client, and none for another", () => {
+    const stored = aClient('ANA', { clientPhone: '4421234567' });
+    expect(pick(stored, ana, stored).clientPhone).toBe('4421234567');
+    expect(pick(stored, aClient('Beto'), stored)).toEqual(aClient('Beto'));
+  });
+});
+
+test('starting from an earlier proposal takes its discount, deposit and terms, unless they were set here', () => {
+  const earlier = { lines: [aLine()], discountRate: '0.1', depositRate: '0.5', terms: 'Half in advance.' };
+  const start = (fields) =>
+    editOffer(
+      { lines: [], discountRate: null, depositRate: null, terms: 'Usual', ...fields },
+      { type: 'startFromEarlier', earlier, defaultTerms: 'Usual' },
+    );
+  expect(start()).toEqual(earlier);
+  expect(start({ terms: 'Typed', depositRate: '0.3' })).toEqual({
+    ...earlier,
+    terms: 'Typed',
+    depositRate: '0.3',
+  });
+});
+
+describe('the line sheet', () => {
+  const submit = (line, values, listed?) =>
+    lineFormSchema(line, 'MXN', listed).safeParse({ ...lineFormValues(line, 'MXN'), ...values });
+
+  test('blames the minimum when it is above the maximum', () => {
+    const { error } = submit(aLine(), { quantity: '90', minQuantity: '100', maxQuantity: '50' });
+    expect(error.issues).toMatchObject([
+      { path: ['minQuantity'], params: { problem: 'minimum_above_maximum' } },
+    ]);
+  });
+
+  test("marks a price of the provider's own, which today's prices then leave alone", () => {
+    const line = aLine({ serviceId: 's' });
+    const outdated = (edited) =>
+      outdatedPrices([edited], [{ id: 's', unitPrice: '800.00' }], 'MXN').map(({ today }) => today);
+    const overridden = submit(line, { unitPrice: '650' }, '700.00').data.line;
+    expect(outdated(overridden)).toEqual([]);
+    expect(outdated(submit(overridden, { quantity: '2' }, '700.00').data.line)).toEqual([]);
+    expect(outdated(submit(overridden, { unitPrice: '700' }, '700.00').data.line)).toEqual(['800.00']);
+    expect(outdated(submit(line, { quantity: '2' }, '800.00').data.line)).toEqual(['800.00']);
+  });
+});
+
+test('mistyped text outlasts other edits, and goes with its value or its line', () => {
+  const offer = { lines: [aLine(), aLine({ id: 'b' })] };
+  const typing = withMistyped(NO_TYPING, linePath('a', 'quantity'), { text: '2.5', message: 'Not whole' });
+  const after = (action) => typingAfter(typing, offer, editOffer(offer, action));
+  expect(after({ type: 'moveLine', id: 'a', index: 1 })).toEqual(typing);
+  expect(after({ type: 'setQuantity', id: 'a', quantity: 3 })).toEqual(NO_TYPING);
+  expect(after({ type: 'removeLine', id: 'a' })).toEqual(NO_TYPING);
+});
+
+test('a ticked service stays in its place among the rows, and other lines stand on top', () => {
+  const [bar, menu, tacos] = ['bar', 'menu', 'tacos'].map((id) => ({ id }));
+  const rows = servicesRows({
+    lineIds: ['tacos line', 'one-off', 'menu line'],
+    services: [bar, menu, tacos],
+    used: new Set(['menu', 'tacos']),
+    inPlace: new Map([['menu', 'menu line']]),
+  });
+  expect(rows).toEqual(['tacos line', 'one-off', bar, 'menu line']);
+});

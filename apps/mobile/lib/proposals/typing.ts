@@ -1,0 +1,51 @@
+import type { LineContent, ProposalContent } from '@sales-proposal/core';
+import type { LineFormValues } from './line-form';
+
+export interface Mistyped {
+  text: string;
+  message: string;
+}
+
+export type SheetText =
+  | { kind: 'line'; line: LineContent; values: LineFormValues }
+  | { kind: 'group'; lineId: string; name: string };
+
+/** Text in the wizard that is no part of the offer yet. It is kept on the phone, and never sent. */
+export interface Typing {
+  /** Text that is no valid value, by the path of its field. */
+  mistyped: Partial<Record<string, Mistyped>>;
+  /** What stands in the open sheet. */
+  sheet: SheetText | null;
+}
+
+export const NO_TYPING: Typing = { mistyped: {}, sheet: null };
+
+export const holdsText = ({ mistyped, sheet }: Typing) => sheet !== null || Object.keys(mistyped).length > 0;
+
+/** A line's field is named by the line's id, which survives reordering. Any other path is the field's name. */
+export const linePath = (id: string, field: string) => `lines.${id}.${field}`;
+
+export function lineAt({ lines }: ProposalContent, path: string) {
+  const id = path.split('.')[1];
+  return lines.find((line) => line.id === id);
+}
+
+function valueAt(content: ProposalContent, path: string) {
+  const [name, , lineField] = path.split('.');
+  return lineField
+    ? lineAt(content, path)?.[lineField as keyof LineContent]
+    : content[name as keyof ProposalContent];
+}
+
+/** Mistyped text goes once an edit has given its field another value, or removed its line. */
+export const typingAfter = (typing: Typing, before: ProposalContent, after: ProposalContent): Typing => ({
+  ...typing,
+  mistyped: Object.fromEntries(
+    Object.entries(typing.mistyped).filter(([path]) => valueAt(before, path) === valueAt(after, path)),
+  ),
+});
+
+export function withMistyped(typing: Typing, path: string, entry: Mistyped | null): Typing {
+  const { [path]: _replaced, ...others } = typing.mistyped;
+  return { ...typing, mistyped: entry ? { ...others, [path]: entry } : others };
+}

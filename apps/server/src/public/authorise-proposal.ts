@@ -5,6 +5,7 @@ import {
   chooseExactly,
   chosenLines,
   exceedsTotalLimit,
+  groupOf,
   lineTotal,
   pickFields,
   type Proposal,
@@ -16,6 +17,7 @@ import {
   type Signing,
   totalsOf,
   drawSignature,
+  wasResetSince,
 } from '@sales-proposal/core';
 import type { Write } from '../changes/write';
 import { toRow } from '../database/tables';
@@ -26,9 +28,10 @@ import { saveWithEvents } from './event-log';
 /** Shows the proposal as it now stands, with the visitor's choices kept wherever they are still allowed. */
 function askAgain(proposal: Proposal, signing: Signing): Refusal {
   const wanted = new Map(signing.lines.map(({ id, quantity }) => [id, quantity]));
-  const lines = proposal.lines.reduce((current, { id, quantity, clientSelected, resetAtRevision = 0 }) => {
+  const lines = proposal.lines.reduce((current, line) => {
+    const { id, quantity, clientSelected } = line;
     // The visitor has not seen this line as it is now, so what they sent for it is no choice.
-    if (resetAtRevision > signing.revision)
+    if (wasResetSince(line, signing.revision))
       return choose(current, { lineId: id, selected: clientSelected, quantity }) ?? current;
     const change = { lineId: id, selected: wanted.has(id) };
     return choose(current, { ...change, quantity: wanted.get(id) }) ?? choose(current, change) ?? current;
@@ -54,7 +57,10 @@ function buildAuthorisation(
     signerEmail: signing.signerEmail,
     signatureSvg: drawSignature(signing.strokes),
     selectedLinesJson: chosenLines(lines).map((line) =>
-      pickFields({ ...line, lineTotal: lineTotal(line, signed.currency) }, signedLineSchema.shape),
+      pickFields(
+        { ...line, groupName: groupOf(line), lineTotal: lineTotal(line, signed.currency) },
+        signedLineSchema.shape,
+      ),
     ),
     agreement: { businessName: write.provider.businessName, ...terms, ...totals },
     totalAtSigning: totals.total,
@@ -63,14 +69,29 @@ function buildAuthorisation(
   };
 }
 
+const listed = (lines: Signing['lines']) =>
+  lines
+    .map(({ id, quantity }) => `${id} ${quantity}`)
+    .sort()
+    .join();
+
+/** True for a retry of the very signing that is on record. */
+const isOnRecord = (signing: Signing, record: Authorisation) =>
+  signing.signerName === record.signerName &&
+  signing.signerEmail === record.signerEmail &&
+  drawSignature(signing.strokes) === record.signatureSvg &&
+  listed(signing.lines) === listed(record.selectedLinesJson) &&
+  sameAmount(signing.expectedTotal, record.totalAtSigning);
+
 /** Runs under the provider's lock, so of many signings at once the first wins and the others get its receipt. */
 export async function authoriseProposal(
   write: Write,
   proposal: Proposal,
   signing: Signing,
   address: string,
-): Promise<Receipt> {
-  if (proposal.authorisation) return pickFields(proposal.authorisation, receiptSchema.shape);
+): Promise<{ receipt: Receipt; isKept: boolean }> {
+  const first = proposal.authorisation;
+  if (first) return { receipt: pickFields(first, receiptSchema.shape), isKept: isOnRecord(signing, first) };
   if (signing.revision !== proposal.revision) throw askAgain(proposal, signing);
 
   const lines = chooseExactly(proposal.lines, signing.lines);
@@ -86,5 +107,5 @@ export async function authoriseProposal(
     .values({ ...toRow(authorisation), providerId: write.providerId })
     .execute();
   await saveWithEvents(write, signed, signing.sessionId, [{ type: 'authorised' }]);
-  return pickFields(authorisation, receiptSchema.shape);
+  return { receipt: pickFields(authorisation, receiptSchema.shape), isKept: true };
 }

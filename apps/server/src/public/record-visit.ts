@@ -7,6 +7,7 @@ import {
   totalsOf,
   type VisitEvent,
   type VisitReport,
+  wasResetSince,
 } from '@sales-proposal/core';
 import type { Write } from '../changes/write';
 import { selectEvents, toEvent } from '../proposals/list-events';
@@ -34,13 +35,14 @@ function applyEvents(proposal: Proposal, events: VisitEvent[]) {
       return [{ ...event, lineName }];
     }
 
-    const chosen = choose(lines, event);
+    const { revision = proposal.revision, ...choice } = event;
+    const chosen = wasResetSince(line, revision) ? null : choose(lines, choice);
     if (!chosen || choiceOn(chosen, event) === choiceOn(lines, event)) return [];
     if (exceedsTotalLimit(totalsOf({ ...proposal, lines: chosen }))) return [];
     lines = chosen;
     const { selected, quantity = line.clientQuantity } = event;
     const change = selected === line.clientSelected ? 'quantity' : selected ? 'added' : 'removed';
-    return [{ ...event, quantity, change, lineName }];
+    return [{ ...choice, quantity, change, lineName }];
   });
   return { lines, applied };
 }

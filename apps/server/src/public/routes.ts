@@ -3,6 +3,7 @@ import {
   field,
   lineSchema,
   receiptSchema,
+  SIGNING_OUTCOME_HEADER,
   signingSchema,
   visitReportSchema,
 } from '@sales-proposal/core';
@@ -81,12 +82,13 @@ export const publicRoutes: Routes = (server, context) => {
         response: { 200: receiptSchema, 409: changedSchema },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const link = await findLink(request.params.token);
       if (!link) throw unavailable();
-      return writeAsVisitor(context, link, (write, proposal) =>
+      const { receipt, isKept } = await writeAsVisitor(context, link, (write, proposal) =>
         authoriseProposal(write, proposal, request.body, request.ip),
       );
+      return reply.header(SIGNING_OUTCOME_HEADER, isKept ? 'kept' : 'discarded').send(receipt);
     },
   );
 

@@ -146,6 +146,36 @@ it('gives every repeat the first result', async () => {
   expect((await provider.get(`/proposals/${sent.id}/events`)).items).toMatchObject([{ type: 'authorised' }]);
 });
 
+it('tells a retry of the signing on record from any other', async () => {
+  const sent = await provider.shared({ lines: [line('Menu', '500'), line('Bar', '500')] });
+  const [menu, bar] = sent.lines.map(({ id }) => ({ lines: [{ id, quantity: 1 }], expectedTotal: '580' }));
+  const outcomes = [];
+  for (const fields of [
+    menu,
+    menu,
+    bar,
+    { ...menu, signerName: 'Somebody else' },
+    { ...menu, signerEmail: 'otra@example.com' },
+    { ...menu, strokes: [...STROKES, ...STROKES] },
+  ])
+    outcomes.push((await server.visit(sent).sign(fields)).headers.get('signing-outcome'));
+  expect(outcomes).toEqual(['kept', 'kept', ...Array(4).fill('discarded')]);
+});
+
+it('records the group that each line was chosen from', async () => {
+  const sent = await provider.shared({
+    lines: [
+      line('Basic', '10', { groupName: 'Package' }),
+      line('Travel', '1', { groupName: 'Package', required: true }),
+    ],
+  });
+  await server.visit(sent).sign();
+  expect((await provider.reload(sent)).authorisation.selectedLinesJson).toMatchObject([
+    { groupName: 'Package' },
+    { groupName: null },
+  ]);
+});
+
 it('signs through the last second of validity in Mexico City, and the signed page outlives it', async () => {
   server.clock.stopAt('2027-03-21T05:59:59Z');
   const own = await server.signUp();

@@ -103,3 +103,22 @@ it('records nothing for a choice that changes nothing, or for a report that arri
   for (const events of [[basic], [plus, premium], [plus, premium], [plus]]) await visitor.report(events);
   expect((await eventsOf(sent)).map((event) => event.lineName)).toEqual(['Plus', 'Premium', 'Plus']);
 });
+
+it.each([
+  '[FBAN/FBIOS;FBDV/iPhone14,5;FBMD/iPhone;FBSN/iOS;FBCR/Google Fi;FBLC/en_US]',
+  'Instagram 312.0.0.32.112 Android (34/14; 420dpi; 1080x2400; Google; Pixel 7; es_MX)',
+])('counts a visitor whose in-app browser adds %s', async (details) => {
+  const sent = await provider.shared();
+  const browser = 'Mozilla/5.0 (iPhone; CPU iPhone OS 17_2 like Mac OS X) AppleWebKit/605.1.15 Mobile/15E148';
+  await server.visit(sent).open({ 'user-agent': `${browser} ${details}` });
+  expect((await provider.reload(sent)).status).toBe('viewed');
+});
+
+it("keeps the provider's new quantity from a page that has not seen it, and that page's other choices", async () => {
+  const sent = await provider.shared();
+  const [menu, bar] = sent.lines;
+  await provider.put(`/proposals/${sent.id}`, { ...sent, lines: [{ ...menu, quantity: 150 }, bar] });
+  const choice = { type: 'selection_changed', selected: true, quantity: 2, revision: sent.revision };
+  await server.visit(sent).report([menu, bar].map(({ id }) => ({ ...choice, lineId: id })));
+  expect((await provider.reload(sent)).lines).toMatchObject([{ clientQuantity: 150 }, { clientQuantity: 2 }]);
+});

@@ -57,6 +57,10 @@ export const initialChoice = (line: LineRules): Choice => ({
   clientQuantity: line.quantity,
 });
 
+/** A choice made on an older revision lapses once an edit has reset its line. */
+export const wasResetSince = (line: Pick<Line, 'resetAtRevision'>, revision: number) =>
+  (line.resetAtRevision ?? 0) > revision;
+
 /** The lines as a client first finds them. */
 export const withInitialChoices = <L extends LineRules>(lines: readonly L[]) =>
   settleGroups(lines.map((line) => ({ ...line, ...initialChoice(line) })));

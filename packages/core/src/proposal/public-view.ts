@@ -19,6 +19,7 @@ const publicLine = (line: Line) => ({
   groupName: line.groupName,
   clientSelected: line.clientSelected,
   clientQuantity: line.clientQuantity,
+  resetAtRevision: line.resetAtRevision ?? 0,
 });
 export type PublicLine = ReturnType<typeof publicLine>;
 

@@ -4,6 +4,9 @@ export type Stroke = [x: number, y: number][];
 
 export const SIGNER_NAME_MIN = 2;
 
+/** Every repeat gets the first receipt, so this header says whether the signature sent was `kept` or `discarded`. */
+export const SIGNING_OUTCOME_HEADER = 'signing-outcome';
+
 /** A stroke has at least two different points, so a tap alone is no signature. */
 export const hasStroke = (strokes: readonly Stroke[]) =>
   strokes.some(([first, ...rest]) => rest.some(([x, y]) => x !== first?.[0] || y !== first[1]));

@@ -11,7 +11,10 @@ export const signedLineSchema = lineContentSchema
     unitPrice: true,
     quantity: true,
   })
-  .extend({ lineTotal: field.amount });
+  .extend({
+    lineTotal: field.amount,
+    groupName: z.string().nullish().describe('The group it was chosen from. Older records lack it.'),
+  });
 export type SignedLine = z.infer<typeof signedLineSchema>;
 
 /** Everything but the lines that stood on the page when the client signed. */

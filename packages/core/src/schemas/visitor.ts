@@ -15,6 +15,7 @@ const visitEventSchema = z.discriminatedUnion('type', [
     lineId: field.id,
     selected: z.boolean(),
     quantity: field.quantity.optional(),
+    revision: z.int32().optional().describe('The revision on which the visitor chose.'),
   }),
 ]);
 export type VisitEvent = z.infer<typeof visitEventSchema>;

@@ -141,3 +141,13 @@ test('with no logo the name stands alone, and on paper the details are open and 
   await expect(page.getByRole('heading', { level: 1 })).not.toHaveCSS('color', 'rgb(255, 255, 255)');
   expect(await page.getByRole('main').innerText()).toMatch(/Bar.*× 120.*Five hours.*Total · MXN/s);
 });
+
+test('in large type the total stays on one line', async ({ page, provider }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const price of ['3550', '140250', '999999999']) {
+    await page.goto((await provider.shared({ lines: [line('Menu', price)], locale: 'es-MX' })).url);
+    await page.evaluate(() => (document.documentElement.style.fontSize = '130%'));
+    expect(await total(page).evaluate((figure) => figure.firstElementChild.getClientRects().length)).toBe(1);
+    expect(await total(page).evaluate((figure) => figure.scrollWidth - figure.clientWidth)).toBe(0);
+  }
+});

@@ -1,5 +1,5 @@
 import { expect, line, test } from '../support/server';
-import { button, draw, emailField, fillIn, onPad, pad, SIGNER, submit, thanks } from './client';
+import { button, draw, emailField, fillIn, nameField, onPad, pad, SIGNER, submit, thanks } from './client';
 
 const across = (y) => [0.2, 0.5, 0.8].map((x) => [x, y]);
 const near = ([x, y]) => [expect.closeTo(x * 1000, -1), expect.closeTo(y * 400, -1)];
@@ -115,3 +115,32 @@ for (const name of ['林美 Núñez', 'Ñíñí '.repeat(16).trim()]) {
     expect(strokes.length).toBeGreaterThan(4);
   });
 }
+
+test('an attempt to scroll from the pad is no signature', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await fillIn(page);
+  for (const end of [-0.2, 0.1]) {
+    await drawWithFinger(page, [
+      [0.5, 0.9],
+      [0.5, 0.5],
+      [0.54, end],
+    ]);
+    expect(await hasInkAt(page, [0.5, 0.7])).toBe(end > 0);
+    await submit(page);
+    await expect(page.getByText('Please sign')).toBeVisible();
+  }
+  await drawWithFinger(page, across(0.5));
+  expect(await acceptedStrokes(page)).toHaveLength(2);
+});
+
+test('a typed signature follows a corrected name', async ({ page }) => {
+  const ink = () => pad(page).evaluate((canvas) => canvas.toDataURL());
+  await fillIn(page);
+  await button(page, 'Use my typed name').click();
+  const right = await ink();
+  await nameField(page).fill('Hacinda Nrote');
+  await button(page, 'Use my typed name').click();
+  expect(await ink()).not.toBe(right);
+  await nameField(page).fill(SIGNER.name);
+  expect(await ink()).toBe(right);
+});

@@ -41,7 +41,7 @@ test('the thanks need no further request, and the record follows when it can', a
   await expect(total(page)).toHaveText('$1,740.00');
   await expect(page.getByRole('link', { name: 'See what you signed' })).toBeVisible();
   await context.setOffline(false);
-  await expect(page.getByText('What you agreed to')).toBeVisible();
+  await expect(page.getByText('What was agreed')).toBeVisible();
 });
 
 test('all works in a browser whose storage throws and that has no randomUUID', async ({ page, provider }) => {

@@ -103,6 +103,19 @@ it("records the signing in the proposal's time zone, under the business name of 
   );
 });
 
+it('names the signer before the lines, so never alone on a last printed page, and each group', () => {
+  expect(textOf(signedPage({ lines: [aLine({ groupName: 'Banquet' })] }))).toMatch(
+    /Signed by Hacienda Norte.* Banquet Three-course menu/,
+  );
+});
+
+it("isolates a user's right-to-left text from the figures beside it", () => {
+  const lines = [aLine({ unitLabel: 'לאורח', groupName: 'תפריט', quantity: 2, minQuantity: 2 })];
+  const text = textOf(proposalPage({ lines, taxLabel: 'ضريبة', taxRate: '0.15', clientName: 'שרה' }));
+  expect(text).toContain('\u2068ضريبة\u2069 15%');
+  expect(text.replace(/\u2068[^\u2068\u2069]*\u2069/g, '')).not.toMatch(/[\u0590-\u06ff]/);
+});
+
 it('previews a draft that has no title, client or lines yet', () => {
   const proposal = aPublicProposal({ title: '', clientName: '', lines: [] });
   expect(textOf(renderPreviewPage({ brand: aBrand(), proposal }))).toMatch(

@@ -19,6 +19,8 @@ export function packPageData({ proposal: { lines, notes, terms, ...project }, ..
   return JSON.stringify(packed).replace(/</g, '\\u003c');
 }
 
+export const readRevision = (json: string) => (JSON.parse(json) as Packed).project.revision;
+
 export function unpackPageData(json: string, textAt: TextAt): PageData {
   const { project, columns, ...rest } = JSON.parse(json) as Packed;
   const fieldsAt = (index: number) =>

@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { type PageData, RECORD_ID } from '../page-data';
 import { Hero } from '../view/hero';
 import { Thanks } from '../view/thanks';
-import { pagePath, request } from './request';
+import { fetchPage, pagePath } from './request';
 
 /** Starts the reader, sighted or not, at the top of what replaced the form. */
 function useOpeningHeading() {
@@ -21,8 +21,8 @@ function useSignedRecord() {
   useEffect(() => {
     if (record) return;
     const load = () =>
-      void request('', { cache: 'reload' }).then(({ text }) => {
-        const found = new DOMParser().parseFromString(text, 'text/html').getElementById(RECORD_ID);
+      void fetchPage().then(({ page }) => {
+        const found = page.getElementById(RECORD_ID);
         if (found) setRecord((shown) => shown ?? found);
       });
     load();
@@ -32,7 +32,18 @@ function useSignedRecord() {
   return record;
 }
 
-export function Signed({ receipt, proposal, dates, businessName, words }: PageData & { receipt: Receipt }) {
+interface SignedProps extends PageData {
+  receipt: Receipt;
+  /** False when the receipt is for another signing than the one just sent. */
+  isKept: boolean;
+}
+
+export function Signed({ receipt, isKept, proposal, dates, businessName, words }: SignedProps) {
+  const signedAt = new Date(receipt.signedAt).toLocaleString(proposal.locale, {
+    dateStyle: 'long',
+    timeStyle: 'short',
+    timeZone: proposal.timeZone,
+  });
   const heading = useOpeningHeading();
   const record = useSignedRecord();
   return (
@@ -44,13 +55,14 @@ export function Signed({ receipt, proposal, dates, businessName, words }: PageDa
         total={receipt.totalAtSigning}
         currency={proposal.currency}
         words={words}
+        signedEarlierAt={isKept ? undefined : signedAt}
         headingRef={heading}
       >
         {record ? (
           <div ref={(holder) => holder?.append(record)} />
         ) : (
           <a class="button quiet" href={pagePath()}>
-            {words.openRecord}
+            {isKept ? words.openRecord : words.openAgreement}
           </a>
         )}
       </Thanks>

@@ -1,9 +1,11 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import { type PageData, writeDates } from '../page-data';
-import type { Changes, Choice } from '../view/controls';
+import type { Changes } from '../view/controls';
 import { ProposalView } from '../view/proposal-view';
 import { Signed, Unavailable } from './endings';
+import { checkOnReturn } from './history';
 import { LazyRow } from './lazy-row';
+import type { EarlyInput } from './read-page';
 import { describeChanges } from './signing/describe-changes';
 import type { Outcome } from './signing/send-signing';
 import { useSignForm } from './signing/use-sign-form';
@@ -15,15 +17,21 @@ interface Props {
   data: PageData;
   /** Null in the preview. */
   visit: Visit | null;
-  earlyChoices: Choice[];
+  early: EarlyInput | null;
 }
 
 /** Only for dates that change while the page is open. Core's formatDate would double the script's size. */
 const formatChangedDate = (date: string, locale: string) =>
   new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
 
-export function LivePage({ data, visit, earlyChoices }: Props) {
-  const { proposal, totals, overLimitLineId, controls: lines, replace } = useChoices(data.proposal, visit);
+export function LivePage({ data, visit, early }: Props) {
+  const {
+    proposal,
+    totals,
+    overLimitLineId,
+    controls: lines,
+    adopt,
+  } = useChoices(data.proposal, visit, early);
   const [dates, setDates] = useState(data.dates);
   const [changes, setChanges] = useState<Changes | null>(null);
   const [ending, setEnding] = useState<Outcome | null>(null);
@@ -35,22 +43,25 @@ export function LivePage({ data, visit, earlyChoices }: Props) {
       return setEnding(outcome);
     }
     // The page carries one language, so it keeps it until the next load.
-    const next = { ...outcome.proposal, locale: proposal.locale };
+    const next = adopt({ ...outcome.proposal, locale: proposal.locale });
     const nextDates = writeDates(next, formatChangedDate);
     setChanges(describeChanges(page, { proposal: next, dates: nextDates }, data.words));
     setDates(nextDates);
-    replace(next);
   });
 
-  // Hydration has to match the server's HTML, so these are applied just after it.
-  useLayoutEffect(() => earlyChoices.forEach(lines.onChoose), []);
+  useLayoutEffect(() => {
+    if (!visit) return;
+    const onGone = () => setEnding({ kind: 'unavailable' });
+    visit.whenGone(onGone);
+    checkOnReturn(proposal.revision, onGone);
+  }, []);
 
   useEffect(
     () => (visit && !ending ? watchLines(proposal.lines, visit.viewed) : undefined),
     [proposal.revision, ending],
   );
 
-  if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} />;
+  if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} isKept={ending.isKept} />;
   if (ending) return <Unavailable words={data.words} />;
   return (
     <ProposalView

@@ -1,8 +1,7 @@
-import { type PublicLine, quantityRange } from '@sales-proposal/core';
+import type { PublicLine } from '@sales-proposal/core';
 import { unpackPageData } from '../packing';
 import { DATA_ID, type PageData } from '../page-data';
 import type { Choice } from '../view/controls';
-import { nearestInRange } from '../view/stepper';
 
 const allRows = () => [...document.querySelectorAll<HTMLElement>('[data-line]')];
 
@@ -22,15 +21,29 @@ export const rowsOf = (lines: PublicLine[]) =>
     return line ? [{ row, line }] : [];
   });
 
-/** On a slow connection the lines can be ticked and typed in before the script has arrived. */
-export const readEarlyChoices = (lines: PublicLine[]): Choice[] =>
-  rowsOf(lines).flatMap(({ row, line }) => {
+const controlsOf = (lines: PublicLine[]) =>
+  rowsOf(lines).map(({ row, line }) => {
     const [tick, field] = row.querySelectorAll('input');
-    const selected = tick?.checked ?? line.clientSelected;
-    const quantity = field?.value
-      ? nearestInRange(field.valueAsNumber, quantityRange(line))
-      : line.clientQuantity;
-    const untouched = selected === line.clientSelected && field?.value === field?.defaultValue;
-    if (field && !untouched) field.value = String(quantity);
-    return untouched ? [] : [{ lineId: line.id, selected, quantity }];
+    return { line, tick, field };
   });
+
+/** On a slow connection the lines can be ticked and typed in before the script has arrived. */
+export function readEarlyInput(lines: PublicLine[]) {
+  const controls = controlsOf(lines);
+  return {
+    ticks: controls.flatMap(({ line, tick }): Choice[] =>
+      tick && tick.checked !== line.clientSelected ? [{ lineId: line.id, selected: tick.checked }] : [],
+    ),
+    typedIn: controls.flatMap(({ field }) => (field && field.value !== field.defaultValue ? [field] : [])),
+  };
+}
+
+export type EarlyInput = ReturnType<typeof readEarlyInput>;
+
+/** Undoes whatever the browser restored on Back: WebKit does so without an event, behind the total's back. */
+export function showChoices(lines: PublicLine[]) {
+  for (const { line, tick, field } of controlsOf(lines)) {
+    if (tick) tick.checked = line.clientSelected;
+    if (field && !field.hasAttribute('aria-invalid')) field.value = String(line.clientQuantity);
+  }
+}

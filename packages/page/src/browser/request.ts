@@ -6,6 +6,7 @@ export interface Reply {
   /** 0 when no whole reply came in time. */
   status: number;
   text: string;
+  headers?: Headers;
 }
 
 /** Calls an address under the page's own. It never throws. */
@@ -19,12 +20,18 @@ export async function request(path: string, init?: RequestInit): Promise<Reply> 
       signal: timeout.signal,
       ...init,
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, text: await response.text(), headers: response.headers };
   } catch {
     return { status: 0, text: '' };
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** The page as the server would send it now. It is empty when no reply came. */
+export async function fetchPage() {
+  const { status, text } = await request('', { cache: 'reload' });
+  return { status, page: new DOMParser().parseFromString(text, 'text/html') };
 }
 
 export const post = (path: string, body: unknown, init?: RequestInit) =>

@@ -12,11 +12,20 @@ export function SignedRecord({ signed, words }: { signed: SignedProposal; words:
   const { currency, locale, timeZone } = agreement;
   return (
     <div id={RECORD_ID} class="record">
+      {/* First, so that no page break can part the signer from what was signed. */}
+      <Facts
+        facts={[
+          [words.issuedBy, agreement.businessName],
+          [words.signedBy, signed.signerName],
+          [words.signedOn, formatInstant(signed.signedAt, timeZone, locale, 'record')],
+        ]}
+      />
       <section>
         <h2>{words.signedServices}</h2>
         <ul>
           {lines.map((line) => (
             <li class="line">
+              {line.groupName && <p class="muted group-name">{line.groupName}</p>}
               <div class="line-head">
                 <span class="line-name">{line.nameSnapshot}</span>
                 <span class="amount">{formatMoney(line.lineTotal, currency)}</span>
@@ -29,13 +38,6 @@ export function SignedRecord({ signed, words }: { signed: SignedProposal; words:
         <Ledger figures={agreement} />
       </section>
       <NotesAndTerms project={agreement} words={words} />
-      <Facts
-        facts={[
-          [words.issuedBy, agreement.businessName],
-          [words.signedBy, signed.signerName],
-          [words.signedOn, formatInstant(signed.signedAt, timeZone, locale, 'record')],
-        ]}
-      />
       <button type="button" class="button quiet" data-print>
         {words.print}
       </button>

@@ -55,6 +55,10 @@
   background: var(--wash);
   font-weight: 600;
 
+  &.invalid {
+    box-shadow: 0 0 0 2px var(--danger);
+  }
+
   &.space {
     box-sizing: content-box;
     align-items: center;
@@ -79,10 +83,5 @@
   input {
     border-radius: 6px;
     text-align: center;
-    appearance: textfield;
-
-    &::-webkit-inner-spin-button {
-      display: none;
-    }
   }
 }

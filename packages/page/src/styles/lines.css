@@ -48,8 +48,12 @@
     word-break: normal;
   }
 
+  .problem {
+    padding-top: 4px;
+  }
+
   @media screen {
-    .stepper + .amount {
+    .stepper ~ .amount {
       display: none;
     }
   }
@@ -95,6 +99,7 @@
   padding: 0.125rem 0;
   font-weight: 600;
   line-height: 1.375rem;
+  text-align: left;
 }
 
 .unchosen .amount {

@@ -62,6 +62,16 @@ summary {
   white-space: nowrap;
 }
 
+/* Each user's text runs in its own direction. */
+h1,
+.line-name,
+.group-name,
+.prose,
+.facts dd,
+.masthead p {
+  unicode-bidi: plaintext;
+}
+
 .prose {
   color: #3f3f45;
   white-space: pre-wrap;

@@ -51,6 +51,11 @@
     break-inside: avoid;
   }
 
+  .ledger,
+  .contact {
+    break-before: avoid;
+  }
+
   h2 {
     break-after: avoid;
   }

@@ -50,6 +50,8 @@
 
 .pad {
   position: relative;
+  /* On a phone held sideways, this leaves room to scroll by. */
+  max-width: max(18rem, 100vh);
 
   canvas {
     display: block;

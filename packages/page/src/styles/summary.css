@@ -34,6 +34,7 @@ body {
   z-index: 1;
   inset: auto 0 0;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
@@ -43,14 +44,26 @@ body {
   background: #fff;
   box-shadow: 0 -6px 20px #0000000d;
 
+  /* In large type the button takes a row of its own, and the figure stays whole. */
+  .total {
+    flex: 1 1 min-content;
+  }
+
   .button {
     flex: none;
+    padding-inline: clamp(14px, 4.5vw, 28px);
   }
 }
 
 @media (max-width: 59.99rem) {
-  .arrived .button {
+  [data-submit='in-view'] .button {
     visibility: hidden;
+  }
+
+  /* The sentence above the form's own button gives the total meanwhile. */
+  [data-submit='behind-bar'] {
+    opacity: 0;
+    pointer-events: none;
   }
 }
 
@@ -62,6 +75,7 @@ body {
     font-size: var(--large);
     font-variant-numeric: tabular-nums;
     letter-spacing: -0.01em;
+    white-space: nowrap;
   }
 
   .long {

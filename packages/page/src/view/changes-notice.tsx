@@ -1,8 +1,19 @@
+import { type Amount, formatMoney } from '@sales-proposal/core';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import type { Words } from '../words';
+import { fill } from '../words/fill';
 import type { Changes } from './controls';
+import { LiveText } from './live-text';
 
-export function ChangesNotice({ changes, words }: { changes: Changes; words: Words }) {
+interface Props {
+  changes: Changes;
+  /** As it stands now, after any further choice. */
+  total: Amount;
+  currency: string;
+  words: Words;
+}
+
+export function ChangesNotice({ changes, total, currency, words }: Props) {
   const notice = useRef<HTMLDivElement>(null);
   // Taking the focus off the button also keeps a second Enter from confirming unread changes.
   useLayoutEffect(() => {
@@ -10,15 +21,23 @@ export function ChangesNotice({ changes, words }: { changes: Changes; words: Wor
     notice.current?.scrollIntoView();
   }, [changes]);
 
+  const before = formatMoney(changes.totalBefore, currency);
+  const after = formatMoney(total, currency);
   return (
     <div ref={notice} class="callout" role="alert" tabIndex={-1}>
       <h3>{words.proposalChanged}</h3>
       <ul>
         {changes.sentences.map((sentence) => (
-          <li>{sentence}</li>
+          <li>
+            <LiveText text={sentence} />
+          </li>
         ))}
       </ul>
-      <strong>{changes.total}</strong>
+      <strong>
+        <LiveText
+          text={fill(before === after ? words.totalUnchanged : words.totalChanged, { before, after })}
+        />
+      </strong>
     </div>
   );
 }

@@ -1,4 +1,5 @@
 // The views only draw. In the browser they are handed these controls; on the server they get none.
+import type { Amount } from '@sales-proposal/core';
 import type { ComponentType, Ref } from 'preact';
 import type { LineRowProps } from './line-row';
 
@@ -17,7 +18,8 @@ export interface LineControls {
 /** What the provider changed while the client had the page open. */
 export interface Changes {
   sentences: string[];
-  total: string;
+  /** The total that the client last tried to sign. */
+  totalBefore: Amount;
   /** The ids of changed lines, and "notes" or "terms". */
   marked: string[];
 }
@@ -25,13 +27,18 @@ export interface Changes {
 export type SignField = 'signerName' | 'signerEmail' | 'strokes';
 export type SignProblems = Partial<Record<SignField | 'form', string>>;
 
+/** Where the form's own button stands. */
+export type SubmitPlace = 'away' | 'behind-bar' | 'in-view';
+
 export interface SignControls {
   formRef: Ref<HTMLFormElement>;
   canvasRef: Ref<HTMLCanvasElement>;
   problems: SignProblems;
   hasInk: boolean;
   sending: boolean;
-  submitInView: boolean;
+  /** True while the submit button takes no tap, just after the proposal changed under it. */
+  isHeld: boolean;
+  submitPlace: SubmitPlace;
   onJump: (event: Event) => void;
   onEdit: (field: SignField) => void;
   onClear: () => void;

@@ -6,7 +6,7 @@ export function Facts({ facts }: { facts: [label: string, value: string | null][
       {known.map(([label, value]) => (
         <div key={label}>
           <dt>{label}</dt>
-          <dd>{value}</dd>
+          <dd key={value}>{value}</dd>
         </div>
       ))}
     </dl>

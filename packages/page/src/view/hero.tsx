@@ -13,8 +13,8 @@ export function Hero({ project, dates, words }: { project: Project; dates: Writt
   return (
     <div class="hero">
       <div class="column">
-        <h1>{project.title || words.proposal}</h1>
-        {client && <p>{fill(words.preparedFor, { client })}</p>}
+        <h1 key={project.title}>{project.title || words.proposal}</h1>
+        {client && <p key={`for ${client}`}>{fill(words.preparedFor, { client })}</p>}
         <Facts
           facts={[
             [words.eventDate, dates.eventDate],

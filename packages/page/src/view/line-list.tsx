@@ -1,5 +1,6 @@
 import { groupOf, type PublicLine, type PublicProposal } from '@sales-proposal/core';
 import type { Words } from '../words';
+import { isolate } from '../words/fill';
 import type { Controls } from './controls';
 import { LineRow } from './line-row';
 
@@ -46,7 +47,7 @@ export function LineList({ proposal: { lines, currency }, words, controls }: Pro
         ) : (
           <fieldset key={key} class="group">
             <legend>
-              {`${group} `}
+              {`${isolate(group)} `}
               <span class="muted">{words.chooseOne}</span>
             </legend>
             {members.map(row)}

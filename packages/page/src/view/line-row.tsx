@@ -7,10 +7,10 @@ import {
   quantityRange,
 } from '@sales-proposal/core';
 import type { Words } from '../words';
-import { fill, joinParts } from '../words/fill';
+import { fill, isolate, joinParts } from '../words/fill';
 import type { LineControls } from './controls';
+import { LiveText, UNTRANSLATED } from './live-text';
 import { Stepper, StepperSpace } from './stepper';
-import { UNTRANSLATED } from './untranslated';
 
 export interface LineRowProps {
   line: PublicLine;
@@ -23,7 +23,7 @@ export interface LineRowProps {
 }
 
 export const unitPriceText = (line: Pick<PublicLine, 'unitPrice' | 'unitLabel'>, currency: string) =>
-  `${formatMoney(line.unitPrice, currency)} ${line.unitLabel ?? ''}`.trim();
+  `${formatMoney(line.unitPrice, currency)} ${isolate(line.unitLabel ?? '')}`.trim();
 
 /** Rows that start out of view even on a tall screen. */
 export const isFar = (index: number) => index >= 10;
@@ -77,6 +77,8 @@ export function LineContent({
             // Stops the browser from restoring a tick behind the total's back.
             autocomplete="off"
             checked={selected}
+            // WebKit puts it back to its default on Back all the same.
+            defaultChecked={controls && selected}
             disabled={line.required}
             aria-describedby={`price${index}`}
             onClick={(event) => {
@@ -84,17 +86,18 @@ export function LineContent({
               if (checked !== selected && !choose(checked, quantity)) event.preventDefault();
             }}
           />
-          <span class="line-name" data-text="name">
+          <span key={line.nameSnapshot} class="line-name" data-text="name">
             {line.nameSnapshot}
           </span>
         </label>
         <span class="amount" id={`price${index}`} {...UNTRANSLATED}>
-          {selected || group !== null ? amount : `+ ${amount}`}
+          <LiveText text={selected || group !== null ? amount : `+ ${amount}`} />
         </span>
       </div>
       <div class="line-body">
         {selected && adjustable && (
           <Quantity
+            id={`quantity${index}`}
             name={line.nameSnapshot}
             quantity={quantity}
             range={range}
@@ -102,17 +105,26 @@ export function LineContent({
             onChange={(next) => choose(true, next)}
           />
         )}
-        {quantity > 1 && <span class="amount muted">{`× ${quantity}`}</span>}
+        {quantity > 1 && <span key={quantity} class="amount muted">{`× ${quantity}`}</span>}
         <p class="muted">
-          {joinParts([!amountSaysItAll && unitPriceText(line, currency), line.required && words.required])}
-          {bounds && <span class="bounds">{bounds}</span>}
+          <LiveText
+            text={joinParts([
+              !amountSaysItAll && unitPriceText(line, currency),
+              line.required && words.required,
+            ])}
+          />
+          {bounds && (
+            <span key={bounds} class="bounds">
+              {bounds}
+            </span>
+          )}
           {updated && <span class="badge">{words.updated}</span>}
         </p>
       </div>
       {line.descriptionSnapshot && (
         <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>
           <summary aria-label={`${words.details}: ${line.nameSnapshot}`}>{words.details}</summary>
-          <p class="prose" data-text="description">
+          <p key={line.descriptionSnapshot} class="prose" data-text="description">
             {line.descriptionSnapshot}
           </p>
         </details>

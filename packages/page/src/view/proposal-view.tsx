@@ -21,7 +21,7 @@ export function ProposalView({ proposal, totals, dates, words, isPreview, contro
         <LineList proposal={proposal} words={words} controls={controls} />
         <section class="summary side" aria-label={words.summary}>
           <Ledger figures={{ ...proposal, ...totals }} />
-          <div class={controls?.sign.submitInView ? 'bar arrived' : 'bar'}>
+          <div class="bar" data-submit={controls?.sign.submitPlace}>
             <Total total={totals.total} currency={proposal.currency} words={words} />
             <a class="button" href={`#${SIGN_FORM_ID}`} onClick={controls?.sign.onJump}>
               {words.authorise}
@@ -29,7 +29,13 @@ export function ProposalView({ proposal, totals, dates, words, isPreview, contro
           </div>
         </section>
         <NotesAndTerms project={proposal} words={words} marked={controls?.changes?.marked} />
-        <SignForm words={words} isPreview={isPreview} controls={controls} />
+        <SignForm
+          total={totals.total}
+          currency={proposal.currency}
+          words={words}
+          isPreview={isPreview}
+          controls={controls}
+        />
       </div>
     </>
   );

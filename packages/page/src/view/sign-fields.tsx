@@ -1,6 +1,7 @@
 import { LIMITS, SIGNATURE_BOX } from '@sales-proposal/core';
 import type { Words } from '../words';
 import type { SignControls, SignProblems } from './controls';
+import { LiveText } from './live-text';
 
 interface Props {
   words: Words;
@@ -9,14 +10,21 @@ interface Props {
 
 const INPUTS = {
   signerName: { type: 'text', autocomplete: 'name', autocapitalize: 'words', maxLength: LIMITS.name },
-  signerEmail: { type: 'email', autocomplete: 'email', autocapitalize: 'none', maxLength: LIMITS.email },
+  // Chromium turns an accented domain into punycode in a field of type email.
+  signerEmail: {
+    type: 'text',
+    inputMode: 'email',
+    autocomplete: 'email',
+    autocapitalize: 'none',
+    maxLength: LIMITS.email,
+  },
 } as const;
 
 export function Problem({ field, controls }: { field: keyof SignProblems; controls: Props['controls'] }) {
   const message = controls?.problems[field];
   if (!message) return null;
   return (
-    <p class="problem" id={`${field}-problem`} role="alert">
+    <p key={message} class="problem" id={`${field}-problem`} role="alert">
       {message}
     </p>
   );
@@ -32,6 +40,7 @@ export function TextField({ field, words, controls }: Props & { field: keyof typ
         id={field}
         name={field}
         required
+        autocorrect="off"
         aria-invalid={invalid}
         aria-describedby={invalid ? `${field}-problem` : undefined}
         onInput={() => controls?.onEdit(field)}
@@ -56,7 +65,7 @@ export function SignatureField({ words, controls }: Props) {
           aria-describedby="strokes-hint"
         />
         <p id="strokes-hint" class={controls?.hasInk ? 'unseen' : 'muted'} aria-live="polite">
-          {controls?.hasInk ? words.signatureAdded : words.signatureHint}
+          <LiveText text={controls?.hasInk ? words.signatureAdded : words.signatureHint} />
         </p>
       </div>
       <Problem field="strokes" controls={controls} />

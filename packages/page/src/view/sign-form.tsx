@@ -1,16 +1,21 @@
+import { type Amount, formatMoney } from '@sales-proposal/core';
 import { SIGN_FORM_ID } from '../page-data';
 import type { Words } from '../words';
+import { fill } from '../words/fill';
 import { ChangesNotice } from './changes-notice';
 import type { Controls } from './controls';
+import { LiveText } from './live-text';
 import { Problem, SignatureField, TextField } from './sign-fields';
 
 interface Props {
+  total: Amount;
+  currency: string;
   words: Words;
   isPreview: boolean;
   controls: Controls | undefined;
 }
 
-export function SignForm({ words, isPreview, controls }: Props) {
+export function SignForm({ total, currency, words, isPreview, controls }: Props) {
   const { sign, changes } = controls ?? {};
   const action = changes ? words.confirm : words.submit;
   return (
@@ -29,11 +34,13 @@ export function SignForm({ words, isPreview, controls }: Props) {
         <TextField field="signerName" words={words} controls={sign} />
         <TextField field="signerEmail" words={words} controls={sign} />
         <SignatureField words={words} controls={sign} />
-        {changes && <ChangesNotice changes={changes} words={words} />}
-        <p class="muted">{words.consent}</p>
+        {changes && <ChangesNotice changes={changes} total={total} currency={currency} words={words} />}
+        <p class="muted">
+          <LiveText text={fill(words.consent, { total: formatMoney(total, currency) })} />
+        </p>
         <Problem field="form" controls={sign} />
-        <button type="submit" class="button" aria-disabled={sign?.sending || undefined}>
-          {sign?.sending ? words.sending : action}
+        <button type="submit" class="button" aria-disabled={sign?.sending || sign?.isHeld || undefined}>
+          <LiveText text={sign?.sending ? words.sending : action} />
         </button>
       </fieldset>
     </form>

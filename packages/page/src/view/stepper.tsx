@@ -1,61 +1,72 @@
 import type { Words } from '../words';
 import { fill } from '../words/fill';
+import { LiveText } from './live-text';
+import { type Range, useTypedNumber } from './use-typed-number';
 
 interface Props {
+  /** Unique on the page. */
+  id: string;
   name: string;
   quantity: number;
-  range: { min: number; max: number };
+  range: Range;
   words: Words;
   /** Gives false when the quantity is refused. */
   onChange: (quantity: number) => boolean;
 }
 
-export const nearestInRange = (quantity: number, { min, max }: Props['range']) =>
-  Math.min(max, Math.max(min, Math.trunc(quantity)));
+const KEY_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 
 /** Shows the quantity and holds the stepper's place until the script draws it. */
 export const StepperSpace = ({ quantity }: Props) => <div class="stepper space">{quantity}</div>;
 
-export function Stepper({ name, quantity, range, words, onChange }: Props) {
-  function commit(input: HTMLInputElement) {
-    const wanted = input.value === '' ? quantity : nearestInRange(input.valueAsNumber, range);
-    const shown = String(wanted === quantity || onChange(wanted) ? wanted : quantity);
-    if (input.value !== shown) input.value = shown;
+export function Stepper({ id, name, quantity, range, words, onChange }: Props) {
+  const { field, showsProblem, set } = useTypedNumber(quantity, range, onChange);
+  const after = (step: number) => Math.min(range.max, Math.max(range.min, quantity + step));
+
+  const stepButton = (step: number, label: string, sign: string) => (
+    <button
+      type="button"
+      aria-label={fill(label, { name })}
+      // A button that became `disabled` under the keyboard would drop the focus.
+      aria-disabled={after(step) === quantity || undefined}
+      onClick={() => set(after(step))}
+    >
+      {sign}
+    </button>
+  );
+
+  function onKeyDown(event: KeyboardEvent) {
+    const step = KEY_STEPS[event.key];
+    if (!step) return;
+    event.preventDefault();
+    set(after(step));
   }
 
-  const stepButton = (step: number, label: string, sign: string) => {
-    const next = nearestInRange(quantity + step, range);
-    return (
-      <button
-        type="button"
-        aria-label={fill(label, { name })}
-        // A button that became `disabled` under the keyboard would drop the focus.
-        aria-disabled={next === quantity || undefined}
-        onClick={() => next !== quantity && onChange(next)}
-      >
-        {sign}
-      </button>
-    );
-  };
-
   return (
-    <div class="stepper">
-      {stepButton(-1, words.decrease, '−')}
-      <input
-        type="number"
-        inputMode="numeric"
-        autocomplete="off"
-        aria-label={fill(words.quantityOf, { name })}
-        min={range.min}
-        max={range.max}
-        value={quantity}
-        onFocus={({ currentTarget }) => currentTarget.select()}
-        // A number below the minimum may be the start of a longer one, so it waits until the field is left.
-        onInput={({ currentTarget }) => currentTarget.valueAsNumber >= range.min && commit(currentTarget)}
-        onChange={({ currentTarget }) => commit(currentTarget)}
-        onBlur={({ currentTarget }) => commit(currentTarget)}
-      />
-      {stepButton(1, words.increase, '+')}
-    </div>
+    <>
+      <div class={showsProblem ? 'stepper invalid' : 'stepper'}>
+        {stepButton(-1, words.decrease, '−')}
+        {/* A number field would drop the comma from 2,5 and hide other slips from the script. */}
+        <input
+          {...field}
+          type="text"
+          role="spinbutton"
+          inputMode="numeric"
+          autocomplete="off"
+          aria-label={fill(words.quantityOf, { name })}
+          aria-valuemin={range.min}
+          aria-valuemax={range.max}
+          aria-valuenow={quantity}
+          aria-describedby={showsProblem ? `${id}-problem` : undefined}
+          onKeyDown={onKeyDown}
+        />
+        {stepButton(1, words.increase, '+')}
+      </div>
+      {showsProblem && (
+        <p class="problem" id={`${id}-problem`} role="alert">
+          <LiveText text={fill(words.quantityInvalid, { ...range })} />
+        </p>
+      )}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { type Amount, formatMoney } from '@sales-proposal/core';
 import type { Words } from '../words';
-import { UNTRANSLATED } from './untranslated';
+import { LiveText, UNTRANSLATED } from './live-text';
 
 /** From "$1,000,000.00" on, the figure needs smaller type to share a small phone's bar with the button. */
 const LONG_FIGURE = 13;
@@ -11,7 +11,7 @@ export function Total({ total, currency, words }: { total: Amount; currency: str
     <p class="total" role="status" aria-live="polite" aria-atomic="true">
       <span class="muted">{`${words.total} · ${currency} `}</span>
       <strong data-total={total} {...UNTRANSLATED} class={figure.length >= LONG_FIGURE ? 'long' : undefined}>
-        {figure}
+        <LiveText text={figure} />
       </strong>
     </p>
   );

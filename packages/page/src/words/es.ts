@@ -22,6 +22,7 @@ export const es: typeof en = {
   increase: 'Aumentar {name}',
   minimum: 'mín. {n}',
   maximum: 'máx. {n}',
+  quantityInvalid: 'Escribe un número entero de {min} a {max}',
   summary: 'Resumen',
   total: 'Total',
 
@@ -34,7 +35,7 @@ export const es: typeof en = {
   signatureAdded: 'Tu firma ya está en el recuadro',
   clear: 'Borrar',
   useTypedName: 'Usar mi nombre escrito',
-  consent: 'Al firmar, aceptas esta propuesta con los servicios que elegiste y el total indicado.',
+  consent: 'Al firmar, aceptas esta propuesta con los servicios que elegiste y un total de {total}.',
   submit: 'Autorizar propuesta',
   confirm: 'Confirmar y autorizar',
   sending: 'Enviando…',
@@ -43,7 +44,8 @@ export const es: typeof en = {
   previewOnly: 'Esta es una vista previa. Aquí firma tu cliente.',
 
   updated: 'Cambió',
-  lineAdded: 'Servicio nuevo: {name}',
+  lineAdded: 'Servicio nuevo: {name}, por {amount}',
+  optionAdded: 'Opción nueva, fuera de tu selección: {name}, por {amount}',
   lineRemoved: 'Ya no se ofrece: {name}',
   lineIncluded: '{name}: ahora está en tu selección',
   lineExcluded: '{name}: ya no está en tu selección',
@@ -57,13 +59,19 @@ export const es: typeof en = {
   rates: 'Impuesto, descuento y anticipo',
   notesChanged: 'Cambiaron las notas',
   termsChanged: 'Cambiaron los términos y condiciones',
+  nothingChanged:
+    'Los servicios, precios y términos son los mismos. Solo cambiaron datos que no aparecen aquí.',
   totalChanged: 'El total era {before} y ahora es {after}',
   totalUnchanged: 'El total sigue siendo {after}',
 
   thanks: 'Gracias, {name}',
   received: 'La propuesta quedó autorizada. {business} ya tiene tu firma.',
+  alreadySigned: 'Esta propuesta ya estaba autorizada',
+  signatureDiscarded:
+    '{name} la autorizó el {time}, como se muestra aquí. La firma y la selección que acabas de enviar no se guardaron. Para cambiar algo, contacta a {business}.',
+  openAgreement: 'Ver lo que se firmó',
   openRecord: 'Ver lo que firmaste',
-  signedServices: 'Lo que aceptaste',
+  signedServices: 'Lo acordado',
   issuedBy: 'Emitida por',
   signedBy: 'Firmada por',
   signedOn: 'Fecha de firma',

@@ -1,5 +1,12 @@
+const RIGHT_TO_LEFT =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f\u202b\u202e\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** Keeps a user's Arabic or Hebrew from reordering the words and figures beside it. */
+export const isolate = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+
 /** Fills `{slots}` in one pass, so braces or `$` in a user's text stay as typed. */
 export const fill = (template: string, values: Record<string, string | number>) =>
-  template.replace(/\{(\w+)\}/g, (slot, key: string) => String(values[key] ?? slot));
+  template.replace(/\{(\w+)\}/g, (slot, key: string) => isolate(String(values[key] ?? slot)));
 
-export const joinParts = (parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
+export const joinParts = (parts: (string | null | false)[]) =>
+  parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ');

@@ -2,6 +2,7 @@ import {
   formatMoney,
   groupOf,
   ledgerRows,
+  lineTotal,
   type PublicLine,
   quantityRange,
   totalsOf,
@@ -11,7 +12,7 @@ import type { Changes } from '../../view/controls';
 import { clientOf } from '../../view/hero';
 import { PROSE_FIELDS } from '../../view/notes-and-terms';
 import type { Words } from '../../words';
-import { fill, joinParts } from '../../words/fill';
+import { fill, isolate, joinParts } from '../../words/fill';
 
 type Version = Pick<PageData, 'proposal' | 'dates'>;
 
@@ -31,7 +32,10 @@ function lineChanges(
   words: Words,
 ): string[] {
   const name = line.nameSnapshot;
-  if (!old) return [fill(words.lineAdded, { name })];
+  if (!old) {
+    const amount = formatMoney(lineTotal({ ...line, quantity: line.clientQuantity }, currency), currency);
+    return [fill(line.clientSelected ? words.lineAdded : words.optionAdded, { name, amount })];
+  }
   const compare = (template: string, read: (line: PublicLine) => string | number) =>
     read(old) === read(line) ? [] : [fill(template, { name, before: read(old), after: read(line) })];
   return [
@@ -46,9 +50,10 @@ function lineChanges(
 
 const ratesOf = ({ proposal }: Version) =>
   joinParts(
-    ledgerRows({ ...proposal, ...totalsOf(proposal) }, proposal.locale).map(
-      ({ kind, label }) => kind !== 'subtotal' && kind !== 'total' && label,
-    ),
+    ledgerRows(
+      { ...proposal, ...totalsOf(proposal), taxLabel: isolate(proposal.taxLabel) },
+      proposal.locale,
+    ).map(({ kind, label }) => kind !== 'subtotal' && kind !== 'total' && label),
   );
 
 const FACTS: [keyof Words, (version: Version) => string | null][] = [
@@ -73,23 +78,22 @@ export function describeChanges(seen: Version, current: Version, words: Words): 
   const prose = PROSE_FIELDS.filter(
     (field) => asShown(seen.proposal[field]) !== asShown(current.proposal[field]),
   );
-  const totalIn = ({ proposal }: Version) => formatMoney(totalsOf(proposal).total, currency);
-  const totals = { before: totalIn(seen), after: totalIn(current) };
 
+  const sentences = [
+    ...edited.flatMap(({ sentences }) => sentences),
+    ...removed.map((line) => fill(words.lineRemoved, { name: line.nameSnapshot })),
+    ...facts.map(([name, read]) =>
+      fill(words.fieldChanged, {
+        name: words[name],
+        before: read(seen) || words.none,
+        after: read(current) || words.none,
+      }),
+    ),
+    ...prose.map((field) => words[`${field}Changed`]),
+  ];
   return {
-    sentences: [
-      ...edited.flatMap(({ sentences }) => sentences),
-      ...removed.map((line) => fill(words.lineRemoved, { name: line.nameSnapshot })),
-      ...facts.map(([name, read]) =>
-        fill(words.fieldChanged, {
-          name: words[name],
-          before: read(seen) || words.none,
-          after: read(current) || words.none,
-        }),
-      ),
-      ...prose.map((field) => words[`${field}Changed`]),
-    ],
-    total: fill(totals.before === totals.after ? words.totalUnchanged : words.totalChanged, totals),
+    sentences: sentences.length > 0 ? sentences : [words.nothingChanged],
+    totalBefore: totalsOf(seen.proposal).total,
     marked: [...edited.map(({ id }) => id), ...prose],
   };
 }

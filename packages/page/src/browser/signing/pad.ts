@@ -1,5 +1,5 @@
-import type { Stroke } from '@sales-proposal/core';
-import { toBox } from './strokes';
+import { hasStroke, SIGNATURE_BOX, type Stroke } from '@sales-proposal/core';
+import { looksLikeScroll, toBox } from './strokes';
 
 /** The even pen of the stored signature, so that the client sees what the provider will. */
 const PEN = { lineWidth: 6, lineCap: 'round', lineJoin: 'round', strokeStyle: '#111' };
@@ -12,6 +12,7 @@ const SHORTEST_MOVE = 5;
  */
 export function createPad(canvas: HTMLCanvasElement, onChange: (strokes: Stroke[]) => void) {
   let strokes: Stroke[] = [];
+  const scrolls = new WeakSet<Stroke>();
   let current: { pointerId: number; stroke: Stroke } | null = null;
 
   function draw(points: Stroke) {
@@ -36,9 +37,24 @@ export function createPad(canvas: HTMLCanvasElement, onChange: (strokes: Stroke[
     draw(current.stroke.slice(-2));
   }
 
-  function finish({ pointerId }: PointerEvent) {
-    if (current?.pointerId !== pointerId) return;
+  function replace(next: Stroke[]) {
+    strokes = next;
     current = null;
+    canvas.getContext('2d')?.clearRect(0, 0, canvas.width, canvas.height);
+    strokes.forEach(draw);
+    onChange(strokes);
+  }
+
+  function finish({ pointerId, pointerType }: PointerEvent) {
+    if (current?.pointerId !== pointerId) return;
+    const { stroke } = current;
+    current = null;
+    if (pointerType === 'touch' && looksLikeScroll(stroke)) {
+      // One that stays on the pad may yet be the stem of a letter.
+      const ranOff = stroke.some(([, y]) => y === 0 || y === SIGNATURE_BOX.height);
+      if (ranOff && strokes.length === 1) return replace([]);
+      scrolls.add(stroke);
+    }
     onChange(strokes);
   }
 
@@ -59,14 +75,9 @@ export function createPad(canvas: HTMLCanvasElement, onChange: (strokes: Stroke[
   canvas.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
 
   return {
-    strokes: () => strokes,
-    replace(next: Stroke[]) {
-      strokes = next;
-      current = null;
-      canvas.getContext('2d')?.clearRect(0, 0, canvas.width, canvas.height);
-      strokes.forEach(draw);
-      onChange(strokes);
-    },
+    /** Empty until there is more on the pad than taps and attempts to scroll. */
+    signature: () => (hasStroke(strokes.filter((stroke) => !scrolls.has(stroke))) ? strokes : []),
+    replace,
   };
 }
 

@@ -1,10 +1,16 @@
-import type { ErrorBody, PublicProposal, Receipt, Signing } from '@sales-proposal/core';
+import {
+  type ErrorBody,
+  type PublicProposal,
+  type Receipt,
+  type Signing,
+  SIGNING_OUTCOME_HEADER,
+} from '@sales-proposal/core';
 import type { SignProblems } from '../../view/controls';
 import type { Words } from '../../words';
 import { post, type Reply } from '../request';
 
 export type Outcome =
-  | { kind: 'signed'; receipt: Receipt }
+  | { kind: 'signed'; receipt: Receipt; isKept: boolean }
   | { kind: 'changed'; proposal: PublicProposal }
   | { kind: 'unavailable' };
 
@@ -24,9 +30,10 @@ function bodyOf(text: string): Body {
   }
 }
 
-export function readSigningReply({ status, text }: Reply, words: Words): Outcome | Refusal {
+export function readSigningReply({ status, text, headers }: Reply, words: Words): Outcome | Refusal {
   const body = bodyOf(text);
-  if (status === 200 && body.signedAt) return { kind: 'signed', receipt: body as Receipt };
+  const isKept = headers?.get(SIGNING_OUTCOME_HEADER) !== 'discarded';
+  if (status === 200 && body.signedAt) return { kind: 'signed', receipt: body as Receipt, isKept };
   if (status === 409 && body.proposal) return { kind: 'changed', proposal: body.proposal };
   if (status === 410) return { kind: 'unavailable' };
 

@@ -16,3 +16,11 @@ export function fitToLimits(strokes: readonly Stroke[]): Stroke[] {
     kept = kept.map((stroke) => stroke.filter((_, at) => at % 2 === 0 || at === stroke.length - 1));
   return kept;
 }
+
+/** A finger that goes only up or only down, and steeply, was trying to scroll. */
+export function looksLikeScroll(stroke: Stroke): boolean {
+  const spanOf = (values: number[]) => Math.max(...values) - Math.min(...values);
+  const heights = stroke.map(([, y]) => y);
+  const travelled = heights.reduce((sum, y, at) => sum + Math.abs(y - (heights[at - 1] ?? y)), 0);
+  return spanOf(heights) > spanOf(stroke.map(([x]) => x)) && travelled < spanOf(heights) * 1.2;
+}

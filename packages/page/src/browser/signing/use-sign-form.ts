@@ -9,6 +9,7 @@ import { type Outcome, sendSigning } from './send-signing';
 import { fitToLimits } from './strokes';
 import { typedSignature } from './typed-signature';
 import { useFormJump } from './use-form-jump';
+import { useHold } from './use-hold';
 
 const FIELD_ORDER: SignField[] = ['signerName', 'signerEmail', 'strokes'];
 /** How long a signature waits for the visit's last events, which belong before it in the timeline. */
@@ -25,17 +26,19 @@ export function useSignForm(
   const [problems, setProblems] = useState<SignProblems>({});
   const [hasInk, setHasInk] = useState(false);
   const [sending, setSending] = useState(false);
+  const { isHeld, hold } = useHold();
+  const isSignatureTyped = useRef(false);
 
   const elementOf = (field: SignField) => formRef.current?.querySelector<HTMLInputElement>(`#${field}`);
   const typedIn = (field: SignField) => elementOf(field)?.value.trim() ?? '';
-  const onEdit = (field: SignField) =>
+  const clearProblem = (field: SignField) =>
     setProblems((shown) => (shown[field] ? { ...shown, [field]: undefined } : shown));
 
   useLayoutEffect(() => {
     if (!visit || !canvasRef.current) return;
     pad.current = createPad(canvasRef.current, (strokes) => {
       setHasInk(strokes.length > 0);
-      onEdit('strokes');
+      clearProblem('strokes');
     });
   }, []);
 
@@ -45,48 +48,64 @@ export function useSignForm(
     if (first) elementOf(first)?.focus();
   }
 
+  function writeName() {
+    isSignatureTyped.current = true;
+    pad.current?.replace(fitToLimits(typedSignature(typedIn('signerName'))));
+  }
+
   function onUseTypedName() {
     const signerName = nameProblem(typedIn('signerName'), words);
     if (signerName) show({ ...problems, signerName });
-    else pad.current?.replace(fitToLimits(typedSignature(typedIn('signerName'))));
+    else writeName();
   }
 
+  const readForm = () => ({
+    signerName: typedIn('signerName'),
+    signerEmail: typedIn('signerEmail'),
+    strokes: fitToLimits(pad.current?.signature() ?? []),
+    lines: chosenLines(proposal.lines).map(({ id, quantity }) => ({ id, quantity })),
+  });
+  const isFilled = () => !Object.values(checkSigning(readForm(), words)).some(Boolean);
+
   async function submit({ sessionId, flush }: Visit) {
-    const signing: Signing = {
-      sessionId,
-      signerName: typedIn('signerName'),
-      signerEmail: typedIn('signerEmail'),
-      strokes: fitToLimits(pad.current?.strokes() ?? []),
-      lines: chosenLines(proposal.lines).map(({ id, quantity }) => ({ id, quantity })),
-      expectedTotal: totalsOf(proposal).total,
-      revision: proposal.revision,
-    };
-    const found = checkSigning(signing, words);
-    show(found);
-    if (Object.values(found).some(Boolean)) return;
+    const mistyped = document.querySelector<HTMLElement>('.stepper [aria-invalid]');
+    if (mistyped) return mistyped.focus();
+    const { revision } = proposal;
+    const signing: Signing = { ...readForm(), sessionId, expectedTotal: totalsOf(proposal).total, revision };
+    show(checkSigning(signing, words));
+    if (!isFilled()) return;
 
     setSending(true);
     await Promise.race([flush(), new Promise((resolve) => setTimeout(resolve, EVENTS_HEAD_START_MS))]);
     const reply = await sendSigning(signing, words);
     setSending(false);
+    if (reply.kind === 'changed') hold();
     if (reply.kind === 'refused') show(reply.problems);
     else onOutcome(reply);
   }
 
   const hasLines = proposal.lines.some((line) => line.clientSelected);
   return {
-    ...useFormJump(formRef),
+    ...useFormJump(formRef, isFilled),
     formRef,
     canvasRef,
     problems: hasLines && problems.form === words.linesMissing ? { ...problems, form: undefined } : problems,
     hasInk,
     sending,
-    onEdit,
+    isHeld,
+    onEdit(field) {
+      clearProblem(field);
+      if (field === 'signerName' && isSignatureTyped.current) writeName();
+    },
     onUseTypedName,
-    onClear: () => pad.current?.replace([]),
+    onClear() {
+      isSignatureTyped.current = false;
+      pad.current?.replace([]);
+    },
     onSubmit(event) {
       event.preventDefault();
-      if (visit && !sending) void submit(visit);
+      if (isHeld) hold();
+      else if (visit && !sending) void submit(visit);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { VisitEvent, VisitReport } from '@sales-proposal/core';
+import { type PublicProposal, type VisitEvent, type VisitReport, wasResetSince } from '@sales-proposal/core';
 import type { Choice } from '../../view/controls';
 import { post } from '../request';
 import { watchForPerson } from './attention';
@@ -6,21 +6,25 @@ import { createOutbox } from './outbox';
 import { resumeSession } from './session';
 import { stored } from './stored';
 
-/** Starts telling the server what this visitor does. */
-export function startVisit(revision: number) {
-  const session = resumeSession(revision);
-  const backlog = stored<{ revision: number; events: VisitEvent[] }>('localStorage');
-  const earlier = backlog.read();
-  // An edit by the provider may have reset a choice, which an old report must not bring back.
-  const unsent =
-    earlier?.events.filter(({ type }) => type !== 'selection_changed' || earlier.revision === revision) ?? [];
+const isChoice = (event: VisitEvent) => event.type === 'selection_changed';
 
+/** Starts telling the server what this visitor does. */
+export function startVisit() {
+  const session = resumeSession();
+  const backlog = stored<{ events: VisitEvent[] }>('localStorage');
+  const unsent = backlog.read()?.events ?? [];
+  unsent.filter(isChoice).forEach(session.remember);
+
+  let onGone: (() => void) | undefined;
   const outbox = createOutbox({
     unsent,
-    save: (events) => backlog.write(events.length > 0 ? { revision, events } : null),
+    save: (events) => backlog.write(events.length > 0 ? { events } : null),
     async send(events) {
       const report: VisitReport = { sessionId: session.id, events };
-      return (await post('/events', report, { keepalive: true })).status;
+      const { status } = await post('/events', report, { keepalive: true });
+      if (status === 410) onGone?.();
+      if (events.some(isChoice)) session.markReported();
+      return status;
     },
   });
 
@@ -30,6 +34,7 @@ export function startVisit(revision: number) {
     isOpened = true;
   }
   watchForPerson(opened);
+  if (unsent.length > 0) opened();
 
   const flush = () => void outbox.flush();
   addEventListener('online', flush);
@@ -38,21 +43,25 @@ export function startVisit(revision: number) {
   const viewedLines = new Set<string>();
   return {
     sessionId: session.id,
-    /** Choices from an earlier load that the server may not have had when it drew this one. */
-    missedChoices: [
-      ...session.missedChoices,
-      ...unsent.filter((event) => event.type === 'selection_changed'),
-    ],
+    /** This tab's choices that the server may not have had when it gave `proposal`, less those that an edit reset. */
+    missedChoices: (proposal: PublicProposal): Choice[] =>
+      session
+        .choices()
+        .filter(({ lineId, revision = 0 }) =>
+          proposal.lines.some((line) => line.id === lineId && !wasResetSince(line, revision)),
+        ),
     flush: outbox.flush,
     end: outbox.close,
+    /** Calls back when the server says that the link no longer works. */
+    whenGone: (listener: () => void) => void (onGone = listener),
     viewed: (lineId: string) => {
       opened();
       if (!viewedLines.has(lineId)) outbox.add({ type: 'line_viewed', lineId });
       viewedLines.add(lineId);
     },
-    chose: (choice: Choice) => {
+    chose: (choice: Choice, revision: number) => {
       opened();
-      const event = { ...choice, type: 'selection_changed' } as const;
+      const event = { ...choice, type: 'selection_changed', revision } as const;
       session.remember(event);
       outbox.add(event);
     },

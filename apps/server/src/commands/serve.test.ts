@@ -14,6 +14,16 @@ it('prints its address, and says that clients elsewhere cannot open a local one'
   expect((await server.kill('SIGINT')).stdout).toMatch(/Clients elsewhere cannot open .* Set PUBLIC_URL/);
 });
 
+it('says so when its database is empty, and only then', async () => {
+  const installation = await newInstallation();
+  const first = await startProcess(installation);
+  await first.signUp();
+  expect((await first.kill('SIGTERM')).stdout).toContain(
+    `new, empty database in ${installation.DATA_DIR ?? 'PostgreSQL'}.`,
+  );
+  expect((await (await startProcess(installation)).kill('SIGTERM')).stdout).not.toContain('empty');
+});
+
 it('makes links from PUBLIC_URL, whatever host a request names', async () => {
   const server = await startProcess({
     ...(await newInstallation()),

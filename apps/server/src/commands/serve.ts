@@ -17,6 +17,11 @@ function listenFailure(error: NodeJS.ErrnoException, { host, port }: Settings) {
       );
 }
 
+function emptyDatabaseNotice({ databaseUrl, dataDir }: Settings) {
+  const [place, setting] = databaseUrl ? ['PostgreSQL', 'DATABASE_URL'] : [dataDir, 'DATA_DIR'];
+  return `Starting with a new, empty database in ${place}. If there should be accounts, stop and check ${setting}.`;
+}
+
 /** Takes no new connections, and finishes the requests under way. */
 async function stop(server: Server) {
   // A kept-alive connection would otherwise hold the process long after its last reply.
@@ -27,6 +32,7 @@ async function stop(server: Server) {
 
 export async function serve(settings: Settings, parts: Pick<ServerOptions, 'webAppDir' | 'tasksScript'>) {
   const { server, context } = await buildServer({ db: await openDatabase(settings), settings, ...parts });
+  const isEmpty = !(await context.db.selectFrom('providers').select('id').limit(1).executeTakeFirst());
   await server.listen({ port: settings.port, host: settings.host }).catch(async (error: Error) => {
     await server.close();
     throw listenFailure(error, settings);
@@ -42,4 +48,5 @@ export async function serve(settings: Settings, parts: Pick<ServerOptions, 'webA
     console.log(
       'Clients elsewhere cannot open links to this address. Set PUBLIC_URL to one that they can reach.',
     );
+  if (isEmpty) console.log(emptyDatabaseNotice(settings));
 }

@@ -1,19 +1,25 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { watchFiles } from './file-watch';
 import { migrate } from './migrate';
 import type { Database } from './tables';
 
-/** Kysely prepares each query anew, which costs more than running it. */
-function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+/** The connection as Kysely uses it. */
+function forKysely(database: Sqlite.Database): SqliteDatabase {
+  // Kysely prepares each query anew, which costs more than running it.
   const statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: 100_000,
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => database.prepare(sql),
   });
+  const files = watchFiles(database);
   return {
-    prepare: (sql) => statements.memo(sql),
-    close: () => database.close(),
+    prepare(sql) {
+      if (!database.inTransaction || sql === 'commit') files.assertInPlace();
+      return statements.memo(sql);
+    },
+    close: () => files.closeDatabase(),
     get inTransaction() {
       return database.inTransaction;
     },
@@ -27,7 +33,7 @@ export async function connectSqlite(file: string): Promise<Database> {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  const db: Database = new Kysely({ dialect: new SqliteDialect({ database: reusingStatements(database) }) });
+  const db: Database = new Kysely({ dialect: new SqliteDialect({ database: forKysely(database) }) });
 
   // Kysely migrates SQLite outside a transaction, so a crash or a second process could leave half of the tables.
   database.exec('begin immediate');

@@ -100,3 +100,12 @@ it('overwrites no file, and makes no empty backup from the wrong folder or datab
   );
   expect(readdirSync(folder)).toEqual([]);
 });
+
+it('blames the database, and not the destination, when the database is damaged', async () => {
+  await furnishedProvider(server);
+  const DATA_DIR = temporaryFolder();
+  writeFileSync(join(DATA_DIR, 'proposals.sqlite'), readFileSync(await backUp()).fill(0xff, 32_768));
+  expect(await runCommand(['backup', newFile()], { DATA_DIR })).toEqual(
+    refusalSaying('proposals.sqlite cannot be read.*restore a backup'),
+  );
+});

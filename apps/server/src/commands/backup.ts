@@ -1,9 +1,23 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { existingSqliteFile } from '../database/open';
-import { writeSnapshot } from '../database/snapshots';
+import { adviceOn, existingSqliteFile } from '../database/open';
+import { checkSnapshot, writeSnapshot } from '../database/snapshots';
 import { explain, OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
+
+/** A failed copy does not say at which end it failed, so the database is tried alone. */
+function explainFailure(error: unknown, live: string) {
+  try {
+    checkSnapshot(live);
+  } catch (fault) {
+    return explain(`No backup was made, since ${live} cannot be read`, fault, adviceOn(fault));
+  }
+  return explain(
+    'No backup was made',
+    error,
+    'Name a file in a folder that exists, is writable and has room.',
+  );
+}
 
 export function backup(settings: Settings, file: string) {
   if (settings.databaseUrl)
@@ -14,11 +28,7 @@ export function backup(settings: Settings, file: string) {
   try {
     writeSnapshot(live, target);
   } catch (error) {
-    throw explain(
-      'No backup was made',
-      error,
-      'Name a file in a folder that exists, is writable and has room.',
-    );
+    throw explainFailure(error, live);
   }
   console.log(`Backed up to ${target}`);
 }

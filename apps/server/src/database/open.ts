@@ -14,6 +14,15 @@ export function existingSqliteFile(settings: Settings) {
   );
 }
 
+/** What to do about an SQLite database that cannot be used. */
+export function adviceOn(error: unknown) {
+  const { code = '' } = error as NodeJS.ErrnoException;
+  if (/^SQLITE_(CORRUPT|NOTADB)/.test(code))
+    return 'Set DATA_DIR to a new folder and restore a backup there.';
+  if (/^(SQLITE_(FULL|IOERR)|ENOSPC)/.test(code)) return "Check that DATA_DIR's disk works and has room.";
+  return 'Set DATA_DIR to a writable folder.';
+}
+
 export const openSqlite = async (file: string) => (await import('./sqlite')).connectSqlite(file);
 
 /** Opens the database and brings it up to date. Only the driver in use is loaded. */
@@ -30,13 +39,6 @@ export async function openDatabase(settings: Settings): Promise<Database> {
         error,
         'Check that it is running and that DATABASE_URL is right.',
       );
-    const isDamaged = /^SQLITE_(CORRUPT|NOTADB)/.test((error as NodeJS.ErrnoException).code ?? '');
-    throw explain(
-      `Cannot open ${file}`,
-      error,
-      isDamaged
-        ? 'Set DATA_DIR to a new folder and restore a backup there.'
-        : 'Set DATA_DIR to a writable folder.',
-    );
+    throw explain(`Cannot open ${file}`, error, adviceOn(error));
   }
 }

@@ -27,7 +27,7 @@ export function checkSnapshot(file: string) {
     const isWhole =
       database.pragma('integrity_check', { simple: true }) === 'ok' &&
       database.prepare('select feedEpoch from installation').get();
-    if (!isWhole) throw new Error('it is damaged');
+    if (!isWhole) throw new Sqlite.SqliteError('it is damaged', 'SQLITE_CORRUPT');
   });
 }
 

@@ -5,7 +5,6 @@ import rateLimit from '@fastify/rate-limit';
 import { LIMITS, toInstant } from '@sales-proposal/core';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { requireSession } from './accounts/require-session';
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { changeRoutes } from './changes/routes';
@@ -17,10 +16,12 @@ import { inThisThread, inThreads } from './heavy-work/pool';
 import { handleBodies } from './http/bodies';
 import { sendError } from './http/errors';
 import { setStandardHeaders } from './http/headers';
+import { healthRoutes } from './http/health';
 import { logger } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
 import { schemaController } from './http/schemas';
+import { visitorOf } from './http/visitors';
 import { priceListRoutes } from './price-lists/routes';
 import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
@@ -87,22 +88,15 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   server.addHook('onRequest', setStandardHeaders);
   await server.register(cookie);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  if (settings.rateLimit) await server.register(rateLimit, { global: false });
+  if (settings.rateLimit)
+    await server.register(rateLimit, {
+      global: false,
+      keyGenerator: (request) => visitorOf(request, settings).address,
+    });
   await publishOpenApi(server);
 
-  server.get(
-    '/health',
-    {
-      schema: {
-        summary: 'Answers when the database does',
-        response: { 200: z.object({ status: z.literal('ok') }) },
-      },
-    },
-    async () => {
-      await db.selectFrom('installation').select('feedEpoch').execute();
-      return { status: 'ok' as const };
-    },
-  );
+  // First, so that it hears of every other route's failures.
+  healthRoutes(server, context);
   signInRoutes(server, context);
   publicRoutes(server, context);
   await server.register((scope, _options, done) => {
@@ -112,8 +106,9 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   });
   if (webAppDir) await serveWebApp(server, webAppDir);
 
-  // A failed sweep is simply tried again next time.
-  const sweeper = setInterval(() => void sweepExpiredRows(context).catch(() => {}), SWEEP_EVERY_MS).unref();
+  const sweep = () =>
+    sweepExpiredRows(context).catch((err: Error) => server.log.warn({ err }, 'sweep_failed'));
+  const sweeper = setInterval(() => void sweep(), SWEEP_EVERY_MS).unref();
   server.addHook('onClose', async () => {
     clearInterval(sweeper);
     await db.destroy();

@@ -34,8 +34,8 @@ const environmentSchema = z.object({
   TRUST_PROXY: z
     .string()
     .refine((setting) => Number.isInteger(proxyCount(setting)) || isProxyList(setting))
-    .default('0')
-    .describe('the number of proxies in front, or their addresses (default 0)'),
+    .optional()
+    .describe('the number of proxies in front, or their addresses, or 0 for none'),
   RATE_LIMIT: onOrOff.describe('on, or off for load tests'),
   SIGNUPS: onOrOff.describe('on, or off to take no new accounts'),
 });
@@ -65,7 +65,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
-    trustProxy: trustedProxies(data.TRUST_PROXY),
+    trustProxy: trustedProxies(data.TRUST_PROXY ?? '0'),
+    isProxyKnown: data.TRUST_PROXY !== undefined,
     rateLimit: data.RATE_LIMIT === 'on',
     signups: data.SIGNUPS === 'on',
   };

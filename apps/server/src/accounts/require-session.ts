@@ -1,7 +1,7 @@
 import type { ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
-import { bearerToken, providerOfSession } from './sessions';
+import { bearerToken, findSession, renewSession } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -17,8 +17,12 @@ export const requireSession: Routes = (scope, context) => {
     route.schema = { ...route.schema, security: [{ session: [] }] };
   });
   scope.addHook('onRequest', async (request) => {
-    const providerId = await providerOfSession(context, bearerToken(request));
-    if (!providerId) throw new Refusal(401, 'unauthorised');
-    request.account = { ...context, providerId };
+    const session = await findSession(context, bearerToken(request));
+    if (!session) throw new Refusal(401, 'unauthorised');
+    // A database that takes no writes, as on a full disk, can still be read.
+    await renewSession(context, session).catch((err: Error) =>
+      request.log.warn({ err }, 'session_not_renewed'),
+    );
+    request.account = { ...context, providerId: session.providerId };
   });
 };

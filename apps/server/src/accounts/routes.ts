@@ -1,6 +1,8 @@
 import { sessionSchema, signInSchema, signUpSchema } from '@sales-proposal/core';
+import { emptyWriteAheadLog } from '../database/sweep';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { noContent, type Routes } from '../http/routes';
+import { visitorOf } from '../http/visitors';
 import { bearerToken, endSession } from './sessions';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
@@ -17,7 +19,7 @@ export const signInRoutes: Routes = (server, context) => {
   server.post(
     '/auth/signin',
     { config: RATE_LIMITS.signIn, schema: { summary: 'Start a session', body: signInSchema, response } },
-    (request) => signIn(context, request.body, request.ip),
+    (request) => signIn(context, request.body, visitorOf(request, context.settings)),
   );
 };
 
@@ -36,6 +38,7 @@ export const accountRoutes: Routes = (server, context) => {
     { schema: { summary: 'Delete the account and every record of it', response: noContent } },
     async (request, reply) => {
       await context.db.deleteFrom('providers').where('id', '=', request.account.providerId).execute();
+      await emptyWriteAheadLog(context).catch((err: Error) => request.log.warn({ err }, 'log_not_emptied'));
       return reply.code(204).send(null);
     },
   );

@@ -1,6 +1,7 @@
 import { DAY_MS, later, type Session } from '@sales-proposal/core';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import type { Tables } from '../database/tables';
 import { hashToken, randomToken } from '../tokens';
 
 /** A session ends after this long without use. */
@@ -21,24 +22,27 @@ export async function startSession(
   return { token, providerId };
 }
 
-export async function providerOfSession({ db, now }: Context, token: string): Promise<string | undefined> {
+export async function findSession({ db, now }: Context, token: string) {
   if (!token) return undefined;
-  const tokenHash = hashToken(token);
-  const session = await db
+  return db
     .selectFrom('sessions')
-    .select(['providerId', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
+    .selectAll()
+    .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now())
     .executeTakeFirst();
-  // Renewed at most daily, so that a polling phone causes no writes.
-  if (session && session.expiresAt < later(now(), IDLE_MS - DAY_MS)) {
-    await db
-      .updateTable('sessions')
-      .set({ expiresAt: later(now(), IDLE_MS) })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
-  }
-  return session?.providerId;
+}
+
+export const providerOfSession = async (context: Context, token: string) =>
+  (await findSession(context, token))?.providerId;
+
+/** Renews at most daily, so that a polling phone causes no writes. */
+export async function renewSession({ db, now }: Context, { tokenHash, expiresAt }: Tables['sessions']) {
+  if (expiresAt >= later(now(), IDLE_MS - DAY_MS)) return;
+  await db
+    .updateTable('sessions')
+    .set({ expiresAt: later(now(), IDLE_MS) })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
 }
 
 export async function endSession({ db }: Context, token: string) {

@@ -2,6 +2,7 @@ import type { Credentials } from '@sales-proposal/core';
 import { write } from '../changes/write';
 import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
+import type { Visitor } from '../http/visitors';
 import { countGuess, forgetGuesses } from './guesses';
 import { passwordMatches } from './passwords';
 import { startSession } from './sessions';
@@ -9,8 +10,8 @@ import { findAccount } from './store';
 
 const wrongCredentials = () => new Refusal(401, 'wrong_credentials');
 
-export async function signIn(context: Context, { email, password }: Credentials, address: string) {
-  if (context.settings.rateLimit) await countGuess(context, email, address);
+export async function signIn(context: Context, { email, password }: Credentials, visitor: Visitor) {
+  if (context.settings.rateLimit) await countGuess(context, email, visitor);
   const account = await findAccount(context.db, email);
   const matches = await passwordMatches(account?.passwordHash, password);
   if (!account || !matches) throw wrongCredentials();
@@ -25,7 +26,7 @@ export async function signIn(context: Context, { email, password }: Credentials,
       .where('passwordHash', '=', passwordHash)
       .returning('id')
       .executeTakeFirstOrThrow(wrongCredentials);
-    await forgetGuesses(current, email, address);
+    await forgetGuesses(current, email, visitor.address);
     return startSession(current, providerId);
   });
 }

@@ -8,7 +8,9 @@ import { isDatabaseAway } from '../database/outage';
 import { connectPostgres } from '../database/postgres';
 import { newInstallation, onPostgres } from '../testing/installation';
 import { startProcess } from '../testing/processes';
+import { serverForFile } from '../testing/use-server';
 
+const inProcess = await serverForFile();
 const AWAY = { status: 503, body: { code: 'database_away' } };
 
 it.runIf(onPostgres)(
@@ -69,4 +71,26 @@ it.runIf(onPostgres)('drops a connection on which PostgreSQL has stopped answeri
   const db = await connectPostgres((await newInstallation()).DATABASE_URL, 50);
   onTestFinished(() => db.destroy());
   await expect(sql`select pg_sleep(600)`.execute(db)).rejects.toSatisfy(isDatabaseAway);
+});
+
+it('still reads, and fails its health check, while the database takes no writes', async () => {
+  const provider = await inProcess.signUp();
+  const visitor = inProcess.visit(await provider.shared());
+  const allowWrites = async (isAllowed) => {
+    const { db } = inProcess.context;
+    const setting = onPostgres ? 'set default_transaction_read_only' : 'pragma query_only';
+    // These requests come one at a time, so PostgreSQL's pool gives them all the connection that was last used.
+    await sql.raw(`${setting} = ${!isAllowed}`).execute(db);
+  };
+
+  await allowWrites(false);
+  // The session is now due for renewal.
+  inProcess.clock.advanceDays(2);
+  expect((await provider.get('/changes')).proposals).toHaveLength(1);
+  expect(await visitor.sign()).toMatchObject(AWAY);
+  expect(await inProcess.send('GET', '/health')).toMatchObject(AWAY);
+
+  await allowWrites(true);
+  expect(await inProcess.get('/health')).toEqual({ status: 'ok' });
+  expect((await visitor.sign()).status).toBe(200);
 });

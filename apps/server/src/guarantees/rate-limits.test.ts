@@ -7,6 +7,8 @@ import { serverForFile } from '../testing/use-server';
 const server = await serverForFile({ environment: { RATE_LIMIT: 'on', TRUST_PROXY: 'true' } });
 const sibling = await serverForFile({ environment: server.installation });
 const direct = await serverForFile({ environment: { RATE_LIMIT: 'on' } });
+const unaware = await serverForFile({ environment: { RATE_LIMIT: 'on' } });
+const proxyless = await serverForFile({ environment: { RATE_LIMIT: 'on', TRUST_PROXY: '0' } });
 
 /** What the proxy in front says of a request. The addresses are those set aside for examples. */
 const from = (visitor) => ({ 'x-forwarded-for': `203.0.113.${visitor}` });
@@ -91,6 +93,26 @@ describe('guessing a password', () => {
     });
     for (let count = 0; count <= GUESSES.perAddressOfMany; count++)
       expect((await signIn(email, PASSWORD, 31)).status).toBe(200);
+  });
+
+  it('locks out only the guesser behind a proxy that TRUST_PROXY does not name', async () => {
+    const { email } = await unaware.signUp();
+    const { max } = RATE_LIMITS.signIn.rateLimit;
+    expect(await statusCounts(max + 1, () => signIn(email, 'a guess', 50, unaware))).toEqual({
+      401: GUESSES.perAddress,
+      429: max + 1 - GUESSES.perAddress,
+    });
+    expect((await signIn(email, PASSWORD, 51, unaware)).status).toBe(200);
+  });
+
+  it.each([
+    ['unset', GUESSES.hearsayAddresses, unaware],
+    ['0', GUESSES.perAddress, proxyless],
+  ])('from made-up addresses, with TRUST_PROXY %s, stops after %i', async (_, allowed, target) => {
+    const { email } = await target.signUp();
+    for (let count = 0; count < allowed; count++)
+      expect((await signIn(email, 'a guess', 100 + count, target)).status).toBe(401);
+    expect((await signIn(email, 'a guess', 99, target)).status).toBe(429);
   });
 
   it('does not tell whether the address has an account', async () => {

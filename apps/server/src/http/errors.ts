@@ -8,7 +8,7 @@ import {
 } from '@sales-proposal/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { isDatabaseAway } from '../database/outage';
+import { isDatabaseAway, isOutOfRoom } from '../database/outage';
 import { sendNotice } from '../public/notice';
 import { Refusal } from './refusal';
 import { localeOf } from './routes';
@@ -34,7 +34,7 @@ function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (statusCode < 500) return new Refusal(statusCode, CLIENT_ERRORS[statusCode] ?? 'malformed');
 
   const refusal = isDatabaseAway(error)
-    ? new Refusal(503, 'database_away')
+    ? new Refusal(503, isOutOfRoom(error) ? 'disk_full' : 'database_away')
     : new Refusal(500, 'server_error');
   request.log.error({ req: request, err: error }, refusal.code);
   return refusal;

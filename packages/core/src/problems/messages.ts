@@ -235,6 +235,10 @@ const MESSAGES = {
     'Demasiadas contraseñas incorrectas. Inténtalo de nuevo en 15 minutos',
   ],
   server_error: ['Something went wrong. Try again', 'Algo salió mal. Inténtalo de nuevo'],
+  disk_full: [
+    "The server's disk is full, so nothing can be saved. Tell whoever runs it",
+    'El disco del servidor está lleno y no se puede guardar nada. Avisa a quien lo administra',
+  ],
   database_away: [
     'The service is not available right now. Try again shortly',
     'El servicio no está disponible por ahora. Inténtalo en un momento',

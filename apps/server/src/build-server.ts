@@ -14,7 +14,7 @@ import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
 import { inThisThread, inThreads } from './heavy-work/pool';
 import { handleBodies } from './http/bodies';
-import { sendError } from './http/errors';
+import { sendError, sendUnrouted } from './http/errors';
 import { setStandardHeaders } from './http/headers';
 import { healthRoutes } from './http/health';
 import { logger } from './http/logging';
@@ -60,12 +60,12 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
     requestTimeout: RECEIVE_REQUEST_MS,
     // While the server stops, a request on an open connection is still answered.
     return503OnClosing: false,
-    // A link with text pasted after it reaches its route, and gets the same page as any unknown link.
+    // A link with text pasted after it still reaches its route.
     routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: (error, request, reply) =>
-      setStandardHeaders(request, reply, () => void sendError(error, request, reply)),
+      setStandardHeaders(request, reply, () => void sendUnrouted(error, request, reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
   // Remembered, since a server that is stopping no longer has an address.
@@ -84,7 +84,7 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
 
   handleBodies(server);
   server.setErrorHandler(sendError);
-  server.setNotFoundHandler((request, reply) => sendError(new Refusal(404, 'not_found'), request, reply));
+  server.setNotFoundHandler((request, reply) => sendUnrouted(new Refusal(404, 'not_found'), request, reply));
   server.addHook('onRequest', setStandardHeaders);
   await server.register(cookie);
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -1,9 +1,14 @@
-import { createHmac, hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomInt } from 'node:crypto';
 
-/** 32 URL-safe characters that hold 192 random bits. */
-export const randomToken = () => randomBytes(24).toString('base64url');
+export const TOKEN_LENGTH = 32;
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
-export const isToken = (text: string) => /^[\w-]{32}$/.test(text);
+/** 190 random bits, in letters and digits only, since chat apps cut or format a link at other marks. */
+export const randomToken = () =>
+  Array.from({ length: TOKEN_LENGTH }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
+
+/** Tokens made by version 0.1.0 also hold "-" and "_". */
+export const isToken = (text: string) => text.length === TOKEN_LENGTH && /^[\w-]+$/.test(text);
 
 /** Tokens that grant access are stored hashed, so a copy of the database grants none. */
 export const hashToken = (token: string) => hash('sha256', token);

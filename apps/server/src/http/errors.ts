@@ -9,6 +9,7 @@ import {
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isDatabaseAway, isOutOfRoom } from '../database/outage';
+import { withoutTail } from '../public/damaged-links';
 import { sendNotice } from '../public/notice';
 import { Refusal } from './refusal';
 import { localeOf } from './routes';
@@ -69,4 +70,10 @@ export function sendError(
       ? invalidBody(fields, locale)
       : { code, message: describeProblem(code, locale), fields };
   return reply.code(status).send({ ...body, ...details.body });
+}
+
+/** For an address that fits no route, as a client's link does once a slash or a stray % follows it. */
+export function sendUnrouted(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+  const link = ['GET', 'HEAD'].includes(request.method) && withoutTail(request.url);
+  return link ? reply.redirect(link) : sendError(error, request, reply);
 }

@@ -12,6 +12,7 @@ import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { noContent, type Routes } from '../http/routes';
 import { authoriseProposal } from './authorise-proposal';
+import { tokensMeantBy } from './damaged-links';
 import { linkFinder, unavailable, writeAsVisitor } from './links';
 import { sendNotice } from './notice';
 import { isOwnerVisit, redeemOwnerTicket } from './owner-visits';
@@ -42,8 +43,10 @@ export const publicRoutes: Routes = (server, context) => {
     { compress: false, schema: { summary: "The client's page, or 410", params, produces: ['text/html'] } },
     async (request, reply) => {
       const link = await findLink(request.params.token);
-      if (!link) return sendNotice(reply, 410);
-      return sendPage(request, reply, await pageFor(link, request.headers['accept-encoding']));
+      if (link) return sendPage(request, reply, await pageFor(link, request.headers['accept-encoding']));
+      for (const token of tokensMeantBy(request.params.token))
+        if (await findLink(token)) return reply.redirect(`/p/${token}`);
+      return sendNotice(reply, 410);
     },
   );
 

@@ -43,4 +43,5 @@ export * from './text/csv';
 export * from './text/email';
 export * from './text/fold';
 export * from './text/length';
+export * from './text/pasted';
 export * as field from './schemas/fields';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS, type Provider } from '@sales-proposal/core';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -17,7 +16,7 @@ import { Screen, ScreenHead, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { brandFormSchema, brandFormValues } from '@/lib/brand/brand-form';
+import { brandFormValues, brandResolver } from '@/lib/brand/brand-form';
 import { changedFields } from '@/lib/changed-fields';
 import { attempt, toast } from '@/lib/feedback/toasts';
 import type { Logo } from '@/lib/sync/change';
@@ -50,7 +49,7 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
   const { t } = useTranslation();
   const isFirstRun = unfinished !== undefined;
   const form = useForm({
-    resolver: zodResolver(brandFormSchema),
+    resolver: brandResolver,
     defaultValues: { ...brandFormValues(before), ...unfinished?.typed },
   });
   const [logo, setLogo] = useState<Logo | null>(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { logoBacking, logoColors, paintOf, parseHexColor, parsePhone } from '..';
+import { businessCountry, logoBacking, logoColors, paintOf, parseHexColor, parsePhone } from '..';
 import { SEEDED } from '../testing';
 
 // WCAG 2's definition, worked out apart from the library that the product uses.
@@ -74,4 +74,18 @@ it.each(['442 123 4567', '+52 1 442 123 4567', '044 (442) 123-4567', '01 442 123
 it('reads a number from elsewhere, and refuses half of one', () => {
   expect(parsePhone('612 34 56 78', 'ES')).toBe('+34 612 34 56 78');
   expect(parsePhone('442 123', 'MX')).toBeNull();
+});
+
+it.each([
+  ['America/Mexico_City', '33 1234 5678', '+52 33 1234 5678'],
+  ['America/Ciudad_Juarez', '\u202a55 5555 0101\u202c', '+52 55 5555 0101'],
+  ['America/Tijuana', '\u202a+1 (213) 555\u20110101\u202c', '+1 213 555 0101'],
+  ['America/Chicago', '331 234 5678', '+1 331 234 5678'],
+  ['America/Chicago', '+52 1 33 1234 5678', '+52 33 1234 5678'],
+  ['Asia/Calcutta', '98765 43210', '+91 98765 43210'],
+  ['Asia/Kolkata', '98765 43210', '+91 98765 43210'],
+  ['Europe/Madrid', '33 1234 5678', null],
+  ['UTC', '33 1234 5678', '+52 33 1234 5678'],
+])('a business in %s means by %j the number %s', (timeZone, typed, number) => {
+  expect(parsePhone(typed, businessCountry({ timeZone }))).toBe(number);
 });

@@ -1,15 +1,21 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { getCountryForTimezone } from 'countries-and-timezones';
+import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { cleanContact } from '../text/pasted';
 
-/** Reads a typed number as "+52 442 123 4567". Without a country code it is taken as local to `region`, then to Mexico. */
-export function parsePhone(text: string, region: string | null): string | null {
+/** Where the business is, going by its time zone. A zone of no country, such as UTC, gives Mexico. */
+export function businessCountry({ timeZone }: { timeZone: string }): CountryCode {
+  const country = getCountryForTimezone(timeZone)?.id;
+  return country && isSupportedCountry(country) ? country : 'MX';
+}
+
+/** Reads a typed number as "+52 442 123 4567". Without a country code it is taken as local to `country`. */
+export function parsePhone(text: string, country: CountryCode): string | null {
+  const digits = cleanContact(text).replace(/[\s().\u2010-\u2015-]/g, '');
   // Mexico dropped these dialling prefixes in 2019, but people still type them.
-  const current = text
-    .replace(/[\s().-]/g, '')
-    .replace(/^\+?521(?=\d{10}$)/, '+52')
-    .replace(/^(044|045|01)(?=\d{10}$)/, '+52');
-  const countries = region && isSupportedCountry(region) ? [region, 'MX' as const] : ['MX' as const];
-  const readings = countries.map((defaultCountry) =>
-    parsePhoneNumberFromString(current, { defaultCountry, extract: false }),
-  );
-  return readings.find((number) => number?.isValid())?.formatInternational() ?? null;
+  const oldPrefix = country === 'MX' ? /^(\+?521|044|045|01)(?=\d{10}$)/ : /^\+521(?=\d{10}$)/;
+  const number = parsePhoneNumberFromString(digits.replace(oldPrefix, '+52'), {
+    defaultCountry: country,
+    extract: false,
+  });
+  return number?.isValid() ? number.formatInternational() : null;
 }

@@ -8,32 +8,39 @@ import { CURRENCY_CODES } from '../money/currency-list';
 import { exceedsPriceLimit } from '../money/reprice';
 import { failsWith } from '../problems/issues';
 import { isEmail } from '../text/email';
+import { cleanContact, cleanText } from '../text/pasted';
 
 // NUL and half an emoji cannot be stored as text in either database.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const DECIMAL = /^\d{1,15}(\.\d{1,6})?$/;
 
-export const text = (max: number) =>
+export const text = (max: number, clean = cleanText) =>
   z
     .string()
+    .overwrite(clean)
     .trim()
     .max(max)
     .refine((value) => !UNSTORABLE.test(value), failsWith('text_unreadable'));
 
 /** Blank is stored as null, so that "nothing" has one spelling. */
-export const optionalText = (max: number) =>
-  text(max)
+export const optionalText = (max: number, clean = cleanText) =>
+  text(max, clean)
     .nullable()
     .overwrite((value) => value || null);
+
+/** A phone number or an e-mail, in any form. */
+export const optionalContact = (max: number) => optionalText(max, cleanContact);
 
 export const id = z.guid().toLowerCase();
 export const instant = z.iso.datetime();
 export const locale = z.enum(LOCALES);
 export const quantity = z.int().min(1).max(LIMITS.quantity);
 
-export const email = text(LIMITS.email).refine(isEmail, failsWith('email_invalid')).meta({ format: 'email' });
+export const email = text(LIMITS.email, cleanContact)
+  .refine(isEmail, failsWith('email_invalid'))
+  .meta({ format: 'email' });
 
-export const optionalEmail = optionalText(LIMITS.email).refine(
+export const optionalEmail = optionalContact(LIMITS.email).refine(
   (value) => !value || isEmail(value),
   failsWith('email_invalid'),
 );

@@ -35,8 +35,8 @@ export type LineContent = z.infer<typeof lineContentSchema>;
 /** What the provider writes on a proposal. A draft may be incomplete, so only types and limits are checked here. */
 export const proposalContentSchema = z.object({
   clientName: field.text(LIMITS.name),
-  clientEmail: field.optionalText(LIMITS.email),
-  clientPhone: field.optionalText(LIMITS.phone),
+  clientEmail: field.optionalContact(LIMITS.email),
+  clientPhone: field.optionalContact(LIMITS.phone),
   clientCompany: field.optionalText(LIMITS.name),
   title: field.text(LIMITS.title),
   eventDate: field.calendarDate.nullable(),

@@ -10,7 +10,7 @@ export const brandSchema = z.object({
   taxRate: field.rate.nullable(),
   taxLabel: field.text(LIMITS.taxLabel).min(1),
   taxIncluded: z.boolean().describe('With no tax rate, the page says that prices include the tax.'),
-  contactPhone: field.optionalText(LIMITS.phone),
+  contactPhone: field.optionalContact(LIMITS.phone),
   contactWhatsApp: z.boolean().describe('Whether contactPhone takes WhatsApp messages.'),
   contactEmail: field.optionalEmail,
   defaultTerms: field.optionalText(LIMITS.terms),

@@ -1,6 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
+const { API_URL: apiUrl, WEB_BASE_URL: baseUrl } = process.env;
+// The browser build calls the server that serves it. A phone has to be told.
+if (!baseUrl && !/^https?:\/\/\S+$/.test(apiUrl ?? ''))
+  throw new Error(
+    "Set API_URL to the server's address, such as https://quotes.example.com, to build the app.",
+  );
+
 const identifier = process.env.APP_ID ?? 'app.salesproposal.mobile';
 const backgroundColor = '#0A0A0A';
 const photosPermission = 'Choose your logo from your photos.';
@@ -47,6 +54,6 @@ export default {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor }],
   ],
-  experiments: { baseUrl: process.env.WEB_BASE_URL },
-  extra: { apiUrl: process.env.API_URL },
+  experiments: { baseUrl },
+  extra: { apiUrl },
 } satisfies ExpoConfig;

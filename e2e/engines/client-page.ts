@@ -12,6 +12,8 @@ const SELECTORS = {
   email: '#signerEmail',
   pad: 'canvas',
   submit: 'form [type=submit]',
+  readySubmit: 'form [type=submit]:not([aria-disabled])',
+  changes: 'form .callout',
 };
 const MIDDLE = [[0.5, 0.5]];
 const SQUIGGLE = [
@@ -68,7 +70,19 @@ export function clientPage(browser: Browser) {
       await typeInto(SELECTORS.email, 'firma@example.com');
       await browser.drag(await pointsOn(SELECTORS.pad, SQUIGGLE));
     },
-    submit: () => tap(SELECTORS.submit),
+    submit: () => tap(SELECTORS.readySubmit),
+    /** The second tap comes the instant that changes are shown, the worst moment, however slow the machine is. */
+    async submitTwice() {
+      await browser.evaluate(({ changes, submit }) => {
+        new MutationObserver((_, observer) => {
+          if (!document.querySelector(changes)) return;
+          observer.disconnect();
+          document.querySelector(submit).click();
+        }).observe(document.body, { childList: true, subtree: true });
+      }, SELECTORS);
+      await tap(SELECTORS.readySubmit);
+    },
+    untilReady: () => pointsOn(SELECTORS.readySubmit),
 
     /** Leaves for another page of the server, and comes back once `meanwhile` is done. */
     async leaveAndGoBack(meanwhile = async () => {}) {

@@ -7,7 +7,8 @@ export function exportPhoneBundles() {
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
   run(`npx expo export --platform ios --platform android --output-dir dist/phones ${bytecode}`, {
     cwd: MOBILE,
-    env: EXPO_ENVIRONMENT,
+    // These bundles are only checked and measured, so any address will do.
+    env: { ...EXPO_ENVIRONMENT, API_URL: 'http://127.0.0.1:3000' },
   });
   return join(MOBILE, 'dist/phones');
 }

@@ -6,7 +6,12 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import type { Obstacle } from '@/stores/startup';
 
-const ICONS = { otherTab: 'copy', insecure: 'lock', failed: 'alert-triangle' } as const;
+const ICONS = {
+  otherTab: 'copy',
+  insecure: 'lock',
+  noStorage: 'hard-drive',
+  failed: 'alert-triangle',
+} as const;
 
 export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }) {
   const { t } = useTranslation();

@@ -74,6 +74,11 @@ export const COMMON_TEXTS = {
       'A browser lets the app store your work only over https or on localhost. Open it there, or use the phone app.',
       'El navegador solo deja guardar tu trabajo con https o en localhost. Ábrela ahí o usa la app del teléfono.',
     ],
+    noStorageTitle: ['This browser cannot store your work', 'Este navegador no puede guardar tu trabajo'],
+    noStorageText: [
+      'Open this address in a current Safari, Chrome or Firefox, or use the phone app.',
+      'Abre esta dirección en una versión reciente de Safari, Chrome o Firefox, o usa la app del teléfono.',
+    ],
     failedTitle: ['Something went wrong', 'Algo salió mal'],
     failedText: [
       'What you saved is safe. If reloading does not help, check that this device has free space and is not browsing privately.',

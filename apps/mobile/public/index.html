@@ -19,6 +19,7 @@
         background: #f4f4f2;
       }
       #root {
+        position: relative;
         display: flex;
       }
       /* Each field draws its own focus ring, around its icons too. */

@@ -6,7 +6,7 @@ import { dismissSheets } from '@/lib/feedback/sheets';
 import { toast } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
 import { createLocalNotifier } from '@/lib/notifier/local-notifier';
-import { apiUrl } from '@/lib/platform/host';
+import { apiUrl, keepStorage } from '@/lib/platform/host';
 import { readStored, removeStored, writeStored } from '@/lib/platform/secure-storage';
 import { hasUnsentWork } from '@/lib/proposals/editing';
 import { queryClient } from '@/lib/query-client';
@@ -37,6 +37,7 @@ async function enter({ token, providerId, email }: StoredSession) {
       if (touched.copied.length > 0) toast(t('sync.keptAsCopy'), { kind: 'info' });
     },
   });
+  keepStorage();
   queryClient.clear();
   await loadAccount(opened);
 

@@ -1,5 +1,4 @@
 import { formatDate, isLocalAddress, type Proposal } from '@sales-proposal/core';
-import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { confirm } from '@/components/sheets/confirm';
@@ -8,6 +7,7 @@ import type { FollowUp } from '@/lib/database/follow-ups';
 import { ToldError } from '@/lib/describe-error';
 import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
+import { copyText } from '@/lib/platform/clipboard';
 import { shareMessage } from '@/lib/platform/share';
 import { currentProvider } from '@/stores/account';
 import { askToNotify } from '@/stores/notifications';
@@ -52,7 +52,9 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
     });
   }
 
-  const shared = await whileWaiting(t('proposal.preparing'), share(proposal));
+  const sharing = share(proposal);
+  const linkCopied = message ? null : copyText(sharing.then(({ url }) => url ?? ''));
+  const shared = await whileWaiting(t('proposal.preparing'), sharing);
   // The server's reply is newer than the list that offered the reminder.
   if (shared.authorisedAt && message && message !== 'record') {
     if (message !== 'first')
@@ -64,7 +66,8 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
   const url = shared.url ?? '';
   const text = message ? messageFor(shared, message) : url;
   const usedSheet = message !== null && (await shareMessage(text));
-  if (!usedSheet && !(await setStringAsync(text))) throw new ToldError(t('proposal.notCopied'));
+  if (!usedSheet && !(await (linkCopied ?? copyText(Promise.resolve(text)))))
+    throw new ToldError(t('proposal.notCopied'));
 
   const notes = [
     !usedSheet && t(message ? 'proposal.messageCopied' : 'proposal.linkCopied'),

@@ -1,6 +1,6 @@
-import { characterCount } from '@sales-proposal/core';
+import { characterCount, cleanContact, cleanText } from '@sales-proposal/core';
 import { createContext, type ReactNode, type Ref, use, useId, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { TYPEFACES } from '@/constants/fonts';
 import { usePalette } from '@/hooks/use-palette';
 import { SheetTextInput } from '@/lib/platform/keyboard';
@@ -27,6 +27,12 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Pasted text shows as it will be saved. A password, hidden or revealed, is taken as it comes. */
+function cleaned(text: string, { inputMode, secureTextEntry }: TextInputProps) {
+  if (secureTextEntry !== undefined) return text;
+  return inputMode === 'email' || inputMode === 'tel' ? cleanContact(text) : cleanText(text);
+}
+
 export function Field({
   label,
   hideLabel,
@@ -38,11 +44,16 @@ export function Field({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...props
 }: FieldProps) {
   const palette = usePalette();
   const Input = use(InSheetContext) ? (SheetTextInput as unknown as typeof TextInput) : TextInput;
   const [focused, setFocused] = useState(false);
+  // On iOS, autoFocus passes over selectTextOnFocus, so such a field is mounted with its text selected.
+  const [startsSelected, setStartsSelected] = useState(
+    Platform.OS === 'ios' && props.autoFocus && props.selectTextOnFocus,
+  );
   const noteId = useId();
   const count = characterCount(props.value ?? '');
 
@@ -67,7 +78,10 @@ export function Field({
           accessibilityHint={error ?? hint}
           placeholderTextColor={palette.secondary}
           style={[styles.input, props.multiline && styles.multiline, { color: palette.text }, style]}
+          selection={startsSelected ? { start: 0, end: props.value?.length ?? 0 } : undefined}
+          onChangeText={(text) => onChangeText?.(cleaned(text, props))}
           onFocus={(event) => {
+            setStartsSelected(false);
             setFocused(true);
             onFocus?.(event);
           }}

@@ -1,7 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, use, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  RefreshControl,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -84,7 +91,7 @@ interface ListProps<Item> extends FlatListProps<Item> {
 }
 
 /** It is redrawn when the language changes, which spares each row the cost of following the language itself. */
-export function ScreenList<Item>({ resultsFor, ...props }: ListProps<Item>) {
+export function ScreenList<Item>({ resultsFor, onRefresh, refreshing, ...props }: ListProps<Item>) {
   const { language } = useTranslation().i18n;
   const list = useRef<FlatList<Item>>(null);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resultsFor]);
@@ -95,6 +102,10 @@ export function ScreenList<Item>({ resultsFor, ...props }: ListProps<Item>) {
       {...REDRAWS_CHANGED_ROWS_ONLY}
       keyExtractor={byPosition}
       renderScrollComponent={FormScroll}
+      // A list makes this control itself only for its default scroll view.
+      refreshControl={
+        onRefresh ? <RefreshControl refreshing={Boolean(refreshing)} onRefresh={onRefresh} /> : undefined
+      }
       contentContainerStyle={useContentStyle()}
       windowSize={4}
       {...props}

@@ -2,7 +2,7 @@ import type { Locale } from '@sales-proposal/core';
 import Constants from 'expo-constants';
 import { openSettings, openURL } from 'expo-linking';
 
-export type StorageObstacle = 'otherTab' | 'insecure';
+export type StorageObstacle = 'otherTab' | 'insecure' | 'noStorage';
 
 export function apiUrl() {
   const url: unknown = Constants.expoConfig?.extra?.apiUrl;
@@ -12,6 +12,9 @@ export function apiUrl() {
 
 /** Resolves once this copy of the app may open its database. On a phone it always may. */
 export const claimStorage = (_onObstacle: (obstacle: StorageObstacle) => void) => Promise.resolve();
+
+/** A phone never clears an app's files to make room. */
+export function keepStorage() {}
 
 /** Phones get new builds from their store. */
 export function watchForNewBuild(_onReady: () => void) {}

@@ -2,10 +2,11 @@ import type * as Native from './host';
 
 export const apiUrl = () => location.origin;
 
-/** The browser's SQLite needs a secure address, and serves one tab at a time. A later tab waits for its turn. */
+/** The browser's SQLite needs a secure address and a private file system, and serves one tab at a time. A later tab waits for its turn. */
 export const claimStorage: typeof Native.claimStorage = (onObstacle) =>
   new Promise((claimed) => {
     if (!isSecureContext) return onObstacle('insecure');
+    if (!navigator.storage?.getDirectory) return onObstacle('noStorage');
     const waiting = setTimeout(() => onObstacle('otherTab'), 1000);
     void navigator.locks.request('database', () => {
       clearTimeout(waiting);
@@ -13,6 +14,9 @@ export const claimStorage: typeof Native.claimStorage = (onObstacle) =>
       return new Promise(() => {});
     });
   });
+
+/** Unless asked, a browser may clear the database, with changes that were never sent, to make room. */
+export const keepStorage: typeof Native.keepStorage = () => void navigator.storage.persist();
 
 /** Installs the service worker through which the app reopens offline, and tells when it has fetched a newer build. */
 export const watchForNewBuild: typeof Native.watchForNewBuild = (onReady) => {

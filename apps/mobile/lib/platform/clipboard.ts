@@ -1,0 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+
+/** Says whether the text was copied. Call it within the tap, even if the text is still on its way. */
+export const copyText = (text: Promise<string>) =>
+  text.then((ready) => setStringAsync(ready)).catch(() => false);

@@ -39,6 +39,7 @@ test('Cancel and Delete ask first, and Cancel needs a connection', async ({ app,
   await app.tap('Keep it');
   await app.fromMenu('Actions for Old idea', 'Delete draft');
   await app.tap('Delete draft');
+  await app.sees('The draft will be deleted at the next sync');
   await app.fromMenu('Actions for Garden wedding', 'Cancel proposal');
   await app.tap('Cancel proposal');
   await app.sees('Connect to cancel');

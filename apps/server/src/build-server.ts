@@ -12,6 +12,7 @@ import type { Context } from './context';
 import { dashboardRoutes } from './dashboard/routes';
 import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
+import { fairQueue } from './heavy-work/fair-queue';
 import { inThisThread, inThreads } from './heavy-work/pool';
 import { handleBodies } from './http/bodies';
 import { sendError, sendUnrouted } from './http/errors';
@@ -76,6 +77,7 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   const context: Context = {
     db,
     settings,
+    inTurn: fairQueue(),
     heavyWork: tasksScript ? inThreads(tasksScript) : inThisThread,
     now: () => toInstant(clock()),
     publicUrl: () => settings.publicUrl ?? ownOrigin,

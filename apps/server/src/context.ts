@@ -1,5 +1,6 @@
 import type { Instant } from '@sales-proposal/core';
 import type { Database } from './database/tables';
+import type { InTurn } from './heavy-work/fair-queue';
 import type { HeavyWork } from './heavy-work/pool';
 import type { Settings } from './settings';
 
@@ -12,6 +13,8 @@ export interface Context {
   publicUrl: () => string;
   /** Generated with the database. It keys hashes that must not be guessable. */
   secret: string;
+  inTurn: InTurn;
+  /** Call it inside `inTurn`. */
   heavyWork: HeavyWork;
 }
 

@@ -23,7 +23,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_not_workbook: 415,
 };
 
-export const priceListRoutes: Routes = (server, { heavyWork }) => {
+export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
   server.post(
     '/price-lists/read',
     {
@@ -39,12 +39,14 @@ export const priceListRoutes: Routes = (server, { heavyWork }) => {
     async (request) => {
       const { currency } = await loadProvider(request.account);
       const locale = localeOf(request);
-      const outcome = await heavyWork('readPriceList', {
-        file: request.body,
-        currency,
-        locale,
-        chosen: request.query,
-      });
+      const outcome = await inTurn(request.account.providerId, () =>
+        heavyWork('readPriceList', {
+          file: request.body,
+          currency,
+          locale,
+          chosen: request.query,
+        }),
+      );
       if ('rows' in outcome) return outcome;
       const message = describeProblem(outcome.code, locale, outcome.figure);
       throw new Refusal(STATUSES[outcome.code] ?? 400, outcome.code, { body: { message } });

@@ -11,10 +11,13 @@ export interface PreparedLogo {
   linkPreview: Buffer;
 }
 
-/** Judges an upload by its bytes, and redraws it upright in sRGB at the standard size, with no metadata. */
+/**
+ * Judges an upload by its bytes, and redraws it upright in sRGB at the standard size, with no metadata. sharp works
+ * in threads of its own, which need no pool, but replies are compressed in those too: call this inside `inTurn`.
+ */
 export async function prepareLogo(upload: Buffer): Promise<PreparedLogo> {
   // Loaded at the first upload, since it would double the server's start-up time and memory.
-  const { sharp } = await import('./sharp');
+  const { decodeAlone, sharp } = await import('./sharp');
   const decode = async () =>
     sharp(upload, { limitInputPixels: LIMITS.logoPixels, autoOrient: true, failOn: 'error' })
       .resize(LIMITS.logoSide, LIMITS.logoSide, { fit: 'inside' })
@@ -22,7 +25,7 @@ export async function prepareLogo(upload: Buffer): Promise<PreparedLogo> {
       .ensureAlpha()
       .raw()
       .toBuffer({ resolveWithObject: true });
-  const { data, info } = await decode().catch((error: Error) => {
+  const { data, info } = await decodeAlone(decode).catch((error: Error) => {
     throw error.message.includes('pixel limit')
       ? new Refusal(413, 'logo_too_many_pixels')
       : new Refusal(415, 'logo_format');

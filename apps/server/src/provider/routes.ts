@@ -37,7 +37,7 @@ export const providerRoutes: Routes = (server) => {
       schema: { summary: 'Replace the logo', ...fileBody, response },
     },
     async (request) => {
-      const logo = await prepareLogo(request.body);
+      const logo = await request.account.inTurn(request.account.providerId, () => prepareLogo(request.body));
       return writeOnce(request, (write) => setLogo(write, logo));
     },
   );

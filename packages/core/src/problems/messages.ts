@@ -230,6 +230,10 @@ const MESSAGES = {
     'Too many attempts. Wait a minute and try again',
     'Demasiados intentos. Espera un minuto e inténtalo de nuevo',
   ],
+  busy: [
+    'The server is busy with other files. Try again in a moment',
+    'El servidor está ocupado con otros archivos. Inténtalo en un momento',
+  ],
   too_many_guesses: [
     'Too many wrong passwords. Try again in 15 minutes',
     'Demasiadas contraseñas incorrectas. Inténtalo de nuevo en 15 minutos',

@@ -221,7 +221,10 @@ test("a line inherits its service's rules, and takes its own price, description 
   await app.sees('Catalogue price: $485.00');
   await app.tap('Save line');
   await app.expectError('Quantity', 'The quantity is outside the allowed range');
-  await app.fill({ Quantity: '120' });
+  await app.fill({ Quantity: '120', Maximum: '15' });
+  await app.expectError('Minimum', 'The minimum is above the maximum');
+  await app.fill({ Maximum: '150' });
+  await expect(app.field('Minimum')).toHaveAttribute('aria-invalid', 'false');
   await app.tap('Save line');
   await linesOnServer(provider, [
     {

@@ -38,7 +38,7 @@ export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave 
   const sharesCatalogueCurrency = useProvider().currency === currency;
   const listed = sharesCatalogueCurrency ? findService(line.serviceId)?.unitPrice : undefined;
   const untouched = lineFormValues(line, currency);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue, trigger, formState } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(lineFormSchema(line, currency, listed)),
     defaultValues: { ...untouched, ...typed },
@@ -47,6 +47,11 @@ export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave 
   const { unitPrice: price, adjustable } = values;
   const hasChanges = !shallow(values, untouched);
   useEffect(() => onType(hasChanges ? values : null), [onType, hasChanges, values]);
+  // These three are judged together, so mending one may clear the message on another.
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted) void trigger(['quantity', 'minQuantity', 'maxQuantity']);
+  }, [trigger, isSubmitted, values]);
   const isUnnamed = line.nameSnapshot === '';
 
   return (

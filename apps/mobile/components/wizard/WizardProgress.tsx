@@ -2,7 +2,7 @@ import { formatDate } from '@sales-proposal/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -19,7 +19,7 @@ import { STEPS } from '@/lib/proposals/wizard-steps';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
 const ICONS = { client: 'user', project: 'calendar', services: 'layers', review: 'eye' } as const;
-const PAUSE_MS = 400;
+const FADE_IN = FadeIn.delay(400);
 
 function Dots() {
   const { t } = useTranslation();
@@ -76,15 +76,12 @@ function SavingMark({ isObstructed }: { isObstructed: boolean }) {
   const saving = useWizardState(({ saving, typing }) =>
     saving !== 'saving' && (isObstructed || Object.keys(typing.mistyped).length > 0) ? 'failed' : saving,
   );
-  const isSettled = saving === 'saved' || saving === 'failed';
-  const fade = useAnimatedStyle(() => ({ opacity: isSettled ? withDelay(PAUSE_MS, withTiming(1)) : 0 }));
+  if (saving !== 'saved' && saving !== 'failed') return null;
   return (
-    <Animated.View style={fade}>
-      {isSettled && (
-        <Text variant="label" tone={saving === 'saved' ? 'authorised' : 'error'}>
-          {t(`wizard.${saving}`)}
-        </Text>
-      )}
+    <Animated.View entering={FADE_IN}>
+      <Text variant="label" tone={saving === 'saved' ? 'authorised' : 'error'}>
+        {t(`wizard.${saving}`)}
+      </Text>
     </Animated.View>
   );
 }

@@ -16,7 +16,7 @@ export interface Browser {
 const ENGINES = { WebKit: launchWebKit, Firefox: launchFirefox };
 
 /** Declares the same tests for each engine. They run in turn, in one browser. */
-export function inEachEngine(declare: (test: typeof base) => void) {
+export function inEachEngine(declare: (test: typeof base, name: string) => void) {
   for (const [name, launch] of Object.entries(ENGINES)) {
     const test = base.extend({
       engine: [
@@ -31,7 +31,7 @@ export function inEachEngine(declare: (test: typeof base) => void) {
     test.describe(name, () => {
       test.describe.configure({ mode: 'default' });
       test.skip(name === 'WebKit' && !CAN_RUN_WEBKIT, 'WebKitGTK runs only on Linux');
-      declare(test);
+      declare(test, name);
     });
   }
 }

@@ -47,6 +47,12 @@ export function clientPage(browser: Browser) {
     await browser.type(text);
   }
 
+  /** Retried as a whole, since a script that runs while the page is being swapped fails. */
+  const untilAt = (url) =>
+    expect(async () =>
+      expect(await browser.evaluate(() => [location.href, document.readyState])).toEqual([url, 'complete']),
+    ).toPass();
+
   return {
     open: (url) => browser.open(url),
     text: () => read('body', 'innerText'),
@@ -60,8 +66,9 @@ export function clientPage(browser: Browser) {
       ),
 
     toggle: (index) => tap(SELECTORS.tick(index)),
-    /** Taps the field, types, and leaves it. */
+    /** Comes to the field from another one, types, and leaves it. */
     async typeQuantity(index, text) {
+      await tap(SELECTORS.name);
       await typeInto(SELECTORS.quantity(index), text);
       await tap(SELECTORS.name);
     },
@@ -73,13 +80,17 @@ export function clientPage(browser: Browser) {
     submit: () => tap(SELECTORS.readySubmit),
     /** The second tap comes the instant that changes are shown, the worst moment, however slow the machine is. */
     async submitTwice() {
-      await browser.evaluate(({ changes, submit }) => {
-        new MutationObserver((_, observer) => {
-          if (!document.querySelector(changes)) return;
-          observer.disconnect();
-          document.querySelector(submit).click();
-        }).observe(document.body, { childList: true, subtree: true });
-      }, SELECTORS);
+      await browser.evaluate(
+        (changes, submit) => {
+          new MutationObserver((_, observer) => {
+            if (!document.querySelector(changes)) return;
+            observer.disconnect();
+            document.querySelector(submit).click();
+          }).observe(document.body, { childList: true, subtree: true });
+        },
+        SELECTORS.changes,
+        SELECTORS.submit,
+      );
       await tap(SELECTORS.readySubmit);
     },
     untilReady: () => pointsOn(SELECTORS.readySubmit),
@@ -87,13 +98,11 @@ export function clientPage(browser: Browser) {
     /** Leaves for another page of the server, and comes back once `meanwhile` is done. */
     async leaveAndGoBack(meanwhile = async () => {}) {
       const url = await browser.evaluate(() => location.href);
-      await browser.open(new URL('/', url).href);
+      await browser.evaluate(() => void setTimeout(() => location.assign('/')));
+      await untilAt(new URL('/', url).href);
       await meanwhile();
       await browser.evaluate(() => void setTimeout(() => history.back()));
-      // A script that runs while the page is being swapped fails.
-      await expect(async () =>
-        expect(await browser.evaluate(() => [location.href, document.readyState])).toEqual([url, 'complete']),
-      ).toPass();
+      await untilAt(url);
     },
   };
 }

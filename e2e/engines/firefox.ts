@@ -14,11 +14,16 @@ export async function launchFirefox(): Promise<Browser> {
     defaultViewport: { width: 390, height: 844 },
     timeout: 0,
   });
-  const page = await firefox.newPage();
-  page.setDefaultTimeout(0);
+  let [page] = await firefox.pages();
 
   return {
-    open: async (url) => void (await page.goto(url)),
+    // In a new tab, since Puppeteer loses track of loading in one that has gone Back.
+    async open(url) {
+      const earlier = page;
+      page = await firefox.newPage();
+      await earlier.close();
+      await page.goto(url, { timeout: 0 });
+    },
     evaluate: (script, ...values) => page.evaluate(script, ...values),
     async drag([first, ...rest]) {
       await page.mouse.move(first.x, first.y);

@@ -21,4 +21,80 @@ inEachEngine((test) => {
       totalAtSigning: '1392.00',
     });
   });
+
+  test('a typed quantity replaces the old one, and a slip never becomes another number', async ({
+    engine,
+    provider,
+  }) => {
+    const proposal = await provider.shared({
+      lines: [line('Chairs', '10', { quantity: 60, minQuantity: 50, maxQuantity: 200 })],
+    });
+    const page = clientPage(engine);
+    await page.open(proposal.url);
+    await page.fillInForm();
+    for (const slip of ['40', '2.50', '62,5']) {
+      await page.typeQuantity(0, slip);
+      await expect.poll(page.text).toContain('from 50 to 200');
+      await page.submit();
+      expect(await page.quantity(0)).toBe(slip);
+      expect(await page.total()).toBe('$696.00');
+    }
+    for (const [typed, total] of [
+      ['80', '$928.00'],
+      ['105', '$1,218.00'],
+    ]) {
+      await page.typeQuantity(0, typed);
+      await expect.poll(page.total).toBe(total);
+      expect(await page.quantity(0)).toBe(typed);
+    }
+    await page.submit();
+    await expect.poll(page.text).toContain('Thank you');
+    expect((await provider.reload(proposal)).authorisation.totalAtSigning).toBe('1218.00');
+  });
+
+  test('a double tap does not sign a raised price, and a later tap does', async ({ engine, provider }) => {
+    const proposal = await provider.shared();
+    const page = clientPage(engine);
+    await page.open(proposal.url);
+    await page.fillInForm();
+    const [menu, bar] = proposal.lines;
+    await provider.put(`/proposals/${proposal.id}`, {
+      ...proposal,
+      lines: [{ ...menu, unitPrice: '2000' }, bar],
+    });
+    await page.submitTwice();
+    await expect.poll(page.total).toBe('$2,900.00');
+    await page.untilReady();
+    expect((await provider.reload(proposal)).authorisation).toBeNull();
+
+    await page.submit();
+    await expect.poll(page.text).toContain('Thank you');
+    expect((await provider.reload(proposal)).authorisation.totalAtSigning).toBe('2900.00');
+  });
+
+  test('after Back, the ticks, the total and what is signed agree', async ({ engine, provider }) => {
+    const proposal = await provider.shared({
+      lines: [line('Menu', '1000'), line('Bar', '500'), line('Cake', '200', { preselected: false })],
+    });
+    const page = clientPage(engine);
+    await page.open(proposal.url);
+    await page.toggle(1);
+    await page.toggle(2);
+    await page.leaveAndGoBack();
+    await expect.poll(page.total).toBe('$1,392.00');
+    await page.fillInForm();
+    expect(await page.ticks()).toEqual([true, false, true]);
+    await page.submit();
+    await expect.poll(page.text).toContain('Thank you');
+    expect((await provider.reload(proposal)).authorisation.totalAtSigning).toBe('1392.00');
+  });
+
+  test('Back brings no form back on a cancelled proposal', async ({ engine, provider }) => {
+    const proposal = await provider.shared();
+    const page = clientPage(engine);
+    await page.open(proposal.url);
+    await page.leaveAndGoBack(() => provider.post(`/proposals/${proposal.id}/cancel`));
+    await expect.poll(page.text).toContain('This proposal is no longer available');
+    expect(await page.canSign()).toBe(false);
+  });
 });

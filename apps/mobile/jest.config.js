@@ -9,6 +9,7 @@ const TRANSPILED = [
   '@gorhom',
   'reanimated-',
   '@hookform',
+  'sql-template-tag',
 ];
 
 const project = (platform) => ({

@@ -1,10 +1,11 @@
 import {
   addDays,
-  chosenLines,
   DAY_MS,
   lineFromService,
-  type Proposal,
+  type FlatProposal,
+  selectionIn,
   type Service,
+  stateSelection,
   toInstant,
 } from '@sales-proposal/core';
 import { randomUUID } from 'node:crypto';
@@ -34,7 +35,7 @@ export async function seed(call: Call, setTime: (time: number) => void) {
       quantity: service.unitLabel === 'per guest' ? guests : 1,
     }));
     const eventDate = addDays(toInstant(start).slice(0, 10), 72);
-    const proposal = await call<Proposal>('POST', '/proposals', {
+    const proposal = await call<FlatProposal>('POST', '/proposals', {
       title,
       clientName,
       eventDate,
@@ -60,7 +61,7 @@ export async function seed(call: Call, setTime: (time: number) => void) {
       signerName: clientName,
       signerEmail: 'eventos@example.com',
       strokes: [FLOURISH],
-      lines: chosenLines(proposal.lines),
+      ...stateSelection(proposal, selectionIn(proposal)),
       expectedTotal: proposal.total,
       revision: proposal.revision,
     });

@@ -10,6 +10,7 @@ const ICONS = {
   otherTab: 'copy',
   insecure: 'lock',
   noStorage: 'hard-drive',
+  newerData: 'download',
   failed: 'alert-triangle',
 } as const;
 
@@ -23,7 +24,7 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }) {
           title={t(`startup.${obstacle}Title`)}
           text={t(`startup.${obstacle}Text`)}
         >
-          {obstacle === 'failed' && (
+          {(obstacle === 'failed' || obstacle === 'newerData') && (
             <PillButton label={t('startup.reload')} onPress={() => reloadAppAsync()} />
           )}
         </EmptyState>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { dayOf, type Period, periodSpan } from '@sales-proposal/core';
+import { dayOf, type Period, periodSpan, RECORD_KIND_NAMES } from '@sales-proposal/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { Sql } from '@/lib/database/database';
+import type { Sql } from '@/lib/database/sql';
 import { readLatestEvents } from '@/lib/database/events';
 import {
   readFunnel,
@@ -14,6 +14,7 @@ import { readFollowUps } from '@/lib/database/follow-ups';
 import { hasProposals, latestPerClient, readListed, someProposalsIn } from '@/lib/database/proposal-list';
 import { readQueue } from '@/lib/database/queue';
 import { findProposals, withoutEmptyDrafts } from '@/lib/proposals/moves';
+import type { Reads } from '@/lib/query-client';
 import { currentProvider, workspace } from '@/stores/account';
 import { filteredProposals, type ProposalFilter } from '@/stores/dashboard';
 import type { Wizard } from '@/stores/wizard';
@@ -22,10 +23,20 @@ const RECENT_CLIENTS = 4;
 const EARLIER_SHOWN = 40;
 const QUEUE_SHOWN = 50;
 
-/** A read of the phone's database that follows every write. The last result stays on screen while the next is read. */
-function useLive<Result>(queryKey: unknown[], queryFn: () => Promise<Result>, subscribed = true) {
-  return useQuery({ queryKey, queryFn, subscribed, placeholderData: keepPreviousData });
+/** A read of the phone's database that reruns when what it reads changes. The last result stays on screen meanwhile. */
+function useLive<Result>(
+  queryKey: unknown[],
+  reads: Reads,
+  queryFn: () => Promise<Result>,
+  subscribed = true,
+) {
+  return useQuery({ queryKey, queryFn, subscribed, meta: { reads }, placeholderData: keepPreviousData });
 }
+
+const PROPOSALS: Reads = { proposal: 'all' };
+/** Periods and totals also follow the brand's time zone and currency. */
+const FIGURES: Reads = { proposal: 'all', provider: 'all' };
+const QUEUED: Reads = Object.fromEntries(['provider', ...RECORD_KIND_NAMES].map((kind) => [kind, 'all']));
 
 /** Reads with the provider's settings and the bounds of a period, all as of one instant. */
 function readPeriod<Result>(
@@ -57,10 +68,10 @@ export type Figures = Awaited<ReturnType<typeof readFigures>>;
 
 // A screen under another one stops following, so that typing in the wizard does not recount the dashboard.
 export const useFigures = (period: Period) =>
-  useLive(['figures', period], () => readFigures(period), useIsFocused());
+  useLive(['figures', period], FIGURES, () => readFigures(period), useIsFocused());
 
 export const useInsights = (period: Period) =>
-  useLive(['insights', period], () =>
+  useLive(['insights', period], FIGURES, () =>
     readPeriod(period, async (sql, { provider, now, span }) => ({
       funnel: await readFunnel(sql, span),
       months: await readMonthlyAuthorised(sql, 12, now, provider),
@@ -71,6 +82,7 @@ export const useInsights = (period: Period) =>
 export const useProposalList = (filter: ProposalFilter, limit: number, subscribed?: boolean) =>
   useLive(
     ['list', filter, limit],
+    FIGURES,
     async () => ({ rows: await filteredProposals(filter, limit), now: workspace().now() }),
     subscribed,
   );
@@ -78,6 +90,7 @@ export const useProposalList = (filter: ProposalFilter, limit: number, subscribe
 export const useProposal = (id: string) =>
   useLive(
     ['proposal', id],
+    { proposal: [id] },
     async () => {
       const { read, now } = workspace();
       const [proposal] = await findProposals(workspace(), [id]);
@@ -89,10 +102,12 @@ export const useProposal = (id: string) =>
 
 /** A proposal's latest events that the phone holds, newest first. */
 export const useEvents = (id: string, limit: number) =>
-  useLive(['events', id, limit], () => workspace().read((sql) => readLatestEvents(sql, id, limit)));
+  useLive(['events', id, limit], { events: [id] }, () =>
+    workspace().read((sql) => readLatestEvents(sql, id, limit)),
+  );
 
 export const useRecentClients = (search: string, exceptId: string) =>
-  useLive(['clients', search, exceptId], async () =>
+  useLive(['clients', search, exceptId], PROPOSALS, async () =>
     findProposals(
       workspace(),
       await workspace().read((sql) => latestPerClient(sql, search, exceptId, RECENT_CLIENTS)),
@@ -101,7 +116,7 @@ export const useRecentClients = (search: string, exceptId: string) =>
 
 /** The proposals that a new one can start from. Prices are never carried from one currency to another. */
 export const useEarlierProposals = (search: string, currency: string) =>
-  useLive(['earlier', search, currency], async () =>
+  useLive(['earlier', search, currency], PROPOSALS, async () =>
     withoutEmptyDrafts(
       workspace(),
       await filteredProposals({ period: 'all', status: null, search, currency }, EARLIER_SHOWN),
@@ -109,13 +124,13 @@ export const useEarlierProposals = (search: string, currency: string) =>
   );
 
 export const useHasEarlierProposal = (currency: string, exceptId: string) =>
-  useLive(['hasEarlier', currency, exceptId], async () => {
+  useLive(['hasEarlier', currency, exceptId], PROPOSALS, async () => {
     const some = await workspace().read((sql) => someProposalsIn(sql, currency, EARLIER_SHOWN));
     const others = some.filter(({ id }) => id !== exceptId);
     return others.some(({ sentAt }) => sentAt) || (await withoutEmptyDrafts(workspace(), others)).length > 0;
   });
 
-export const useEditObstacle = ({ id, obstacle }: Wizard) => useLive(['obstacle', id], obstacle);
+export const useEditObstacle = ({ id, obstacle }: Wizard) => useLive(['obstacle', id], PROPOSALS, obstacle);
 
 export const useQueue = () =>
-  useLive(['queue'], () => workspace().read((sql) => readQueue(sql, QUEUE_SHOWN)));
+  useLive(['queue'], QUEUED, () => workspace().read((sql) => readQueue(sql, QUEUE_SHOWN)));

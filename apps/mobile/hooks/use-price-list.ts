@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { describeError, needingConnection, ToldError } from '@/lib/describe-error';
+import { describeError, needingConnection, UserFacingError } from '@/lib/describe-error';
 import { problemText } from '@/lib/i18n';
 import { fileSize, readFile } from '@/lib/platform/files';
 import { pull } from '@/lib/sync/pull';
@@ -57,7 +57,7 @@ export function usePriceList() {
       if (!file) return;
       await read(async () => {
         if ((await fileSize(file.uri)) > LIMITS.priceListBytes)
-          throw new ToldError(problemText('price_list_too_large'));
+          throw new UserFacingError(problemText('price_list_too_large'));
         return readFile(file.uri);
       });
     },

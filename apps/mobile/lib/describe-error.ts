@@ -1,15 +1,17 @@
 import type { ErrorBody } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { ApiError, isUnreachable } from '@/lib/api/api-error';
+import { NewerDatabaseError } from '@/lib/database/database';
 
 /** A failure whose message is already meant for the provider. */
-export class ToldError extends Error {}
+export class UserFacingError extends Error {}
 
 export const describeRefusal = ({ message, fields }: ErrorBody) =>
   fields ? [...new Set(Object.values(fields))].join('. ') : message;
 
 export function describeError(error: unknown): string {
-  if (error instanceof ToldError) return error.message;
+  if (error instanceof UserFacingError) return error.message;
+  if (error instanceof NewerDatabaseError) return t('startup.newerDataText');
   if (!(error instanceof ApiError)) {
     console.error(error);
     return t('errors.unexpected');
@@ -21,7 +23,7 @@ export function describeError(error: unknown): string {
 /** Runs something that needs the server, and fails with `message` when there is no connection. */
 export const needingConnection = <Result>(message: string, work: Promise<Result>) =>
   work.catch((error: unknown) => {
-    throw isUnreachable(error) ? new ToldError(message) : error;
+    throw isUnreachable(error) ? new UserFacingError(message) : error;
   });
 
 /** The server's message for each field that it refused. */

@@ -1,4 +1,14 @@
 import { QueryClient } from '@tanstack/react-query';
+import type { Touched } from './workspace';
+
+/** What a live query reads: every record of a kind, or those with the given ids. */
+export type Reads = Partial<Record<keyof Touched, 'all' | string[]>>;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { reads: Reads };
+  }
+}
 
 /** Caches reads of the phone's own database. They go stale when a write commits or time passes, never by the network. */
 export const queryClient = new QueryClient({
@@ -6,3 +16,11 @@ export const queryClient = new QueryClient({
     queries: { networkMode: 'always', staleTime: 60_000, refetchInterval: 60_000, retry: false },
   },
 });
+
+const isAffected = (reads: Reads, touched: Touched) =>
+  (Object.keys(reads) as (keyof Touched)[]).some((kind) =>
+    touched[kind].some((id) => reads[kind] === 'all' || reads[kind]?.includes(id)),
+  );
+
+export const rerunQueries = (touched: Touched) =>
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => isAffected(meta?.reads ?? {}, touched) });

@@ -1,4 +1,4 @@
-import { contentOf } from '@sales-proposal/core';
+import { fromFlat } from '@sales-proposal/core';
 import { PASSWORD } from '@sales-proposal/server/testing';
 import { expect, test } from 'vitest';
 import { hasUnsentWork } from '@/lib/proposals/editing';
@@ -26,7 +26,7 @@ test('wherever the app dies in a write, it leaves all of the change or none', as
 
   for (let statements = 0; ; statements++) {
     killAfter(phone.databaseName, statements);
-    const renewedId = await addDraft(phone, contentOf(expired), expired).catch(() => null);
+    const renewedId = await addDraft(phone, fromFlat(expired).offer, fromFlat(expired)).catch(() => null);
     await phone.restart();
     expect(await phone.rows('summaries')).toMatchObject([{ id: renewedId ?? expired.id }]);
     expect(await phone.entries()).toHaveLength(renewedId ? 2 : 0);

@@ -1,18 +1,22 @@
-import { toInstant } from '@sales-proposal/core';
+import { RECORD_KIND_NAMES, toInstant } from '@sales-proposal/core';
 import { Mutex } from 'async-mutex';
+import { union } from 'es-toolkit';
 import type { Api } from '@/lib/api/api';
-import { openDatabase, type Sql } from '@/lib/database/database';
-import { refreshDerived } from '@/lib/database/derived';
+import { openDatabase } from '@/lib/database/database';
+import { rebuildDerived, refreshDerived } from '@/lib/database/derived';
 import { enqueue } from '@/lib/database/queue';
-import type { RecordKind } from '@/lib/database/records';
 import { readFeedState } from '@/lib/database/settings';
+import type { Sql } from '@/lib/database/sql';
 import type { Change, Refusal } from '@/lib/sync/change';
 
-/** The ids of the records that one transaction changed. `copied` holds drafts made to keep a conflicting edit. */
-export type Touched = Record<RecordKind | 'copied', string[]>;
+/** `events` go by their proposal's id. `copied` are drafts made to keep a conflicting edit. */
+const TOUCHABLE = [...RECORD_KIND_NAMES, 'provider', 'events', 'copied'] as const;
+
+/** The ids of what one transaction changed. */
+export type Touched = Record<(typeof TOUCHABLE)[number], string[]>;
 
 export interface Transaction extends Sql {
-  touch(kind: Change['kind'] | 'copied', ids: string[]): void;
+  touch(kind: Change['kind'] | keyof Touched, ids: string[]): void;
   /** Queues changes of one kind. The queue entry is the change, so neither can be saved without the other. */
   queue(changes: Change[]): Promise<void>;
 }
@@ -33,16 +37,16 @@ export async function openWorkspace({
   databaseName = `${providerId}.db`,
   onCommit,
 }: Options) {
-  const database = await openDatabase(databaseName);
+  const database = await openDatabase(databaseName, (sql) => rebuildDerived(sql, providerId));
   const clock = { offset: (await database.read(readFeedState)).clockOffset };
   /** The server's time as well as we know it. A phone with a wrong clock still dates and expires proposals rightly. */
   const now = () => toInstant(Date.now() + clock.offset);
 
   async function write<Result>(work: (transaction: Transaction) => Promise<Result>) {
-    const touched: Touched = { provider: [], service: [], proposal: [], copied: [] };
+    const touched = Object.fromEntries(TOUCHABLE.map((kind): [string, string[]] => [kind, []])) as Touched;
     const touch: Transaction['touch'] = (kind, ids) => {
       const list = kind === 'logo' ? 'provider' : kind;
-      touched[list] = [...new Set([...touched[list], ...ids])];
+      touched[list] = union(touched[list], ids);
     };
 
     const result = await database.transaction(async (sql) => {

@@ -43,8 +43,8 @@ export const BRAND_TEXTS = {
     tax: ['Tax', 'Impuesto'],
     taxLabel: ['Name of the tax', 'Nombre del impuesto'],
     taxLabelHint: ['As clients see it, such as IVA or VAT.', 'Como lo verán tus clientes, por ejemplo IVA.'],
-    taxIncluded: ['My prices include tax', 'Mis precios ya incluyen impuesto'],
-    taxIncludedHint: ['The page says “{{label}} included”.', 'La página dirá “{{label}} incluido”.'],
+    pricesIncludeTax: ['My prices include tax', 'Mis precios ya incluyen impuesto'],
+    pricesIncludeTaxHint: ['The page says “{{label}} included”.', 'La página dirá “{{label}} incluido”.'],
     more: ['More options', 'Más opciones'],
     moreHint: [
       'Contact details, terms, validity, language and time zone',

@@ -79,6 +79,11 @@ export const COMMON_TEXTS = {
       'Open this address in a current Safari, Chrome or Firefox, or use the phone app.',
       'Abre esta dirección en una versión reciente de Safari, Chrome o Firefox, o usa la app del teléfono.',
     ],
+    newerDataTitle: ['Update the app', 'Actualiza la app'],
+    newerDataText: [
+      'A newer version saved your work on this device. It is untouched, and will open once you update the app.',
+      'Una versión más reciente guardó tu trabajo en este dispositivo. Sigue intacto y se abrirá cuando actualices la app.',
+    ],
     failedTitle: ['Something went wrong', 'Algo salió mal'],
     failedText: [
       'What you saved is safe. If reloading does not help, check that this device has free space and is not browsing privately.',

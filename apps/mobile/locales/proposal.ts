@@ -127,6 +127,7 @@ export const PROPOSAL_TEXTS = {
     added: ['Added {{names}}', 'Agregó {{names}}'],
     removed: ['Removed {{names}}', 'Quitó {{names}}'],
     quantity: ['Set {{names}} to {{quantity}}', 'Cambió {{names}} a {{quantity}}'],
+    headcount: ['Set {{names}} to {{quantity}}', 'Cambió {{names}} a {{quantity}}'],
     signed: ['Signed and authorised', 'Firmó y autorizó'],
     created: ['You created the proposal', 'Creaste la propuesta'],
     shared: ['You shared the link', 'Compartiste el enlace'],

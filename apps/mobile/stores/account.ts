@@ -1,16 +1,24 @@
-import type { Provider, Service } from '@sales-proposal/core';
+import {
+  PLAIN_KIND_NAMES,
+  PLAIN_KINDS,
+  type PlainKind,
+  type Provider,
+  type RecordOf,
+} from '@sales-proposal/core';
+import { sortBy } from 'es-toolkit';
 import { create } from 'zustand';
 import { countEntries } from '@/lib/database/queue';
-import { readProvider, readServices } from '@/lib/database/records';
-import { queryClient } from '@/lib/query-client';
+import { readProvider, readRecords } from '@/lib/database/records';
+import { rerunQueries } from '@/lib/query-client';
 import type { Touched, Workspace } from '@/lib/workspace';
 
+type Lists = { [Kind in PlainKind as (typeof PLAIN_KINDS)[Kind]['plural']]: RecordOf<Kind>[] };
+
 /** The part of the phone's database that is small enough to mirror in memory. Proposals are read by query. */
-interface AccountState {
+interface AccountState extends Lists {
   workspace: Workspace | null;
   /** Null until a new phone has heard from the server. */
   provider: Provider | null;
-  services: Service[];
   waiting: number;
   refused: number;
 }
@@ -18,7 +26,9 @@ interface AccountState {
 export const useAccount = create<AccountState>(() => ({
   workspace: null,
   provider: null,
-  services: [],
+  ...(Object.fromEntries(
+    PLAIN_KIND_NAMES.map((kind): [string, unknown[]] => [PLAIN_KINDS[kind].plural, []]),
+  ) as Lists),
   waiting: 0,
   refused: 0,
 }));
@@ -32,15 +42,18 @@ export const workspace = () => present(useAccount.getState().workspace);
 export const currentProvider = () => present(useAccount.getState().provider);
 export const useProvider = () => present(useAccount((account) => account.provider));
 
-const inCatalogueOrder = (services: Service[]) =>
-  services.sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1));
+const inOrder = <Item extends { id: string; sortOrder?: number }>(records: Item[]) =>
+  sortBy(records, [({ sortOrder = 0 }) => sortOrder, 'id']);
 
 export async function loadAccount(opened: Workspace) {
-  const state = await opened.read(async (sql) => ({
-    provider: await readProvider(sql),
-    services: inCatalogueOrder(await readServices(sql, opened.providerId)),
-    ...(await countEntries(sql)),
-  }));
+  const state = await opened.read(async (sql) => {
+    const loaded = { provider: await readProvider(sql), ...(await countEntries(sql)) };
+    for (const kind of PLAIN_KIND_NAMES)
+      Object.assign(loaded, {
+        [PLAIN_KINDS[kind].plural]: inOrder(await readRecords(sql, kind, opened.providerId)),
+      });
+    return loaded;
+  });
   useAccount.setState({ ...state, workspace: opened });
 }
 
@@ -49,15 +62,13 @@ export async function reloadTouched(opened: Workspace, touched: Touched) {
   await opened.read(async (sql) => {
     const update: Partial<AccountState> = await countEntries(sql);
     if (touched.provider.length > 0) update.provider = await readProvider(sql);
-    if (touched.service.length > 0) {
-      const ids = new Set(touched.service);
-      const changed = await readServices(sql, opened.providerId, touched.service);
-      update.services = inCatalogueOrder([
-        ...useAccount.getState().services.filter(({ id }) => !ids.has(id)),
-        ...changed,
-      ]);
+    for (const kind of PLAIN_KIND_NAMES.filter((name) => touched[name].length > 0)) {
+      const [{ plural }, ids] = [PLAIN_KINDS[kind], new Set(touched[kind])];
+      const changed = await readRecords(sql, kind, opened.providerId, touched[kind]);
+      const others = useAccount.getState()[plural].filter(({ id }) => !ids.has(id));
+      Object.assign(update, { [plural]: inOrder([...others, ...changed]) });
     }
     useAccount.setState(update);
   });
-  void queryClient.invalidateQueries();
+  rerunQueries(touched);
 }

@@ -32,4 +32,7 @@ export async function exportProposals(filter: ProposalFilter) {
 }
 
 export const snoozeFollowUp = (id: string, days: number) =>
-  workspace().write((transaction) => snooze(transaction, id, later(workspace().now(), days * DAY_MS)));
+  workspace().write(async (transaction) => {
+    await snooze(transaction, id, later(workspace().now(), days * DAY_MS));
+    transaction.touch('proposal', [id]);
+  });

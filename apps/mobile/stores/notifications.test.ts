@@ -7,10 +7,8 @@ import { connectNotifier, useNotifications } from './notifications';
 it('tells of what any Notifier emits while the switch is on, and celebrates a signature', () => {
   const proposal = {
     id: 'one',
-    clientName: 'Hacienda Norte',
-    title: 'Garden wedding',
-    total: '1740.00',
-    currency: 'MXN',
+    offer: { clientName: 'Hacienda Norte', title: 'Garden wedding', currency: 'MXN' },
+    breakdown: { total: '1740.00' },
   };
   const notifier = createScriptedNotifier(
     ['opened', 'authorised'].map((type) => ({ event: { type }, proposal })),

@@ -1,9 +1,9 @@
 import {
-  duplicateContent,
+  duplicateOffer,
   fold,
   isOpen,
   type Proposal,
-  type ProposalContent,
+  type Offer,
   sharingProblems,
 } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
@@ -19,7 +19,7 @@ export const findProposal = async (id: string) => (await moves.findProposals(wor
 
 /** The first thing that a draft lacks for sharing, if any. */
 export const firstSharingProblem = (proposal: Proposal) =>
-  proposal.sentAt ? undefined : Object.values(sharingProblems(proposal, workspace().now()))[0];
+  proposal.sentAt ? undefined : Object.values(sharingProblems(proposal.offer, workspace().now()))[0];
 
 export const share = ({ id }: Proposal) =>
   needingConnection(t('proposal.connectToShare'), moves.shareProposal(workspace(), id));
@@ -41,13 +41,13 @@ export const openPage = ({ id }: Proposal) =>
   );
 
 export const copyOf = (proposal: Proposal) =>
-  duplicateContent(proposal, { brand: currentProvider(), now: workspace().now(), newId: randomUUID });
+  duplicateOffer(proposal, { brand: currentProvider(), now: workspace().now(), newId: randomUUID });
 
-export const addDraft = (content: ProposalContent) => moves.addDraft(workspace(), content);
+export const addDraft = (offer: Offer) => moves.addDraft(workspace(), offer);
 
 /** Replaces an expired draft with a fresh one, and gives its id. */
 export const renew = (draft: Proposal) =>
-  moves.addDraft(workspace(), { ...copyOf(draft), duplicateOf: draft.duplicateOf }, draft);
+  moves.addDraft(workspace(), { ...copyOf(draft), duplicateOf: draft.offer.duplicateOf }, draft);
 
 /** The draft leaves the screen at once, but another phone may have shared it, so only the server can say that it is gone. */
 export async function deleteDraft(draft: Proposal, onHidden: () => void) {
@@ -66,9 +66,9 @@ export const discardEdit = ({ id }: Proposal) => discardUnfinishedEdit(workspace
 export const keepEditAsDraft = ({ id }: Proposal) => keepUnfinishedEditAsDraft(workspace(), id);
 
 /** The proposal that this one duplicates, if the same client could still sign it. */
-export async function stillOpenOriginal({ duplicateOf, clientName }: Proposal) {
+export async function stillOpenOriginal({ offer: { duplicateOf, clientName } }: Proposal) {
   const original = duplicateOf ? await findProposal(duplicateOf) : undefined;
-  return original && isOpen(original.status) && fold(original.clientName) === fold(clientName)
+  return original && isOpen(original.status) && fold(original.offer.clientName) === fold(clientName)
     ? original
     : undefined;
 }

@@ -4,13 +4,14 @@ import { loadAsync } from 'expo-font';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { FONT_FILES } from '@/constants/fonts';
+import { NewerDatabaseError } from '@/lib/database/database';
 import { toast } from '@/lib/feedback/toasts';
 import { claimStorage, type StorageObstacle, watchForNewBuild } from '@/lib/platform/host';
 import { restoreLanguage } from './language';
 import { listenForNotificationTaps } from './notifications';
 import { restoreSession } from './session';
 
-export type Obstacle = StorageObstacle | 'failed';
+export type Obstacle = StorageObstacle | 'newerData' | 'failed';
 
 export const useStartup = create<{ phase: 'starting' | 'ready' | Obstacle }>(() => ({ phase: 'starting' }));
 
@@ -27,7 +28,7 @@ export async function startApp() {
     useStartup.setState({ phase: 'ready' });
   } catch (error) {
     console.error(error);
-    useStartup.setState({ phase: 'failed' });
+    useStartup.setState({ phase: error instanceof NewerDatabaseError ? 'newerData' : 'failed' });
   }
   void listenForNotificationTaps();
   watchForNewBuild(() =>

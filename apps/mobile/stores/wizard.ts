@@ -1,11 +1,12 @@
 import {
-  blankContent,
-  chosenLines,
-  computeTotals,
+  blankOffer,
   exceedsTotalLimit,
+  initialSelection,
   LIMITS,
-  type ProposalContent,
-  withInitialChoices,
+  type Offer,
+  price,
+  type Proposal,
+  settleOffer,
 } from '@sales-proposal/core';
 import { Mutex } from 'async-mutex';
 import { createContext, use } from 'react';
@@ -22,14 +23,11 @@ import { type Mistyped, type SheetText, typingAfter, withMistyped } from '@/lib/
 import { findProblems, stepOf, STEPS } from '@/lib/proposals/wizard-steps';
 import { currentProvider, workspace } from './account';
 
-/** The content with what the client would first find chosen, and its totals. */
-function figuresOf(content: ProposalContent) {
-  const chosen = chosenLines(withInitialChoices(content.lines));
-  return { content, chosen, totals: computeTotals(chosen, content) };
-}
+/** The offer with its figures as the client would first find them. */
+const figuresOf = (offer: Offer) => ({ offer, breakdown: price(offer, initialSelection(offer)) });
 
-const initialState = ({ content, step, typing, isSent }: Editing) => ({
-  ...figuresOf(content),
+const initialState = ({ offer, step, typing, isSent }: Editing) => ({
+  ...figuresOf(offer),
   step,
   typing,
   isSent,
@@ -47,10 +45,10 @@ function createWizard(id: string, editing: Editing) {
   const { getState, setState } = store;
   const turn = new Mutex();
   let unsaved = false;
-  let untypedClient: Client = editing.content;
+  let untypedClient: Client = editing.offer;
 
   const currentProblems = () =>
-    Object.entries(findProblems(getState().content, getState().typing, workspace().now()));
+    Object.entries(findProblems(getState().offer, getState().typing, workspace().now()));
 
   /** Changes the state and saves it at once. Keystrokes that arrive during a save are taken together by the next. */
   function save(changes: Partial<WizardState>) {
@@ -75,11 +73,11 @@ function createWizard(id: string, editing: Editing) {
 
   /** Makes an edit, or gives the reason why no proposal may hold its result. */
   function attempt(action: OfferAction) {
-    const { content, typing } = getState();
-    const next = figuresOf(editOffer(content, action));
-    if (next.content.lines.length > LIMITS.lines) return problemText('too_many_lines');
-    if (exceedsTotalLimit(next.totals)) return problemText('total_too_large');
-    save({ ...next, typing: typingAfter(typing, content, next.content) });
+    const { offer, typing } = getState();
+    const next = figuresOf(settleOffer(editOffer(offer, action)));
+    if (next.offer.lines.length > LIMITS.lines) return problemText('too_many_lines');
+    if (exceedsTotalLimit(next.breakdown)) return problemText('total_too_large');
+    save({ ...next, typing: typingAfter(typing, offer, next.offer) });
     return undefined;
   }
 
@@ -131,7 +129,7 @@ function createWizard(id: string, editing: Editing) {
       if (sheet !== typing.sheet) save({ typing: { ...typing, sheet } });
     },
 
-    pickClientOf: async (proposal: Client & { id: string }) => {
+    pickClientOf: async (proposal: Proposal) => {
       const client = await knownClient(workspace(), proposal, id);
       dispatch({ type: 'pickClient', client, untyped: untypedClient });
       untypedClient = client;
@@ -155,7 +153,7 @@ function createWizard(id: string, editing: Editing) {
 export type Wizard = ReturnType<typeof createWizard>;
 
 export const openWizard = async (id: string) =>
-  createWizard(id, await beginEditing(workspace(), id, blankContent(currentProvider(), workspace().now())));
+  createWizard(id, await beginEditing(workspace(), id, blankOffer(currentProvider(), workspace().now())));
 
 export const WizardContext = createContext<Wizard | null>(null);
 

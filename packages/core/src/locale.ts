@@ -10,3 +10,9 @@ export function preferredLocale(tags: readonly string[], fallback: Locale = 'en-
   }
   return fallback;
 }
+
+/** A text in English and in Mexican Spanish. They stand together so that neither can be left out. */
+export type Pair = readonly [english: string, spanish: string];
+
+export const inLanguage = ([english, spanish]: Pair, locale: Locale) =>
+  locale === 'es-MX' ? spanish : english;

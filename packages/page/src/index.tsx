@@ -13,7 +13,7 @@ export const renderProposalPage: typeof Api.renderProposalPage = ({ brand, propo
 export const renderPreviewPage: typeof Api.renderPreviewPage = ({ brand, proposal }) =>
   toHtml(<ProposalDocument brand={brand} proposal={proposal} link={null} />);
 
-export const renderSignedPage: typeof Api.renderSignedPage = ({ brand, signed, ...link }) =>
-  toHtml(<SignedDocument brand={brand} signed={signed} link={link} />);
+export const renderSignedPage: typeof Api.renderSignedPage = ({ brand, agreement, ...link }) =>
+  toHtml(<SignedDocument brand={brand} agreement={agreement} link={link} />);
 
 export const renderNoticePage: typeof Api.renderNoticePage = (kind) => toHtml(<NoticeDocument kind={kind} />);

@@ -27,3 +27,10 @@ export const writeDates = (
   eventDate: eventDate && format(eventDate, locale),
   validUntil: format(validUntil, locale),
 });
+
+/** Gives JSON that no text can break out of when it stands in a script element. */
+export const writePageData = (data: PageData) => JSON.stringify(data).replace(/</g, '\\u003c');
+
+/** A signed page has none. */
+export const readPageData = (page: Document) =>
+  JSON.parse(page.getElementById(DATA_ID)?.textContent ?? 'null') as PageData | null;

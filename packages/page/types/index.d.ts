@@ -1,16 +1,11 @@
 // Importers see only this file, so they need no setting for the page's JSX. src/index.tsx is checked against it.
-import type { Authorisation, PublicBrand, PublicProposal } from '@sales-proposal/core';
+import type { PublicAgreement, PublicBrand, PublicProposal } from '@sales-proposal/core';
 
 export interface SharedLink {
   url: string;
   /** An absolute 600×600 JPEG for link previews, or null with no logo. */
   previewImageUrl: string | null;
 }
-
-export type SignedProposal = Pick<
-  Authorisation,
-  'signerName' | 'signedAt' | 'agreement' | 'selectedLinesJson'
->;
 
 export type NoticeKind = 'unavailable' | 'retry';
 
@@ -20,7 +15,9 @@ export function renderProposalPage(
 ): string;
 
 /** The read-only thanks and printable record. */
-export function renderSignedPage(page: SharedLink & { brand: PublicBrand; signed: SignedProposal }): string;
+export function renderSignedPage(
+  page: SharedLink & { brand: PublicBrand; agreement: PublicAgreement },
+): string;
 
 /** The same page for the wizard. It works offline, and saves, tracks and signs nothing. */
 export function renderPreviewPage(page: { brand: PublicBrand; proposal: PublicProposal }): string;

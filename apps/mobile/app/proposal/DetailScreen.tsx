@@ -1,4 +1,4 @@
-import { allowedActions, chosenLines, type ProposalAction } from '@sales-proposal/core';
+import { allowedActions, price, type ProposalAction } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { Ledger, PricedLines } from '@/components/proposal/Ledger';
@@ -50,8 +50,8 @@ export function DetailScreen({
 
   const [main = 'duplicate', ...others] = allowedActions(proposal);
   const item = (name: ProposalAction) => actionItem(name, proposal, navigation);
-  const { authorisation } = proposal;
-  const passedOver = proposal.lines.filter((line) => !line.clientSelected);
+  const { offer, selection, breakdown, agreement } = proposal;
+  const passedOver = price(offer, selection).lines.filter(({ selected }) => !selected);
 
   return (
     <Screen
@@ -77,17 +77,14 @@ export function DetailScreen({
             <Chip key={name} {...item(name)} />
           ))}
         </Row>
-        {authorisation && <SignatureCard {...authorisation} />}
-        <Section title={t(authorisation ? 'proposal.finalSelection' : 'wizard.services')}>
-          <Ledger
-            lines={authorisation?.selectedLinesJson ?? chosenLines(proposal.lines)}
-            figures={authorisation?.agreement ?? proposal}
-          />
+        {agreement && <SignatureCard agreement={agreement} />}
+        <Section title={t(agreement ? 'proposal.finalSelection' : 'wizard.services')}>
+          <Ledger offer={agreement?.offer ?? offer} breakdown={breakdown} />
         </Section>
         {passedOver.length > 0 && (
           <Section title={t('proposal.notChosen')}>
             <Card>
-              <PricedLines lines={passedOver} currency={proposal.currency} tone="secondary" />
+              <PricedLines lines={passedOver} currency={offer.currency} tone="secondary" />
             </Card>
           </Section>
         )}

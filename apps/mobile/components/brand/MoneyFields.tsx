@@ -16,9 +16,9 @@ const LIKELIEST_FIRST = [...new Set(['MXN', 'USD', 'EUR', ...CURRENCY_CODES])];
 export function MoneyFields({ form: { control, setValue } }: { form: BrandForm }) {
   const { t } = useTranslation();
   const saved = useProvider();
-  const [currency, taxLabel, taxIncluded] = useWatch({
+  const [currency, taxLabel, pricesIncludeTax] = useWatch({
     control,
-    name: ['currency', 'taxLabel', 'taxIncluded'],
+    name: ['currency', 'taxLabel', 'pricesIncludeTax'],
   });
   const {
     field: { ref, value: taxRate, onChange },
@@ -54,15 +54,13 @@ export function MoneyFields({ form: { control, setValue } }: { form: BrandForm }
         onChange={onChange}
         error={fieldState.error?.message}
       />
-      {taxRate === '' && (
-        <FormSwitch
-          control={control}
-          name="taxIncluded"
-          label={t('brand.taxIncluded')}
-          hint={t('brand.taxIncludedHint', { label: taxLabel })}
-        />
-      )}
-      {(taxRate !== '' || taxIncluded || taxLabel !== saved.taxLabel) && (
+      <FormSwitch
+        control={control}
+        name="pricesIncludeTax"
+        label={t('brand.pricesIncludeTax')}
+        hint={t('brand.pricesIncludeTaxHint', { label: taxLabel })}
+      />
+      {(taxRate !== '' || pricesIncludeTax || taxLabel !== saved.taxLabel) && (
         <FormField
           control={control}
           name="taxLabel"

@@ -1,10 +1,16 @@
-import { formatMoney, ledgerRows, type LineContent, lineTotal } from '@sales-proposal/core';
+import {
+  type Breakdown,
+  chosenLines,
+  formatMoney,
+  formatUnitPrice,
+  ledgerRows,
+  type PricedLine,
+  type PublicOffer,
+} from '@sales-proposal/core';
 import { Card, Hairline } from '@/components/ui/Card';
 import { LedgerLine } from '@/components/ui/LedgerLine';
 import type { Tone } from '@/constants/theme';
 import { currentLocale } from '@/lib/i18n';
-
-type PricedLine = Pick<LineContent, 'id' | 'nameSnapshot' | 'unitLabel' | 'unitPrice' | 'quantity'>;
 
 export function PricedLines({
   lines,
@@ -15,32 +21,27 @@ export function PricedLines({
   currency: string;
   tone?: Tone;
 }) {
-  return lines.map((line) => (
+  return lines.map(({ line, quantity, amount }) => (
     <LedgerLine
       key={line.id}
       tone={tone}
       label={line.nameSnapshot}
-      detail={`${line.quantity} × ${formatMoney(line.unitPrice, currency)} ${line.unitLabel ?? ''}`.trim()}
-      value={formatMoney(lineTotal(line, currency), currency)}
+      detail={`${quantity} × ${formatUnitPrice(line.unitPrice, line.unitLabel, currency)}`}
+      value={formatMoney(amount, currency)}
     />
   ));
 }
 
 /** The chosen lines, and the figures that they add up to. */
-export function Ledger({
-  lines,
-  figures,
-}: {
-  lines: PricedLine[];
-  figures: Parameters<typeof ledgerRows>[0];
-}) {
+export function Ledger({ offer, breakdown }: { offer: PublicOffer; breakdown: Breakdown }) {
+  const lines = chosenLines(breakdown.lines);
   return (
     <Card>
-      <PricedLines lines={lines} currency={figures.currency} />
+      <PricedLines lines={lines} currency={offer.currency} />
       {lines.length > 0 && <Hairline />}
-      {ledgerRows(figures, currentLocale()).map(({ kind, label, value }) => (
+      {ledgerRows(offer, breakdown, currentLocale()).map(({ kind, label, value }) => (
         <LedgerLine
-          key={kind}
+          key={kind + label}
           label={label}
           value={value}
           strong={kind === 'total'}

@@ -11,7 +11,8 @@ import { currentLocale } from '@/lib/i18n';
 
 export function ProposalSummary({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
-  const { status, currency } = proposal;
+  const { status, offer } = proposal;
+  const { currency } = offer;
   const figure = status === 'authorised' ? 'signedTotal' : status === 'viewed' ? 'chosenTotal' : 'total';
   return (
     <>
@@ -20,22 +21,20 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
           <StatusChip status={status} />
         </Row>
         <Text variant="title" role="heading" aria-level={2}>
-          {proposal.title || t('proposal.untitled')}
+          {offer.title || t('proposal.untitled')}
         </Text>
-        <Text tone="secondary">
-          {[proposal.clientName, proposal.clientCompany].filter(Boolean).join(' · ')}
-        </Text>
+        <Text tone="secondary">{[offer.clientName, offer.clientCompany].filter(Boolean).join(' · ')}</Text>
       </Column>
       <HeroCard>
         <Column>
           <Text variant="label">{`${t(`proposal.${figure}`)} · ${currency}`}</Text>
-          <BigAmount amount={proposal.total} currency={currency} />
+          <BigAmount amount={proposal.breakdown.total} currency={currency} />
         </Column>
         {!proposal.authorisedAt && !proposal.cancelledAt && (
           <>
             <Hairline />
             <Text variant="small">
-              {t('proposal.validUntil', { date: formatDate(proposal.validUntil, currentLocale()) })}
+              {t('proposal.validUntil', { date: formatDate(offer.validUntil, currentLocale()) })}
             </Text>
           </>
         )}
@@ -44,16 +43,16 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
   );
 }
 
-export function ProposalFacts({ proposal }: { proposal: Proposal }) {
+export function ProposalFacts({ proposal: { offer, url } }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const facts: [IconName, string | null][] = [
-    ['calendar', proposal.eventDate && formatDate(proposal.eventDate, currentLocale(), 'full')],
-    ['map-pin', proposal.location],
-    ['mail', proposal.clientEmail],
-    ['phone', proposal.clientPhone],
-    ['message-square', proposal.notes],
-    ['file-text', proposal.terms],
-    ['link', proposal.url],
+    ['calendar', offer.eventDate && formatDate(offer.eventDate, currentLocale(), 'full')],
+    ['map-pin', offer.location],
+    ['mail', offer.clientEmail],
+    ['phone', offer.clientPhone],
+    ['message-square', offer.notes],
+    ['file-text', offer.terms],
+    ['link', url],
   ];
   const known = facts.filter(([, text]) => text);
   if (known.length === 0) return null;

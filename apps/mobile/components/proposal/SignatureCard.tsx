@@ -1,4 +1,4 @@
-import { type Authorisation, formatInstant, SIGNATURE_BOX } from '@sales-proposal/core';
+import { type Agreement, formatInstant, SIGNATURE_BOX } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { LIGHT, RADIUS } from '@/constants/theme';
 import { currentLocale } from '@/lib/i18n';
 
-export function SignatureCard({ signerName, signerEmail, signatureSvg, signedAt, agreement }: Authorisation) {
+export function SignatureCard({ agreement: { frozen, offer } }: { agreement: Agreement }) {
+  const { signerName, signerEmail, signatureSvg, signedAt } = frozen;
   const { t } = useTranslation();
   return (
     <Section title={t('proposal.signedBy')}>
@@ -27,9 +28,7 @@ export function SignatureCard({ signerName, signerEmail, signatureSvg, signedAt,
             {signerName}
           </Text>
           <Text selectable>{signerEmail}</Text>
-          <Text variant="small">
-            {formatInstant(signedAt, agreement.timeZone, currentLocale(), 'record')}
-          </Text>
+          <Text variant="small">{formatInstant(signedAt, offer.timeZone, currentLocale(), 'record')}</Text>
         </Column>
       </Card>
     </Section>

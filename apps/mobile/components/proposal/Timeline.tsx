@@ -25,6 +25,7 @@ const LOOKS = {
   added: ['plus-circle', 'authorised'],
   removed: ['minus-circle', 'cancelled'],
   quantity: ['hash', 'secondary'],
+  headcount: ['users', 'secondary'],
   signed: ['check-circle', 'authorised'],
   created: ['file-text', 'secondary'],
   shared: ['send', 'sent'],

@@ -75,7 +75,7 @@ export async function openProposalMenu(id: string, navigation: Stack) {
   const proposal = await findProposal(id);
   if (!proposal) return;
   await showMenu(
-    { title: proposal.title || t('proposal.untitled'), titleIsTyped: true },
+    { title: proposal.offer.title || t('proposal.untitled'), titleIsTyped: true },
     allowedActions(proposal).map((name) => actionItem(name, proposal, navigation)),
   );
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { confirm } from '@/components/sheets/confirm';
 import type { Stack } from '@/hooks/use-stack';
 import type { FollowUp } from '@/lib/database/follow-ups';
-import { ToldError } from '@/lib/describe-error';
+import { UserFacingError } from '@/lib/describe-error';
 import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
 import { copyText } from '@/lib/platform/clipboard';
@@ -17,7 +17,8 @@ import { useSync } from '@/stores/sync';
 type Message = 'first' | 'record' | FollowUp['reason'];
 
 /** In the proposal's language, which is the client's. */
-function messageFor({ clientName: client, title, url, validUntil, locale }: Proposal, kind: Message) {
+function messageFor({ offer, url }: Proposal, kind: Message) {
+  const { clientName: client, title, validUntil, locale } = offer;
   const values = {
     client,
     title,
@@ -30,7 +31,7 @@ function messageFor({ clientName: client, title, url, validUntil, locale }: Prop
 async function offerToCancelOriginal(duplicate: Proposal) {
   const original = await stillOpenOriginal(duplicate);
   if (!original) return;
-  const text = t('proposal.originalText', { client: original.clientName, title: original.title });
+  const text = t('proposal.originalText', { client: original.offer.clientName, title: original.offer.title });
   if (
     await confirm({
       title: t('proposal.originalTitle'),
@@ -58,7 +59,7 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
   // The server's reply is newer than the list that offered the reminder.
   if (shared.authorisedAt && message && message !== 'record') {
     if (message !== 'first')
-      return toast(t('proposal.alreadySigned', { client: shared.clientName }), { kind: 'info' });
+      return toast(t('proposal.alreadySigned', { client: shared.offer.clientName }), { kind: 'info' });
     message = 'record';
   }
   // On a phone the question would land on top of the share sheet. In a browser it would use up the tap that allows sharing.
@@ -67,7 +68,7 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
   const text = message ? messageFor(shared, message) : url;
   const usedSheet = message !== null && (await shareMessage(text));
   if (!usedSheet && !(await (linkCopied ?? copyText(Promise.resolve(text)))))
-    throw new ToldError(t('proposal.notCopied'));
+    throw new UserFacingError(t('proposal.notCopied'));
 
   const notes = [
     !usedSheet && t(message ? 'proposal.messageCopied' : 'proposal.linkCopied'),

@@ -1,4 +1,4 @@
-import { formatPriceChange, type ProposalContent } from '@sales-proposal/core';
+import { formatPriceChange, type Offer } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { LedgerLine } from '@/components/ui/LedgerLine';
@@ -6,16 +6,16 @@ import { changeLine, outdatedPrices } from '@/lib/proposals/lines';
 import { currentProvider, useAccount } from '@/stores/account';
 
 /**
- * Where the catalogue's prices have moved on, asks which to use, and gives the content with the answer applied.
+ * Where the catalogue's prices have moved on, asks which to use, and gives the offer with the answer applied.
  * Gives nothing if the question was closed.
  */
-export async function offerTodaysPrices(content: ProposalContent): Promise<ProposalContent | undefined> {
-  const { currency } = content;
+export async function offerTodaysPrices(offer: Offer): Promise<Offer | undefined> {
+  const { currency } = offer;
   const outdated =
     currency === currentProvider().currency
-      ? outdatedPrices(content.lines, useAccount.getState().services, currency)
+      ? outdatedPrices(offer.lines, useAccount.getState().services, currency)
       : [];
-  if (outdated.length === 0) return content;
+  if (outdated.length === 0) return offer;
 
   const update = await confirm({
     title: t('proposal.pricesTitle'),
@@ -31,12 +31,12 @@ export async function offerTodaysPrices(content: ProposalContent): Promise<Propo
     )),
   });
   if (update === undefined) return undefined;
-  if (!update) return content;
+  if (!update) return offer;
   return {
-    ...content,
+    ...offer,
     lines: outdated.reduce(
       (lines, { line, today }) => changeLine(lines, line.id, { unitPrice: today }),
-      content.lines,
+      offer.lines,
     ),
   };
 }

@@ -15,7 +15,7 @@ function RecentClients() {
   const { t } = useTranslation();
   const { id, pickClientOf } = useWizard();
   const { data = [] } = useRecentClients(
-    useWizardState(({ content }) => content.clientName),
+    useWizardState(({ offer }) => offer.clientName),
     id,
   );
   if (data.length === 0) return null;
@@ -32,7 +32,7 @@ function RecentClients() {
           <Chip
             key={earlier.id}
             icon="user"
-            label={[earlier.clientName, earlier.clientCompany].filter(Boolean).join(' · ')}
+            label={[earlier.offer.clientName, earlier.offer.clientCompany].filter(Boolean).join(' · ')}
             onPress={() => pick(earlier)}
           />
         ))}

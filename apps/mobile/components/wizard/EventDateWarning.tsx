@@ -7,7 +7,7 @@ import { useWizardState } from '@/stores/wizard';
 /** Warns of an event that is over or, unless `onlyIfPassed`, that could be over before the client signs. */
 export function EventDateWarning({ onlyIfPassed }: { onlyIfPassed?: boolean }) {
   const { t } = useTranslation();
-  const warning = useWizardState(({ content: { eventDate, validUntil, timeZone } }) => {
+  const warning = useWizardState(({ offer: { eventDate, validUntil, timeZone } }) => {
     if (!eventDate) return null;
     if (eventDate < dayOf(workspace().now(), timeZone)) return 'eventPassed';
     return eventDate < validUntil && !onlyIfPassed ? 'validAfterEvent' : null;

@@ -1,7 +1,8 @@
-import { formatMoney, type LineContent, lineTotal } from '@sales-proposal/core';
+import { formatMoney, type Line } from '@sales-proposal/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -18,10 +19,10 @@ import { useWizard, useWizardState } from '@/stores/wizard';
 import { chooseOffer, editLine, openLineMenu, removeLine } from './line-actions';
 import { LineQuantity } from './LineQuantity';
 
-function SameQuantityOffer({ line }: { line: LineContent }) {
+function SameQuantityOffer({ line }: { line: Line }) {
   const { t } = useTranslation();
   const { dispatch } = useWizard();
-  const count = useWizardState(({ content }) => sameUnitLines(content.lines, line).length);
+  const count = useWizardState(({ offer }) => sameUnitLines(offer.lines, line).length);
   if (count === 0) return null;
 
   const { quantity, unitLabel: unit } = line;
@@ -42,10 +43,12 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
   const { t } = useTranslation();
   const palette = usePalette();
   const wizard = useWizard();
-  const line = useWizardState(({ content }) => content.lines.find((each) => each.id === id));
-  const currency = useWizardState(({ content }) => content.currency);
-  const counts = useWizardState(({ chosen }) => chosen.some((each) => each.id === id));
-  if (!line) return null;
+  const currency = useWizardState(({ offer }) => offer.currency);
+  const priced = useWizardState(
+    useShallow(({ breakdown }) => breakdown.lines.find((each) => each.line.id === id)),
+  );
+  if (!priced) return null;
+  const { line, selected, amount } = priced;
 
   const name = line.nameSnapshot;
   const price = formatMoney(line.unitPrice, currency);
@@ -70,8 +73,8 @@ export const LineCard = memo(function LineCard({ id, offersQuantity, onQuantityS
           style={styles.name}
           onPress={() => editLine(wizard, line)}
           value={
-            <Text variant="figure" tone={counts ? 'text' : 'secondary'}>
-              {formatMoney(lineTotal(line, currency), currency)}
+            <Text variant="figure" tone={selected ? 'text' : 'secondary'}>
+              {formatMoney(amount, currency)}
             </Text>
           }
         />

@@ -1,4 +1,4 @@
-import { allowsQuantity, LIMITS, type LineContent, quantityRange } from '@sales-proposal/core';
+import { allowsQuantity, LIMITS, type Line, quantityRange } from '@sales-proposal/core';
 import { type PropsWithChildren, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import { linePath } from '@/lib/proposals/typing';
 import { type Reading, useTypedValue } from './use-typed-value';
 
 interface Props {
-  line: LineContent;
+  line: Line;
   onSet: () => void;
 }
 

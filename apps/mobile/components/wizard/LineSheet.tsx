@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatMoney, LIMITS, type LineContent } from '@sales-proposal/core';
+import { formatMoney, LIMITS, type Line } from '@sales-proposal/core';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ import { findService } from '@/stores/catalogue';
 
 interface Props {
   /** A line that still needs a price has an empty one. */
-  line: LineContent;
+  line: Line;
   currency: string;
   startAtPrice: boolean;
   /** What was typed before the app closed. */

@@ -8,7 +8,7 @@ import { type StepName, STEPS } from '@/lib/proposals/wizard-steps';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
 function RunningTotal() {
-  const total = useWizardState(({ totals, content }) => formatMoney(totals.total, content.currency));
+  const total = useWizardState(({ breakdown, offer }) => formatMoney(breakdown.total, offer.currency));
   return (
     <Text
       variant="figure"

@@ -14,14 +14,14 @@ export function PagePreview({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const provider = useProvider();
   const { id } = useWizard();
-  const content = useDeferredValue(useWizardState((state) => state.content));
+  const offer = useDeferredValue(useWizardState((state) => state.offer));
   const html = useMemo(() => {
-    const draft = createDraft({ id, providerId: provider.id, publicToken: null }, content, workspace().now());
+    const draft = createDraft({ id, providerId: provider.id, publicToken: null }, offer, workspace().now());
     return renderPreviewPage({
       brand: publicBrand(provider, provider.logoUrl),
       proposal: publicProposal(draft),
     });
-  }, [id, provider, content]);
+  }, [id, provider, offer]);
 
   return (
     <Card style={[styles.frame, style]}>

@@ -18,10 +18,10 @@ function Validity() {
   const { t } = useTranslation();
   const { dispatch } = useWizard();
   const setValidity = (validUntil: string) => dispatch({ type: 'setDetails', details: { validUntil } });
-  const validUntil = useWizardState(({ content }) => content.validUntil);
+  const validUntil = useWizardState(({ offer }) => offer.validUntil);
   const today = dayOf(
     workspace().now(),
-    useWizardState(({ content }) => content.timeZone),
+    useWizardState(({ offer }) => offer.timeZone),
   );
   const error = useWizardState(({ problems }) => problems.validUntil);
   const [picking, setPicking] = useState(false);
@@ -58,7 +58,7 @@ export function ProjectStep() {
   const { dispatch, store } = useWizard();
   const setEventDate = (date: string | null) =>
     dispatch({ type: 'setDetails', details: { eventDate: date } });
-  const eventDate = useWizardState(({ content }) => content.eventDate);
+  const eventDate = useWizardState(({ offer }) => offer.eventDate);
   return (
     <ScreenScroll>
       <WizardField
@@ -67,7 +67,7 @@ export function ProjectStep() {
         label={t('columns.title')}
         placeholder={t('wizard.titlePlaceholder')}
         limit={LIMITS.title}
-        autoFocus={!store.getState().content.title}
+        autoFocus={!store.getState().offer.title}
       />
       <DateField
         label={t('columns.eventDate')}

@@ -1,4 +1,4 @@
-import { formatDate, parsePercent, type Rate } from '@sales-proposal/core';
+import { chosenLines, formatDate, parsePercent, type Rate } from '@sales-proposal/core';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -31,7 +31,7 @@ function readRate(text: string): Reading<Rate | null> {
 function RateChoice({ field, label }: { field: RateField; label: string }) {
   const { input, enter } = useTypedValue({
     path: field,
-    value: useWizardState(({ content }) => content[field]),
+    value: useWizardState(({ offer }) => offer[field]),
     show: percentText,
     read: readRate,
     set: (rate) => ({ type: 'setRate', field, rate }),
@@ -50,11 +50,10 @@ function RateChoice({ field, label }: { field: RateField; label: string }) {
 export function ReviewStep() {
   const { t } = useTranslation();
   const { goTo, dispatch } = useWizard();
-  const content = useWizardState((state) => state.content);
-  const chosen = useWizardState((state) => state.chosen);
-  const totals = useWizardState((state) => state.totals);
+  const offer = useWizardState((state) => state.offer);
+  const breakdown = useWizardState((state) => state.breakdown);
   // They stand below the fold, so the step appears without waiting for them.
-  const ledgerLines = useDeferredValue(chosen, []);
+  const ledgerLines = useDeferredValue(breakdown.lines, []);
   const [enlarged, setEnlarged] = useState(false);
   const { height } = useWindowDimensions();
 
@@ -79,14 +78,16 @@ export function ReviewStep() {
 
   const date = (day: string | null) => day && formatDate(day, currentLocale(), 'medium');
   const summaries = {
-    client: [content.clientName, content.clientCompany, content.clientEmail, content.clientPhone],
+    client: [offer.clientName, offer.clientCompany, offer.clientEmail, offer.clientPhone],
     project: [
-      content.title,
-      date(content.eventDate),
-      content.location,
-      t('proposal.validUntil', { date: date(content.validUntil) }),
+      offer.title,
+      date(offer.eventDate),
+      offer.location,
+      t('proposal.validUntil', { date: date(offer.validUntil) }),
     ],
-    services: [t('wizard.lineCount', { count: content.lines.length, chosen: chosen.length })],
+    services: [
+      t('wizard.lineCount', { count: offer.lines.length, chosen: chosenLines(breakdown.lines).length }),
+    ],
   };
 
   return (
@@ -97,14 +98,14 @@ export function ReviewStep() {
       </Section>
       <RateChoice field="discountRate" label={t('columns.discount')} />
       <RateChoice field="depositRate" label={t('wizard.deposit')} />
-      <RateChoice field="taxRate" label={content.taxLabel} />
+      <RateChoice field="taxRate" label={offer.taxLabel} />
       <ChoiceChips
         label={t('common.pageLanguage')}
         options={LANGUAGES}
-        value={content.locale}
+        value={offer.locale}
         onChange={(locale) => dispatch({ type: 'setDetails', details: { locale } })}
       />
-      <Ledger lines={ledgerLines} figures={{ ...content, ...totals }} />
+      <Ledger offer={offer} breakdown={{ ...breakdown, lines: ledgerLines }} />
       <RowsCard>
         {(['client', 'project', 'services'] as const).map((step) => (
           <ListRow

@@ -1,4 +1,4 @@
-import { foldAll, formatMoney, lineFromService, searchMatcher, type Service } from '@sales-proposal/core';
+import { foldAll, formatUnitPrice, lineFromService, searchMatcher, type Service } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,9 +26,9 @@ import { useWizard, useWizardState, type WizardState } from '@/stores/wizard';
 import { addOneOffLine, editLine, startFromEarlier } from './line-actions';
 import { LineCard } from './LineCard';
 
-function problemWithLines({ problems, content }: WizardState) {
+function problemWithLines({ problems, offer }: WizardState) {
   const [field, message] = Object.entries(problems).find(([path]) => path.startsWith('lines')) ?? [];
-  const line = field && lineAt(content, field);
+  const line = field && lineAt(offer, field);
   return line ? `${line.nameSnapshot}: ${message}` : message;
 }
 
@@ -51,7 +51,7 @@ export function ServicesStep() {
   const wizard = useWizard();
   const services = useServices();
   const catalogueCurrency = useProvider().currency;
-  const currency = useWizardState(({ content }) => content.currency);
+  const currency = useWizardState(({ offer }) => offer.currency);
   const problem = useWizardState(problemWithLines);
   const [search, setSearch] = useState('');
   const [lastQuantitySet, setLastQuantitySet] = useState<string>();
@@ -65,15 +65,13 @@ export function ServicesStep() {
   const found = useServiceSearch(active, search);
   const matches = searchMatcher(search);
   const lineIds = useWizardState(
-    useShallow(({ content }) =>
-      content.lines
+    useShallow(({ offer }) =>
+      offer.lines
         .filter((line) => !search || matches(foldAll(line.nameSnapshot, line.descriptionSnapshot)))
         .map((line) => line.id),
     ),
   );
-  const used = new Set(
-    useWizardState(useShallow(({ content }) => content.lines.map((line) => line.serviceId))),
-  );
+  const used = new Set(useWizardState(useShallow(({ offer }) => offer.lines.map((line) => line.serviceId))));
   const rows = servicesRows({ lineIds, services: found, used, inPlace });
 
   function add(service: Service) {
@@ -82,7 +80,7 @@ export function ServicesStep() {
     if (currency !== catalogueCurrency) return void editLine(wizard, { ...line, unitPrice: '' });
     // The proposal lists its lines in the order in which they stand on this screen.
     const following = new Set(active.slice(active.indexOf(service)).map(({ id }) => inPlace.get(id)));
-    const { lines } = wizard.store.getState().content;
+    const { lines } = wizard.store.getState().offer;
     const place = lines.findIndex(({ id }) => following.has(id));
     wizard.dispatch({ type: 'addLine', line, index: place < 0 ? lines.length : place });
     setInPlace(new Map(inPlace).set(service.id, line.id));
@@ -135,7 +133,7 @@ export function ServicesStep() {
                 haptic="select"
                 value={
                   <Text variant="small">
-                    {`${formatMoney(item.unitPrice, catalogueCurrency)} ${item.unitLabel ?? ''}`.trim()}
+                    {formatUnitPrice(item.unitPrice, item.unitLabel, catalogueCurrency)}
                   </Text>
                 }
                 onPress={() => add(item)}

@@ -1,10 +1,10 @@
-import type { ProposalContent } from '@sales-proposal/core';
+import type { Offer } from '@sales-proposal/core';
 import { type RefObject, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { Field, type FieldProps, movesOnTo } from '@/components/ui/Field';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
-type TextField = Extract<keyof ProposalContent, `client${string}` | 'title' | 'location' | 'notes' | 'terms'>;
+type TextField = Extract<keyof Offer, `client${string}` | 'title' | 'location' | 'notes' | 'terms'>;
 
 /** A ref for an input that takes the focus whenever the wizard asks for this field. */
 export function useFocusRequest(field: string): RefObject<TextInput | null> {
@@ -18,7 +18,7 @@ export function useFocusRequest(field: string): RefObject<TextInput | null> {
 
 export function WizardField({ name, next, ...props }: FieldProps & { name: TextField; next?: TextField }) {
   const { dispatch, store } = useWizard();
-  const value = useWizardState(({ content }) => content[name]);
+  const value = useWizardState(({ offer }) => offer[name]);
   const error = useWizardState(({ problems }) => problems[name]);
   return (
     <Field

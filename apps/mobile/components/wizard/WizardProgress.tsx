@@ -54,9 +54,9 @@ function Dots() {
 }
 
 function Recap() {
-  const client = useWizardState(({ step, content }) => step > 0 && content.clientName);
-  const title = useWizardState(({ step, content }) => step > 1 && content.title);
-  const date = useWizardState(({ step, content }) => step > 1 && content.eventDate);
+  const client = useWizardState(({ step, offer }) => step > 0 && offer.clientName);
+  const title = useWizardState(({ step, offer }) => step > 1 && offer.title);
+  const date = useWizardState(({ step, offer }) => step > 1 && offer.eventDate);
   const recap = [client, title, date && formatDate(date, currentLocale(), 'short')]
     .filter(Boolean)
     .join(' · ');

@@ -1,4 +1,4 @@
-import { contentOf, LIMITS, LINE_DEFAULTS, type LineContent } from '@sales-proposal/core';
+import { LIMITS, LINE_DEFAULTS, type Line } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { offerTodaysPrices } from '@/components/proposal/todays-prices';
@@ -17,9 +17,9 @@ import { EarlierProposals } from './EarlierProposals';
 import { GroupSheet } from './GroupSheet';
 import { LineSheet } from './LineSheet';
 
-const contentIn = (wizard: Wizard) => wizard.store.getState().content;
+const offerIn = (wizard: Wizard) => wizard.store.getState().offer;
 
-async function saveToCatalogue(wizard: Wizard, line: LineContent) {
+async function saveToCatalogue(wizard: Wizard, line: Line) {
   const {
     nameSnapshot: name,
     descriptionSnapshot: description,
@@ -39,10 +39,10 @@ async function saveToCatalogue(wizard: Wizard, line: LineContent) {
 /** Edits a line in a sheet. One that the proposal does not have yet is added at its end. */
 export async function editLine(
   wizard: Wizard,
-  line: LineContent,
+  line: Line,
   { startAtPrice = line.unitPrice === '', typed }: { startAtPrice?: boolean; typed?: LineFormValues } = {},
 ) {
-  const { lines, currency } = contentIn(wizard);
+  const { lines, currency } = offerIn(wizard);
   const isNew = !lines.some(({ id }) => id === line.id);
   if (isNew && lines.length >= LIMITS.lines) return toast(problemText('too_many_lines'), { kind: 'error' });
 
@@ -90,8 +90,8 @@ export const addOneOffLine = (wizard: Wizard, name: string) =>
     preselected: true,
   });
 
-export function removeLine(wizard: Wizard, line: LineContent) {
-  const index = contentIn(wizard).lines.indexOf(line);
+export function removeLine(wizard: Wizard, line: Line) {
+  const index = offerIn(wizard).lines.indexOf(line);
   wizard.dispatch({ type: 'removeLine', id: line.id });
   const restore = () => wizard.dispatch({ type: 'restoreLine', line, index });
   toast(t('line.removed', { name: line.nameSnapshot }), {
@@ -100,8 +100,8 @@ export function removeLine(wizard: Wizard, line: LineContent) {
   });
 }
 
-export function openLineMenu(wizard: Wizard, line: LineContent, onMove: () => void) {
-  const { lines } = contentIn(wizard);
+export function openLineMenu(wizard: Wizard, line: Line, onMove: () => void) {
+  const { lines } = offerIn(wizard);
   const index = lines.indexOf(line);
   const moveTo = (place: number) => () => {
     wizard.dispatch({ type: 'moveLine', id: line.id, index: place });
@@ -125,9 +125,9 @@ export function openLineMenu(wizard: Wizard, line: LineContent, onMove: () => vo
   ]);
 }
 
-export function chooseOffer(wizard: Wizard, line: LineContent) {
+export function chooseOffer(wizard: Wizard, line: Line) {
   const { dispatch } = wizard;
-  const { lines, locale } = contentIn(wizard);
+  const { lines, locale } = offerIn(wizard);
   const groups = groupNames(lines);
   const current = offeringOf(line);
   const suggestion = groups.length === 0 ? t('line.package', { lng: locale }) : '';
@@ -162,11 +162,11 @@ export function chooseOffer(wizard: Wizard, line: LineContent) {
 
 export async function startFromEarlier(wizard: Wizard) {
   const id = await showSheet<string>({ title: t('wizard.earlierTitle'), tall: true }, (close) => (
-    <EarlierProposals currency={contentIn(wizard).currency} exceptId={wizard.id} onPick={close} />
+    <EarlierProposals currency={offerIn(wizard).currency} exceptId={wizard.id} onPick={close} />
   ));
   const earlier = id && (await findProposal(id));
   if (!earlier) return;
-  const priced = await offerTodaysPrices(contentOf(earlier));
+  const priced = await offerTodaysPrices(earlier.offer);
   if (!priced) return;
   wizard.dispatch({
     type: 'startFromEarlier',

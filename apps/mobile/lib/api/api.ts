@@ -1,24 +1,34 @@
-import type {
-  Changes,
-  Credentials,
-  ImportedService,
-  ImportResult,
-  List,
-  PriceList,
-  PriceListQuery,
-  Proposal,
-  Provider,
-  Service,
-  Session,
-  ViewEvent,
+import {
+  type Credentials,
+  type FeedPage,
+  type FlatEvent,
+  type FlatProposal,
+  type ImportedService,
+  type ImportResult,
+  type List,
+  type PriceList,
+  type PriceListQuery,
+  type Provider,
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+  type Session,
 } from '@sales-proposal/core';
 import type { AxiosProgressEvent } from 'axios';
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { Change, Entry } from '@/lib/sync/change';
+import { type Change, type Entry, kindOf } from '@/lib/sync/change';
+import { KINDS } from '@/lib/sync/kinds';
 import { refusalOf } from './api-error';
-import { type Connection, createTransport, holding, isEmpty, isImage, TRANSFER_WITHIN_MS } from './transport';
+import {
+  type Connection,
+  createTransport,
+  hasField,
+  isEmpty,
+  isImage,
+  TRANSFER_WITHIN_MS,
+} from './transport';
 
-export type ServerRecord = Provider | Service | Proposal;
+export type ServerRecord = Provider | RecordOf<RecordKind>;
 
 type OnProgress = (fraction: number) => void;
 
@@ -33,35 +43,34 @@ const fileUpload = (bytes: Uint8Array, headers = {}, onProgress?: OnProgress) =>
   headers: { ...headers, 'Content-Type': 'application/octet-stream' },
 });
 
-const isRecord = holding('id');
+const isRecord = hasField('id');
 
-const pathOf = ({ kind, id }: Change) =>
-  kind === 'provider' || kind === 'logo' ? '/provider' : `/${kind}s/${id}`;
+const pathOf = (change: Change) => KINDS[kindOf(change)].path(change.id);
 
 export function createApi(connection: Connection) {
   const call = createTransport(connection);
 
   return {
-    signUp: (data: Credentials) => call<Session>('POST', '/auth/signup', holding('token'), { data }),
-    signIn: (data: Credentials) => call<Session>('POST', '/auth/signin', holding('token'), { data }),
+    signUp: (data: Credentials) => call<Session>('POST', '/auth/signup', hasField('token'), { data }),
+    signIn: (data: Credentials) => call<Session>('POST', '/auth/signin', hasField('token'), { data }),
     signOut: () => call<void>('POST', '/auth/signout', isEmpty, { data: {} }),
     deleteAccount: () => call<void>('DELETE', '/account', isEmpty),
 
-    changes: (since: string) => call<Changes>('GET', '/changes', holding('cursor'), { params: { since } }),
+    changes: (since: string) => call<FeedPage>('GET', '/changes', hasField('cursor'), { params: { since } }),
     events: (id: string, cursor: number) =>
-      call<List<ViewEvent>>('GET', `/proposals/${id}/events`, holding('items'), { params: { cursor } }),
+      call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
     move: (id: string, move: 'share' | 'cancel') =>
-      call<Proposal>('POST', `/proposals/${id}/${move}`, isRecord, { data: {} }),
+      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, { data: {} }),
     ownerLink: (id: string) =>
-      call<{ url: string }>('POST', `/proposals/${id}/owner-link`, holding('url'), { data: {} }),
+      call<{ url: string }>('POST', `/proposals/${id}/owner-link`, hasField('url'), { data: {} }),
 
     readPriceList: (bytes: Uint8Array, params: PriceListQuery, onProgress: OnProgress) =>
-      call<PriceList>('POST', '/price-lists/read', holding('rows'), {
+      call<PriceList>('POST', '/price-lists/read', hasField('rows'), {
         ...fileUpload(bytes, {}, onProgress),
         params,
       }),
     importServices: (services: ImportedService[], onProgress: OnProgress) =>
-      call<ImportResult>('POST', '/services/import', holding('created'), {
+      call<ImportResult>('POST', '/services/import', hasField('created'), {
         ...largeUpload(onProgress),
         data: { services },
       }),
@@ -82,7 +91,7 @@ export function createApi(connection: Connection) {
       if (change.action === 'cancel')
         return call('POST', `${pathOf(change)}/cancel`, isRecord, { headers, data: {} });
       if (change.action === 'create')
-        return call('POST', `/${change.kind}s`, isRecord, {
+        return call('POST', `/${RECORD_KINDS[change.kind].plural}`, isRecord, {
           headers,
           data: { ...change.body, id: change.id },
         });

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createTransport, holding } from './transport';
+import { createTransport, hasField } from './transport';
 
 const server = createServer();
 await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -14,7 +14,7 @@ async function callInFlight() {
   const onUnauthorised = vi.fn();
   const baseUrl = `http://127.0.0.1:${server.address().port}`;
   const call = createTransport({ baseUrl, token: 'secret', locale: () => 'es-MX', onUnauthorised });
-  const outcome = call('GET', '/provider', holding('id')).catch((error) => error);
+  const outcome = call('GET', '/provider', hasField('id')).catch((error) => error);
   const [request, response] = await once(server, 'request');
   return { outcome, request, response, onUnauthorised };
 }

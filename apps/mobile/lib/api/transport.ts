@@ -21,7 +21,7 @@ interface CallOptions extends AxiosRequestConfig {
 /** Tells our server's reply from a Wi-Fi portal's 200. Taking that for success would drop a queued write. */
 type Recogniser = (response: AxiosResponse<unknown>) => boolean;
 
-export const holding =
+export const hasField =
   (field: string): Recogniser =>
   ({ data }) =>
     typeof data === 'object' && data !== null && field in data;

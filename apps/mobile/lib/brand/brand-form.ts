@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { brandSchema, businessCountry, parsePhone, pickFields, type Provider } from '@sales-proposal/core';
+import {
+  brandSchema,
+  businessCountry,
+  parsePhone,
+  pickFields,
+  type Provider,
+  withoutDefaults,
+} from '@sales-proposal/core';
 import { getCalendars } from 'expo-localization';
 import type { Resolver, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,13 +22,15 @@ const typedPhone = (brand: Located) =>
   }).transform(({ phone }) => phone);
 
 const brandFormSchema = (brand: Located) =>
-  brandSchema.omit({ pushToken: true, notifyOnEvents: true }).extend({
-    taxRate: typedPercent,
-    contactPhone: typedPhone(brand),
-    defaultValidityDays: typedWholeNumber(brandSchema.shape.defaultValidityDays),
-    // It comes from our list or from the phone, whose engine may not know every valid name.
-    timeZone: z.string(),
-  });
+  withoutDefaults(brandSchema)
+    .omit({ pushToken: true, notifyOnEvents: true })
+    .extend({
+      taxRate: typedPercent,
+      contactPhone: typedPhone(brand),
+      defaultValidityDays: typedWholeNumber(brandSchema.shape.defaultValidityDays),
+      // It comes from our list or from the phone, whose engine may not know every valid name.
+      timeZone: z.string(),
+    });
 
 type Values = z.input<ReturnType<typeof brandFormSchema>>;
 type Output = z.output<ReturnType<typeof brandFormSchema>>;

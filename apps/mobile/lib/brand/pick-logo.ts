@@ -3,7 +3,7 @@ import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { decode, toRGBA8 } from 'upng-js';
-import { ToldError } from '@/lib/describe-error';
+import { UserFacingError } from '@/lib/describe-error';
 import { problemText } from '@/lib/i18n';
 import { fileSize } from '@/lib/platform/files';
 import type { Logo } from '@/lib/sync/change';
@@ -36,7 +36,7 @@ async function prepare(uri: string): Promise<Logo> {
 }
 
 function refuseFormat(): never {
-  throw new ToldError(problemText('logo_format'));
+  throw new UserFacingError(problemText('logo_format'));
 }
 
 /** Lets the provider choose a logo from their photos. Gives null if they back out. */
@@ -44,7 +44,8 @@ export async function pickLogo(): Promise<Logo | 'denied' | null> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
   const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'images' }).catch(refuseFormat)).assets ?? [];
   if (!asset) return null;
-  if ((await fileSize(asset.uri)) > LIMITS.logoBytes) throw new ToldError(problemText('logo_too_large'));
+  if ((await fileSize(asset.uri)) > LIMITS.logoBytes)
+    throw new UserFacingError(problemText('logo_too_large'));
   // An SVG often has no size of its own, and phones cannot draw one at all.
   if (asset.mimeType?.includes('svg')) refuseFormat();
   return prepare(asset.uri).catch(refuseFormat);

@@ -4,6 +4,7 @@ import {
   type Service,
   type ServiceContent,
   serviceContentSchema,
+  withoutDefaults,
 } from '@sales-proposal/core';
 import { z } from 'zod';
 import { changedFields } from '@/lib/changed-fields';
@@ -12,7 +13,7 @@ import { priceText, typedPrice, typedWholeNumber } from '@/lib/typed-fields';
 export const QUANTITY_RULES = ['any', 'fixed', 'minimum'] as const;
 
 export const serviceFormSchema = (currency: string) =>
-  serviceContentSchema
+  withoutDefaults(serviceContentSchema)
     .pick({ name: true, description: true, unitLabel: true, defaultSelected: true, required: true })
     .extend({
       unitPrice: typedPrice(currency),

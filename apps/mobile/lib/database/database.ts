@@ -1,38 +1,21 @@
 import { Mutex } from 'async-mutex';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 import { MIGRATIONS } from './migrations';
+import { clause, type Sql } from './sql';
 
-type Value = string | number | null;
+/** A later release wrote the database. This one would misread it, so it leaves it as it is. */
+export class NewerDatabaseError extends Error {}
 
-export interface Sql {
-  run(statement: string, ...values: Value[]): Promise<unknown>;
-  all<Row>(statement: string, ...values: Value[]): Promise<Row[]>;
-}
-
-/** Matches a list bound as one JSON value: `WHERE id ${IN_LIST}`. */
-export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
-
-/** Writes many rows in one statement, since each statement is a round trip to another thread. Nested values become JSON. */
-export async function insertRows(
-  sql: Sql,
-  table: string,
-  rows: object[],
-  onConflict: 'REPLACE' | 'IGNORE' = 'REPLACE',
-) {
-  const columns = Object.keys(rows[0] ?? {});
-  if (columns.length === 0) return;
-  const values = columns.map((column) => `value ->> '${column}'`);
-  await sql.run(
-    `INSERT OR ${onConflict} INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
-    JSON.stringify(rows),
-  );
-}
-
-export async function openDatabase(name: string) {
+/** `afterMigrating` runs in the migrations' transaction, so either all of an upgrade is kept or none. */
+export async function openDatabase(name: string, afterMigrating: (sql: Sql) => Promise<void>) {
   const sqlite = await openDatabaseAsync(name);
+  const bound = (...template: Parameters<Sql['run']>) => {
+    const { sql: statement, values } = clause(...template);
+    return [statement, values as SQLiteBindValue[]] as const;
+  };
   const sql: Sql = {
-    run: (statement, ...values) => sqlite.runAsync(statement, values),
-    all: (statement, ...values) => sqlite.getAllAsync(statement, values),
+    run: (...template) => sqlite.runAsync(...bound(...template)),
+    all: (...template) => sqlite.getAllAsync(...bound(...template)),
   };
   // There is one connection, so a statement run during another's transaction would become part of it.
   const turn = new Mutex();
@@ -46,16 +29,21 @@ export async function openDatabase(name: string) {
       return result as Result;
     });
 
+  const [stored] = await sql.all<{ user_version: number }>`PRAGMA user_version`;
+  const version = stored?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    await sqlite.closeAsync();
+    throw new NewerDatabaseError();
+  }
   await sqlite.execAsync(
     'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY',
   );
-  const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>(
-    'PRAGMA user_version',
-  );
   if (version < MIGRATIONS.length) {
-    await transaction(() =>
-      sqlite.execAsync(`${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}`),
-    );
+    await transaction(async () => {
+      for (const migrate of MIGRATIONS.slice(version)) await migrate(sqlite, sql);
+      await afterMigrating(sql);
+      await sqlite.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
   }
 
   return {
@@ -70,5 +58,3 @@ export async function openDatabase(name: string) {
       }),
   };
 }
-
-export type Database = Awaited<ReturnType<typeof openDatabase>>;

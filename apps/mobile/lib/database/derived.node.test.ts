@@ -1,3 +1,4 @@
+import { fromFlat } from '@sales-proposal/core';
 import { expect, test } from 'vitest';
 import { deleteDraft } from '@/lib/proposals/moves';
 import { pullEvents } from '@/lib/sync/pull-events';
@@ -16,7 +17,7 @@ async function tablesMentioning(phone, id) {
 }
 
 test.each([
-  ['this phone', ({ phone }, draft) => deleteDraft(phone, draft)],
+  ['this phone', ({ phone }, draft) => deleteDraft(phone, fromFlat(draft))],
   ['another phone', ({ account }, draft) => account.delete(`/proposals/${draft.id}`)],
 ])('a draft deleted on %s leaves no row', async (_, remove) => {
   const { account, phone } = await server.provider();

@@ -1,14 +1,17 @@
-import { IN_LIST, type Sql } from './database';
+import { chunk, difference } from 'es-toolkit';
 import { readProposals } from './records';
+import { clause, inList, type Sql } from './sql';
 import { saveSummaries } from './summaries';
+
+const REBUILT_AT_ONCE = 500;
 
 /** The rows that go when their proposal does. An unfinished edit is unsent work, so it stays. */
 const DEPENDENT_ROWS = [
-  'summaries WHERE id',
-  'events WHERE proposalId',
-  'news WHERE proposalId',
-  'snoozes WHERE proposalId',
-  'wizards WHERE content IS NULL AND proposalId',
+  clause`summaries WHERE id`,
+  clause`events WHERE proposalId`,
+  clause`news WHERE proposalId`,
+  clause`snoozes WHERE proposalId`,
+  clause`wizards WHERE content IS NULL AND proposalId`,
 ];
 
 /** Brings all that is kept about some proposals in line with the proposals as the provider now sees them. */
@@ -17,8 +20,22 @@ export async function refreshDerived(sql: Sql, providerId: string, ids: string[]
   const proposals = await readProposals(sql, providerId, ids);
   await saveSummaries(sql, proposals);
 
-  const existing = new Set(proposals.map((proposal) => proposal.id));
-  const gone = ids.filter((id) => !existing.has(id));
+  const gone = difference(
+    ids,
+    proposals.map(({ id }) => id),
+  );
   if (gone.length === 0) return;
-  for (const rows of DEPENDENT_ROWS) await sql.run(`DELETE FROM ${rows} ${IN_LIST}`, JSON.stringify(gone));
+  for (const rows of DEPENDENT_ROWS) await sql.run`DELETE FROM ${rows} ${inList(gone)}`;
+}
+
+/** After any migration, so that one that changes what a summary holds has only its columns to alter. */
+export async function rebuildDerived(sql: Sql, providerId: string) {
+  const rows = await sql.all<{ id: string }>`
+    SELECT id FROM confirmed WHERE kind = 'proposal' UNION SELECT id FROM queue WHERE kind = 'proposal'`;
+  for (const some of chunk(rows, REBUILT_AT_ONCE))
+    await refreshDerived(
+      sql,
+      providerId,
+      some.map(({ id }) => id),
+    );
 }

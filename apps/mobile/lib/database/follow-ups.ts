@@ -1,5 +1,5 @@
 import { DAY_MS, type Instant, later } from '@sales-proposal/core';
-import { insertRows, type Sql } from './database';
+import { insertRows, type Sql } from './sql';
 import type { Summary } from './summaries';
 
 const EXPIRES_WITHIN_DAYS = 3;
@@ -16,16 +16,15 @@ export type FollowUp = Pick<Summary, 'id' | 'title' | 'clientName' | 'validUntil
 /** The open proposals that most need a nudge, soonest to expire first. */
 export function readFollowUps(sql: Sql, now: Instant) {
   const inDays = (days: number) => later(now, days * DAY_MS);
-  return sql.all<FollowUp>(
-    `SELECT id, title, clientName, validUntil, openCount, coalesce(firstViewedAt, sentAt) AS since,
-       CASE WHEN expiresAt <= ? THEN 'expiring' WHEN firstViewedAt <= ? THEN 'unsigned'
-            WHEN stage = 'sent' AND sentAt <= ? THEN 'unopened' END AS reason
-     FROM summaries INDEXED BY summariesOpen
-     WHERE stage IN ('sent', 'viewed') AND expiresAt > ? AND reason IS NOT NULL
-       AND id NOT IN (SELECT proposalId FROM snoozes WHERE until > ?)
-     ORDER BY expiresAt LIMIT ?`,
-    ...[inDays(EXPIRES_WITHIN_DAYS), inDays(-UNSIGNED_FOR_DAYS), inDays(-UNOPENED_FOR_DAYS), now, now, SHOWN],
-  );
+  return sql.all<FollowUp>`
+    SELECT id, title, clientName, validUntil, openCount, coalesce(firstViewedAt, sentAt) AS since,
+      CASE WHEN expiresAt <= ${inDays(EXPIRES_WITHIN_DAYS)} THEN 'expiring'
+           WHEN firstViewedAt <= ${inDays(-UNSIGNED_FOR_DAYS)} THEN 'unsigned'
+           WHEN stage = 'sent' AND sentAt <= ${inDays(-UNOPENED_FOR_DAYS)} THEN 'unopened' END AS reason
+    FROM summaries INDEXED BY summariesOpen
+    WHERE stage IN ('sent', 'viewed') AND expiresAt > ${now} AND reason IS NOT NULL
+      AND id NOT IN (SELECT proposalId FROM snoozes WHERE until > ${now})
+    ORDER BY expiresAt LIMIT ${SHOWN}`;
 }
 
 export const snooze = (sql: Sql, proposalId: string, until: Instant) =>

@@ -1,3 +1,4 @@
+import { fromFlat } from '@sales-proposal/core';
 import { DAY_MS, later, periodSpan } from '@sales-proposal/core';
 import { aLine } from '@sales-proposal/core/testing';
 import { expect, test } from 'vitest';
@@ -16,7 +17,7 @@ test('changes that are still waiting count as the server will count them', async
   const { account, phone } = await server.provider();
   const [deleted, repriced] = [await account.draft(), await account.shared()];
   await phone.sync();
-  await deleteDraft(phone, deleted);
+  await deleteDraft(phone, fromFlat(deleted));
   await phone.edit(repriced.id, { discountRate: '0.1' });
   await phone.draft({ currency: 'CLP', taxRate: '0.19', lines: [aLine({ unitPrice: '45990' })] });
 

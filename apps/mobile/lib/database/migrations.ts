@@ -1,6 +1,10 @@
-/** Each entry takes the database one version further. Released entries are never edited. */
-export const MIGRATIONS = [
-  `
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { Sql } from './sql';
+
+type Migration = (sqlite: SQLiteDatabase, sql: Sql) => Promise<void>;
+
+const createTables: Migration = (sqlite) =>
+  sqlite.execAsync(`
   CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL);
 
   -- Records as the server last gave them. When the feed starts afresh, each is stale until it is brought again.
@@ -45,5 +49,10 @@ export const MIGRATIONS = [
   CREATE INDEX newsToAnnounce ON news (proposalId) WHERE announced = 0;
 
   CREATE TABLE snoozes (proposalId TEXT PRIMARY KEY, until TEXT NOT NULL);
-  `,
-];
+  `);
+
+const indexSendingDates: Migration = (sqlite) =>
+  sqlite.execAsync('CREATE INDEX summariesBySending ON summaries (sentAt, stage) WHERE sentAt IS NOT NULL');
+
+/** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
+export const MIGRATIONS = [createTables, indexSendingDates];

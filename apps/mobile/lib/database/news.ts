@@ -1,5 +1,5 @@
-import type { Proposal } from '@sales-proposal/core';
-import { insertRows, type Sql } from './database';
+import type { FlatProposal } from '@sales-proposal/core';
+import { insertRows, type Sql } from './sql';
 
 interface NewsItem {
   proposalId: string;
@@ -7,7 +7,7 @@ interface NewsItem {
 }
 
 /** Notes each first open and signature once, however often the feed brings its proposal. */
-export function noteNews(sql: Sql, proposals: Proposal[], { announced }: { announced: boolean }) {
+export function noteNews(sql: Sql, proposals: FlatProposal[], { announced }: { announced: boolean }) {
   const items = proposals
     .filter((proposal) => proposal.firstViewedAt ?? proposal.authorisedAt)
     .map((proposal) => ({
@@ -22,7 +22,7 @@ export function noteNews(sql: Sql, proposals: Proposal[], { announced }: { annou
 
 /** One item a proposal: once it is signed, its opening is no longer news. */
 export const readUnannounced = (sql: Sql) =>
-  sql.all<NewsItem>('SELECT proposalId, min(type) AS type FROM news WHERE announced = 0 GROUP BY proposalId');
+  sql.all<NewsItem>`SELECT proposalId, min(type) AS type FROM news WHERE announced = 0 GROUP BY proposalId`;
 
 export const markAnnounced = (sql: Sql, { proposalId, type }: NewsItem) =>
-  sql.run("UPDATE news SET announced = 1 WHERE proposalId = ? AND type IN (?, 'opened')", proposalId, type);
+  sql.run`UPDATE news SET announced = 1 WHERE proposalId = ${proposalId} AND type IN (${type}, 'opened')`;

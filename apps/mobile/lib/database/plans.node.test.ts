@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { openLongHistory, QUERIES } from '@/testing/dashboard/long-history';
+import { clause } from './sql';
 
 const workspace = await openLongHistory();
 afterAll(() => workspace.close({ erase: true }));
@@ -12,9 +13,9 @@ async function planOf(name) {
   await workspace.read((sql) => {
     const explaining =
       (method) =>
-      async (statement, ...values) => {
-        steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, ...values)));
-        return sql[method](statement, ...values);
+      async (...template) => {
+        steps.push(...(await sql.all`EXPLAIN QUERY PLAN ${clause(...template)}`));
+        return sql[method](...template);
       };
     return QUERIES[name]({ all: explaining('all'), run: explaining('run') });
   });

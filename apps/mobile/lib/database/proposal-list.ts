@@ -1,9 +1,14 @@
-import { EXPIRING_STATUSES, type Instant, searchWords, type Span, type Status } from '@sales-proposal/core';
-import type { Sql } from './database';
+import { type Instant, searchWords, type Span, type Status, STATUSES, statusOf } from '@sales-proposal/core';
+import { datedIn } from './figures';
+import { clause, empty, join, type Sql } from './sql';
 import type { Summary } from './summaries';
 
-/** A summary's status at the instant bound to its one parameter. */
-const STATUS_AT = `CASE WHEN stage IN ('${EXPIRING_STATUSES.join("', '")}') AND expiresAt <= ? THEN 'expired' ELSE stage END`;
+const WHEN_LAPSED = join(
+  STATUSES.map((stage) => clause`WHEN ${stage} THEN ${statusOf(stage, true)}`),
+  ' ',
+);
+
+const statusAsOf = (now: Instant) => clause`iif(expiresAt <= ${now}, CASE stage ${WHEN_LAPSED} END, stage)`;
 
 export interface ListFilter {
   span: Span;
@@ -24,66 +29,52 @@ export type ListedProposal = Pick<
   hasUnfinishedEdit: number;
 };
 
-const LISTED = `
-  SELECT id, title, clientName, currency, total, sentAt, activity, activityAt, ${STATUS_AT} AS status,
+const selectListed = (now: Instant) => clause`
+  SELECT id, title, clientName, currency, total, sentAt, activity, activityAt, ${statusAsOf(now)} AS status,
     (SELECT iif(refusal IS NULL, 'waiting', 'refused') FROM queue WHERE kind = 'proposal' AND queue.id = summaries.id) AS syncMark,
     EXISTS (SELECT 1 FROM wizards WHERE proposalId = summaries.id AND content IS NOT NULL) AS hasUnfinishedEdit
   FROM summaries`;
 
-const startingWords = (column: string, words: string[]) =>
-  words.map(() => `AND instr(' ' || ${column}, ' ' || ?)`).join(' ');
+/** Each word of the search must start a word of the text. */
+const matching = (text: ReturnType<typeof clause>, search: string) =>
+  join([empty, ...searchWords(search).map((word) => clause`AND instr(' ' || ${text}, ${` ${word}`})`)], ' ');
+
+const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 
 /** Latest activity first. A negative limit means all. */
-export function listProposals(
+export const listProposals = (
   sql: Sql,
   { span, status, search, currency }: ListFilter,
   now: Instant,
   limit: number,
-) {
-  const words = searchWords(search);
-  return sql.all<ListedProposal>(
-    `${LISTED} INDEXED BY summariesByActivity
-     WHERE datedAt >= ? AND datedAt < ? ${status ? 'AND status = ?' : ''} ${currency ? 'AND currency = ?' : ''}
-       ${startingWords('searchText', words)}
-     ORDER BY activityAt DESC, id DESC LIMIT ?`,
-    ...[now, span.from, span.to, status ?? [], currency ?? [], words, limit].flat(),
-  );
-}
+) =>
+  sql.all<ListedProposal>`
+    ${selectListed(now)} INDEXED BY summariesByActivity
+    WHERE ${datedIn(span)} ${status ? clause`AND status = ${status}` : empty}
+      ${currency ? clause`AND currency = ${currency}` : empty} ${matching(clause`searchText`, search)}
+    ORDER BY activityAt DESC, id DESC LIMIT ${limit}`;
 
 export const readListed = async (sql: Sql, id: string, now: Instant) =>
-  (await sql.all<ListedProposal>(`${LISTED} WHERE id = ?`, now, id))[0];
+  (await sql.all<ListedProposal>`${selectListed(now)} WHERE id = ${id}`)[0];
 
 /** The latest proposal of each client who matches, most recent first. */
-export async function latestPerClient(sql: Sql, search: string, exceptId: string, limit: number) {
-  const words = searchWords(search);
-  const rows = await sql.all<{ id: string }>(
-    `SELECT id, max(activityAt) AS latest FROM summaries WHERE clientName <> '' AND id <> ? ${startingWords('clientText', words)}
-     GROUP BY clientText ORDER BY latest DESC LIMIT ?`,
-    exceptId,
-    ...words,
-    limit,
-  );
-  return rows.map((row) => row.id);
-}
+export const latestPerClient = (sql: Sql, search: string, exceptId: string, limit: number) =>
+  sql.all<{ id: string }>`
+    SELECT id, max(activityAt) AS latest FROM summaries
+    WHERE clientName <> '' AND id <> ${exceptId} ${matching(clause`clientText`, search)}
+    GROUP BY clientText ORDER BY latest DESC LIMIT ${limit}`.then(idsOf);
 
 /** The proposals for the same client as this one, most recent first. */
-export async function proposalsOfSameClient(sql: Sql, id: string, exceptId: string, limit: number) {
-  const rows = await sql.all<{ id: string }>(
-    `SELECT id FROM summaries WHERE clientName <> '' AND id <> ?
-       AND clientText = (SELECT clientText FROM summaries WHERE id = ?) ORDER BY activityAt DESC LIMIT ?`,
-    exceptId,
-    id,
-    limit,
-  );
-  return rows.map((row) => row.id);
-}
+export const proposalsOfSameClient = (sql: Sql, id: string, exceptId: string, limit: number) =>
+  sql.all<{ id: string }>`
+    SELECT id FROM summaries WHERE clientName <> '' AND id <> ${exceptId}
+      AND clientText = (SELECT clientText FROM summaries WHERE id = ${id})
+    ORDER BY activityAt DESC LIMIT ${limit}`.then(idsOf);
 
 /** Any few proposals in a currency, unordered, so that a long history costs nothing. */
 export const someProposalsIn = (sql: Sql, currency: string, limit: number) =>
-  sql.all<Pick<Summary, 'id' | 'sentAt'>>(
-    'SELECT id, sentAt FROM summaries WHERE currency = ? LIMIT ?',
-    currency,
-    limit,
-  );
+  sql.all<
+    Pick<Summary, 'id' | 'sentAt'>
+  >`SELECT id, sentAt FROM summaries WHERE currency = ${currency} LIMIT ${limit}`;
 
-export const hasProposals = async (sql: Sql) => (await sql.all('SELECT 1 FROM summaries LIMIT 1')).length > 0;
+export const hasProposals = async (sql: Sql) => (await sql.all`SELECT 1 FROM summaries LIMIT 1`).length > 0;

@@ -1,7 +1,9 @@
-import type { Instant } from '@sales-proposal/core';
+import { type Instant, upgrade, withFormat } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
+import type { RawValue } from 'sql-template-tag';
 import { canMerge, type Change, combine, type Entry } from '@/lib/sync/change';
-import { IN_LIST, insertRows, type Sql } from './database';
+import { KINDS } from '@/lib/sync/kinds';
+import { clause, empty, inList, insertRows, type Sql } from './sql';
 
 type QueueRow = Omit<Entry, 'change' | 'sent' | 'refusal'> & {
   change: string;
@@ -9,46 +11,42 @@ type QueueRow = Omit<Entry, 'change' | 'sent' | 'refusal'> & {
   refusal: string | null;
 };
 
-async function selectEntries(sql: Sql, clauses: string, ...values: (string | number)[]): Promise<Entry[]> {
-  const rows = await sql.all<QueueRow>(
-    `SELECT position, key, madeAt, sent, refusal, change FROM queue ${clauses}`,
-    ...values,
-  );
+/** A body is stored with its format. One from an earlier release gains no fields, so that sending it resets none. */
+const storedChange = (change: Change) =>
+  change.kind !== 'logo' && 'body' in change ? { ...change, body: withFormat(change.body) } : change;
+
+function readChange(stored: string) {
+  const change = JSON.parse(stored) as Change;
+  if (change.kind === 'logo' || !('body' in change)) return change;
+  return { ...change, body: upgrade(change.kind, KINDS[change.kind].change, change.body) } as Change;
+}
+
+async function selectEntries(sql: Sql, narrowing: RawValue): Promise<Entry[]> {
+  const rows =
+    await sql.all<QueueRow>`SELECT position, key, madeAt, sent, refusal, change FROM queue ${narrowing}`;
   return rows.map((row) => ({
     ...row,
     sent: row.sent === 1,
-    change: JSON.parse(row.change) as Change,
+    change: readChange(row.change),
     refusal: JSON.parse(row.refusal ?? 'null') as Entry['refusal'],
   }));
 }
 
+const among = (ids?: string[]) => (ids ? clause`AND id ${inList(ids)}` : empty);
+
 /** The queued changes to some records of a kind, or to all of them, oldest first. */
 export const readEntries = (sql: Sql, kind: Change['kind'], ids?: string[]) =>
-  selectEntries(
-    sql,
-    `WHERE kind = ? ${ids ? `AND id ${IN_LIST}` : ''} ORDER BY position`,
-    kind,
-    ...(ids ? [JSON.stringify(ids)] : []),
-  );
+  selectEntries(sql, clause`WHERE kind = ${kind} ${among(ids)} ORDER BY position`);
 
 export const readQueue = (sql: Sql, limit: number) =>
-  selectEntries(sql, 'ORDER BY refusal IS NULL, position LIMIT ?', limit);
+  selectEntries(sql, clause`ORDER BY refusal IS NULL, position LIMIT ${limit}`);
 
-export async function nextToSend(sql: Sql, ids?: string[]) {
-  const among = ids ? `AND id ${IN_LIST}` : '';
-  return (
-    await selectEntries(
-      sql,
-      `WHERE refusal IS NULL ${among} ORDER BY position LIMIT 1`,
-      ...(ids ? [JSON.stringify(ids)] : []),
-    )
-  )[0];
-}
+export const nextToSend = async (sql: Sql, ids?: string[]) =>
+  (await selectEntries(sql, clause`WHERE refusal IS NULL ${among(ids)} ORDER BY position LIMIT 1`))[0];
 
 export async function countEntries(sql: Sql) {
-  const [counts = { waiting: 0, refused: 0 }] = await sql.all<{ waiting: number; refused: number }>(
-    'SELECT count(DISTINCT iif(refusal IS NULL, kind || id, NULL)) AS waiting, count(refusal) AS refused FROM queue',
-  );
+  const [counts = { waiting: 0, refused: 0 }] = await sql.all<{ waiting: number; refused: number }>`
+    SELECT count(DISTINCT iif(refusal IS NULL, kind || id, NULL)) AS waiting, count(refusal) AS refused FROM queue`;
   return counts;
 }
 
@@ -56,14 +54,16 @@ export const saveEntries = (sql: Sql, entries: (Omit<Entry, 'position'> & { posi
   insertRows(
     sql,
     'queue',
-    entries.map((entry) => ({ ...entry, kind: entry.change.kind, id: entry.change.id })),
+    entries.map(({ change, ...entry }) => ({
+      ...entry,
+      change: storedChange(change),
+      kind: change.kind,
+      id: change.id,
+    })),
   );
 
 export const removeEntries = (sql: Sql, entries: Entry[]) =>
-  sql.run(
-    `DELETE FROM queue WHERE position ${IN_LIST}`,
-    JSON.stringify(entries.map((entry) => entry.position)),
-  );
+  sql.run`DELETE FROM queue WHERE position ${inList(entries.map((entry) => entry.position))}`;
 
 /** An entry that is yet to be sent. It has a key of its own, also when it takes another's place. */
 export const waitingEntry = (change: Change, madeAt: Instant, position: number | null = null) => ({

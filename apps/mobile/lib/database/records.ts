@@ -1,63 +1,50 @@
-import type { Proposal, Provider, Service } from '@sales-proposal/core';
-import type { Entry } from '@/lib/sync/change';
-import { isShown, overlayProposal, overlayProvider, overlayService } from '@/lib/sync/overlay';
-import { IN_LIST, insertRows, type Sql } from './database';
+import type { RecordKind } from '@sales-proposal/core';
+import { isShown } from '@/lib/sync/change';
+import { KINDS, type Records, type SyncedKind } from '@/lib/sync/kinds';
 import { readEntries } from './queue';
 import { readSetting } from './settings';
+import { clause, empty, inList, insertRows, type Sql } from './sql';
 
-interface Records {
-  provider: Provider;
-  service: Service;
-  proposal: Proposal;
-}
-export type RecordKind = keyof Records;
-
-export async function readConfirmed<Kind extends RecordKind>(sql: Sql, kind: Kind, ids?: string[]) {
-  const rows = await sql.all<{ record: string }>(
-    `SELECT record FROM confirmed WHERE kind = ? ${ids ? `AND id ${IN_LIST}` : ''}`,
-    kind,
-    ...(ids ? [JSON.stringify(ids)] : []),
-  );
-  return rows.map((row) => JSON.parse(row.record) as Records[Kind]);
+export async function readConfirmed<Kind extends SyncedKind>(sql: Sql, kind: Kind, ids?: string[]) {
+  const rows = await sql.all<{ record: string }>`
+    SELECT record FROM confirmed WHERE kind = ${kind} ${ids ? clause`AND id ${inList(ids)}` : empty}`;
+  return rows.map((row): Records[Kind] => KINDS[kind].read(JSON.parse(row.record)));
 }
 
-export const saveConfirmed = (sql: Sql, kind: RecordKind, records: { id: string }[]) =>
+/** Keeps records just as the server gave them, so that a later release finds the fields that this one passes over. */
+export const saveConfirmed = (sql: Sql, kind: SyncedKind, records: { id: string }[]) =>
   insertRows(
     sql,
     'confirmed',
     records.map((record) => ({ kind, id: record.id, record })),
   );
 
-export const removeConfirmed = (sql: Sql, kind: RecordKind, ids: string[]) =>
-  sql.run(`DELETE FROM confirmed WHERE kind = ? AND id ${IN_LIST}`, kind, JSON.stringify(ids));
+export const removeConfirmed = (sql: Sql, kind: SyncedKind, ids: string[]) =>
+  sql.run`DELETE FROM confirmed WHERE kind = ${kind} AND id ${inList(ids)}`;
 
-export const markAllStale = (sql: Sql) => sql.run('UPDATE confirmed SET stale = 1');
+export const markAllStale = (sql: Sql) => sql.run`UPDATE confirmed SET stale = 1`;
 
 export const readStale = (sql: Sql) =>
-  sql.all<{ kind: RecordKind; id: string }>('SELECT kind, id FROM confirmed WHERE stale = 1');
+  sql.all<{ kind: SyncedKind; id: string }>`SELECT kind, id FROM confirmed WHERE stale = 1`;
 
 /** Reads records as the provider sees them, with this phone's queued changes. */
-const readerOf =
-  <Kind extends 'service' | 'proposal'>(
-    kind: Kind,
-    overlay: (
-      confirmed: Records[Kind] | undefined,
-      entry: Entry,
-      providerId: string,
-    ) => Records[Kind] | undefined,
-  ) =>
-  async (sql: Sql, providerId: string, ids?: string[]) => {
-    const records = new Map((await readConfirmed(sql, kind, ids)).map((record) => [record.id, record]));
-    for (const entry of (await readEntries(sql, kind, ids)).filter(isShown)) {
-      const changed = overlay(records.get(entry.change.id), entry, providerId);
-      if (changed) records.set(changed.id, changed);
-      else records.delete(entry.change.id);
-    }
-    return [...records.values()];
-  };
+export async function readRecords<Kind extends RecordKind>(
+  sql: Sql,
+  kind: Kind,
+  providerId: string,
+  ids?: string[],
+) {
+  const records = new Map((await readConfirmed(sql, kind, ids)).map((record) => [record.id, record]));
+  for (const entry of (await readEntries(sql, kind, ids)).filter(isShown)) {
+    const changed = KINDS[kind].overlay(records.get(entry.change.id), entry, providerId);
+    if (changed) records.set(changed.id, changed);
+    else records.delete(entry.change.id);
+  }
+  return [...records.values()];
+}
 
-export const readServices = readerOf('service', overlayService);
-export const readProposals = readerOf('proposal', overlayProposal);
+export const readProposals = (sql: Sql, providerId: string, ids?: string[]) =>
+  readRecords(sql, 'proposal', providerId, ids);
 
 /** In the app `logoUrl` is a data URI, or null until the logo has been downloaded. */
 export async function readProvider(sql: Sql) {
@@ -67,5 +54,8 @@ export async function readProvider(sql: Sql) {
   const entries = [...(await readEntries(sql, 'provider')), ...(await readEntries(sql, 'logo'))];
   return entries
     .filter(isShown)
-    .reduce(overlayProvider, { ...confirmed, logoUrl: logo?.url === confirmed.logoUrl ? logo.uri : null });
+    .reduce((provider, entry) => KINDS.provider.overlay(provider, entry, provider.id) ?? provider, {
+      ...confirmed,
+      logoUrl: logo?.url === confirmed.logoUrl ? logo.uri : null,
+    });
 }

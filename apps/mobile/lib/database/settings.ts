@@ -1,7 +1,7 @@
 import type { Instant } from '@sales-proposal/core';
 import type { Typing } from '@/lib/proposals/typing';
 import type { Logo } from '@/lib/sync/change';
-import { insertRows, type Sql } from './database';
+import { insertRows, type Sql } from './sql';
 
 export interface FeedState {
   cursor: string;
@@ -9,6 +9,8 @@ export interface FeedState {
   syncedAt: Instant | null;
   /** The server's clock minus this phone's. */
   clockOffset: number;
+  /** The format and the kinds of record that the app knew as it read up to the cursor. */
+  known?: string;
 }
 
 interface Settings {
@@ -23,7 +25,7 @@ interface Settings {
 }
 
 export async function readSetting<Name extends keyof Settings>(sql: Sql, name: Name) {
-  const [row] = await sql.all<{ value: string }>('SELECT value FROM settings WHERE name = ?', name);
+  const [row] = await sql.all<{ value: string }>`SELECT value FROM settings WHERE name = ${name}`;
   return row && (JSON.parse(row.value) as Settings[Name]);
 }
 
@@ -31,7 +33,7 @@ export const writeSetting = <Name extends keyof Settings>(sql: Sql, name: Name, 
   insertRows(sql, 'settings', [{ name, value }]);
 
 export const removeSetting = (sql: Sql, name: keyof Settings) =>
-  sql.run('DELETE FROM settings WHERE name = ?', name);
+  sql.run`DELETE FROM settings WHERE name = ${name}`;
 
 export const readFeedState = async (sql: Sql): Promise<FeedState> =>
   (await readSetting(sql, 'feed')) ?? { cursor: '', syncedAt: null, clockOffset: 0 };

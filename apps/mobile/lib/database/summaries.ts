@@ -1,13 +1,15 @@
 import {
+  choiceOn,
   type EventType,
   fold,
   foldAll,
+  initialSelection,
   type Instant,
   type Proposal,
   tallyFacts,
-  withInitialChoices,
 } from '@sales-proposal/core';
-import { insertRows, type Sql } from './database';
+import { pick } from 'es-toolkit';
+import { insertRows, type Sql } from './sql';
 
 export type Activity = EventType | 'edited' | 'sent' | 'cancelled';
 
@@ -22,44 +24,34 @@ function lastActivity(proposal: Proposal): { activity: Activity; activityAt: Ins
 }
 
 /** What became of each line that a client was offered. Lines count as one service by its id, else by their name. */
-function lineFacts({ lines, sentAt, authorisedAt }: Proposal) {
+function lineFacts({ offer, selection, reviewedLineIds, sentAt, authorisedAt }: Proposal) {
   if (!sentAt) return [];
-  const offered = withInitialChoices(lines);
-  return lines.map((line, index) => {
-    const changed = line.clientSelected !== offered[index]?.clientSelected;
+  const offered = initialSelection(offer);
+  return offer.lines.map((line) => {
+    const { selected } = choiceOn(selection, line);
+    const changed = selected !== choiceOn(offered, line).selected;
     return {
       service: line.serviceId ?? fold(line.nameSnapshot),
       name: line.nameSnapshot,
-      reviewed: Number(line.clientReviewed),
-      added: Number(changed && line.clientSelected),
-      dropped: Number(changed && !line.clientSelected),
-      signed: Number(authorisedAt !== null && line.clientSelected),
+      reviewed: Number(reviewedLineIds.includes(line.id)),
+      added: Number(changed && selected),
+      dropped: Number(changed && !selected),
+      signed: Number(authorisedAt !== null && selected),
     };
   });
 }
 
 function summarise(proposal: Proposal) {
-  const {
-    id,
-    title,
-    clientName,
-    clientCompany,
-    currency,
-    total,
-    validUntil,
-    expiresAt,
-    sentAt,
-    firstViewedAt,
-    authorisedAt,
-    openCount,
-  } = proposal;
+  const { offer, sentAt, authorisedAt } = proposal;
   return {
-    ...{ id, title, clientName, currency, total, validUntil, expiresAt, sentAt, firstViewedAt, openCount },
+    ...pick(proposal, ['id', 'expiresAt', 'sentAt', 'firstViewedAt', 'openCount']),
+    ...pick(offer, ['title', 'clientName', 'validUntil']),
     ...tallyFacts(proposal),
     ...lastActivity(proposal),
+    total: proposal.breakdown.total,
     msToSign: sentAt && authorisedAt ? Date.parse(authorisedAt) - Date.parse(sentAt) : null,
-    searchText: foldAll(clientName, clientCompany, title),
-    clientText: foldAll(clientName, clientCompany),
+    searchText: foldAll(offer.clientName, offer.clientCompany, offer.title),
+    clientText: foldAll(offer.clientName, offer.clientCompany),
     lineFacts: lineFacts(proposal),
   };
 }

@@ -1,7 +1,13 @@
-import type { EditBase, ProposalContent } from '@sales-proposal/core';
+import {
+  type EditBase,
+  type OfferChange,
+  offerChangeSchema,
+  upgrade,
+  withFormat,
+} from '@sales-proposal/core';
 import { holdsText, NO_TYPING, type Typing } from '@/lib/proposals/typing';
-import { IN_LIST, insertRows, type Sql } from './database';
 import { readSetting, removeSetting, writeSetting } from './settings';
+import { clause, inList, insertRows, type Sql } from './sql';
 
 /** Where a wizard stands. `revision` and `status` are what its edit began from, whatever the feed brings meanwhile. */
 export interface WizardRow extends EditBase {
@@ -9,7 +15,7 @@ export interface WizardRow extends EditBase {
   proposalId: string;
   step: number;
   /** An unfinished edit to a sent proposal. */
-  content: ProposalContent | null;
+  content: OfferChange | null;
 }
 
 export async function readWizards(
@@ -17,28 +23,26 @@ export async function readWizards(
   by: 'session' | 'proposalId',
   values: string[],
 ): Promise<WizardRow[]> {
-  const rows = await sql.all<Omit<WizardRow, 'content'> & { content: string | null }>(
-    `SELECT * FROM wizards WHERE ${by} ${IN_LIST}`,
-    JSON.stringify(values),
-  );
-  return rows.map((row) => ({ ...row, content: JSON.parse(row.content ?? 'null') as WizardRow['content'] }));
+  const rows = await sql.all<Omit<WizardRow, 'content'> & { content: string | null }>`
+    SELECT * FROM wizards WHERE ${by === 'session' ? clause`session` : clause`proposalId`} ${inList(values)}`;
+  return rows.map(({ content, ...row }) => ({
+    ...row,
+    content: content === null ? null : upgrade('proposal', offerChangeSchema, JSON.parse(content)),
+  }));
 }
 
-export const saveWizard = (sql: Sql, row: WizardRow) => insertRows(sql, 'wizards', [row]);
+export const saveWizard = (sql: Sql, { content, ...row }: WizardRow) =>
+  insertRows(sql, 'wizards', [{ ...row, content: content && withFormat(content) }]);
 
 export const removeWizard = (sql: Sql, proposalId: string) =>
-  sql.run('DELETE FROM wizards WHERE proposalId = ?', proposalId);
+  sql.run`DELETE FROM wizards WHERE proposalId = ${proposalId}`;
 
 export const rebaseWizard = (sql: Sql, proposalId: string, from: number, to: number) =>
-  sql.run('UPDATE wizards SET revision = ? WHERE proposalId = ? AND revision = ?', to, proposalId, from);
+  sql.run`UPDATE wizards SET revision = ${to} WHERE proposalId = ${proposalId} AND revision = ${from}`;
 
 /** Lets a wizard that is open on a draft carry on in a new copy of it. */
 export const moveWizard = (sql: Sql, draftId: string, copyId: string) =>
-  sql.run(
-    "UPDATE wizards SET proposalId = ?, revision = 1 WHERE proposalId = ? AND status = 'draft'",
-    copyId,
-    draftId,
-  );
+  sql.run`UPDATE wizards SET proposalId = ${copyId}, revision = 1 WHERE proposalId = ${draftId} AND status = 'draft'`;
 
 export const readTyping = async (sql: Sql, session: string): Promise<Typing> => ({
   ...NO_TYPING,
@@ -51,6 +55,5 @@ export const saveTyping = (sql: Sql, session: string, typing: Typing) =>
     : removeSetting(sql, `typing/${session}`);
 
 export const removeAbandonedTyping = (sql: Sql) =>
-  sql.run(
-    "DELETE FROM settings WHERE name LIKE 'typing/%' AND name NOT IN (SELECT 'typing/' || session FROM wizards)",
-  );
+  sql.run`
+    DELETE FROM settings WHERE name LIKE 'typing/%' AND name NOT IN (SELECT 'typing/' || session FROM wizards)`;

@@ -1,10 +1,10 @@
-import { fold, type ProposalContent } from '@sales-proposal/core';
+import { fold, type Offer, type Proposal } from '@sales-proposal/core';
 import { proposalsOfSameClient } from '@/lib/database/proposal-list';
 import type { Workspace } from '@/lib/workspace';
 import { findProposals } from './moves';
 
 type Contact = 'clientEmail' | 'clientPhone' | 'clientCompany';
-export type Client = Pick<ProposalContent, 'clientName' | Contact>;
+export type Client = Pick<Offer, 'clientName' | Contact>;
 
 const PROPOSALS_CONSULTED = 20;
 
@@ -18,12 +18,14 @@ const clientWith = (clientName: string, contact: (field: Contact) => string | nu
 const given = (text: string | null | undefined) => (text?.trim() ? text : undefined);
 
 /** A proposal's client, each contact taken from the latest of their proposals that has it. */
-export async function knownClient(workspace: Workspace, latest: Client & { id: string }, exceptId: string) {
+export async function knownClient(workspace: Workspace, latest: Proposal, exceptId: string) {
   const ids = await workspace.read((sql) =>
     proposalsOfSameClient(sql, latest.id, exceptId, PROPOSALS_CONSULTED),
   );
   const proposals = await findProposals(workspace, ids);
-  return clientWith(latest.clientName, (field) => proposals.find((each) => given(each[field]))?.[field]);
+  return clientWith(latest.offer.clientName, (field) =>
+    proposals.map(({ offer }) => offer[field]).find(given),
+  );
 }
 
 const mayBeSame = (before: Client, picked: Client) =>

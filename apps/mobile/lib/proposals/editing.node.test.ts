@@ -1,3 +1,4 @@
+import { fromFlat } from '@sales-proposal/core';
 import { describe, expect, test } from 'vitest';
 import { readListed } from '@/lib/database/proposal-list';
 import { serverWithPhones } from '@/testing/sync/setup';
@@ -20,7 +21,7 @@ test("a recent client's contacts come from all their proposals, and an empty dra
   const latest = await account.draft({ clientEmail: 'new@example.com', clientPhone: null, lines: [] });
   const other = await account.draft({ clientName: 'Somebody else', clientPhone: '5550001111' });
   await phone.sync();
-  expect(await knownClient(phone, latest, '')).toMatchObject({
+  expect(await knownClient(phone, fromFlat(latest), '')).toMatchObject({
     clientEmail: 'new@example.com',
     clientPhone: '4421234567',
   });
@@ -45,7 +46,7 @@ describe('a draft', () => {
     expect(await phone.openWizard(id)).toMatchObject({
       step: 1,
       isSent: false,
-      content: { clientName: 'Hacienda Norte' },
+      offer: { clientName: 'Hacienda Norte' },
     });
   });
 
@@ -156,7 +157,7 @@ describe('an edit to a sent proposal', () => {
     expect(await phone.read(hasUnsentWork)).toBe(false);
     expect(await phone.openWizard(proposal.id)).toMatchObject({
       step: 0,
-      content: { title: proposal.title },
+      offer: { title: proposal.title },
     });
   });
 

@@ -1,13 +1,14 @@
 import {
   closedReason,
-  contentOf,
   type EditBase,
+  type Instant,
+  type Offer,
+  type OfferChange,
   type ProblemCode,
   type Proposal,
-  type ProposalContent,
 } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
-import type { Sql } from '@/lib/database/database';
+import type { Sql } from '@/lib/database/sql';
 import { readListed } from '@/lib/database/proposal-list';
 import { readEntries, removeEntries } from '@/lib/database/queue';
 import { readProposals } from '@/lib/database/records';
@@ -21,11 +22,12 @@ import {
   type WizardRow,
 } from '@/lib/database/wizards';
 import { baseRevision, proposalCreation, proposalEdit } from '@/lib/sync/change';
+import { offerAfter } from '@/lib/sync/kinds';
 import type { Transaction, Workspace } from '@/lib/workspace';
 import { holdsText, NO_TYPING, type Typing } from './typing';
 
 export interface WizardProgress {
-  content: ProposalContent;
+  offer: Offer;
   step: number;
   typing: Typing;
 }
@@ -42,8 +44,8 @@ async function lastQueuedSave(sql: Sql, id: string) {
   return change?.kind === 'proposal' && 'body' in change ? change : undefined;
 }
 
-/** Where a wizard starts. There is no content for a proposal that is yet to be made. */
-async function startWizard(sql: Sql, providerId: string, id: string) {
+/** Where a wizard starts. There is no offer for a proposal that is yet to be made. */
+async function startWizard(sql: Sql, providerId: string, id: string, now: Instant) {
   const [proposal] = await readProposals(sql, providerId, [id]);
   const [earlier] = await readWizards(sql, 'proposalId', [id]);
   const queued = await lastQueuedSave(sql, id);
@@ -60,11 +62,12 @@ async function startWizard(sql: Sql, providerId: string, id: string) {
   if (proposal) await saveWizard(sql, row);
   await saveTyping(sql, row.session, typing);
   await removeAbandonedTyping(sql);
-  return { row, typing, content: row.content ?? queued?.body ?? (proposal && contentOf(proposal)) };
+  const unsent = row.content ?? queued?.body;
+  return { row, typing, offer: unsent ? offerAfter(unsent, proposal, now) : proposal?.offer };
 }
 
 /** Moves a wizard whose proposal takes no more edits into a new draft, which supersedes its queued saves. */
-async function continueInNewDraft(transaction: Transaction, row: WizardRow, content: ProposalContent) {
+async function continueInNewDraft(transaction: Transaction, row: WizardRow, offer: OfferChange) {
   const entries = await readEntries(transaction, 'proposal', [row.proposalId]);
   await removeEntries(
     transaction,
@@ -72,43 +75,45 @@ async function continueInNewDraft(transaction: Transaction, row: WizardRow, cont
   );
   transaction.touch('proposal', [row.proposalId]);
   const moved: WizardRow = { ...row, proposalId: randomUUID(), revision: 1, status: 'draft', content: null };
-  await transaction.queue([proposalCreation(moved.proposalId, { ...content, duplicateOf: row.proposalId })]);
+  await transaction.queue([proposalCreation(moved.proposalId, { ...offer, duplicateOf: row.proposalId })]);
   await saveWizard(transaction, moved);
   return moved;
 }
 
 /**
- * Begins or resumes editing a proposal, or a new one with `blank` content if there is none by that id.
+ * Begins or resumes editing a proposal, or a new one from `blank` if there is none by that id.
  * A draft's saves go to the queue. A sent proposal's stay on the phone until the edit is finished.
  */
-export async function beginEditing(workspace: Workspace, id: string, blank: ProposalContent) {
-  const start = await workspace.write((transaction) => startWizard(transaction, workspace.providerId, id));
+export async function beginEditing(workspace: Workspace, id: string, blank: Offer) {
+  const start = await workspace.write((transaction) =>
+    startWizard(transaction, workspace.providerId, id, workspace.now()),
+  );
   const { session, step, status } = start.row;
-  let last = { row: start.row, content: start.content ?? blank, isMade: start.content !== undefined };
+  let last = { row: start.row, offer: start.offer ?? blank, isMade: start.offer !== undefined };
   // The stored row is missing before the first save, and after another phone has deleted the proposal.
   const storedRow = async (sql: Sql) => (await readWizards(sql, 'session', [session]))[0];
 
   /** Gives the proposal's id, which changes if a conflict has moved this edit into a copy. */
-  async function save({ content, step, typing }: WizardProgress, { finish } = { finish: false }) {
+  async function save({ offer, step, typing }: WizardProgress, { finish } = { finish: false }) {
     last = await workspace.write(async (transaction) => {
       const stored = await storedRow(transaction);
       const before = stored ?? last.row;
       const { proposalId, revision, status } = before;
       const isMade = last.isMade || stored !== undefined;
-      const edited = content !== last.content || before.content !== null;
+      const edited = offer !== last.offer || before.content !== null;
       const heldBack = status !== 'draft' && !finish;
 
       if (edited && !heldBack) {
-        const body = proposalId === id ? content : { ...content, duplicateOf: id };
+        const body = proposalId === id ? offer : { ...offer, duplicateOf: id };
         await transaction.queue([
           isMade ? proposalEdit(proposalId, body, { revision, status }) : proposalCreation(proposalId, body),
         ]);
       }
-      const row = { ...before, step, content: heldBack && (edited || holdsText(typing)) ? content : null };
+      const row = { ...before, step, content: heldBack && (edited || holdsText(typing)) ? offer : null };
       await saveWizard(transaction, row);
       await saveTyping(transaction, session, typing);
       transaction.touch('proposal', [proposalId]);
-      return { row, content, isMade: isMade || edited };
+      return { row, offer, isMade: isMade || edited };
     });
     return last.row.proposalId;
   }
@@ -122,15 +127,15 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Prop
       return listed ? closedReason(listed) : 'deleted';
     });
 
-  async function moveToNewDraft({ content }: WizardProgress) {
+  async function moveToNewDraft({ offer }: WizardProgress) {
     const row = await workspace.write(async (transaction) =>
-      continueInNewDraft(transaction, (await storedRow(transaction)) ?? last.row, content),
+      continueInNewDraft(transaction, (await storedRow(transaction)) ?? last.row, offer),
     );
-    last = { row, content, isMade: true };
+    last = { row, offer, isMade: true };
   }
 
   const { typing } = start;
-  return { content: last.content, step, typing, isSent: status !== 'draft', save, obstacle, moveToNewDraft };
+  return { offer: last.offer, step, typing, isSent: status !== 'draft', save, obstacle, moveToNewDraft };
 }
 
 export type Editing = Awaited<ReturnType<typeof beginEditing>>;
@@ -151,5 +156,5 @@ export const keepUnfinishedEditAsDraft = (workspace: Workspace, id: string) =>
 
 /** Whether the phone holds anything that the server does not. */
 export const hasUnsentWork = async (sql: Sql) =>
-  (await sql.all('SELECT 1 FROM queue UNION ALL SELECT 1 FROM wizards WHERE content IS NOT NULL LIMIT 1'))
+  (await sql.all`SELECT 1 FROM queue UNION ALL SELECT 1 FROM wizards WHERE content IS NOT NULL LIMIT 1`)
     .length > 0;

@@ -2,19 +2,20 @@ import {
   allowsQuantity,
   type Amount,
   failsWith,
-  type LineContent,
-  lineContentSchema,
+  type Line,
+  lineSchema,
   quantityRange,
   sameAmount,
+  withoutDefaults,
 } from '@sales-proposal/core';
 import { z } from 'zod';
 import { priceText, typedPrice, typedWholeNumber } from '@/lib/typed-fields';
 
-const { shape } = lineContentSchema;
+const { shape } = lineSchema;
 
 /** Reads the line sheet's fields into the edited line. `listed` is its service's price in the catalogue. */
-export const lineFormSchema = (line: LineContent, currency: string, listed: Amount | undefined) =>
-  lineContentSchema
+export const lineFormSchema = (line: Line, currency: string, listed: Amount | undefined) =>
+  withoutDefaults(lineSchema)
     .pick({ nameSnapshot: true, descriptionSnapshot: true, unitLabel: true })
     .extend({
       unitPrice: typedPrice(currency),
@@ -44,7 +45,7 @@ export const lineFormSchema = (line: LineContent, currency: string, listed: Amou
 export type LineFormValues = z.input<ReturnType<typeof lineFormSchema>>;
 export type EditedLine = z.output<ReturnType<typeof lineFormSchema>>;
 
-export function lineFormValues(line: LineContent, currency: string): LineFormValues {
+export function lineFormValues(line: Line, currency: string): LineFormValues {
   const { min, max } = quantityRange(line);
   return {
     nameSnapshot: line.nameSnapshot,

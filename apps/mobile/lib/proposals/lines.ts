@@ -2,7 +2,7 @@ import {
   fold,
   groupOf,
   LIMITS,
-  type LineContent,
+  type Line,
   quantityRange,
   roundAmount,
   sameAmount,
@@ -11,53 +11,51 @@ import {
 
 export type Offering = 'required' | 'preselected' | 'optional' | 'group';
 
-export function offeringOf(line: LineContent): Offering {
+export function offeringOf(line: Line): Offering {
   if (line.required) return 'required';
   if (line.groupName) return 'group';
   return line.preselected ? 'preselected' : 'optional';
 }
 
-const hasRange = (line: LineContent) => line.minQuantity !== null || line.maxQuantity !== null;
+const hasRange = (line: Line) => line.minQuantity !== null || line.maxQuantity !== null;
 
 /** The quantities that the provider may set. A range binds only where the client may change the quantity. */
-export const providerRange = (line: LineContent) =>
+export const providerRange = (line: Line) =>
   hasRange(line) && !line.quantityFixed ? quantityRange(line) : { min: 1, max: LIMITS.quantity };
 
 /** With no range, a required line is fixed and any other is free. Crossing over spells out which this one was. */
-function withRequired(line: LineContent, required: boolean): LineContent {
+function withRequired(line: Line, required: boolean): Line {
   if (required === line.required || line.quantityFixed || hasRange(line)) return { ...line, required };
   return required ? { ...line, required, minQuantity: 1 } : { ...line, required, quantityFixed: true };
 }
 
-export const offerLine = (lines: LineContent[], id: string, as: Exclude<Offering, 'group'>) =>
+export const offerLine = (lines: Line[], id: string, as: Exclude<Offering, 'group'>) =>
   lines.map((line) =>
     line.id === id
       ? { ...withRequired(line, as === 'required'), preselected: as !== 'optional', groupName: null }
       : line,
   );
 
-export const changeLine = (lines: LineContent[], id: string, changes: Partial<LineContent>) =>
+export const changeLine = (lines: Line[], id: string, changes: Partial<Line>) =>
   lines.map((line) => (line.id === id ? { ...line, ...changes } : line));
 
-export const insertLine = (lines: LineContent[], line: LineContent, index: number) => [
+export const insertLine = (lines: Line[], line: Line, index: number) => [
   ...lines.slice(0, index),
   line,
   ...lines.slice(index),
 ];
 
-export const withoutLine = (lines: LineContent[], id: string) => lines.filter((line) => line.id !== id);
+export const withoutLine = (lines: Line[], id: string) => lines.filter((line) => line.id !== id);
 
-export function moveLine(lines: LineContent[], id: string, index: number) {
+export function moveLine(lines: Line[], id: string, index: number) {
   const moved = lines.find((line) => line.id === id);
   return moved ? insertLine(withoutLine(lines, id), moved, index) : lines;
 }
 
-export const groupNames = (lines: LineContent[]) => [
-  ...new Set(lines.flatMap((line) => groupOf(line) ?? [])),
-];
+export const groupNames = (lines: Line[]) => [...new Set(lines.flatMap((line) => groupOf(line) ?? []))];
 
 /** Puts a line in a choose-one group, matching an existing name loosely. A group's first line is its default. */
-export function joinGroup(lines: LineContent[], id: string, name: string) {
+export function joinGroup(lines: Line[], id: string, name: string) {
   if (lines.some((line) => line.id === id && groupOf(line) === name)) return lines;
   const existing = groupNames(withoutLine(lines, id)).find((group) => fold(group) === fold(name));
   return changeLine(offerLine(lines, id, existing ? 'optional' : 'preselected'), id, {
@@ -65,23 +63,23 @@ export function joinGroup(lines: LineContent[], id: string, name: string) {
   });
 }
 
-export const makeGroupDefault = (lines: LineContent[], { id, groupName }: LineContent) =>
+export const makeGroupDefault = (lines: Line[], { id, groupName }: Line) =>
   lines.map((line) => (groupOf(line) === groupName ? { ...line, preselected: line.id === id } : line));
 
 /** Price lists write one unit in many ways: "por persona", "x persona", "p/p". */
-const unitOf = ({ unitLabel }: LineContent) =>
+const unitOf = ({ unitLabel }: Line) =>
   fold(unitLabel ?? '')
     .replace(/^(p\/?p|pax)$/, 'persona')
     .replace(/^((por|per|x) |p?\/ ?)|s$/g, '');
 
 /** The lines in the same unit as this one that have another quantity. */
-export function sameUnitLines(lines: LineContent[], line: LineContent) {
+export function sameUnitLines(lines: Line[], line: Line) {
   const unit = unitOf(line);
   return unit ? lines.filter((other) => other.quantity !== line.quantity && unitOf(other) === unit) : [];
 }
 
 /** The lines whose service has another price in the catalogue today, each with that price. Overrides stay. */
-export function outdatedPrices(lines: LineContent[], services: Service[], currency: string) {
+export function outdatedPrices(lines: Line[], services: Service[], currency: string) {
   const prices = new Map(services.map((service) => [service.id, roundAmount(service.unitPrice, currency)]));
   return lines.flatMap((line) => {
     const today = prices.get(line.serviceId ?? '');

@@ -1,4 +1,4 @@
-import { contentOf } from '@sales-proposal/core';
+import { fromFlat } from '@sales-proposal/core';
 import { expect, test } from 'vitest';
 import { isUnreachable } from '@/lib/api/api-error';
 import { WAYS } from '@/testing/sync/network';
@@ -59,7 +59,7 @@ test('sharing stops, once, when the edit in flight turns out to conflict', async
   });
   expect(await sharing).toMatchObject({ body: { code: 'revision_conflict' } });
   expect(await account.reload(draft)).toMatchObject({ status: 'draft' });
-  expect(await share()).toMatchObject({ status: 'sent', title: 'Forest wedding' });
+  expect(await share()).toMatchObject({ status: 'sent', offer: { title: 'Forest wedding' } });
 });
 
 test('cancelling a shared proposal needs a connection', async () => {
@@ -95,20 +95,20 @@ test('a waiting cancellation gives way to a signature', async () => {
 test('a deletion is told as done, waiting or refused', async () => {
   const { account, phone, draft } = await readyDraft();
   const outcome = ({ id }) => reachesServer(phone, id, 'delete');
-  await deleteDraft(phone, draft);
+  await deleteDraft(phone, fromFlat(draft));
   expect(await phone.over(WAYS.offline, () => outcome(draft))).toBe(false);
   expect(await outcome(draft)).toBe(true);
 
   const sharedElsewhere = await account.draft();
   await phone.sync();
   await account.post(`/proposals/${sharedElsewhere.id}/share`);
-  await deleteDraft(phone, sharedElsewhere);
+  await deleteDraft(phone, fromFlat(sharedElsewhere));
   await expect(outcome(sharedElsewhere)).rejects.toMatchObject({ body: { code: 'proposal_shared' } });
 });
 
 test('renewing replaces a draft with a fresh one', async () => {
   const { account, phone, draft } = await readyDraft();
-  const id = await addDraft(phone, contentOf(draft), draft);
+  const id = await addDraft(phone, fromFlat(draft).offer, fromFlat(draft));
   expect(await phone.proposals()).toMatchObject([{ id }]);
   await phone.sync();
   expect((await account.get('/proposals')).items).toMatchObject([{ id, title: draft.title }]);

@@ -1,4 +1,4 @@
-import { type Proposal, type ProposalContent, statusAt } from '@sales-proposal/core';
+import { asOf, fromFlat, type Offer, type Proposal } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
 import { readEntries } from '@/lib/database/queue';
@@ -15,9 +15,7 @@ export async function findProposals(
   const found = new Map(
     (await read((sql) => readProposals(sql, providerId, ids))).map((proposal) => [proposal.id, proposal]),
   );
-  return ids
-    .flatMap((id) => found.get(id) ?? [])
-    .map((proposal) => ({ ...proposal, status: statusAt(proposal, now()) }));
+  return ids.flatMap((id) => found.get(id) ?? []).map((proposal) => asOf(proposal, now()));
 }
 
 /** Leaves out the drafts that have no lines. Whatever was sent has some. */
@@ -29,7 +27,7 @@ export async function withoutEmptyDrafts<Row extends Pick<Proposal, 'id' | 'sent
     workspace,
     rows.flatMap(({ id, sentAt }) => (sentAt ? [] : id)),
   );
-  const empty = new Set(drafts.flatMap(({ id, lines }) => (lines.length === 0 ? id : [])));
+  const empty = new Set(drafts.flatMap(({ id, offer }) => (offer.lines.length === 0 ? id : [])));
   return rows.filter(({ id }) => !empty.has(id));
 }
 
@@ -37,12 +35,12 @@ const deletion = (draft: Proposal): Change => ({
   kind: 'proposal',
   action: 'delete',
   id: draft.id,
-  label: proposalLabel(draft),
+  label: proposalLabel(draft.offer),
 });
 
 /** Adds a draft, in place of another if one is given, and gives its id. */
-export async function addDraft(workspace: Workspace, content: ProposalContent, replaced?: Proposal) {
-  const change = proposalCreation(randomUUID(), content);
+export async function addDraft(workspace: Workspace, offer: Offer, replaced?: Proposal) {
+  const change = proposalCreation(randomUUID(), offer);
   await workspace.queue(replaced ? [change, deletion(replaced)] : [change]);
   return change.id;
 }
@@ -56,7 +54,7 @@ function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel'
       await saveConfirmed(transaction, 'proposal', [proposal]);
       transaction.touch('proposal', [id]);
     });
-    return proposal;
+    return fromFlat(proposal);
   });
 }
 
@@ -96,7 +94,7 @@ export async function reachesServer(workspace: Workspace, id: string, action: 'd
 export async function cancelProposal(workspace: Workspace, id: string) {
   const [proposal] = await findProposals(workspace, [id]);
   if (proposal && !proposal.sentAt) {
-    await workspace.queue([{ kind: 'proposal', action: 'cancel', id, label: proposalLabel(proposal) }]);
+    await workspace.queue([{ kind: 'proposal', action: 'cancel', id, label: proposalLabel(proposal.offer) }]);
     await reachesServer(workspace, id, 'cancel');
   } else {
     await push(workspace, [id]);

@@ -1,4 +1,4 @@
-import type { LineContent, ProposalContent, Rate } from '@sales-proposal/core';
+import type { Line, Offer, Rate } from '@sales-proposal/core';
 import { type Client, fillClient } from './clients';
 import {
   changeLine,
@@ -15,20 +15,20 @@ import {
 export type RateField = 'discountRate' | 'depositRate' | 'taxRate';
 
 type Details = Client &
-  Pick<ProposalContent, 'title' | 'eventDate' | 'location' | 'notes' | 'terms' | 'validUntil' | 'locale'>;
+  Pick<Offer, 'title' | 'eventDate' | 'location' | 'notes' | 'terms' | 'validUntil' | 'locale'>;
 
 type LineAction =
-  | { type: 'addLine'; line: LineContent; index: number }
+  | { type: 'addLine'; line: Line; index: number }
   /** Replaces the line, or adds it at the end if it is new. */
-  | { type: 'saveLine'; line: LineContent }
+  | { type: 'saveLine'; line: Line }
   | { type: 'removeLine'; id: string }
-  | { type: 'restoreLine'; line: LineContent; index: number }
+  | { type: 'restoreLine'; line: Line; index: number }
   | { type: 'moveLine'; id: string; index: number }
   | { type: 'setQuantity'; id: string; quantity: number }
-  | { type: 'copyQuantityToSameUnit'; line: LineContent }
+  | { type: 'copyQuantityToSameUnit'; line: Line }
   | { type: 'offerLine'; id: string; as: Exclude<Offering, 'group'> }
   | { type: 'joinGroup'; id: string; name: string }
-  | { type: 'makeGroupDefault'; line: LineContent }
+  | { type: 'makeGroupDefault'; line: Line }
   | { type: 'linkToService'; id: string; serviceId: string };
 
 /** Every edit that the wizard can make. */
@@ -38,9 +38,9 @@ export type OfferAction =
   | { type: 'setRate'; field: RateField; rate: Rate | null }
   /** `untyped` is the client as it stood before anything was typed over it. */
   | { type: 'pickClient'; client: Client; untyped: Client }
-  | { type: 'startFromEarlier'; earlier: ProposalContent; defaultTerms: string | null };
+  | { type: 'startFromEarlier'; earlier: Offer; defaultTerms: string | null };
 
-function editLines(lines: LineContent[], action: LineAction): LineContent[] {
+function editLines(lines: Line[], action: LineAction): Line[] {
   switch (action.type) {
     case 'addLine':
       return insertLine(lines, action.line, action.index);
@@ -75,7 +75,7 @@ function editLines(lines: LineContent[], action: LineAction): LineContent[] {
 }
 
 /** The offer after one edit. Lines that the edit leaves alone keep their identity. */
-export function editOffer(offer: ProposalContent, action: OfferAction): ProposalContent {
+export function editOffer(offer: Offer, action: OfferAction): Offer {
   switch (action.type) {
     case 'setDetails':
       return { ...offer, ...action.details };

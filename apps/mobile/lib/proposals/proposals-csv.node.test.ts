@@ -1,3 +1,4 @@
+import { aProposal } from '@sales-proposal/core/testing';
 import { expect, test } from 'vitest';
 import { proposalsCsv } from './proposals-csv';
 
@@ -6,6 +7,6 @@ test.each([
   ['0444421234567', '044442 123 4567'],
   ['+52 442 123 4567', `"'+52 442 123 4567"`],
 ])('the phone %s is exported as text, with no invisible mark', (clientPhone, cell) => {
-  const [, row] = proposalsCsv([{ clientPhone, status: 'draft' }], 'UTC').split('\r\n');
+  const [, row] = proposalsCsv([aProposal({ clientPhone })], 'UTC').split('\r\n');
   expect(row.split(',')[4]).toBe(cell);
 });

@@ -1,4 +1,4 @@
-import { dayOf, keepAsText, type Proposal, toCsv } from '@sales-proposal/core';
+import { dayOf, keepAsText, type Proposal, toCsv, toFlat } from '@sales-proposal/core';
 import { t } from 'i18next';
 
 const TYPED = ['title', 'clientName', 'clientCompany', 'clientEmail'] as const;
@@ -13,11 +13,13 @@ export const proposalsCsv = (proposals: Proposal[], timeZone: string) =>
     ([...TYPED, 'clientPhone', 'status', ...PLAIN, ...MILESTONES] as const).map((column) =>
       t(`columns.${column}`),
     ),
-    ...proposals.map((proposal) => [
-      ...TYPED.map((column) => keepAsText(proposal[column] ?? '')),
-      phoneCell(proposal.clientPhone ?? ''),
-      t(`status.${proposal.status}`),
-      ...PLAIN.map((column) => proposal[column] ?? ''),
-      ...MILESTONES.map((column) => (proposal[column] ? dayOf(proposal[column], timeZone) : '')),
-    ]),
+    ...proposals
+      .map(toFlat)
+      .map((proposal) => [
+        ...TYPED.map((column) => keepAsText(proposal[column] ?? '')),
+        phoneCell(proposal.clientPhone ?? ''),
+        t(`status.${proposal.status}`),
+        ...PLAIN.map((column) => proposal[column] ?? ''),
+        ...MILESTONES.map((column) => (proposal[column] ? dayOf(proposal[column], timeZone) : '')),
+      ]),
   ]);

@@ -1,7 +1,7 @@
 import { dayOf, type Instant, type ViewEvent } from '@sales-proposal/core';
 
-interface Happening {
-  kind: 'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'signed';
+interface Entry {
+  kind: 'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'headcount' | 'signed';
   at: Instant;
   names: string[];
   quantity: number | null;
@@ -10,15 +10,24 @@ interface Happening {
 export interface Visit {
   startedAt: Instant;
   lastAt: Instant;
-  happenings: Happening[];
+  happenings: Entry[];
 }
 
-const KINDS = {
-  opened: 'opened',
-  line_viewed: 'reviewed',
-  authorised: 'signed',
-  selection_changed: 'quantity',
-} as const;
+function entryFor(event: ViewEvent): Entry {
+  const plain = { at: event.occurredAt, names: [], quantity: null };
+  switch (event.type) {
+    case 'opened':
+      return { ...plain, kind: 'opened' };
+    case 'line_viewed':
+      return { ...plain, kind: 'reviewed', names: [event.lineName] };
+    case 'selection_changed':
+      return event.change === 'headcount'
+        ? { ...plain, kind: 'headcount', names: [event.label], quantity: event.headcount }
+        : { ...plain, kind: event.change, names: [event.lineName], quantity: event.quantity };
+    case 'authorised':
+      return { ...plain, kind: 'signed' };
+  }
+}
 
 /** A tab can stay open for days, so a pause this long begins another visit. */
 const PAUSE_MS = 30 * 60_000;
@@ -33,7 +42,8 @@ export function groupIntoVisits(events: ViewEvent[], timeZone: string): Visit[] 
   const continues = ({ lastAt }: Visit, at: Instant) =>
     Date.parse(at) - Date.parse(lastAt) < PAUSE_MS && dayOf(at, timeZone) === dayOf(lastAt, timeZone);
 
-  for (const { sessionId, occurredAt: at, type, change, lineName, quantity } of [...events].reverse()) {
+  for (const event of [...events].reverse()) {
+    const { sessionId, occurredAt: at } = event;
     let visit = latestBySession.get(sessionId);
     if (!visit || !continues(visit, at)) {
       visit = { startedAt: at, lastAt: at, happenings: [] };
@@ -41,11 +51,10 @@ export function groupIntoVisits(events: ViewEvent[], timeZone: string): Visit[] 
       visits.push(visit);
     }
     visit.lastAt = at;
-    const kind = change ?? KINDS[type];
-    const names = lineName ? [lineName] : [];
-    const reviewed = kind === 'reviewed' && visit.happenings.find((happening) => happening.kind === kind);
-    if (reviewed) reviewed.names.push(...names);
-    else visit.happenings.push({ kind, at, names, quantity });
+    const entry = entryFor(event);
+    const reviewed = entry.kind === 'reviewed' && visit.happenings.find(({ kind }) => kind === 'reviewed');
+    if (reviewed) reviewed.names.push(...entry.names);
+    else visit.happenings.push(entry);
   }
   return visits.reverse();
 }

@@ -1,4 +1,4 @@
-import type { LineContent, ProposalContent } from '@sales-proposal/core';
+import type { Line, Offer } from '@sales-proposal/core';
 import type { LineFormValues } from './line-form';
 
 export interface Mistyped {
@@ -7,8 +7,7 @@ export interface Mistyped {
 }
 
 export type SheetText =
-  | { kind: 'line'; line: LineContent; values: LineFormValues }
-  | { kind: 'group'; lineId: string; name: string };
+  { kind: 'line'; line: Line; values: LineFormValues } | { kind: 'group'; lineId: string; name: string };
 
 /** Text in the wizard that is no part of the offer yet. It is kept on the phone, and never sent. */
 export interface Typing {
@@ -25,20 +24,18 @@ export const holdsText = ({ mistyped, sheet }: Typing) => sheet !== null || Obje
 /** A line's field is named by the line's id, which survives reordering. Any other path is the field's name. */
 export const linePath = (id: string, field: string) => `lines.${id}.${field}`;
 
-export function lineAt({ lines }: ProposalContent, path: string) {
+export function lineAt({ lines }: Offer, path: string) {
   const id = path.split('.')[1];
   return lines.find((line) => line.id === id);
 }
 
-function valueAt(content: ProposalContent, path: string) {
+function valueAt(offer: Offer, path: string) {
   const [name, , lineField] = path.split('.');
-  return lineField
-    ? lineAt(content, path)?.[lineField as keyof LineContent]
-    : content[name as keyof ProposalContent];
+  return lineField ? lineAt(offer, path)?.[lineField as keyof Line] : offer[name as keyof Offer];
 }
 
 /** Mistyped text goes once an edit has given its field another value, or removed its line. */
-export const typingAfter = (typing: Typing, before: ProposalContent, after: ProposalContent): Typing => ({
+export const typingAfter = (typing: Typing, before: Offer, after: Offer): Typing => ({
   ...typing,
   mistyped: Object.fromEntries(
     Object.entries(typing.mistyped).filter(([path]) => valueAt(before, path) === valueAt(after, path)),

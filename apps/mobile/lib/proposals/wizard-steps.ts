@@ -1,9 +1,9 @@
 import {
-  contentProblems,
+  offerProblems,
   describeFields,
   type Instant,
-  type ProposalContent,
-  proposalContentSchema,
+  type Offer,
+  offerSchema,
   sharingProblems,
 } from '@sales-proposal/core';
 import { currentLocale } from '@/lib/i18n';
@@ -13,7 +13,7 @@ export const STEPS = ['client', 'project', 'services', 'review'] as const;
 export type StepName = (typeof STEPS)[number];
 
 // The zone is not typed here, and a phone's engine may not know every valid name.
-const typedContentSchema = proposalContentSchema.omit({ timeZone: true });
+const typedOfferSchema = offerSchema.omit({ timeZone: true });
 
 /** The step that shows a field, given its path, such as `title` or a `linePath`. */
 export function stepOf(field: string) {
@@ -22,19 +22,19 @@ export function stepOf(field: string) {
   return STEPS.indexOf(field.endsWith('Rate') ? 'review' : 'project');
 }
 
-/** A message for each field that stands between this content and a client, by the same rules as the server's. */
-export function findProblems(content: ProposalContent, { mistyped }: Typing, now: Instant) {
+/** A message for each field that stands between this offer and a client, by the same rules as the server's. */
+export function findProblems(offer: Offer, { mistyped }: Typing, now: Instant) {
   const byPosition = describeFields(
-    { ...sharingProblems(content, now), ...contentProblems(content) },
+    { ...sharingProblems(offer, now), ...offerProblems(offer) },
     currentLocale(),
   );
-  for (const issue of typedContentSchema.safeParse(content).error?.issues ?? [])
+  for (const issue of typedOfferSchema.safeParse(offer).error?.issues ?? [])
     byPosition[issue.path.join('.')] = issue.message;
 
   const problems: Record<string, string> = {};
   for (const [path, message] of Object.entries(byPosition)) {
     const [, position, field] = path.split('.');
-    const line = content.lines[Number(position)];
+    const line = offer.lines[Number(position)];
     problems[line && field ? linePath(line.id, field) : path] = message;
   }
   for (const [path, entry] of Object.entries(mistyped)) if (entry) problems[path] = entry.message;

@@ -1,11 +1,13 @@
 import type {
   Brand,
+  ContentOf,
   EditBase,
   ErrorBody,
   Instant,
   LogoShape,
-  ProposalContent,
-  ServiceContent,
+  OfferChange,
+  PlainKind,
+  RecordKind,
 } from '@sales-proposal/core';
 
 export interface Logo {
@@ -14,16 +16,19 @@ export interface Logo {
   shape: LogoShape;
 }
 
+type PlainChange<Kind extends PlainKind> =
+  | { kind: Kind; action: 'create'; body: ContentOf<Kind> }
+  | { kind: Kind; action: 'update'; body: Partial<ContentOf<Kind>> };
+
 /** One write that the provider made on this phone. `label` names its record in the list of waiting changes. */
 export type Change = { id: string; label: string } & (
   | { kind: 'provider'; action: 'update'; body: Partial<Brand> }
   | { kind: 'logo'; action: 'update'; body: Logo | null }
-  | { kind: 'service'; action: 'create'; body: ServiceContent }
-  | { kind: 'service'; action: 'update'; body: Partial<ServiceContent> }
-  | { kind: 'proposal'; action: 'create'; body: ProposalContent }
-  | { kind: 'proposal'; action: 'update'; body: ProposalContent; base: EditBase }
+  | { [Kind in PlainKind]: PlainChange<Kind> }[PlainKind]
+  | { kind: 'proposal'; action: 'create'; body: OfferChange }
+  | { kind: 'proposal'; action: 'update'; body: OfferChange; base: EditBase }
   | { kind: 'proposal'; action: 'cancel' }
-  | { kind: 'service' | 'proposal'; action: 'delete' }
+  | { kind: RecordKind; action: 'delete' }
 );
 
 export type Refusal = ErrorBody & { status: number };
@@ -44,10 +49,15 @@ export interface Entry {
 export const isFixable = ({ refusal }: Entry) =>
   refusal !== null && refusal.status !== 404 && refusal.status !== 409;
 
-export const proposalLabel = (content: Pick<ProposalContent, 'title' | 'clientName'>) =>
-  content.title || content.clientName;
+/** A refused change stays in sight only while an edit could mend it. */
+export const isShown = (entry: Entry) => !entry.refusal || isFixable(entry);
 
-export const proposalCreation = (id: string, body: ProposalContent): Change => ({
+/** The kind of record that a change is about. */
+export const kindOf = ({ kind }: Pick<Change, 'kind'>) => (kind === 'logo' ? 'provider' : kind);
+
+export const proposalLabel = ({ title, clientName }: OfferChange) => title || (clientName ?? '');
+
+export const proposalCreation = (id: string, body: OfferChange): Change => ({
   kind: 'proposal',
   action: 'create',
   id,
@@ -55,7 +65,7 @@ export const proposalCreation = (id: string, body: ProposalContent): Change => (
   body,
 });
 
-export const proposalEdit = (id: string, body: ProposalContent, base: EditBase): Change => ({
+export const proposalEdit = (id: string, body: OfferChange, base: EditBase): Change => ({
   kind: 'proposal',
   action: 'update',
   id,

@@ -1,3 +1,4 @@
+import { fromFlat } from '@sales-proposal/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { cancelProposal, deleteDraft } from '@/lib/proposals/moves';
@@ -60,7 +61,7 @@ describe('a deletion wins', () => {
 
   test('except over a share: the proposal returns, and the deletion shows as refused', async () => {
     const { account, phone } = await server.provider();
-    await deleteDraft(phone, await account.shared());
+    await deleteDraft(phone, fromFlat(await account.shared()));
     await phone.sync();
     expect(await phone.proposals()).toMatchObject([{ status: 'sent' }]);
     expect(await phone.entries()).toMatchObject([{ refusal: { code: 'proposal_shared' } }]);

@@ -1,3 +1,4 @@
+import type { RecordKind } from '@sales-proposal/core';
 import { readEntries, removeEntries } from '@/lib/database/queue';
 import { removeConfirmed } from '@/lib/database/records';
 import { readWizards, removeWizard } from '@/lib/database/wizards';
@@ -16,7 +17,7 @@ async function queueUnfinishedEdits(transaction: Transaction, ids: string[]) {
 /** Drops records that the server no longer has: `deleted` by the provider, or `missing` from a restored backup. */
 export async function forget(
   transaction: Transaction,
-  kind: 'service' | 'proposal',
+  kind: RecordKind,
   { deleted, missing }: Record<'deleted' | 'missing', string[]>,
 ) {
   const ids = [...deleted, ...missing];

@@ -10,7 +10,7 @@ export async function pullEvents(
     const { items, nextCursor } = await api.events(id, held);
     await write(async (transaction) => {
       await saveEvents(transaction, items);
-      transaction.touch('proposal', [id]);
+      transaction.touch('events', [id]);
     });
     if (!nextCursor) return;
     held = Number(nextCursor);

@@ -1,4 +1,11 @@
-import type { Changes } from '@sales-proposal/core';
+import {
+  type FeedPage,
+  FORMAT,
+  RECORD_KIND_NAMES,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@sales-proposal/core';
+import { sumBy } from 'es-toolkit';
 import { noteNews } from '@/lib/database/news';
 import { markAllStale, readConfirmed, readStale, saveConfirmed } from '@/lib/database/records';
 import { type FeedState, readFeedState, readSetting, writeSetting } from '@/lib/database/settings';
@@ -8,6 +15,9 @@ import { forget } from './forget';
 /** An idle poll writes nothing unless the stored time or clock is off by more than this. */
 const STALE_MS = 60_000;
 
+/** An update that knows more than the release before it reads the feed again, for what that one passed over. */
+const KNOWN = [FORMAT, ...RECORD_KIND_NAMES].join();
+
 export interface Progress {
   done: number;
   total: number;
@@ -16,26 +26,35 @@ export interface Progress {
 /** Records stay in sight while the feed is read again, since that may take long or be cut off. The queue stays too. */
 async function startAfresh(transaction: Transaction) {
   await markAllStale(transaction);
-  await transaction.run('DELETE FROM events');
+  const dropped = await transaction.all<{ proposalId: string }>`DELETE FROM events RETURNING proposalId`;
+  transaction.touch(
+    'events',
+    dropped.map(({ proposalId }) => proposalId),
+  );
 }
 
 const idsOf = (kind: string, records: { kind: string; id: string }[]) =>
   records.filter((record) => record.kind === kind).map((record) => record.id);
 
-async function applyPage(transaction: Transaction, page: Changes, before: FeedState, clockOffset: number) {
+/** An older server has no list for a newer kind. */
+const listIn = (page: Partial<FeedPage>, kind: RecordKind): { id: string }[] =>
+  page[RECORD_KINDS[kind].plural] ?? [];
+
+async function applyPage(transaction: Transaction, page: FeedPage, before: FeedState, clockOffset: number) {
   if (page.reset) await startAfresh(transaction);
-  const arrived = {
-    provider: page.provider ? [page.provider] : [],
-    service: page.services,
-    proposal: page.proposals,
-  };
-  for (const kind of ['provider', 'service', 'proposal'] as const) {
-    const ids = arrived[kind].map((record) => record.id);
-    await saveConfirmed(transaction, kind, arrived[kind]);
-    transaction.touch(kind, ids);
+  const arrived = [
+    ['provider', page.provider ? [page.provider] : []] as const,
+    ...RECORD_KIND_NAMES.map((kind) => [kind, listIn(page, kind)] as const),
+  ];
+  for (const [kind, records] of arrived) {
+    await saveConfirmed(transaction, kind, [...records]);
+    transaction.touch(
+      kind,
+      records.map(({ id }) => id),
+    );
   }
   const missing = page.remaining === 0 ? await readStale(transaction) : [];
-  for (const kind of ['service', 'proposal'] as const)
+  for (const kind of RECORD_KIND_NAMES)
     await forget(transaction, kind, { deleted: idsOf(kind, page.deleted), missing: idsOf(kind, missing) });
   // What happened before this phone's first sync is history, not news.
   await noteNews(transaction, page.proposals, { announced: before.syncedAt === null });
@@ -43,12 +62,13 @@ async function applyPage(transaction: Transaction, page: Changes, before: FeedSt
     cursor: page.cursor,
     syncedAt: page.remaining === 0 ? page.now : before.syncedAt,
     clockOffset,
+    known: KNOWN,
   });
 }
 
 async function pullPage(workspace: Workspace) {
   const before = await workspace.read(readFeedState);
-  const page = await workspace.api.changes(before.cursor);
+  const page = await workspace.api.changes(before.known === KNOWN ? before.cursor : '');
   const clockOffset = Date.parse(page.now) - Date.now();
   workspace.clock.offset = clockOffset;
 
@@ -56,7 +76,7 @@ async function pullPage(workspace: Workspace) {
     Math.abs(clockOffset - before.clockOffset),
     before.syncedAt ? Date.parse(page.now) - Date.parse(before.syncedAt) : Infinity,
   );
-  if (page.cursor !== before.cursor || drift > STALE_MS)
+  if (page.reset || page.cursor !== before.cursor || drift > STALE_MS)
     await workspace.write((transaction) => applyPage(transaction, page, before, clockOffset));
   return page;
 }
@@ -66,7 +86,7 @@ export async function pull(workspace: Workspace, onProgress?: (progress: Progres
   for (let done = 0; ;) {
     const page = await workspace.exchange.runExclusive(() => pullPage(workspace));
     if (page.remaining === 0) return;
-    done += page.services.length + page.proposals.length + page.deleted.length;
+    done += sumBy(RECORD_KIND_NAMES, (kind) => listIn(page, kind).length) + page.deleted.length;
     onProgress?.({ done, total: done + page.remaining });
   }
 }

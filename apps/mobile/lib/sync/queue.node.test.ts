@@ -1,3 +1,4 @@
+import { fromFlat } from '@sales-proposal/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { ApiError } from '@/lib/api/api-error';
@@ -85,7 +86,7 @@ describe('replaying', () => {
 
   test.each(failures)('a deletion stays through %s', async (way) => {
     const { account, phone } = await server.provider();
-    await deleteDraft(phone, await account.draft());
+    await deleteDraft(phone, fromFlat(await account.draft()));
     await phone.over(WAYS[way]);
     expect(await phone.entries()).toMatchObject([{ refusal: null }]);
   });

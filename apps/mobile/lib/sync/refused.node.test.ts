@@ -1,3 +1,4 @@
+import { fromFlat } from '@sales-proposal/core';
 import { line } from '@sales-proposal/server/testing';
 import { describe, expect, test } from 'vitest';
 import { readListed } from '@/lib/database/proposal-list';
@@ -64,7 +65,7 @@ describe('a write that came too late', () => {
     const proposal = await account.shared({ lines: [line('Menu', '5000')] });
     await phone.sync();
     const wizard = await phone.openWizard(proposal.id);
-    await wizard.finish({ lines: [{ ...wizard.content.lines[0], unitPrice: '6000.00' }] });
+    await wizard.finish({ lines: [{ ...wizard.offer.lines[0], unitPrice: '6000.00' }] });
     await server.visit(proposal).sign();
 
     await pull(phone);
@@ -102,7 +103,7 @@ describe('a write that came too late', () => {
 
   test('is not taken along when its draft is deleted', async () => {
     const { phone, draft } = await refusedBeforeThePhoneKnowsWhy();
-    await deleteDraft(phone, draft);
+    await deleteDraft(phone, fromFlat(draft));
     await phone.sync();
     expect(await phone.proposals()).toEqual([]);
     expect(await phone.entries()).toMatchObject([{ change: { body: { notes: 'An afternoon of notes' } } }]);

@@ -4,7 +4,7 @@ import { removeConfirmed, saveConfirmed } from '@/lib/database/records';
 import { writeSetting } from '@/lib/database/settings';
 import { rebaseWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
-import { combine, type Entry, type Refusal } from './change';
+import { combine, type Entry, kindOf, type Refusal } from './change';
 import { keepAsNewDraft } from './refused';
 
 /** The other phone's edit or share came first. */
@@ -32,7 +32,7 @@ export async function acknowledge(
   current: ServerRecord | null,
 ) {
   const { change } = entry;
-  const kind = change.kind === 'logo' ? 'provider' : change.kind;
+  const kind = kindOf(change);
   transaction.touch(kind, [change.id]);
   await removeEntries(transaction, [entry]);
   if (current) await saveConfirmed(transaction, kind, [current]);

@@ -1,5 +1,5 @@
-import { DAY_MS, later, periodSpan } from '@sales-proposal/core';
-import { aLine, aProposal, NOW, someContent } from '@sales-proposal/core/testing';
+import { DAY_MS, later, periodSpan, toFlat } from '@sales-proposal/core';
+import { aLine, aProposal, NOW, anOffer } from '@sales-proposal/core/testing';
 import { refreshDerived } from '@/lib/database/derived';
 import * as figures from '@/lib/database/figures';
 import { readFollowUps } from '@/lib/database/follow-ups';
@@ -18,7 +18,7 @@ const list = (filter) => (sql) => listProposals(sql, { span, status: null, searc
 export const QUERIES = {
   'one proposal': (sql) => Promise.all([readProposals(sql, 'provider', ['7']), readListed(sql, '7', NOW)]),
   'a save': async (sql) => {
-    await enqueue(sql, [proposalEdit('0', someContent(), { revision: 1, status: 'draft' })], NOW);
+    await enqueue(sql, [proposalEdit('0', anOffer(), { revision: 1, status: 'draft' })], NOW);
     await refreshDerived(sql, 'provider', ['0']);
   },
   'a deletion': (sql) => refreshDerived(sql, 'provider', ['gone']),
@@ -48,7 +48,7 @@ export async function openLongHistory() {
       index % 4 >= stage ? later(createdAt, stage * index) : null,
     );
     return {
-      ...model,
+      ...toFlat(model),
       ...{ createdAt, sentAt, firstViewedAt, authorisedAt },
       id: String(index),
       clientName: `Client ${index % 2000}`,

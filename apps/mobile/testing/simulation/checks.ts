@@ -1,4 +1,4 @@
-import { periodSpan } from '@sales-proposal/core';
+import { periodSpan, toFlat } from '@sales-proposal/core';
 import { expect } from 'vitest';
 import { readTally } from '@/lib/database/figures';
 import { listProposals } from '@/lib/database/proposal-list';
@@ -70,7 +70,7 @@ async function checkAgreement(phone, { provider, services, proposals, dashboard 
   expect(await phone.provider(), 'the brand').toEqual({ ...provider, logoUrl });
   expect(byId(await phone.services()), 'the catalogue').toEqual(byId(services));
   const ids = (await phone.proposals()).map(({ id }) => id);
-  expect(byId(await findProposals(phone, ids)), 'the proposals').toEqual(byId(proposals));
+  expect(byId(await findProposals(phone, ids), toFlat), 'the proposals').toEqual(byId(proposals));
 
   const now = phone.now();
   const span = periodSpan('all', now, provider.timeZone);

@@ -17,7 +17,7 @@ export async function shareAsSeen({ model }, phone, seen) {
   if (!seen) return;
   const shared = await shareProposal(phone, seen.id);
   const owed = marksOf(seen).filter((mark) => model.owedMarks.has(mark));
-  expect(marksOf(shared), 'a link was shared without what the provider saw').toEqual(
+  expect(marksOf(shared.offer), 'a link was shared without what the provider saw').toEqual(
     expect.arrayContaining(owed),
   );
 }

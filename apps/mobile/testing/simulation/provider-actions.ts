@@ -1,6 +1,6 @@
 // What a provider does without a connection. Each action takes only the choices that the screens offer.
 import { randomUUID } from 'node:crypto';
-import { addDays, allowedActions, duplicateContent, statusAt } from '@sales-proposal/core';
+import { addDays, allowedActions, duplicateOffer, statusAt } from '@sales-proposal/core';
 import { aLine } from '@sales-proposal/core/testing';
 import { discardUnfinishedEdit } from '@/lib/proposals/editing';
 import { addDraft, deleteDraft } from '@/lib/proposals/moves';
@@ -40,9 +40,9 @@ async function saveInWizard(world, phone, finish) {
   const { random, model } = world;
   const { wizard } = phone;
   const mark = model.newMark();
-  const lines = wizard.content.lines.length > 0 ? wizard.content.lines : [aLine({ required: true }), aLine()];
+  const lines = wizard.offer.lines.length > 0 ? wizard.offer.lines : [aLine({ required: true }), aLine()];
   const content = {
-    ...withMark(wizard.content, mark),
+    ...withMark(wizard.offer, mark),
     clientName: 'Hacienda Norte',
     title: newText(world),
     validUntil: addDays(phone.now().slice(0, 10), random.pick([1, 15, 15])),
@@ -64,7 +64,7 @@ async function copy(action, world, phone) {
   const original = await proposalOffering(action, world, phone);
   if (!original) return;
   const mark = world.model.newMark();
-  const content = duplicateContent(original, {
+  const content = duplicateOffer(original, {
     brand: await phone.provider(),
     now: phone.now(),
     newId: randomUUID,

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { blankContent } from '@sales-proposal/core';
+import { blankOffer, toFlat } from '@sales-proposal/core';
+import { raw } from 'sql-template-tag';
 import { createApi } from '@/lib/api/api';
 import { readQueue } from '@/lib/database/queue';
-import { readProposals, readProvider, readServices } from '@/lib/database/records';
+import { readProposals, readProvider, readRecords } from '@/lib/database/records';
 import { beginEditing } from '@/lib/proposals/editing';
 import { findProposals } from '@/lib/proposals/moves';
 import { pull, pullLogo } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { openWorkspace } from '@/lib/workspace';
 import { startNetwork, WAYS } from './network';
+
+/** A proposal that equals the server's reply, and still has its offer for the app's own functions. */
+const asReplied = (proposal) => Object.defineProperty(toFlat(proposal), 'offer', { value: proposal.offer });
 
 /** The app without its screens. A phone is also its current workspace, so it can be passed wherever one is taken. */
 export async function startPhone(serverUrl, { providerId, token }, options = {}) {
@@ -37,21 +41,21 @@ export async function startPhone(serverUrl, { providerId, token }, options = {})
     copies: [],
 
     provider: () => phone.read(readProvider),
-    services: () => phone.read((sql) => readServices(sql, providerId)),
-    proposals: () => phone.read((sql) => readProposals(sql, providerId)),
-    proposal: async (id) => (await findProposals(phone, [id]))[0],
+    services: () => phone.read((sql) => readRecords(sql, 'service', providerId)),
+    proposals: () => phone.read(async (sql) => (await readProposals(sql, providerId)).map(asReplied)),
+    proposal: async (id) => (await findProposals(phone, [id])).map(asReplied)[0],
     entries: () => phone.read((sql) => readQueue(sql, -1)),
-    rows: (table) => phone.read((sql) => sql.all(`SELECT * FROM ${table}`)),
+    rows: (table) => phone.read((sql) => sql.all`SELECT * FROM ${raw(table)}`),
 
     change: (kind, action, id, body?) => phone.queue([{ kind, action, id, label: '', body }]),
 
     async openWizard(id = randomUUID()) {
-      const editing = await beginEditing(phone, id, blankContent(await phone.provider(), phone.now()));
+      const editing = await beginEditing(phone, id, blankOffer(await phone.provider(), phone.now()));
       const wizard = {
         ...editing,
         id,
         async type(fields, { step = wizard.step, finish = false } = {}) {
-          Object.assign(wizard, { step }, fields && { content: { ...wizard.content, ...fields } });
+          Object.assign(wizard, { step }, fields && { offer: { ...wizard.offer, ...fields } });
           return (wizard.id = await editing.save(wizard, { finish }));
         },
         finish: (fields?) => wizard.type(fields, { finish: true }),

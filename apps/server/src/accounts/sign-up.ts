@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { type Credentials, DEFAULT_BRAND } from '@sales-proposal/core';
 import type { Context } from '../context';
-import { toRow } from '../database/tables';
 import { Refusal } from '../http/refusal';
+import { storedBrand } from '../provider/store';
 import { hashPassword } from './passwords';
 import { startSession } from './sessions';
 
@@ -18,7 +18,7 @@ export async function signUp(
     await db
       .insertInto('providers')
       .values({
-        ...toRow(DEFAULT_BRAND),
+        record: storedBrand(DEFAULT_BRAND),
         id: providerId,
         authSubject: account.id,
         createdAt: context.now(),

@@ -7,7 +7,12 @@ type Kind = Tables['deletions']['kind'];
 
 /** Deletes a record and leaves its id in the feed, so that other phones drop it and cannot bring it back. */
 export async function deleteRecord({ db, providerId, seq }: Write, kind: Kind, id: string) {
-  await db.deleteFrom(`${kind}s`).where('providerId', '=', providerId).where('id', '=', id).execute();
+  const key = { providerId, id };
+  await (
+    kind === 'proposal'
+      ? db.deleteFrom('proposals').where((row) => row.and(key))
+      : db.deleteFrom('records').where((row) => row.and({ ...key, kind }))
+  ).execute();
   await db.insertInto('deletions').values({ providerId, kind, id, seq }).execute();
 }
 

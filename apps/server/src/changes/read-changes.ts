@@ -1,31 +1,23 @@
-import type { Changes } from '@sales-proposal/core';
-import { type ExpressionBuilder, sql } from 'kysely';
+import type { FeedPage } from '@sales-proposal/core';
+import { sql } from 'kysely';
 import type { ProviderContext } from '../context';
-import type { Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
-import { loadProposals } from '../proposals/store';
 import { loadProvider } from '../provider/store';
-import { toService } from '../services/store';
+import { between, EMPTY_LISTS, FEED_TABLES, loadLists } from './kinds';
 
 const PAGE_SIZE = 250;
-const NO_CHANGES = { reset: false, remaining: 0, provider: null, services: [], proposals: [], deleted: [] };
-type FeedTable = 'services' | 'proposals' | 'deletions';
-
-const between =
-  (providerId: string, after: number, upTo: number) => (row: ExpressionBuilder<Tables, FeedTable>) =>
-    row.and([row('providerId', '=', providerId), row('seq', '>', after), row('seq', '<=', upTo)]);
+const NO_CHANGES = { ...EMPTY_LISTS, reset: false, remaining: 0, provider: null, deleted: [] };
 
 /** Where the page that starts after `after` ends, and how many changes lie beyond it. */
 async function pageEnd({ db, providerId }: ProviderContext, after: number, head: number) {
   if (head - after <= PAGE_SIZE) return { upTo: head, remaining: 0 };
-  const placesAfter = (start: number) => {
-    const places = (table: FeedTable) =>
+  const placesAfter = (start: number) =>
+    FEED_TABLES.map((table) =>
       db
         .selectFrom(table)
         .select('seq')
-        .where(between(providerId, start, head));
-    return places('services').unionAll(places('proposals')).unionAll(places('deletions'));
-  };
+        .where(between(providerId, start, head)),
+    ).reduce((all, places) => all.unionAll(places));
   const last = await placesAfter(after)
     .orderBy('seq')
     .limit(1)
@@ -55,7 +47,7 @@ async function locate({ db, providerId }: ProviderContext, since: string) {
   return { reset, after: reset ? 0 : Number(counter), head, brandSeq, feedEpoch };
 }
 
-async function readPage(context: ProviderContext, since: string): Promise<Changes> {
+async function readPage(context: ProviderContext, since: string): Promise<FeedPage> {
   const { db, providerId } = context;
   const { reset, after, head, brandSeq, feedEpoch } = await locate(context, since);
   const { upTo, remaining } = await pageEnd(context, after, head);
@@ -67,13 +59,12 @@ async function readPage(context: ProviderContext, since: string): Promise<Change
     now: context.now(),
     // The brand comes with the first page wherever it stands, since no screen can draw without it.
     provider: brandSeq > after ? await loadProvider(context) : null,
-    services: (await db.selectFrom('services').selectAll().where(inPage).execute()).map(toService),
-    proposals: await loadProposals(context, (query) => query.where(inPage)),
+    ...(await loadLists(context, inPage)),
     deleted: await db.selectFrom('deletions').select(['kind', 'id']).where(inPage).execute(),
   };
 }
 
-export async function readChanges(context: ProviderContext, since = ''): Promise<Changes> {
+export async function readChanges(context: ProviderContext, since = ''): Promise<FeedPage> {
   const { after, head } = await locate(context, since);
   if (after === head) return { ...NO_CHANGES, cursor: since, now: context.now() };
   // One snapshot: a row that changed between two of these reads would be missing from a feed that claims to be whole.

@@ -1,4 +1,4 @@
-import { changesSchema } from '@sales-proposal/core';
+import { feedPageSchema } from '@sales-proposal/core';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { readChanges } from './read-changes';
@@ -18,7 +18,7 @@ export const changeRoutes: Routes = (server) => {
       schema: {
         summary: 'What changed or was deleted since a cursor',
         querystring,
-        response: { 200: changesSchema },
+        response: { 200: feedPageSchema },
       },
     },
     (request) => readChanges(request.account, request.query.since),

@@ -1,4 +1,4 @@
-import { EXPIRING_STATUSES, type Period, periodSpan, type Status, tally } from '@sales-proposal/core';
+import { type Period, periodSpan, tally } from '@sales-proposal/core';
 import { sql } from 'kysely';
 import type { ProviderContext } from '../context';
 import { loadProvider } from '../provider/store';
@@ -11,9 +11,8 @@ export async function readDashboard(context: ProviderContext, period: Period) {
   const groups = await context.db
     .selectFrom('proposals')
     .select([
-      sql<Status>`case when stage in (${sql.join(EXPIRING_STATUSES)}) and "expiresAt" <= ${now} then 'expired' else stage end`.as(
-        'status',
-      ),
+      'stage',
+      sql<number>`case when "expiresAt" <= ${now} then 1 else 0 end`.as('lapsed'),
       'currency',
       sql<number>`count(*)`.as('count'),
       sql<string>`cast(sum("totalHundredths") as text)`.as('hundredths'),
@@ -21,7 +20,7 @@ export async function readDashboard(context: ProviderContext, period: Period) {
     .where('providerId', '=', context.providerId)
     .where('datedAt', '>=', from)
     .where('datedAt', '<', to)
-    .groupBy(['status', 'currency'])
+    .groupBy(['stage', 'lapsed', 'currency'])
     .execute();
   const sent = await context.db
     .selectFrom('proposals')

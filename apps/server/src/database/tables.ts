@@ -1,30 +1,5 @@
-import type {
-  Authorisation,
-  Brand,
-  Instant,
-  Proposal,
-  Service,
-  tallyFacts,
-  ViewEvent,
-} from '@sales-proposal/core';
+import type { Instant, PlainKind, RecordKind, tallyFacts } from '@sales-proposal/core';
 import type { Kysely } from 'kysely';
-
-/** A record as its row holds it: flags as 0 or 1, since SQLite has no booleans, and nested values as JSON. */
-export type Row<Shape> = {
-  [Key in keyof Shape]: NonNullable<Shape[Key]> extends boolean
-    ? number
-    : NonNullable<Shape[Key]> extends object
-      ? string | Extract<Shape[Key], null>
-      : Shape[Key];
-};
-
-export function toRow<Shape extends object>(record: Shape): Row<Shape> {
-  const stored = (value: unknown) => {
-    if (typeof value === 'boolean') return Number(value);
-    return value && typeof value === 'object' ? JSON.stringify(value) : value;
-  };
-  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, stored(value)])) as Row<Shape>;
-}
 
 interface Owned {
   providerId: string;
@@ -35,9 +10,14 @@ interface InFeed {
   seq: number;
 }
 
+/** A record's own fields are JSON, read through `upgrade`. The columns beside it are only what queries need. */
+interface Stored {
+  record: string;
+}
+
 export interface Tables {
   installation: { secret: string; feedEpoch: string };
-  providers: Row<Brand> &
+  providers: Stored &
     InFeed & {
       id: string;
       authSubject: string;
@@ -50,11 +30,20 @@ export interface Tables {
   sessions: Owned & { tokenHash: string; expiresAt: Instant };
   guesses: { account: string; address: string; tries: number; expiresAt: Instant };
   images: Owned & { file: string; bytes: Buffer };
-  services: Row<Service> & InFeed;
-  proposals: Row<Omit<Proposal, 'status' | 'url' | 'authorisation'>> & ReturnType<typeof tallyFacts> & InFeed;
-  authorisations: Row<Authorisation> & Owned;
-  events: Row<Omit<ViewEvent, 'selected'>> & Owned & { selected: number | null };
-  deletions: Owned & InFeed & { kind: 'service' | 'proposal'; id: string };
+  records: Owned & InFeed & Stored & { kind: PlainKind; id: string; sortOrder: number };
+  proposals: Owned &
+    InFeed &
+    Stored &
+    ReturnType<typeof tallyFacts> & {
+      id: string;
+      publicToken: string | null;
+      createdAt: Instant;
+      expiresAt: Instant;
+      sentAt: Instant | null;
+    };
+  authorisations: Owned & Stored & { proposalId: string };
+  events: Owned & Stored & { proposalId: string; position: number; sessionId: string };
+  deletions: Owned & InFeed & { kind: RecordKind; id: string };
   replies: Owned & { key: string; request: string; body: string; expiresAt: Instant };
   ownerTickets: Owned & { tokenHash: string; publicToken: string; expiresAt: Instant };
 }

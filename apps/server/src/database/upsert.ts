@@ -1,21 +1,22 @@
+import { chunk, difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database, Tables } from './tables';
 
 /** Keeps a statement under both databases' limits on parameters. */
 const ROWS_PER_STATEMENT = 500;
 
+const KEYS = { records: ['providerId', 'kind', 'id'], proposals: ['providerId', 'id'] } as const;
+
 /** Saves whole rows, replacing those that the provider already has under the same ids. */
-export async function upsert(db: Database, table: 'services' | 'proposals', rows: Tables[typeof table][]) {
-  const newValues = Object.keys(rows[0] ?? {})
-    .filter((column) => column !== 'providerId' && column !== 'id')
-    .map((column) => [column, sql.ref(`excluded.${column}`)] as const);
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+export async function upsert(db: Database, table: keyof typeof KEYS, rows: Tables[typeof table][]) {
+  const newValues = difference(Object.keys(rows[0] ?? {}), KEYS[table]).map(
+    (column) => [column, sql.ref(`excluded.${column}`)] as const,
+  );
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
     await db
       .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) =>
-        conflict.columns(['providerId', 'id']).doUpdateSet(Object.fromEntries(newValues)),
-      )
+      .values(some)
+      .onConflict((conflict) => conflict.columns(KEYS[table]).doUpdateSet(Object.fromEntries(newValues)))
       .execute();
   }
 }

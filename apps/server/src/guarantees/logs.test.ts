@@ -10,8 +10,8 @@ const { routes, installation, context } = await serverForFile();
 
 /** Makes saving a signature fail with an error that quotes it, as a driver's errors may. */
 const QUOTE_THE_SIGNATURE = onPostgres
-  ? 'alter table authorisations add check ("signatureSvg"::integer > 0)'
-  : 'create trigger refuse before insert on authorisations begin select raise(abort, new.signatureSvg); end';
+  ? 'alter table authorisations add check (record::integer > 0)'
+  : 'create trigger refuse before insert on authorisations begin select raise(abort, new.record); end';
 
 it('logs each failure, but no password, session token, link token or signature', async () => {
   const server = await startProcess(installation);
@@ -29,7 +29,7 @@ it('logs each failure, but no password, session token, link token or signature',
     headers: { 'content-type': 'application/json' },
     body: `{"password": ${PASSWORD}}`,
   });
-  for (const table of ['providers', 'proposals', 'services', 'ownerTickets', 'accounts'])
+  for (const table of ['providers', 'proposals', 'records', 'ownerTickets', 'accounts'])
     await context.db.schema.alterTable(table).renameTo(`lost_${table}`).execute();
   for (const route of routes.filter(({ url }) => url !== '/auth/signout'))
     await sendRequest(provider, exampleRequest(route, provider));

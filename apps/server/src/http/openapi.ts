@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { errorSchema, proposalSchema, providerSchema, serviceSchema } from '@sales-proposal/core';
+import { errorSchema, flatProposalSchema, providerSchema, serviceSchema } from '@sales-proposal/core';
 import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import manifest from '../../../../package.json' with { type: 'json' };
@@ -10,7 +10,7 @@ const schemaRegistry = z
   .add(errorSchema, { id: 'Error' })
   .add(providerSchema, { id: 'Provider' })
   .add(serviceSchema, { id: 'Service' })
-  .add(proposalSchema, { id: 'Proposal' });
+  .add(flatProposalSchema, { id: 'Proposal' });
 
 /** Serves the API's reference, generated from the schemas of the routes that are added after this. */
 export async function publishOpenApi(server: Server) {

@@ -1,3 +1,4 @@
+import { toFlat } from '@sales-proposal/core';
 import type { ProviderContext } from '../context';
 import { cursorQuery, PAGE_SIZE, toPage } from '../http/paging';
 import { loadProposals } from './store';
@@ -12,5 +13,5 @@ export async function listProposals(context: ProviderContext, cursor = '') {
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE + 1),
   );
-  return toPage(found, (proposal) => `${proposal.createdAt}_${proposal.id}`);
+  return toPage(found.map(toFlat), (proposal) => `${proposal.createdAt}_${proposal.id}`);
 }

@@ -10,7 +10,7 @@ export async function shareProposal(write: Write, id: string) {
   if (closed && !allowedActions(proposal).includes('share')) throw new Refusal(409, closed);
   if (proposal.sentAt) return proposal;
 
-  refuseProblems(sharingProblems(proposal, write.now()));
+  refuseProblems(sharingProblems(proposal.offer, write.now()));
   return saveProposal(write, { ...proposal, sentAt: write.now(), updatedAt: write.now() });
 }
 

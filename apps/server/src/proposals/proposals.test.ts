@@ -1,4 +1,4 @@
-import { proposalSchema } from '@sales-proposal/core';
+import { flatProposalSchema } from '@sales-proposal/core';
 import { describe, expect, it } from 'vitest';
 import { line } from '../testing';
 import { serverForFile } from '../testing/use-server';
@@ -12,7 +12,7 @@ describe('a draft', () => {
   it("may be empty, and is valid for 15 days in the provider's zone", async () => {
     server.clock.stopAt('2027-01-08T03:00:00Z');
     const draft = await (await server.signUp()).post('/proposals');
-    expect(proposalSchema.strict().parse(draft)).toMatchObject({
+    expect(flatProposalSchema.strict().parse(draft)).toMatchObject({
       status: 'draft',
       validUntil: '2027-01-22',
       total: '0.00',

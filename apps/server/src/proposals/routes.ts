@@ -1,9 +1,10 @@
 import {
+  flatEventSchema,
+  flatProposalSchema,
   listOf,
   newProposalSchema,
   proposalEditSchema,
-  proposalSchema,
-  viewEventSchema,
+  toFlat,
 } from '@sales-proposal/core';
 import { z } from 'zod';
 import { writeAsProvider, writeOnce } from '../changes/write';
@@ -16,7 +17,7 @@ import { listProposals, proposalListQuery } from './list-proposals';
 import { cancelProposal, deleteProposal, shareProposal } from './move-proposal';
 import { loadProposal } from './store';
 
-const response = { 200: proposalSchema };
+const response = { 200: flatProposalSchema };
 
 export const proposalRoutes: Routes = (server) => {
   server.get(
@@ -25,7 +26,7 @@ export const proposalRoutes: Routes = (server) => {
       schema: {
         summary: 'List proposals, newest first',
         querystring: proposalListQuery,
-        response: { 200: listOf(proposalSchema) },
+        response: { 200: listOf(flatProposalSchema) },
       },
     },
     (request) => listProposals(request.account, request.query.cursor),
@@ -34,17 +35,18 @@ export const proposalRoutes: Routes = (server) => {
   server.post(
     '/proposals',
     { schema: { summary: 'Create a draft', body: newProposalSchema, response } },
-    (request) => writeOnce(request, (write) => createProposal(write, request.body)),
+    (request) => writeOnce(request, (write) => createProposal(write, request.body).then(toFlat)),
   );
 
   server.get('/proposals/:id', { schema: { summary: 'Read a proposal', params, response } }, (request) =>
-    loadProposal(request.account, request.params.id),
+    loadProposal(request.account, request.params.id).then(toFlat),
   );
 
   server.put(
     '/proposals/:id',
     { schema: { summary: 'Edit a draft or sent proposal', params, body: proposalEditSchema, response } },
-    (request) => writeOnce(request, (write) => editProposal(write, request.params.id, request.body)),
+    (request) =>
+      writeOnce(request, (write) => editProposal(write, { ...request.body, ...request.params }).then(toFlat)),
   );
 
   server.delete(
@@ -59,13 +61,13 @@ export const proposalRoutes: Routes = (server) => {
   server.post(
     '/proposals/:id/share',
     { schema: { summary: "Open the client's link and mark a draft as sent", params, response } },
-    (request) => writeOnce(request, (write) => shareProposal(write, request.params.id)),
+    (request) => writeOnce(request, (write) => shareProposal(write, request.params.id).then(toFlat)),
   );
 
   server.post(
     '/proposals/:id/cancel',
     { schema: { summary: 'Cancel a proposal and close its link', params, response } },
-    (request) => writeOnce(request, (write) => cancelProposal(write, request.params.id)),
+    (request) => writeOnce(request, (write) => cancelProposal(write, request.params.id).then(toFlat)),
   );
 
   server.post(
@@ -87,9 +89,9 @@ export const proposalRoutes: Routes = (server) => {
         summary: "List the client's activity, oldest first",
         params,
         querystring: eventListQuery,
-        response: { 200: listOf(viewEventSchema) },
+        response: { 200: listOf(flatEventSchema) },
       },
     },
-    (request) => listEvents(request.account, request.params.id, request.query.cursor),
+    (request) => listEvents(request.account, { ...request.params, ...request.query }),
   );
 };

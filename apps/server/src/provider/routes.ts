@@ -1,15 +1,15 @@
-import { brandSchema, field, LIMITS, providerSchema } from '@sales-proposal/core';
+import { brandSchema, field, inputForm, LIMITS, pricingProblems, providerSchema } from '@sales-proposal/core';
 import { writeOnce } from '../changes/write';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { refuseProblems } from '../http/refusal';
 import { fileBody, type Routes } from '../http/routes';
 import { prepareLogo } from './prepare-logo';
 import { setLogo } from './set-logo';
-import { loadProvider, updateProvider } from './store';
+import { loadProvider, saveBrand } from './store';
 
 const response = { 200: providerSchema };
 // A new provider's name is empty, and a PUT may hand that back as GET returned it.
-const body = brandSchema.extend({ businessName: field.text(LIMITS.name) }).partial();
+const body = inputForm(brandSchema.extend({ businessName: field.text(LIMITS.name) }));
 
 export const providerRoutes: Routes = (server) => {
   server.get('/provider', { schema: { summary: 'Read the brand', response } }, (request) =>
@@ -25,7 +25,9 @@ export const providerRoutes: Routes = (server) => {
           write.provider.businessName === '' &&
           Object.keys(request.body).length === Object.keys(brandSchema.shape).length;
         if (request.body.businessName === '' && !untouched) refuseProblems({ businessName: 'required' });
-        return updateProvider(write, request.body);
+        const brand = { ...write.provider, ...request.body };
+        refuseProblems(pricingProblems(brand));
+        return saveBrand(write, brand);
       }),
   );
 

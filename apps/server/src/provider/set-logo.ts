@@ -1,7 +1,7 @@
 import type { Write } from '../changes/write';
 import { randomToken } from '../tokens';
 import type { PreparedLogo } from './prepare-logo';
-import { updateProvider } from './store';
+import { saveLogo } from './store';
 
 /** The file or address of the picture that chat apps show for a link, given the logo's. */
 export const linkPreviewOf = (logo: string) => logo.replace(/\.\w+$/, '.preview.jpg');
@@ -10,7 +10,7 @@ export const linkPreviewOf = (logo: string) => logo.replace(/\.\w+$/, '.preview.
 export async function setLogo(write: Write, logo: PreparedLogo | null) {
   const { db, providerId } = write;
   await db.deleteFrom('images').where('providerId', '=', providerId).execute();
-  if (!logo) return updateProvider(write, { logoFile: null, logoShape: null });
+  if (!logo) return saveLogo(write, null, null);
 
   const file = `${randomToken()}.${logo.extension}`;
   await db
@@ -20,5 +20,5 @@ export async function setLogo(write: Write, logo: PreparedLogo | null) {
       { providerId, file: linkPreviewOf(file), bytes: logo.linkPreview },
     ])
     .execute();
-  return updateProvider(write, { logoFile: file, logoShape: logo.shape });
+  return saveLogo(write, file, logo.shape);
 }

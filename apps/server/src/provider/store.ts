@@ -1,22 +1,30 @@
-import type { Brand, LogoShape, Provider } from '@sales-proposal/core';
+import {
+  type Brand,
+  brandSchema,
+  type LogoShape,
+  pickFields,
+  type Provider,
+  providerSchema,
+  upgrade,
+  withFormat,
+} from '@sales-proposal/core';
 import type { Write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
-import { type Tables, toRow } from '../database/tables';
+import type { Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 
-export function toProvider(
-  { seq, changeCounter, logoFile, ...row }: Tables['providers'],
+export const toProvider = (
+  { record, logoFile, ...row }: Tables['providers'],
   { publicUrl }: Context,
-): Provider {
-  return {
+): Provider =>
+  upgrade('provider', providerSchema, {
+    ...JSON.parse(record),
     ...row,
-    taxIncluded: Boolean(row.taxIncluded),
-    contactWhatsApp: Boolean(row.contactWhatsApp),
-    notifyOnEvents: Boolean(row.notifyOnEvents),
     logoUrl: logoFile && `${publicUrl()}/i/${logoFile}`,
-    logoShape: JSON.parse(row.logoShape ?? 'null') as LogoShape | null,
-  };
-}
+    logoShape: JSON.parse(row.logoShape ?? 'null') as unknown,
+  });
+
+export const storedBrand = (brand: Brand) => JSON.stringify(withFormat(pickFields(brand, brandSchema.shape)));
 
 export async function loadProvider(context: ProviderContext) {
   const row = await context.db
@@ -27,15 +35,18 @@ export async function loadProvider(context: ProviderContext) {
   return toProvider(row, context);
 }
 
-export async function updateProvider(
-  write: Write,
-  changes: Partial<Brand & { logoFile: string | null; logoShape: LogoShape | null }>,
-) {
+async function updateProvider(write: Write, columns: Partial<Tables['providers']>) {
   const row = await write.db
     .updateTable('providers')
-    .set({ ...toRow(changes), seq: write.seq })
+    .set({ ...columns, seq: write.seq })
     .where('id', '=', write.providerId)
     .returningAll()
     .executeTakeFirstOrThrow();
   return toProvider(row, write);
 }
+
+export const saveBrand = (write: Write, brand: Brand) =>
+  updateProvider(write, { record: storedBrand(brand) });
+
+export const saveLogo = (write: Write, logoFile: string | null, shape: LogoShape | null) =>
+  updateProvider(write, { logoFile, logoShape: shape && JSON.stringify(shape) });

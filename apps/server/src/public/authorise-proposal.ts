@@ -1,111 +1,109 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Authorisation,
+  type Agreement,
+  choiceOn,
   choose,
   chooseExactly,
-  chosenLines,
+  drawSignature,
   exceedsTotalLimit,
-  groupOf,
-  lineTotal,
+  freezeAgreement,
+  HEADCOUNT,
   pickFields,
   type Proposal,
   publicProposal,
   type Receipt,
   receiptSchema,
   sameAmount,
-  signedLineSchema,
+  type SelectionChange,
   type Signing,
-  totalsOf,
-  drawSignature,
+  stateSelection,
   wasResetSince,
+  withSelection,
 } from '@sales-proposal/core';
+import { isEqual, sortBy } from 'es-toolkit';
 import type { Write } from '../changes/write';
-import { toRow } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { keyedHash } from '../tokens';
 import { saveWithEvents } from './event-log';
+import { fingerprintOf } from './fingerprint';
+
+/** What to try of a visitor's choices, in order. A choice that an edit has reset since they saw it is none. */
+function choicesToKeep(proposal: Proposal, { lines, headcount, revision }: Signing): SelectionChange[] {
+  const wanted = new Map(lines.map(({ id, quantity }) => [id, quantity]));
+  const isUnseen = (key: string) => wasResetSince(proposal.resetAtRevision[key], revision);
+  return [
+    ...(headcount && !isUnseen(HEADCOUNT) ? [{ headcount }] : []),
+    ...proposal.offer.lines.flatMap((line) => {
+      const { id: lineId, quantity } = line;
+      if (isUnseen(lineId))
+        return { lineId, selected: choiceOn(proposal.selection, line).selected, quantity };
+      const tick = { lineId, selected: wanted.has(lineId) };
+      return [tick, { ...tick, quantity: wanted.get(lineId) }];
+    }),
+  ];
+}
 
 /** Shows the proposal as it now stands, with the visitor's choices kept wherever they are still allowed. */
 function askAgain(proposal: Proposal, signing: Signing): Refusal {
-  const wanted = new Map(signing.lines.map(({ id, quantity }) => [id, quantity]));
-  const lines = proposal.lines.reduce((current, line) => {
-    const { id, quantity, clientSelected } = line;
-    // The visitor has not seen this line as it is now, so what they sent for it is no choice.
-    if (wasResetSince(line, signing.revision))
-      return choose(current, { lineId: id, selected: clientSelected, quantity }) ?? current;
-    const change = { lineId: id, selected: wanted.has(id) };
-    return choose(current, { ...change, quantity: wanted.get(id) }) ?? choose(current, change) ?? current;
-  }, proposal.lines);
-  const shown = publicProposal({ ...proposal, lines });
+  const selection = choicesToKeep(proposal, signing).reduce(
+    (current, change) => choose(proposal.offer, current, change) ?? current,
+    proposal.selection,
+  );
+  const asked = withSelection(proposal, selection);
+  const shown = publicProposal(asked);
   return new Refusal(409, 'proposal_changed', {
-    body: { lines: shown.lines, total: totalsOf(shown).total, revision: shown.revision, proposal: shown },
+    body: { lines: shown.lines, total: asked.breakdown.total, revision: shown.revision, proposal: shown },
   });
 }
 
-function buildAuthorisation(
-  write: Write,
-  signed: Proposal,
-  signing: Signing,
-  address: string,
-): Authorisation {
-  const { lines, ...terms } = publicProposal(signed);
-  const totals = totalsOf(signed);
-  return {
-    id: randomUUID(),
-    proposalId: signed.id,
-    signerName: signing.signerName,
-    signerEmail: signing.signerEmail,
-    signatureSvg: drawSignature(signing.strokes),
-    selectedLinesJson: chosenLines(lines).map((line) =>
-      pickFields(
-        { ...line, groupName: groupOf(line), lineTotal: lineTotal(line, signed.currency) },
-        signedLineSchema.shape,
-      ),
-    ),
-    agreement: { businessName: write.provider.businessName, ...terms, ...totals },
-    totalAtSigning: totals.total,
-    ipHash: keyedHash(write.secret, `address ${address}`),
-    signedAt: write.now(),
-  };
-}
-
-const listed = (lines: Signing['lines']) =>
-  lines
-    .map(({ id, quantity }) => `${id} ${quantity}`)
-    .sort()
-    .join();
-
 /** True for a retry of the very signing that is on record. */
-const isOnRecord = (signing: Signing, record: Authorisation) =>
-  signing.signerName === record.signerName &&
-  signing.signerEmail === record.signerEmail &&
-  drawSignature(signing.strokes) === record.signatureSvg &&
-  listed(signing.lines) === listed(record.selectedLinesJson) &&
-  sameAmount(signing.expectedTotal, record.totalAtSigning);
+const isOnRecord = (signing: Signing, { frozen, offer, selection }: Agreement) =>
+  signing.signerName === frozen.signerName &&
+  signing.signerEmail === frozen.signerEmail &&
+  drawSignature(signing.strokes) === frozen.signatureSvg &&
+  isEqual(sortBy(signing.lines, ['id']), sortBy(stateSelection(offer, selection).lines, ['id'])) &&
+  sameAmount(signing.expectedTotal, frozen.totalAtSigning);
 
 /** Runs under the provider's lock, so of many signings at once the first wins and the others get its receipt. */
 export async function authoriseProposal(
   write: Write,
-  proposal: Proposal,
-  signing: Signing,
-  address: string,
+  { proposal, signing, address }: { proposal: Proposal; signing: Signing; address: string },
 ): Promise<{ receipt: Receipt; isKept: boolean }> {
-  const first = proposal.authorisation;
-  if (first) return { receipt: pickFields(first, receiptSchema.shape), isKept: isOnRecord(signing, first) };
+  const first = proposal.agreement;
+  if (first)
+    return { receipt: pickFields(first.frozen, receiptSchema.shape), isKept: isOnRecord(signing, first) };
   if (signing.revision !== proposal.revision) throw askAgain(proposal, signing);
 
-  const lines = chooseExactly(proposal.lines, signing.lines);
-  if (!lines) throw new Refusal(400, 'invalid', { fields: { lines: 'choice_not_allowed' } });
-  const signed = { ...proposal, lines, authorisedAt: write.now() };
-  const authorisation = buildAuthorisation(write, signed, signing, address);
-  if (exceedsTotalLimit(authorisation.agreement))
+  const selection = chooseExactly(proposal.offer, proposal.selection, signing);
+  if (!selection) throw new Refusal(400, 'invalid', { fields: { lines: 'choice_not_allowed' } });
+  const signed = { ...withSelection(proposal, selection), authorisedAt: write.now() };
+  if (exceedsTotalLimit(signed.breakdown))
     throw new Refusal(400, 'invalid', { fields: { lines: 'total_too_large' } });
-  if (!sameAmount(authorisation.totalAtSigning, signing.expectedTotal)) throw askAgain(proposal, signing);
+  if (!sameAmount(signed.breakdown.total, signing.expectedTotal)) throw askAgain(proposal, signing);
 
+  const frozen = freezeAgreement(
+    { ...signed, businessName: write.provider.businessName },
+    {
+      id: randomUUID(),
+      signerName: signing.signerName,
+      signerEmail: signing.signerEmail,
+      signatureSvg: drawSignature(signing.strokes),
+      ipHash: keyedHash(write.secret, `address ${address}`),
+      signedAt: write.now(),
+    },
+  );
   await write.db
     .insertInto('authorisations')
-    .values({ ...toRow(authorisation), providerId: write.providerId })
+    .values({
+      providerId: write.providerId,
+      proposalId: proposal.id,
+      record: JSON.stringify({ ...frozen, fingerprint: fingerprintOf(frozen) }),
+    })
     .execute();
-  await saveWithEvents(write, signed, signing.sessionId, [{ type: 'authorised' }]);
-  return { receipt: pickFields(authorisation, receiptSchema.shape), isKept: true };
+  await saveWithEvents(write, {
+    proposal: signed,
+    sessionId: signing.sessionId,
+    happenings: [{ type: 'authorised' }],
+  });
+  return { receipt: pickFields(frozen, receiptSchema.shape), isKept: true };
 }

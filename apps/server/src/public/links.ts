@@ -1,4 +1,4 @@
-import { isOpen, type Proposal, statusAt } from '@sales-proposal/core';
+import { isOpen, type Proposal, statusOf } from '@sales-proposal/core';
 import { CompiledQuery, type InferResult } from 'kysely';
 import { write, type Write } from '../changes/write';
 import type { Context } from '../context';
@@ -19,7 +19,7 @@ export function linkFinder({ db, now }: Context) {
     .innerJoin('providers', 'providers.id', 'proposals.providerId')
     .crossJoin('installation')
     .select(['proposals.id', 'providerId', 'proposals.seq', 'providers.seq as brandSeq', 'feedEpoch'])
-    .select(['expiresAt', 'sentAt', 'firstViewedAt', 'authorisedAt', 'cancelledAt'])
+    .select(['stage', 'expiresAt'])
     .where('publicToken', '=', '')
     .compile();
 
@@ -28,7 +28,7 @@ export function linkFinder({ db, now }: Context) {
     const [link] = (
       await db.executeQuery<InferResult<typeof query>[0]>(CompiledQuery.raw(query.sql, [token]))
     ).rows;
-    return link && isReadable(statusAt(link, now())) ? link : undefined;
+    return link && isReadable(statusOf(link.stage, link.expiresAt <= now())) ? link : undefined;
   };
 }
 

@@ -1,4 +1,4 @@
-import { publicAuthorisation, publicBrand, publicProposal } from '@sales-proposal/core';
+import { publicAgreement, publicBrand, publicProposal } from '@sales-proposal/core';
 import { renderProposalPage, renderSignedPage } from '@sales-proposal/page';
 import { contentSecurityPolicy } from '@sales-proposal/page/policy';
 import { LRUCache } from 'lru-cache';
@@ -14,14 +14,14 @@ const CACHE_BYTES = 32 * 1024 * 1024;
 async function renderPage(context: ProviderContext, proposalId: string, encoding: Encoding) {
   const provider = await loadProvider(context);
   const proposal = await loadProposal(context, proposalId);
-  const { authorisation } = proposal;
+  const { agreement } = proposal;
   const common = {
     brand: publicBrand(provider, provider.logoUrl && new URL(provider.logoUrl).pathname),
     url: proposal.url ?? '',
     previewImageUrl: provider.logoUrl && linkPreviewOf(provider.logoUrl),
   };
-  const html = authorisation
-    ? renderSignedPage({ ...common, signed: publicAuthorisation(authorisation) })
+  const html = agreement
+    ? renderSignedPage({ ...common, agreement: publicAgreement(agreement) })
     : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
   return encodePage(html, contentSecurityPolicy(common.brand), encoding);
 }

@@ -1,77 +1,106 @@
 import {
+  choiceOn,
   choose,
   exceedsTotalLimit,
+  type Happening,
+  HEADCOUNT,
   LIMITS,
-  type Line,
   type Proposal,
-  totalsOf,
+  type Selection,
+  subjectOf,
   type VisitEvent,
   type VisitReport,
   wasResetSince,
+  withSelection,
 } from '@sales-proposal/core';
+import { isEqual } from 'es-toolkit';
 import type { Write } from '../changes/write';
-import { selectEvents, toEvent } from '../proposals/list-events';
-import { type NewEvent, saveWithEvents } from './event-log';
+import { loadEvents, saveWithEvents } from './event-log';
 
-function choiceOn(lines: Line[], { lineId }: NewEvent) {
-  const line = lines.find(({ id }) => id === lineId);
-  return `${line?.clientSelected} ${line?.clientQuantity}`;
+const choiceAbout = (selection: Selection, subject: string) =>
+  subject === HEADCOUNT ? selection.headcount : selection.lines[subject];
+
+type Step = { proposal: Proposal; happening: Happening } | null;
+
+function applyChoice(before: Proposal, event: Extract<VisitEvent, { type: 'selection_changed' }>): Step {
+  const { offer } = before;
+  const subject = subjectOf(event);
+  if (wasResetSince(before.resetAtRevision[subject], event.revision ?? before.revision)) return null;
+  const selection = choose(offer, before.selection, event);
+  if (!selection || isEqual(choiceAbout(selection, subject), choiceAbout(before.selection, subject)))
+    return null;
+  const proposal = withSelection(before, selection);
+  if (exceedsTotalLimit(proposal.breakdown)) return null;
+
+  const { type } = event;
+  if ('headcount' in event) {
+    const { headcount } = event;
+    return {
+      proposal,
+      happening: { type, change: 'headcount', label: offer.headcount?.label ?? '', headcount },
+    };
+  }
+  const line = offer.lines.find(({ id }) => id === subject);
+  if (!line) return null;
+  const choice = choiceOn(selection, line);
+  const wasSelected = choiceOn(before.selection, line).selected;
+  const change = choice.selected === wasSelected ? 'quantity' : choice.selected ? 'added' : 'removed';
+  return { proposal, happening: { type, change, lineId: line.id, lineName: line.nameSnapshot, ...choice } };
 }
 
-/**
- * The lines after a report, and the events that had an effect. One that the proposal's rules do not allow is passed
- * over, not refused: the provider may have edited the lines while the page stood open.
- */
-function applyEvents(proposal: Proposal, events: VisitEvent[]) {
-  let { lines } = proposal;
-  const applied = events.flatMap((event): NewEvent[] => {
-    if (event.type === 'opened') return [event];
-    const line = lines.find(({ id }) => id === event.lineId);
-    if (!line) return [];
-    const lineName = line.nameSnapshot;
-    if (event.type === 'line_viewed') {
-      if (!line.clientReviewed)
-        lines = lines.map((other) => (other === line ? { ...line, clientReviewed: true } : other));
-      return [{ ...event, lineName }];
-    }
+/** An event that the offer does not allow is passed over, not refused: it may have been edited while the page stood open. */
+function applyEvent(proposal: Proposal, event: VisitEvent): Step {
+  if (event.type === 'opened') return { proposal, happening: event };
+  if (event.type === 'selection_changed') return applyChoice(proposal, event);
+  const line = proposal.offer.lines.find(({ id }) => id === event.lineId);
+  if (!line) return null;
+  const { reviewedLineIds: reviewed } = proposal;
+  return {
+    proposal: reviewed.includes(line.id)
+      ? proposal
+      : { ...proposal, reviewedLineIds: [...reviewed, line.id] },
+    happening: { ...event, lineName: line.nameSnapshot },
+  };
+}
 
-    const { revision = proposal.revision, ...choice } = event;
-    const chosen = wasResetSince(line, revision) ? null : choose(lines, choice);
-    if (!chosen || choiceOn(chosen, event) === choiceOn(lines, event)) return [];
-    if (exceedsTotalLimit(totalsOf({ ...proposal, lines: chosen }))) return [];
-    lines = chosen;
-    const { selected, quantity = line.clientQuantity } = event;
-    const change = selected === line.clientSelected ? 'quantity' : selected ? 'added' : 'removed';
-    return [{ ...choice, quantity, change, lineName }];
-  });
-  return { lines, applied };
+function choiceIn(happening: Happening) {
+  if ('headcount' in happening) return happening.headcount;
+  return 'selected' in happening && { selected: happening.selected, quantity: happening.quantity };
 }
 
 /** Stores a visitor's choices and logs what is new in this session. */
-export async function recordVisit(write: Write, proposal: Proposal, { sessionId, events }: VisitReport) {
-  if (proposal.authorisedAt) return;
-  const { lines, applied } = applyEvents(proposal, events);
-  const logged = await selectEvents(write, proposal.id).where('sessionId', '=', sessionId).execute();
-  const session: NewEvent[] = logged.map(toEvent);
+export async function recordVisit(
+  write: Write,
+  { proposal: before, sessionId, events }: VisitReport & { proposal: Proposal },
+) {
+  if (before.authorisedAt) return;
+  let proposal = before;
+  const applied = events.flatMap((event) => {
+    const step = applyEvent(proposal, event);
+    proposal = step?.proposal ?? proposal;
+    return step?.happening ?? [];
+  });
 
-  for (const event of applied) {
+  const logged = await loadEvents(write, before.id, (query) => query.where('sessionId', '=', sessionId));
+  const session: Happening[] = [...logged];
+  for (const happening of applied) {
+    const subject = subjectOf(happening);
     const previous = session.findLast(
-      ({ type, lineId }) => type === event.type && (type === 'opened' || lineId === event.lineId),
+      (other) => other.type === happening.type && subjectOf(other) === subject,
     );
     // The page sends a report again when it hears no answer. That leaves every choice as it found it.
     const isNewChoice =
-      event.type === 'selection_changed' &&
-      (previous?.selected !== event.selected ||
-        previous?.quantity !== event.quantity ||
-        choiceOn(lines, event) !== choiceOn(proposal.lines, event));
-    if (!previous || isNewChoice) session.push(event);
+      happening.type === 'selection_changed' &&
+      (!isEqual(previous && choiceIn(previous), choiceIn(happening)) ||
+        !isEqual(choiceAbout(proposal.selection, subject), choiceAbout(before.selection, subject)));
+    if (!previous || isNewChoice) session.push(happening);
   }
 
-  const isOpened = applied.some(({ type }) => type === 'opened');
-  const firstViewedAt = proposal.firstViewedAt ?? (isOpened ? write.now() : null);
+  if (!before.firstViewedAt && applied.some(({ type }) => type === 'opened'))
+    proposal = { ...proposal, firstViewedAt: write.now() };
   // A full log takes no more events, but the client's choices are still kept.
-  const room = Math.max(0, LIMITS.eventsPerProposal - proposal.eventCount);
-  const fresh = session.slice(logged.length, logged.length + room);
-  if (fresh.length === 0 && lines === proposal.lines && firstViewedAt === proposal.firstViewedAt) return;
-  await saveWithEvents(write, { ...proposal, lines, firstViewedAt }, sessionId, fresh);
+  const room = Math.max(0, LIMITS.eventsPerProposal - before.eventCount);
+  const happenings = session.slice(logged.length, logged.length + room);
+  if (happenings.length > 0 || proposal !== before)
+    await saveWithEvents(write, { proposal, sessionId, happenings });
 }

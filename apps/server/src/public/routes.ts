@@ -1,7 +1,7 @@
 import {
   errorSchema,
   field,
-  lineSchema,
+  publicProposalSchema,
   receiptSchema,
   SIGNING_OUTCOME_HEADER,
   signingSchema,
@@ -24,12 +24,10 @@ import { sendPage } from './send-page';
 const params = z.object({ token: z.string() });
 
 const changedSchema = errorSchema.extend({
-  lines: z.array(
-    lineSchema.omit({ proposalId: true, serviceId: true, priceOverridden: true, clientReviewed: true }),
-  ),
+  lines: publicProposalSchema.shape.lines,
   total: field.amount,
   revision: z.int(),
-  proposal: z.looseObject({}).describe('All that the page shows, as it now stands.'),
+  proposal: publicProposalSchema.describe('All that the page shows, as it now stands.'),
 });
 
 export const publicRoutes: Routes = (server, context) => {
@@ -68,7 +66,9 @@ export const publicRoutes: Routes = (server, context) => {
         !isRobot(request.headers['user-agent']) &&
         !(await isOwnerVisit(context, request, link.providerId))
       ) {
-        await writeAsVisitor(context, link, (write, proposal) => recordVisit(write, proposal, request.body));
+        await writeAsVisitor(context, link, (write, proposal) =>
+          recordVisit(write, { ...request.body, proposal }),
+        );
       }
       return reply.code(204).send(null);
     },
@@ -89,7 +89,7 @@ export const publicRoutes: Routes = (server, context) => {
       const link = await findLink(request.params.token);
       if (!link) throw unavailable();
       const { receipt, isKept } = await writeAsVisitor(context, link, (write, proposal) =>
-        authoriseProposal(write, proposal, request.body, request.ip),
+        authoriseProposal(write, { proposal, signing: request.body, address: request.ip }),
       );
       return reply.header(SIGNING_OUTCOME_HEADER, isKept ? 'kept' : 'discarded').send(receipt);
     },

@@ -1,8 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { fromHundredths, sumAmounts, toHundredths } from '../money/amount';
-import { stageOf, type Status, STATUSES } from '../proposal/status';
+import type { Proposal } from '../proposal/proposal';
+import { stageOf, type Status, STATUSES, statusOf } from '../proposal/status';
 import * as field from '../schemas/fields';
-import type { Proposal } from '../schemas/proposal';
 
 const statusFiguresSchema = z.record(z.enum(STATUSES), z.object({ count: z.int(), total: field.amount }));
 
@@ -21,29 +22,30 @@ export const tallyFacts = (proposal: Proposal) => ({
   stage: stageOf(proposal),
   /** A proposal belongs to the day it was signed, else sent, else created. */
   datedAt: proposal.authorisedAt ?? proposal.sentAt ?? proposal.createdAt,
-  totalHundredths: toHundredths(proposal.total),
+  currency: proposal.offer.currency,
+  totalHundredths: toHundredths(proposal.breakdown.total),
 });
 
-/** One row of a GROUP BY over status and currency. */
+/** One row of a GROUP BY over stage, validity and currency. */
 export interface TallyGroup {
-  status: Status;
+  stage: Status;
+  /** 1 once the validity has passed. */
+  lapsed: number;
   currency: string;
   count: number;
   /** As text, since a sum can pass what a number holds exactly. */
   hundredths: string;
 }
 
-const add = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
-
 function figuresByStatus(groups: readonly TallyGroup[], currency: string): Dashboard['statuses'] {
   const figures = STATUSES.map((status) => {
-    const own = groups.filter((group) => group.status === status);
+    const own = groups.filter((group) => statusOf(group.stage, group.lapsed === 1) === status);
     const amounts = own
       .filter((group) => group.currency === currency)
       .map((group) => fromHundredths(group.hundredths, currency));
     return [
       status,
-      { count: add(own.map((group) => group.count)), total: sumAmounts(amounts, currency) },
+      { count: sumBy(own, (group) => group.count), total: sumAmounts(amounts, currency) },
     ] as const;
   });
   return Object.fromEntries(figures) as Dashboard['statuses'];

@@ -6,6 +6,9 @@ export type Amount = string;
 /** An exact fraction such as "0.16". */
 export type Rate = string;
 
+/** The one rate that no decimal can state. Mexico withholds this share of the IVA. */
+export const TWO_THIRDS = '2/3';
+
 export function roundAmount(value: Amount | Big, currency: string): Amount {
   return new Big(value).toFixed(currencyDigits(currency), Big.roundHalfUp);
 }

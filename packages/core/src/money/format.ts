@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { type Amount, type Rate, roundAmount } from './amount';
+import { isolate } from '../text/isolate';
+import { type Amount, type Rate, roundAmount, TWO_THIRDS } from './amount';
 import { currencySymbol } from './currency';
 
 // Both of our locales write 1,234.56. Intl is avoided because phones, browsers and Node disagree in its output.
@@ -18,10 +19,14 @@ export function formatMoney(amount: Amount, currency: string): string {
 /** "0.075" gives "7.5". */
 export const rateAsPercent = (rate: Rate) => new Big(rate).times(100).toFixed();
 
-export const formatRate = (rate: Rate) => `${rateAsPercent(rate)}%`;
+export const formatRate = (rate: Rate) => (rate === TWO_THIRDS ? rate : `${rateAsPercent(rate)}%`);
 
 /** A statistic from 0 to 1 as a whole percentage. */
 export const formatShare = (share: number) => `${Math.round(share * 100)}%`;
 
 export const formatPriceChange = (from: Amount, to: Amount, currency: string) =>
   `${formatMoney(from, currency)} → ${formatMoney(to, currency)}`;
+
+/** "$485.00 per guest" */
+export const formatUnitPrice = (unitPrice: Amount, unitLabel: string | null, currency: string) =>
+  `${formatMoney(unitPrice, currency)} ${isolate(unitLabel ?? '')}`.trim();

@@ -1,6 +1,6 @@
 import type { Locale } from '../locale';
 import { roundAmount, sameAmount } from '../money/amount';
-import type { Service } from '../schemas/service';
+import type { Service } from '../records/kinds';
 import { toCsv } from '../text/csv';
 import type { PriceListField, PriceListSettings } from './schema';
 import { keepAsText } from './text-mark';

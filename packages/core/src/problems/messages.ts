@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { Locale } from '../locale';
+import { inLanguage, type Locale, type Pair } from '../locale';
 
 /** Every refusal that the server or a form can give, as [English, Mexican Spanish]. The key is the API's error code. */
 const MESSAGES = {
@@ -66,6 +66,25 @@ const MESSAGES = {
     'The quantity is outside the allowed range',
     'La cantidad está fuera del rango permitido',
   ],
+  measure_invalid: [
+    'Enter a measure such as 12.5, with at most 3 decimals and below a million',
+    'Escribe una medida como 12.5, con máximo 3 decimales y menor a un millón',
+  ],
+  measure_tied: [
+    'A measured line cannot follow the headcount',
+    'Un concepto por medida no puede depender del número de personas',
+  ],
+  headcount_missing: [
+    'Set the headcount that this line follows',
+    'Indica el número de personas del que depende',
+  ],
+  discount_twice: [
+    'Give the discount as a percentage or as an amount, not both',
+    'Indica el descuento como porcentaje o como monto, no ambos',
+  ],
+  discount_too_large: ['The discount is more than the subtotal', 'El descuento es mayor que el subtotal'],
+  withholdings_too_large: ['The withholdings are more than the total', 'Las retenciones superan el total'],
+  schedule_too_large: ['The payments add up to more than 100%', 'Los pagos suman más de 100%'],
   currency_fixed: [
     'A proposal keeps the currency it was created in',
     'Una propuesta conserva la moneda con la que se creó',
@@ -247,7 +266,7 @@ const MESSAGES = {
     'The service is not available right now. Try again shortly',
     'El servicio no está disponible por ahora. Inténtalo en un momento',
   ],
-} satisfies Record<string, [string, string]>;
+} satisfies Record<string, Pair>;
 
 export type ProblemCode = keyof typeof MESSAGES;
 
@@ -255,5 +274,5 @@ export const isProblemCode = (code: unknown): code is ProblemCode =>
   typeof code === 'string' && Object.hasOwn(MESSAGES, code);
 
 export function describeProblem(code: ProblemCode, locale: Locale, limit?: number | bigint): string {
-  return MESSAGES[code][locale === 'es-MX' ? 1 : 0].replace('{n}', String(limit));
+  return inLanguage(MESSAGES[code], locale).replace('{n}', String(limit));
 }

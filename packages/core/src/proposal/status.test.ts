@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { allowedActions, contentProblems, editRefusal, sharingProblems, statusAt, STATUSES } from '..';
-import { aLine, aProposal, NOW, someContent } from '../testing';
+import { allowedActions, offerProblems, editRefusal, sharingProblems, statusAt, STATUSES } from '..';
+import { aLine, aProposal, NOW, anOffer } from '../testing';
 
 describe('status', () => {
   const proposal = aProposal({ validUntil: '2027-03-20' });
@@ -45,10 +45,10 @@ it.each([
 );
 
 it('names everything that a draft lacks for sharing', () => {
-  expect(sharingProblems(someContent(), NOW)).toEqual({});
+  expect(sharingProblems(anOffer(), NOW)).toEqual({});
   expect(
     sharingProblems(
-      someContent({
+      anOffer({
         clientName: ' ',
         clientEmail: 'eventos@',
         title: '',
@@ -68,9 +68,7 @@ it('names everything that a draft lacks for sharing', () => {
 
 it('refuses repeated lines, cents in yen and too large a total', () => {
   const line = aLine({ unitPrice: '999999998.50', quantity: 9999 });
-  expect(
-    contentProblems(someContent({ currency: 'JPY', lines: [line, { ...line, unitPrice: '1' }] })),
-  ).toEqual({
+  expect(offerProblems(anOffer({ currency: 'JPY', lines: [line, { ...line, unitPrice: '1' }] }))).toEqual({
     'lines.0.unitPrice': 'price_no_cents',
     'lines.1.id': 'id_repeated',
     lines: 'total_too_large',

@@ -1,14 +1,12 @@
 import type { Instant } from '../dates/calendar';
 import type { ProblemCode } from '../problems/messages';
-import type { EditBase, Proposal } from '../schemas/proposal';
+import type { EditBase } from './flat';
+import type { Proposal } from './proposal';
 
 export const STATUSES = ['draft', 'sent', 'viewed', 'authorised', 'expired', 'cancelled'] as const;
 export type Status = (typeof STATUSES)[number];
 
 type Milestones = Pick<Proposal, 'sentAt' | 'firstViewedAt' | 'authorisedAt' | 'cancelledAt'>;
-
-/** The statuses that time turns into "expired". */
-export const EXPIRING_STATUSES: readonly Status[] = ['draft', 'sent', 'viewed'];
 
 /** How far a proposal has come, whatever the date. */
 export function stageOf(proposal: Milestones): Status {
@@ -18,11 +16,20 @@ export function stageOf(proposal: Milestones): Status {
   return proposal.sentAt ? 'sent' : 'draft';
 }
 
+/** The one rule of expiry. `lapsed` is whether the validity has passed. */
+export const statusOf = (stage: Status, lapsed: boolean): Status =>
+  lapsed && stage !== 'authorised' && stage !== 'cancelled' ? 'expired' : stage;
+
+type Dated = Milestones & { expiresAt: Instant };
+
 /** Status is worked out at every read, so expiry needs no background job. */
-export function statusAt(proposal: Milestones & { expiresAt: Instant }, now: Instant): Status {
-  const stage = stageOf(proposal);
-  return EXPIRING_STATUSES.includes(stage) && proposal.expiresAt <= now ? 'expired' : stage;
-}
+export const statusAt = (proposal: Dated, now: Instant) =>
+  statusOf(stageOf(proposal), proposal.expiresAt <= now);
+
+export const asOf = <Record extends Dated>(proposal: Record, now: Instant) => ({
+  ...proposal,
+  status: statusAt(proposal, now),
+});
 
 /** Whether a client can still choose and sign. */
 export const isOpen = (status: Status) => status === 'sent' || status === 'viewed';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { RECORD_KIND_NAMES, RECORD_KINDS, type RecordKind } from '../records/kinds';
 import * as field from './fields';
-import { proposalSchema } from './proposal';
 import { providerSchema } from './provider';
-import { serviceSchema } from './service';
 
 export const errorSchema = z.object({
   code: z.string(),
@@ -19,16 +18,25 @@ export interface List<Item> {
   nextCursor: string | null;
 }
 
-export const changesSchema = z.object({
+type FeedLists = {
+  [Kind in RecordKind as (typeof RECORD_KINDS)[Kind]['plural']]: z.ZodArray<
+    (typeof RECORD_KINDS)[Kind]['record']
+  >;
+};
+
+const feedLists = Object.fromEntries(
+  Object.values(RECORD_KINDS).map(({ plural, record }) => [plural, z.array(record)]),
+) as FeedLists;
+
+export const feedPageSchema = z.object({
   reset: z
     .boolean()
     .describe('The feed starts from the beginning: forget any record that it does not bring.'),
   provider: providerSchema.nullable(),
-  services: z.array(serviceSchema),
-  proposals: z.array(proposalSchema),
-  deleted: z.array(z.object({ kind: z.enum(['service', 'proposal']), id: field.id })),
+  ...feedLists,
+  deleted: z.array(z.object({ kind: z.enum(RECORD_KIND_NAMES), id: field.id })),
   cursor: z.string().describe('Pass this as `since` next time.'),
   remaining: z.int().describe('How many changes wait beyond this page.'),
   now: field.instant.describe("The server's clock, by which proposals expire."),
 });
-export type Changes = z.infer<typeof changesSchema>;
+export type FeedPage = z.infer<typeof feedPageSchema>;

@@ -80,3 +80,13 @@ export const rate = z
   .refine((value) => DECIMAL.test(value) && new Big(value).lte(1), failsWith('rate_invalid'))
   .overwrite((value) => new Big(value).toFixed())
   .meta({ examples: ['0.16'] });
+
+export const measure = z
+  .string()
+  .refine(
+    (value) =>
+      /^\d{1,15}(\.\d{1,3})?$/.test(value) && new Big(value).gt(0) && new Big(value).lte(LIMITS.measure),
+    failsWith('measure_invalid'),
+  )
+  .overwrite((value) => new Big(value).toFixed())
+  .meta({ examples: ['12.5'] });

@@ -1,45 +1,29 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { defaultsOf, isPublic, pickFields, publicForm } from '../records/fields';
+import { formatField } from '../records/upgrade';
 import * as field from './fields';
+import { snapshotSchema } from './pricing';
 
-export const brandSchema = z.object({
-  businessName: field.text(LIMITS.name).min(1),
-  primaryColor: field.color,
-  accentColor: field.color,
-  currency: field.currency,
-  taxRate: field.rate.nullable(),
-  taxLabel: field.text(LIMITS.taxLabel).min(1),
-  taxIncluded: z.boolean().describe('With no tax rate, the page says that prices include the tax.'),
-  contactPhone: field.optionalContact(LIMITS.phone),
-  contactWhatsApp: z.boolean().describe('Whether contactPhone takes WhatsApp messages.'),
-  contactEmail: field.optionalEmail,
-  defaultTerms: field.optionalText(LIMITS.terms),
-  defaultValidityDays: z.int().min(1).max(LIMITS.validityDays),
-  locale: field.locale,
-  timeZone: field.timeZone,
-  pushToken: field.optionalText(512),
-  notifyOnEvents: z.boolean(),
+const identitySchema = z.object({
+  businessName: isPublic(field.text(LIMITS.name).min(1)),
+  primaryColor: isPublic(field.color.default('#1F3A5F')),
+  accentColor: isPublic(field.color.default('#E3A83B')),
+  contactPhone: isPublic(field.optionalContact(LIMITS.phone).default(null)),
+  contactWhatsApp: isPublic(
+    z.boolean().default(true).describe('Whether contactPhone takes WhatsApp messages.'),
+  ),
+  contactEmail: isPublic(field.optionalEmail.default(null)),
+  defaultTerms: field.optionalText(LIMITS.terms).default(null),
+  defaultValidityDays: z.int().min(1).max(LIMITS.validityDays).default(15),
+  pushToken: field.optionalText(512).default(null),
+  notifyOnEvents: z.boolean().default(true),
 });
+
+export const brandSchema = identitySchema.extend(snapshotSchema.shape);
 export type Brand = z.infer<typeof brandSchema>;
 
-export const DEFAULT_BRAND: Brand = {
-  businessName: '',
-  primaryColor: '#1F3A5F',
-  accentColor: '#E3A83B',
-  currency: 'MXN',
-  taxRate: null,
-  taxLabel: 'IVA',
-  taxIncluded: false,
-  contactPhone: null,
-  contactWhatsApp: true,
-  contactEmail: null,
-  defaultTerms: null,
-  defaultValidityDays: 15,
-  locale: 'es-MX',
-  timeZone: 'America/Mexico_City',
-  pushToken: null,
-  notifyOnEvents: true,
-};
+export const DEFAULT_BRAND: Brand = { ...defaultsOf(brandSchema), businessName: '' };
 
 const logoShapeSchema = z.object({
   width: z.int(),
@@ -50,6 +34,7 @@ export type LogoShape = z.infer<typeof logoShapeSchema>;
 
 export const providerSchema = brandSchema.extend({
   id: field.id,
+  format: formatField,
   authSubject: z.string(),
   businessName: z.string().describe('Empty until the brand is set up.'),
   logoUrl: z.string().nullable(),
@@ -57,3 +42,13 @@ export const providerSchema = brandSchema.extend({
   createdAt: field.instant,
 });
 export type Provider = z.infer<typeof providerSchema>;
+
+const publicIdentitySchema = publicForm(identitySchema);
+
+/** `logoUrl` is where this page's reader can load the logo from. */
+export const publicBrand = (provider: Provider, logoUrl: string | null) => ({
+  ...pickFields(provider, publicIdentitySchema.shape),
+  logoUrl,
+  logoShape: provider.logoShape,
+});
+export type PublicBrand = ReturnType<typeof publicBrand>;

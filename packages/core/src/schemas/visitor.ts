@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { LIMITS, SIGNATURE_BOX } from '../limits';
 import { failsWith } from '../problems/issues';
-import { hasStroke, SIGNER_NAME_MIN } from '../proposal/signature';
-import { authorisationSchema } from './authorisation';
+import { hasStroke, SIGNER_NAME_MIN } from '../agreement/signature';
+import { authorisationSchema } from '../agreement/agreement';
 import * as field from './fields';
 
 const sessionId = field.text(64).min(1);
 
-const visitEventSchema = z.discriminatedUnion('type', [
+const chosenAt = z.int32().optional().describe('The revision on which the visitor chose.');
+
+const visitEventSchema = z.union([
   z.object({ type: z.literal('opened') }),
   z.object({ type: z.literal('line_viewed'), lineId: field.id }),
   z.object({
@@ -15,8 +17,9 @@ const visitEventSchema = z.discriminatedUnion('type', [
     lineId: field.id,
     selected: z.boolean(),
     quantity: field.quantity.optional(),
-    revision: z.int32().optional().describe('The revision on which the visitor chose.'),
+    revision: chosenAt,
   }),
+  z.object({ type: z.literal('selection_changed'), headcount: field.quantity, revision: chosenAt }),
 ]);
 export type VisitEvent = z.infer<typeof visitEventSchema>;
 
@@ -50,6 +53,7 @@ export const signingSchema = z.object({
     .array(z.object({ id: field.id, quantity: field.quantity }))
     .max(LIMITS.lines)
     .refine((lines) => lines.length > 0, failsWith('lines_missing')),
+  headcount: field.quantity.nullish().describe("Left out, it is the provider's own."),
   expectedTotal: field.amount,
   revision: z.int32(),
 });

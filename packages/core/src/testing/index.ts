@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { blankContent, createDraft, DEFAULT_BRAND, LINE_DEFAULTS } from '..';
+import { blankOffer, createDraft, DEFAULT_BRAND, LINE_DEFAULTS } from '..';
 
 export const NOW = '2027-01-07T18:00:00.000Z';
 export const SEEDED = { seed: 20270107, numRuns: 300 };
@@ -13,8 +13,8 @@ export const aLine = (fields = {}) => ({
   ...fields,
 });
 
-export const someContent = (fields = {}) => ({
-  ...blankContent(DEFAULT_BRAND, NOW),
+export const anOffer = (fields = {}) => ({
+  ...blankOffer(DEFAULT_BRAND, NOW),
   clientName: 'Hacienda Norte',
   title: 'Garden wedding',
   lines: [aLine()],
@@ -22,4 +22,4 @@ export const someContent = (fields = {}) => ({
 });
 
 export const aProposal = (fields = {}) =>
-  createDraft({ id: randomUUID(), providerId: randomUUID(), publicToken: null }, someContent(fields), NOW);
+  createDraft({ id: randomUUID(), providerId: randomUUID(), publicToken: null }, anOffer(fields), NOW);

@@ -1,5 +1,4 @@
-import { readRevision } from '../packing';
-import { DATA_ID } from '../page-data';
+import { readPageData } from '../page-data';
 import { fetchPage } from './request';
 
 export function cameFromHistory(): boolean {
@@ -13,9 +12,9 @@ export function checkOnReturn(revision: number, onGone: () => void) {
     const { status, page } = await fetchPage();
     if (status === 410) onGone();
     if (status !== 200) return;
-    const data = page.getElementById(DATA_ID)?.textContent;
+    const data = readPageData(page);
     // A signed page has no data. An edit alone is not worth a filled form: signing will tell of it.
-    if (!data || (!keptItsForm && readRevision(data) !== revision)) location.reload();
+    if (!data || (!keptItsForm && data.proposal.revision !== revision)) location.reload();
   }
   if (cameFromHistory()) void check(false);
   addEventListener('pageshow', ({ persisted }) => persisted && void check(true));

@@ -1,10 +1,9 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import { type PageData, writeDates } from '../page-data';
-import type { Changes } from '../view/controls';
+import type { EditSummary } from '../view/controls';
 import { ProposalView } from '../view/proposal-view';
 import { Signed, Unavailable } from './endings';
 import { checkOnReturn } from './history';
-import { LazyRow } from './lazy-row';
 import type { EarlyInput } from './read-page';
 import { describeChanges } from './signing/describe-changes';
 import type { Outcome } from './signing/send-signing';
@@ -25,17 +24,12 @@ const formatChangedDate = (date: string, locale: string) =>
   new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
 
 export function LivePage({ data, visit, early }: Props) {
-  const {
-    proposal,
-    totals,
-    overLimitLineId,
-    controls: lines,
-    adopt,
-  } = useChoices(data.proposal, visit, early);
+  const { chosen, overLimitLineId, controls: lines, adopt } = useChoices(data.proposal, visit, early);
   const [dates, setDates] = useState(data.dates);
-  const [changes, setChanges] = useState<Changes | null>(null);
+  const [changes, setChanges] = useState<EditSummary | null>(null);
   const [ending, setEnding] = useState<Outcome | null>(null);
-  const page = { ...data, proposal, dates };
+  const page = { ...data, ...chosen, dates };
+  const { proposal } = page;
 
   const sign = useSignForm(page, visit, (outcome) => {
     if (outcome.kind !== 'changed') {
@@ -44,8 +38,8 @@ export function LivePage({ data, visit, early }: Props) {
     }
     // The page carries one language, so it keeps it until the next load.
     const next = adopt({ ...outcome.proposal, locale: proposal.locale });
-    const nextDates = writeDates(next, formatChangedDate);
-    setChanges(describeChanges(page, { proposal: next, dates: nextDates }, data.words));
+    const nextDates = writeDates(next.proposal, formatChangedDate);
+    setChanges(describeChanges(page, { ...next, dates: nextDates }, data.words));
     setDates(nextDates);
   });
 
@@ -63,11 +57,5 @@ export function LivePage({ data, visit, early }: Props) {
 
   if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} isKept={ending.isKept} />;
   if (ending) return <Unavailable words={data.words} />;
-  return (
-    <ProposalView
-      {...page}
-      totals={totals}
-      controls={{ Row: LazyRow, lines, sign, changes, overLimitLineId }}
-    />
-  );
+  return <ProposalView {...page} controls={{ lines, sign, changes, overLimitLineId }} />;
 }

@@ -1,16 +1,17 @@
 import { hydrate } from 'preact';
-import { ROOT_ID } from '../page-data';
+import { readPageData, ROOT_ID } from '../page-data';
 import { cameFromHistory } from './history';
 import { LivePage } from './live-page';
 import './print-button';
-import { readEarlyInput, readPageData } from './read-page';
+import { readEarlyInput } from './read-page';
 import { startVisit } from './tracking/visit';
+import { asServed } from './use-choices';
 
 const root = document.getElementById(ROOT_ID);
-if (root) {
-  const data = readPageData();
+const data = readPageData(document);
+if (root && data) {
   const visit = data.isPreview ? null : startVisit();
   // After Back, what the controls hold is the browser's doing, not the client's.
-  const early = cameFromHistory() ? null : readEarlyInput(data.proposal.lines);
+  const early = cameFromHistory() ? null : readEarlyInput(asServed(data.proposal).breakdown.lines);
   hydrate(<LivePage data={data} visit={visit} early={early} />, root);
 }

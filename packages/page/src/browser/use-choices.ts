@@ -1,40 +1,58 @@
-import { choose, exceedsTotalLimit, type PublicProposal, totalsOf } from '@sales-proposal/core';
+import {
+  choose,
+  exceedsTotalLimit,
+  price,
+  type PublicProposal,
+  type Selection,
+  type SelectionChange,
+  selectionIn,
+} from '@sales-proposal/core';
 import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks';
-import type { Choice, LineControls } from '../view/controls';
+import type { LineControls } from '../view/controls';
 import { type EarlyInput, showChoices } from './read-page';
 import type { Visit } from './tracking/visit';
 
-/** The proposal after one choice, or why it is refused. */
-function applyChoice(proposal: PublicProposal, choice: Choice) {
-  const lines = choose(proposal.lines, choice);
-  if (!lines) return 'not-allowed';
-  const next = { ...proposal, lines };
-  const totals = totalsOf(next);
-  return exceedsTotalLimit(totals) ? 'over-limit' : { proposal: next, totals };
+const priced = (proposal: PublicProposal, selection: Selection) => ({
+  proposal,
+  selection,
+  breakdown: price(proposal, selection),
+});
+
+export const asServed = (proposal: PublicProposal) => priced(proposal, selectionIn(proposal));
+
+/** The offer with the client's choices so far, and what they come to. */
+export type Chosen = ReturnType<typeof priced>;
+
+/** The page after one choice, or why it is refused. */
+function applyChoice({ proposal, selection }: Chosen, change: SelectionChange) {
+  const changed = choose(proposal, selection, change);
+  if (!changed) return 'not-allowed';
+  const next = priced(proposal, changed);
+  return exceedsTotalLimit(next.breakdown) ? 'over-limit' : next;
 }
 
 /** The one holder of the client's choices: the controls, the total and the signing request all follow it. */
 export function useChoices(served: PublicProposal, visit: Visit | null, early: EarlyInput | null) {
-  const [shown, setShown] = useState(() => ({ proposal: served, totals: totalsOf(served) }));
+  const [shown, setShown] = useState(() => asServed(served));
   const [overLimitLineId, setOverLimitLineId] = useState<string | null>(null);
   // The controls read from here and so never change, which lets untouched rows skip drawing.
-  const latest = useRef(served);
+  const latest = useRef(shown);
 
-  function show(next: typeof shown) {
-    latest.current = next.proposal;
+  function show(next: Chosen) {
+    latest.current = next;
     setShown(next);
     setOverLimitLineId(null);
   }
 
   /** Shows a version from the server, with the choices that had not reached it, and gives the result. */
   function adopt(proposal: PublicProposal) {
-    let next = { proposal, totals: totalsOf(proposal) };
+    let next = asServed(proposal);
     for (const choice of visit?.missedChoices(proposal) ?? []) {
-      const result = applyChoice(next.proposal, choice);
+      const result = applyChoice(next, choice);
       if (typeof result !== 'string') next = result;
     }
-    if (next.proposal !== latest.current) show(next);
-    return next.proposal;
+    show(next);
+    return next;
   }
 
   const controls = useMemo<LineControls>(
@@ -61,9 +79,9 @@ export function useChoices(served: PublicProposal, visit: Visit | null, early: E
       early?.ticks.forEach(controls.onChoose);
     });
     addEventListener('pageshow', ({ persisted }) => {
-      if (persisted || !early) setTimeout(() => showChoices(latest.current.lines));
+      if (persisted || !early) setTimeout(() => showChoices(latest.current.breakdown.lines));
     });
   }, []);
 
-  return { ...shown, overLimitLineId, controls, adopt };
+  return { chosen: shown, overLimitLineId, controls, adopt };
 }

@@ -2,8 +2,7 @@ import type { Locale, PublicBrand } from '@sales-proposal/core';
 import type { ComponentChildren } from 'preact';
 import { pageStyles } from '#assets';
 import type { SharedLink } from '../../types';
-import { packPageData } from '../packing';
-import { DATA_ID, type PageData, ROOT_ID } from '../page-data';
+import { DATA_ID, type PageData, ROOT_ID, writePageData } from '../page-data';
 import type { Words } from '../words';
 import { joinParts } from '../words/fill';
 import { brandIcon, brandStyles } from './brand-styles';
@@ -42,7 +41,7 @@ export function BrandedDocument({ brand, project, words, link, script, data, chi
           <script
             id={DATA_ID}
             type="application/json"
-            dangerouslySetInnerHTML={{ __html: packPageData(data) }}
+            dangerouslySetInnerHTML={{ __html: writePageData(data) }}
           />
         )}
         <script dangerouslySetInnerHTML={{ __html: script }} />

@@ -1,4 +1,4 @@
-import { formatDate, type PublicBrand, type PublicProposal, totalsOf } from '@sales-proposal/core';
+import { formatDate, price, type PublicBrand, type PublicProposal, selectionIn } from '@sales-proposal/core';
 import { proposalScript } from '#assets';
 import type { SharedLink } from '../../types';
 import { type PageData, writeDates } from '../page-data';
@@ -31,7 +31,7 @@ export function ProposalDocument({ brand, proposal, link }: Props) {
       script={proposalScript}
       data={data}
     >
-      <ProposalView {...data} totals={totalsOf(proposal)} />
+      <ProposalView {...data} breakdown={price(proposal, selectionIn(proposal))} />
     </BrandedDocument>
   );
 }

@@ -1,6 +1,6 @@
-import { formatDate, type PublicBrand } from '@sales-proposal/core';
+import { formatDate, type PublicAgreement, type PublicBrand } from '@sales-proposal/core';
 import { recordScript } from '#assets';
-import type { SharedLink, SignedProposal } from '../../types';
+import type { SharedLink } from '../../types';
 import { writeDates } from '../page-data';
 import { Hero } from '../view/hero';
 import { Thanks } from '../view/thanks';
@@ -10,28 +10,24 @@ import { SignedRecord } from './signed-record';
 
 interface Props {
   brand: PublicBrand;
-  signed: SignedProposal;
+  agreement: PublicAgreement;
   link: SharedLink;
 }
 
-export function SignedDocument({ brand, signed, link }: Props) {
-  const { agreement, signerName } = signed;
-  const words = wordsFor(agreement.locale);
+export function SignedDocument({ brand, agreement, link }: Props) {
+  const { offer, signerName } = agreement;
+  const words = wordsFor(offer.locale);
   return (
-    <BrandedDocument brand={brand} project={agreement} words={words} link={link} script={recordScript}>
-      <Hero
-        project={agreement}
-        dates={{ ...writeDates(agreement, formatDate), validUntil: null }}
-        words={words}
-      />
+    <BrandedDocument brand={brand} project={offer} words={words} link={link} script={recordScript}>
+      <Hero project={offer} dates={{ ...writeDates(offer, formatDate), validUntil: null }} words={words} />
       <Thanks
         signerName={signerName}
         businessName={agreement.businessName}
-        total={agreement.total}
-        currency={agreement.currency}
+        total={agreement.breakdown.total}
+        currency={offer.currency}
         words={words}
       >
-        <SignedRecord signed={signed} words={words} />
+        <SignedRecord agreement={agreement} words={words} />
       </Thanks>
     </BrandedDocument>
   );

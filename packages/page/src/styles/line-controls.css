@@ -59,15 +59,6 @@
     box-shadow: 0 0 0 2px var(--danger);
   }
 
-  &.space {
-    box-sizing: content-box;
-    align-items: center;
-    justify-content: center;
-    min-height: 44px;
-    padding: 0 44px;
-  }
-
-  &.space,
   input {
     width: max(44px, 4.4ch);
   }

@@ -2,11 +2,11 @@ import { type Amount, formatMoney } from '@sales-proposal/core';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import type { Words } from '../words';
 import { fill } from '../words/fill';
-import type { Changes } from './controls';
+import type { EditSummary } from './controls';
 import { LiveText } from './live-text';
 
 interface Props {
-  changes: Changes;
+  changes: EditSummary;
   /** As it stands now, after any further choice. */
   total: Amount;
   currency: string;

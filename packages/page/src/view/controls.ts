@@ -1,22 +1,15 @@
 // The views only draw. In the browser they are handed these controls; on the server they get none.
-import type { Amount } from '@sales-proposal/core';
-import type { ComponentType, Ref } from 'preact';
-import type { LineRowProps } from './line-row';
-
-export interface Choice {
-  lineId: string;
-  selected: boolean;
-  quantity?: number;
-}
+import type { Amount, LineChange } from '@sales-proposal/core';
+import type { Ref } from 'preact';
 
 export interface LineControls {
   /** Gives false when the choice is refused. */
-  onChoose: (choice: Choice) => boolean;
+  onChoose: (change: LineChange) => boolean;
   onExpand: (lineId: string) => void;
 }
 
 /** What the provider changed while the client had the page open. */
-export interface Changes {
+export interface EditSummary {
   sentences: string[];
   /** The total that the client last tried to sign. */
   totalBefore: Amount;
@@ -47,10 +40,9 @@ export interface SignControls {
 }
 
 export interface Controls {
-  Row: ComponentType<LineRowProps>;
   lines: LineControls;
   sign: SignControls;
-  changes: Changes | null;
+  changes: EditSummary | null;
   /** The line whose last change would have taken the total past its limit. */
   overLimitLineId: string | null;
 }

@@ -1,32 +1,33 @@
-import { groupOf, type PublicLine, type PublicProposal } from '@sales-proposal/core';
+import { groupOf, isolate, type PricedLine } from '@sales-proposal/core';
 import type { Words } from '../words';
-import { isolate } from '../words/fill';
 import type { Controls } from './controls';
 import { LineRow } from './line-row';
 
 /** A lone line is a block of its own. A group's lines gather where the first of them stands. */
-function blocksOf(lines: PublicLine[]) {
-  const blocks = new Map<string, { group: string | null; members: [PublicLine, number][] }>();
-  lines.forEach((line, index) => {
+function blocksOf(lines: PricedLine[]) {
+  const blocks = new Map<string, { group: string | null; members: [PricedLine, number][] }>();
+  lines.forEach((priced, index) => {
+    const { line } = priced;
     const group = groupOf(line);
     const key = group === null ? line.id : `group ${group}`;
     const block = blocks.get(key) ?? { group, members: [] };
-    block.members.push([line, index]);
+    block.members.push([priced, index]);
     blocks.set(key, block);
   });
   return [...blocks];
 }
 
 interface Props {
-  proposal: PublicProposal;
+  lines: PricedLine[];
+  currency: string;
   words: Words;
   controls: Controls | undefined;
 }
 
-export function LineList({ proposal: { lines, currency }, words, controls }: Props) {
-  const Row = controls?.Row ?? LineRow;
-  const row = ([line, index]: [PublicLine, number]) => (
-    <Row
+export function LineList({ lines, currency, words, controls }: Props) {
+  const row = ([{ line, ...choice }, index]: [PricedLine, number]) => (
+    <LineRow
+      {...choice}
       key={line.id}
       line={line}
       index={index}
@@ -40,7 +41,7 @@ export function LineList({ proposal: { lines, currency }, words, controls }: Pro
 
   return (
     <section class="lines">
-      <h2>{lines.every((line) => line.required) ? words.services : words.chooseServices}</h2>
+      <h2>{lines.every(({ line }) => line.required) ? words.services : words.chooseServices}</h2>
       {blocksOf(lines).flatMap(([key, { group, members }]) =>
         group === null ? (
           members.map(row)

@@ -1,19 +1,19 @@
 import {
   formatMoney,
+  formatUnitPrice,
   groupOf,
   LIMITS,
-  lineTotal,
-  type PublicLine,
+  type PricedLine,
   quantityRange,
 } from '@sales-proposal/core';
+import { useMemo } from 'preact/hooks';
 import type { Words } from '../words';
-import { fill, isolate, joinParts } from '../words/fill';
+import { fill, joinParts } from '../words/fill';
 import type { LineControls } from './controls';
 import { LiveText, UNTRANSLATED } from './live-text';
-import { Stepper, StepperSpace } from './stepper';
+import { Stepper } from './stepper';
 
-export interface LineRowProps {
-  line: PublicLine;
+interface Props extends PricedLine {
   index: number;
   currency: string;
   words: Words;
@@ -22,39 +22,42 @@ export interface LineRowProps {
   controls: LineControls | undefined;
 }
 
-export const unitPriceText = (line: Pick<PublicLine, 'unitPrice' | 'unitLabel'>, currency: string) =>
-  `${formatMoney(line.unitPrice, currency)} ${isolate(line.unitLabel ?? '')}`.trim();
+/** From here on, rows start out of view even on a tall screen. */
+const FIRST_FAR_ROW = 10;
 
-/** Rows that start out of view even on a tall screen. */
-export const isFar = (index: number) => index >= 10;
+/** A tap redraws only the rows that it changed, however many there are. */
+export function LineRow(props: Props) {
+  const { index, selected } = props;
+  return useMemo(
+    () => (
+      <div
+        class={`line${index >= FIRST_FAR_ROW ? ' far' : ''}${selected ? '' : ' unchosen'}`}
+        data-line={index}
+      >
+        <LineContent {...props} />
+      </div>
+    ),
+    Object.values(props),
+  );
+}
 
-export const rowAttributes = ({ line, index }: LineRowProps) => ({
-  class: `line${isFar(index) ? ' far' : ''}${line.clientSelected ? '' : ' unchosen'}`,
-  'data-line': index,
-});
-
-/** A row as the server draws it. */
-export const LineRow = (props: LineRowProps) => (
-  <div {...rowAttributes(props)}>
-    <LineContent {...props} asServed />
-  </div>
-);
-
-export function LineContent({
+function LineContent({
   line,
+  selected,
+  quantity,
   index,
   currency,
   words,
   updated,
   overLimit,
   controls,
-  asServed,
-}: LineRowProps & { asServed?: boolean }) {
-  const { id: lineId, clientSelected: selected, clientQuantity: quantity } = line;
+  ...priced
+}: Props) {
+  const lineId = line.id;
   const group = groupOf(line);
   const range = quantityRange(line);
   const adjustable = range.min < range.max;
-  const amount = formatMoney(lineTotal({ unitPrice: line.unitPrice, quantity }, currency), currency);
+  const amount = formatMoney(priced.amount, currency);
   const amountSaysItAll = !(adjustable && selected) && quantity === 1 && !line.unitLabel;
   const bounds =
     adjustable &&
@@ -64,8 +67,6 @@ export function LineContent({
     ]);
   const choose = (selected: boolean, quantity: number) =>
     controls?.onChoose({ lineId, selected, quantity }) ?? false;
-  // Chromium's autofill lays out the row of each field that it finds, however far, all in one task.
-  const Quantity = asServed && isFar(index) ? StepperSpace : Stepper;
 
   return (
     <>
@@ -86,7 +87,7 @@ export function LineContent({
               if (checked !== selected && !choose(checked, quantity)) event.preventDefault();
             }}
           />
-          <span key={line.nameSnapshot} class="line-name" data-text="name">
+          <span key={line.nameSnapshot} class="line-name">
             {line.nameSnapshot}
           </span>
         </label>
@@ -96,7 +97,7 @@ export function LineContent({
       </div>
       <div class="line-body">
         {selected && adjustable && (
-          <Quantity
+          <Stepper
             id={`quantity${index}`}
             name={line.nameSnapshot}
             quantity={quantity}
@@ -109,7 +110,7 @@ export function LineContent({
         <p class="muted">
           <LiveText
             text={joinParts([
-              !amountSaysItAll && unitPriceText(line, currency),
+              !amountSaysItAll && formatUnitPrice(line.unitPrice, line.unitLabel, currency),
               line.required && words.required,
             ])}
           />
@@ -124,7 +125,7 @@ export function LineContent({
       {line.descriptionSnapshot && (
         <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>
           <summary aria-label={`${words.details}: ${line.nameSnapshot}`}>{words.details}</summary>
-          <p key={line.descriptionSnapshot} class="prose" data-text="description">
+          <p key={line.descriptionSnapshot} class="prose">
             {line.descriptionSnapshot}
           </p>
         </details>

@@ -18,7 +18,7 @@ export function NotesAndTerms({ project, words, marked }: Props) {
             {words[field]}
             {marked?.includes(field) && <span class="badge">{words.updated}</span>}
           </h2>
-          <p key={project[field]} class="prose" data-text={field}>
+          <p key={project[field]} class="prose">
             {project[field]}
           </p>
         </section>

@@ -1,4 +1,4 @@
-import type { Totals } from '@sales-proposal/core';
+import type { Breakdown } from '@sales-proposal/core';
 import { type PageData, SIGN_FORM_ID } from '../page-data';
 import type { Controls } from './controls';
 import { Hero } from './hero';
@@ -9,20 +9,20 @@ import { SignForm } from './sign-form';
 import { Total } from './total';
 
 interface Props extends PageData {
-  totals: Totals;
+  breakdown: Breakdown;
   controls?: Controls;
 }
 
-export function ProposalView({ proposal, totals, dates, words, isPreview, controls }: Props) {
+export function ProposalView({ proposal, breakdown, dates, words, isPreview, controls }: Props) {
   return (
     <>
       <Hero project={proposal} dates={dates} words={words} />
       <div class="column layout">
-        <LineList proposal={proposal} words={words} controls={controls} />
+        <LineList lines={breakdown.lines} currency={proposal.currency} words={words} controls={controls} />
         <section class="summary side" aria-label={words.summary}>
-          <Ledger figures={{ ...proposal, ...totals }} />
+          <Ledger offer={proposal} totals={breakdown} />
           <div class="bar" data-submit={controls?.sign.submitPlace}>
-            <Total total={totals.total} currency={proposal.currency} words={words} />
+            <Total total={breakdown.total} currency={proposal.currency} words={words} />
             <a class="button" href={`#${SIGN_FORM_ID}`} onClick={controls?.sign.onJump}>
               {words.authorise}
             </a>
@@ -30,7 +30,7 @@ export function ProposalView({ proposal, totals, dates, words, isPreview, contro
         </section>
         <NotesAndTerms project={proposal} words={words} marked={controls?.changes?.marked} />
         <SignForm
-          total={totals.total}
+          total={breakdown.total}
           currency={proposal.currency}
           words={words}
           isPreview={isPreview}

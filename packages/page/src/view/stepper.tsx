@@ -16,9 +16,6 @@ interface Props {
 
 const KEY_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 
-/** Shows the quantity and holds the stepper's place until the script draws it. */
-export const StepperSpace = ({ quantity }: Props) => <div class="stepper space">{quantity}</div>;
-
 export function Stepper({ id, name, quantity, range, words, onChange }: Props) {
   const { field, showsProblem, set } = useTypedNumber(quantity, range, onChange);
   const after = (step: number) => Math.min(range.max, Math.max(range.min, quantity + step));

@@ -1,8 +1,4 @@
-const RIGHT_TO_LEFT =
-  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f\u202b\u202e\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
-
-/** Keeps a user's Arabic or Hebrew from reordering the words and figures beside it. */
-export const isolate = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+import { isolate } from '@sales-proposal/core';
 
 /** Fills `{slots}` in one pass, so braces or `$` in a user's text stay as typed. */
 export const fill = (template: string, values: Record<string, string | number>) =>

@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { writeDates } from '../../page-data';
 import { aPublicProposal } from '../../testing/samples';
 import { wordsFor } from '../../words';
+import { asServed } from '../use-choices';
 import { describeChanges } from './describe-changes';
 
 const UNCHANGED = 'The services, prices and terms are the same. Only details outside this page changed.';
@@ -11,7 +12,7 @@ const menu = aLine({ nameSnapshot: 'Menu', unitPrice: '1000.00' });
 
 function version(fields = {}) {
   const proposal = aPublicProposal({ lines: [menu], terms: 'Half now.\nHalf later.', ...fields });
-  return { proposal, dates: writeDates(proposal, formatDate) };
+  return { ...asServed(proposal), dates: writeDates(proposal, formatDate) };
 }
 const changesAfter = (edit) => describeChanges(version(), version(edit), wordsFor('en-US'));
 const menuWith = (fields) => ({ lines: [{ ...menu, ...fields }] });

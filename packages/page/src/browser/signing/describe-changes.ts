@@ -1,59 +1,44 @@
-import {
-  formatMoney,
-  groupOf,
-  ledgerRows,
-  lineTotal,
-  type PublicLine,
-  quantityRange,
-  totalsOf,
-} from '@sales-proposal/core';
+import { formatMoney, groupOf, ledgerRows, type PricedLine, quantityRange } from '@sales-proposal/core';
 import type { PageData } from '../../page-data';
-import type { Changes } from '../../view/controls';
+import type { EditSummary } from '../../view/controls';
 import { clientOf } from '../../view/hero';
 import { PROSE_FIELDS } from '../../view/notes-and-terms';
 import type { Words } from '../../words';
-import { fill, isolate, joinParts } from '../../words/fill';
+import { fill, joinParts } from '../../words/fill';
+import type { Chosen } from '../use-choices';
 
-type Version = Pick<PageData, 'proposal' | 'dates'>;
+type Version = Chosen & Pick<PageData, 'dates'>;
 
-/** Texts read back from HTML have lost their carriage returns. */
+/** HTML shows no difference between line endings. */
 const asShown = (text: string | null) => text?.replace(/\r\n?/g, '\n');
 
-function detailsOf(line: PublicLine): string {
+function detailsOf({ line }: PricedLine): string {
   const { min, max } = quantityRange(line);
   const texts = [line.nameSnapshot, line.descriptionSnapshot, line.unitLabel, groupOf(line)].map(asShown);
   return JSON.stringify([texts, line.required, min < max && [min, max]]);
 }
 
-function lineChanges(
-  old: PublicLine | undefined,
-  line: PublicLine,
-  currency: string,
-  words: Words,
-): string[] {
-  const name = line.nameSnapshot;
+function lineChanges(old: PricedLine | undefined, now: PricedLine, currency: string, words: Words): string[] {
+  const name = now.line.nameSnapshot;
   if (!old) {
-    const amount = formatMoney(lineTotal({ ...line, quantity: line.clientQuantity }, currency), currency);
-    return [fill(line.clientSelected ? words.lineAdded : words.optionAdded, { name, amount })];
+    const amount = formatMoney(now.amount, currency);
+    return [fill(now.selected ? words.lineAdded : words.optionAdded, { name, amount })];
   }
-  const compare = (template: string, read: (line: PublicLine) => string | number) =>
-    read(old) === read(line) ? [] : [fill(template, { name, before: read(old), after: read(line) })];
+  const compare = (template: string, read: (priced: PricedLine) => string | number) =>
+    read(old) === read(now) ? [] : [fill(template, { name, before: read(old), after: read(now) })];
   return [
-    ...compare(words.priceChanged, ({ unitPrice }) => formatMoney(unitPrice, currency)),
-    ...compare(words.quantityChanged, ({ clientQuantity }) => clientQuantity),
-    ...compare(line.clientSelected ? words.lineIncluded : words.lineExcluded, ({ clientSelected }) =>
-      String(clientSelected),
-    ),
+    ...compare(words.priceChanged, ({ line }) => formatMoney(line.unitPrice, currency)),
+    ...compare(words.quantityChanged, ({ quantity }) => quantity),
+    ...compare(now.selected ? words.lineIncluded : words.lineExcluded, ({ selected }) => String(selected)),
     ...compare(words.detailsChanged, detailsOf),
   ];
 }
 
-const ratesOf = ({ proposal }: Version) =>
+const ratesOf = ({ proposal, breakdown }: Version) =>
   joinParts(
-    ledgerRows(
-      { ...proposal, ...totalsOf(proposal), taxLabel: isolate(proposal.taxLabel) },
-      proposal.locale,
-    ).map(({ kind, label }) => kind !== 'subtotal' && kind !== 'total' && label),
+    ledgerRows(proposal, breakdown, proposal.locale).map(
+      ({ kind, label }) => kind !== 'subtotal' && kind !== 'total' && label,
+    ),
   );
 
 const FACTS: [keyof Words, (version: Version) => string | null][] = [
@@ -66,14 +51,15 @@ const FACTS: [keyof Words, (version: Version) => string | null][] = [
 ];
 
 /** Says in plain sentences how the server's version differs from the one that the client meant to sign. */
-export function describeChanges(seen: Version, current: Version, words: Words): Changes {
-  const { lines, currency } = current.proposal;
-  const twinIn = ({ proposal }: Version, { id }: PublicLine) => proposal.lines.find((line) => line.id === id);
+export function describeChanges(seen: Version, current: Version, words: Words): EditSummary {
+  const { currency } = current.proposal;
+  const twinIn = ({ breakdown }: Version, { line: { id } }: PricedLine) =>
+    breakdown.lines.find(({ line }) => line.id === id);
 
-  const edited = lines
-    .map((line) => ({ id: line.id, sentences: lineChanges(twinIn(seen, line), line, currency, words) }))
+  const edited = current.breakdown.lines
+    .map((now) => ({ id: now.line.id, sentences: lineChanges(twinIn(seen, now), now, currency, words) }))
     .filter(({ sentences }) => sentences.length > 0);
-  const removed = seen.proposal.lines.filter((line) => !twinIn(current, line));
+  const removed = seen.breakdown.lines.filter((old) => !twinIn(current, old));
   const facts = FACTS.filter(([, read]) => read(seen) !== read(current));
   const prose = PROSE_FIELDS.filter(
     (field) => asShown(seen.proposal[field]) !== asShown(current.proposal[field]),
@@ -81,7 +67,7 @@ export function describeChanges(seen: Version, current: Version, words: Words): 
 
   const sentences = [
     ...edited.flatMap(({ sentences }) => sentences),
-    ...removed.map((line) => fill(words.lineRemoved, { name: line.nameSnapshot })),
+    ...removed.map(({ line }) => fill(words.lineRemoved, { name: line.nameSnapshot })),
     ...facts.map(([name, read]) =>
       fill(words.fieldChanged, {
         name: words[name],
@@ -93,7 +79,7 @@ export function describeChanges(seen: Version, current: Version, words: Words): 
   ];
   return {
     sentences: sentences.length > 0 ? sentences : [words.nothingChanged],
-    totalBefore: totalsOf(seen.proposal).total,
+    totalBefore: seen.breakdown.total,
     marked: [...edited.map(({ id }) => id), ...prose],
   };
 }

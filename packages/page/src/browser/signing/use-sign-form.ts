@@ -1,8 +1,9 @@
-import { chosenLines, type Signing, totalsOf } from '@sales-proposal/core';
+import { cleanContact, type Signing, stateSelection } from '@sales-proposal/core';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import type { PageData } from '../../page-data';
 import type { SignControls, SignField, SignProblems } from '../../view/controls';
 import type { Visit } from '../tracking/visit';
+import type { Chosen } from '../use-choices';
 import { checkSigning, nameProblem } from './check-signing';
 import { createPad, type Pad } from './pad';
 import { type Outcome, sendSigning } from './send-signing';
@@ -16,7 +17,7 @@ const FIELD_ORDER: SignField[] = ['signerName', 'signerEmail', 'strokes'];
 const EVENTS_HEAD_START_MS = 1000;
 
 export function useSignForm(
-  { proposal, words }: PageData,
+  { proposal, selection, breakdown, words }: PageData & Chosen,
   visit: Visit | null,
   onOutcome: (outcome: Outcome) => void,
 ): SignControls {
@@ -61,9 +62,9 @@ export function useSignForm(
 
   const readForm = () => ({
     signerName: typedIn('signerName'),
-    signerEmail: typedIn('signerEmail'),
+    signerEmail: cleanContact(typedIn('signerEmail')).trim(),
     strokes: fitToLimits(pad.current?.signature() ?? []),
-    lines: chosenLines(proposal.lines).map(({ id, quantity }) => ({ id, quantity })),
+    ...stateSelection(proposal, selection),
   });
   const isFilled = () => !Object.values(checkSigning(readForm(), words)).some(Boolean);
 
@@ -71,7 +72,7 @@ export function useSignForm(
     const mistyped = document.querySelector<HTMLElement>('.stepper [aria-invalid]');
     if (mistyped) return mistyped.focus();
     const { revision } = proposal;
-    const signing: Signing = { ...readForm(), sessionId, expectedTotal: totalsOf(proposal).total, revision };
+    const signing: Signing = { ...readForm(), sessionId, expectedTotal: breakdown.total, revision };
     show(checkSigning(signing, words));
     if (!isFilled()) return;
 
@@ -84,7 +85,7 @@ export function useSignForm(
     else onOutcome(reply);
   }
 
-  const hasLines = proposal.lines.some((line) => line.clientSelected);
+  const hasLines = breakdown.lines.some(({ selected }) => selected);
   return {
     ...useFormJump(formRef, isFilled),
     formRef,

@@ -1,4 +1,4 @@
-import { LIMITS, type VisitEvent } from '@sales-proposal/core';
+import { LIMITS, subjectOf, type VisitEvent } from '@sales-proposal/core';
 
 /** Taps closer together than this are one run, reported once. */
 export const QUIET_MS = 800;
@@ -11,11 +11,9 @@ interface Options {
   save: (events: VisitEvent[]) => void;
 }
 
-const subjectOf = (event: VisitEvent) => (event.type === 'opened' ? event.type : event.type + event.lineId);
-
 /** Adds an event at the end, in place of any earlier one that said the same kind of thing about the same line. */
 export const withLatest = <Event extends VisitEvent>(events: Event[], event: Event) => [
-  ...events.filter((other) => subjectOf(other) !== subjectOf(event)),
+  ...events.filter((other) => other.type !== event.type || subjectOf(other) !== subjectOf(event)),
   event,
 ];
 

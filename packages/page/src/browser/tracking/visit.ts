@@ -1,5 +1,10 @@
-import { type PublicProposal, type VisitEvent, type VisitReport, wasResetSince } from '@sales-proposal/core';
-import type { Choice } from '../../view/controls';
+import {
+  type PublicProposal,
+  type SelectionChange,
+  type VisitEvent,
+  type VisitReport,
+  wasResetSince,
+} from '@sales-proposal/core';
 import { post } from '../request';
 import { watchForPerson } from './attention';
 import { createOutbox } from './outbox';
@@ -44,12 +49,14 @@ export function startVisit() {
   return {
     sessionId: session.id,
     /** This tab's choices that the server may not have had when it gave `proposal`, less those that an edit reset. */
-    missedChoices: (proposal: PublicProposal): Choice[] =>
-      session
-        .choices()
-        .filter(({ lineId, revision = 0 }) =>
-          proposal.lines.some((line) => line.id === lineId && !wasResetSince(line, revision)),
-        ),
+    missedChoices: (proposal: PublicProposal): SelectionChange[] =>
+      session.choices().filter((choice) => {
+        const resetAt =
+          'headcount' in choice
+            ? proposal.headcountResetAtRevision
+            : proposal.lines.find(({ id }) => id === choice.lineId)?.resetAtRevision;
+        return !wasResetSince(resetAt, choice.revision ?? 0);
+      }),
     flush: outbox.flush,
     end: outbox.close,
     /** Calls back when the server says that the link no longer works. */
@@ -59,7 +66,7 @@ export function startVisit() {
       if (!viewedLines.has(lineId)) outbox.add({ type: 'line_viewed', lineId });
       viewedLines.add(lineId);
     },
-    chose: (choice: Choice, revision: number) => {
+    chose: (choice: SelectionChange, revision: number) => {
       opened();
       const event = { ...choice, type: 'selection_changed', revision } as const;
       session.remember(event);

@@ -1,0 +1,47 @@
+import { PLAIN_KINDS, type PlainKind, type RecordOf, upgrade } from '@sales-proposal/core';
+import { refuseMissing } from '../changes/deletions';
+import type { ProviderContext } from '../context';
+import { upsert } from '../database/upsert';
+
+const selectRecords = ({ db, providerId }: ProviderContext, kind: PlainKind) =>
+  db.selectFrom('records').select('record').where('providerId', '=', providerId).where('kind', '=', kind);
+type RecordQuery = ReturnType<typeof selectRecords>;
+
+export async function loadRecords<Kind extends PlainKind>(
+  context: ProviderContext,
+  kind: Kind,
+  narrow = (query: RecordQuery) => query,
+) {
+  const rows = await narrow(selectRecords(context, kind)).execute();
+  return rows.map(
+    ({ record }) => upgrade(kind, PLAIN_KINDS[kind].record, JSON.parse(record)) as RecordOf<Kind>,
+  );
+}
+
+export const findRecord = async <Kind extends PlainKind>(context: ProviderContext, kind: Kind, id: string) =>
+  (await loadRecords(context, kind, (query) => query.where('id', '=', id)))[0];
+
+export const loadRecord = async <Kind extends PlainKind>(context: ProviderContext, kind: Kind, id: string) =>
+  (await findRecord(context, kind, id)) ?? refuseMissing(context, kind, id);
+
+/** A kind without a `sortOrder` is listed by id. */
+export const sortOrderOf = (record: { id: string; sortOrder?: number }) => record.sortOrder ?? 0;
+
+/** Each record takes the next place in the feed, from `seq` on. */
+export const saveRecords = <Kind extends PlainKind>(
+  { db, providerId, seq }: ProviderContext & { seq: number },
+  kind: Kind,
+  records: RecordOf<Kind>[],
+) =>
+  upsert(
+    db,
+    'records',
+    records.map((record, index) => ({
+      providerId,
+      kind,
+      id: record.id,
+      seq: seq + index,
+      sortOrder: sortOrderOf(record),
+      record: JSON.stringify(record),
+    })),
+  );

@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const { API_URL: apiUrl, WEB_BASE_URL: baseUrl } = process.env;
+const apiUrl = process.env.API_URL;
+const baseUrl = process.env.WEB_BASE_URL;
 // The browser build calls the server that serves it. A phone has to be told.
 if (!baseUrl && !/^https?:\/\/\S+$/.test(apiUrl ?? ''))
   throw new Error(

@@ -1,7 +1,7 @@
 import { expect } from '../support/server';
 import { inEachEngine } from './browser';
 
-/** WebKit's automated sessions are private ones, which get no file system for SQLite. */
+/** Unlike Safari, WebKitGTK lacks the file handles through which SQLite writes. */
 const SHOWN = { Firefox: 'Garden wedding', WebKit: 'This browser cannot store your work' };
 
 inEachEngine((test, name) => {

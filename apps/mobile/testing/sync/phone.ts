@@ -47,7 +47,8 @@ export async function startPhone(serverUrl, { providerId, token }, options = {})
     entries: () => phone.read((sql) => readQueue(sql, -1)),
     rows: (table) => phone.read((sql) => sql.all`SELECT * FROM ${raw(table)}`),
 
-    change: (kind, action, id, body?) => phone.queue([{ kind, action, id, label: '', body }]),
+    change: (kind, action, id, body?) =>
+      phone.queue([{ kind, action, id, label: '', ...(body !== undefined && { body }) }]),
 
     async openWizard(id = randomUUID()) {
       const editing = await beginEditing(phone, id, blankOffer(await phone.provider(), phone.now()));

@@ -1,3 +1,5 @@
+import { isolate } from './text/isolate';
+
 export const LOCALES = ['es-MX', 'en-US'] as const;
 export type Locale = (typeof LOCALES)[number];
 
@@ -16,3 +18,7 @@ export type Pair = readonly [english: string, spanish: string];
 
 export const inLanguage = ([english, spanish]: Pair, locale: Locale) =>
   locale === 'es-MX' ? spanish : english;
+
+/** Fills `{slots}` in one pass, so braces or `$` in a user's text stay as typed. */
+export const fill = (template: string, values: Record<string, string | number>) =>
+  template.replace(/\{(\w+)\}/g, (slot, key: string) => isolate(String(values[key] ?? slot)));

@@ -16,6 +16,10 @@ export function formatMoney(amount: Amount, currency: string): string {
   return `${symbol}${/[A-Za-z]$/.test(symbol) ? '\u00a0' : ''}${formatAmount(amount, currency)}`;
 }
 
+/** "$350" and "$350.50": for a price among words, never in a column. */
+export const formatShortMoney = (amount: Amount, currency: string) =>
+  formatMoney(amount, currency).replace(/\.00$/, '');
+
 /** "0.075" gives "7.5". */
 export const rateAsPercent = (rate: Rate) => new Big(rate).times(100).toFixed();
 

@@ -35,6 +35,21 @@ export default defineConfig(
   },
   { files: ['apps/mobile/*.js', ...tests], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
+    files: ['apps/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      // With no-unused-vars, a handler has to do something with its error.
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'CatchClause[param=null]',
+          'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+          'CallExpression[callee.property.name="then"] > :function:nth-child(2)[params.length=0]',
+        ].map((selector) => ({ selector, message: 'Log a caught failure, show it or throw it on.' })),
+      ],
+    },
+  },
+  {
     files: ['packages/*/src/**'],
     ignores: tests,
     rules: forbid(

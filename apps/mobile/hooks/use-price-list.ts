@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { describeError, needingConnection, UserFacingError } from '@/lib/describe-error';
 import { problemText } from '@/lib/i18n';
+import { logged } from '@/lib/log';
 import { fileSize, readFile } from '@/lib/platform/files';
 import { pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
@@ -68,7 +69,9 @@ export function usePriceList() {
         await push(workspace());
         const result = await workspace().api.importServices(services, (fraction) => report(fraction / 2));
         // The import has happened by now. If the connection drops here, the next sync brings the rest.
-        await pull(workspace(), ({ done, total }) => report((1 + done / total) / 2)).catch(() => {});
+        await pull(workspace(), ({ done, total }) => report((1 + done / total) / 2)).catch(
+          logged('Reading imported services'),
+        );
         return result;
       }),
   };

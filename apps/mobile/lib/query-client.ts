@@ -1,4 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { logFailure } from '@/lib/log';
 import type { Touched } from './workspace';
 
 /** What a live query reads: every record of a kind, or those with the given ids. */
@@ -12,6 +13,7 @@ declare module '@tanstack/react-query' {
 
 /** Caches reads of the phone's own database. They go stale when a write commits or time passes, never by the network. */
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: (error) => logFailure('A query', error) }),
   defaultOptions: {
     queries: { networkMode: 'always', staleTime: 60_000, refetchInterval: 60_000, retry: false },
   },

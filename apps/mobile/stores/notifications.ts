@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { toast } from '@/lib/feedback/toasts';
+import { logged } from '@/lib/log';
 import type { Announcement, Notifier } from '@/lib/notifier/notifier';
 import { describeAnnouncement } from '@/lib/notifier/wording';
 import { onForeground } from '@/lib/platform/foreground';
@@ -24,9 +25,11 @@ const open = (tapped: string) => useNotifications.setState({ tapped });
 
 /** On a device where notifications do not work at all, the app runs as if they had been refused. */
 const notePermission = async (answer: Promise<Permission>) =>
-  useNotifications.setState({ permission: await answer.catch(() => 'denied' as const) });
+  useNotifications.setState({
+    permission: await answer.catch(logged<Permission>('Notification permission', 'denied')),
+  });
 
-export const listenForNotificationTaps = () => listenForTaps(open).catch(() => {});
+export const listenForNotificationTaps = () => listenForTaps(open).catch(logged('Listening for taps'));
 
 function tellInApp(announcement: Announcement) {
   const { title, body } = describeAnnouncement(announcement);

@@ -5,6 +5,7 @@ import { createApi } from '@/lib/api/api';
 import { dismissSheets } from '@/lib/feedback/sheets';
 import { toast } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
+import { logged } from '@/lib/log';
 import { createLocalNotifier } from '@/lib/notifier/local-notifier';
 import { apiUrl, keepStorage } from '@/lib/platform/host';
 import { readStored, removeStored, writeStored } from '@/lib/platform/secure-storage';
@@ -80,7 +81,7 @@ export async function signOut() {
   const { api } = workspace();
   await leave();
   // Offline, the token is still gone from this phone, and it lapses on the server by itself.
-  await api.signOut().catch(() => {});
+  await api.signOut().catch(logged('Ending the session'));
 }
 
 export function deleteAccount() {

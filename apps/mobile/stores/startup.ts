@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { FONT_FILES } from '@/constants/fonts';
 import { NewerDatabaseError } from '@/lib/database/database';
 import { toast } from '@/lib/feedback/toasts';
+import { logFailure } from '@/lib/log';
 import { claimStorage, type StorageObstacle, watchForNewBuild } from '@/lib/platform/host';
 import { restoreLanguage } from './language';
 import { listenForNotificationTaps } from './notifications';
@@ -27,7 +28,7 @@ export async function startApp() {
     await Promise.all([loadAsync({ ...FONT_FILES, ...Feather.font }), openStorage()]);
     useStartup.setState({ phase: 'ready' });
   } catch (error) {
-    console.error(error);
+    logFailure('Starting', error);
     useStartup.setState({ phase: error instanceof NewerDatabaseError ? 'newerData' : 'failed' });
   }
   void listenForNotificationTaps();

@@ -2,6 +2,7 @@ import type { Instant } from '@sales-proposal/core';
 import { create } from 'zustand';
 import { isUnreachable } from '@/lib/api/api-error';
 import { readFeedState } from '@/lib/database/settings';
+import { logFailure, logged } from '@/lib/log';
 import { onConnectivityChange } from '@/lib/platform/connectivity';
 import { onForeground } from '@/lib/platform/foreground';
 import type { Entry } from '@/lib/sync/change';
@@ -31,7 +32,8 @@ async function syncOnce(opened: Workspace, afterPull: () => Promise<void>) {
     // A server that fails on one write may still have news, and a signature must not wait behind that write.
     const pushed = await push(opened).then(
       () => true,
-      (error: unknown) => (isUnreachable(error) ? Promise.reject(error as Error) : false),
+      (error: unknown) =>
+        isUnreachable(error) ? Promise.reject(error as Error) : logged('Sending changes', false)(error),
     );
     await pull(opened, (progress) => report({ progress, trouble: null }));
     await afterPull();
@@ -39,6 +41,7 @@ async function syncOnce(opened: Workspace, afterPull: () => Promise<void>) {
     report({ trouble: pushed ? null : 'failing', syncedAt: opened.now(), progress: null });
     return pushed;
   } catch (error) {
+    logFailure('Syncing', error);
     report({ trouble: isUnreachable(error) ? 'offline' : 'failing', progress: null });
     return false;
   }

@@ -14,6 +14,7 @@ import { usePalette } from '@/hooks/use-palette';
 import type { BrandForm } from '@/lib/brand/brand-form';
 import { suggestColors } from '@/lib/brand/pick-logo';
 import { showSheet } from '@/lib/feedback/sheets';
+import { logged } from '@/lib/log';
 import type { Logo } from '@/lib/sync/change';
 import { BrandPreview } from './BrandPreview';
 import { ColorSheet } from './ColorSheet';
@@ -45,11 +46,7 @@ function useLogoColors(logo: Logo | null) {
   const [found, setFound] = useState<{ logo: Logo; colors: string[] }>();
   useEffect(() => {
     // Without suggestions the form still works.
-    if (logo)
-      suggestColors(logo).then(
-        (colors) => setFound({ logo, colors }),
-        () => {},
-      );
+    if (logo) suggestColors(logo).then((colors) => setFound({ logo, colors }), logged('Suggesting colours'));
   }, [logo]);
   return found?.logo === logo ? found.colors : [];
 }

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useEvents } from '@/hooks/queries';
 import { currentLocale } from '@/lib/i18n';
+import { logFailure } from '@/lib/log';
 import { groupIntoVisits } from '@/lib/proposals/timeline';
 import { pullEvents } from '@/lib/sync/pull-events';
 import { useProvider, workspace } from '@/stores/account';
@@ -80,7 +81,11 @@ function MissingEvents({ proposal: { id, eventCount } }: { proposal: Proposal })
   const isOffline = useSync((sync) => sync.trouble === 'offline');
   const [failed, setFailed] = useState(false);
   const load = useCallback(
-    () => pullEvents(workspace(), { id, eventCount }).catch(() => setFailed(true)),
+    () =>
+      pullEvents(workspace(), { id, eventCount }).catch((error: unknown) => {
+        logFailure('Reading events', error);
+        setFailed(true);
+      }),
     [id, eventCount],
   );
   useEffect(() => void load(), [load, syncedAt]);

@@ -35,8 +35,8 @@ async function prepare(uri: string): Promise<Logo> {
   return { uri: `data:image/${format};base64,${base64}`, shape: { width, height, backing } };
 }
 
-function refuseFormat(): never {
-  throw new UserFacingError(problemText('logo_format'));
+function refuseFormat(cause?: unknown): never {
+  throw new UserFacingError(problemText('logo_format'), { cause });
 }
 
 /** Lets the provider choose a logo from their photos. Gives null if they back out. */

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
+import { logged } from '@/lib/log';
 
 const PATTERNS = {
   tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -12,5 +13,5 @@ export type Buzz = keyof typeof PATTERNS;
 
 export function buzz(pattern: Buzz) {
   // A phone without a motor refuses, and nothing is lost.
-  if (Platform.OS !== 'web') PATTERNS[pattern]().catch(() => {});
+  if (Platform.OS !== 'web') PATTERNS[pattern]().catch(logged('Haptics'));
 }

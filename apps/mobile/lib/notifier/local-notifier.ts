@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { firstEventOfType } from '@/lib/database/events';
 import { markAnnounced, readUnannounced } from '@/lib/database/news';
+import { logged } from '@/lib/log';
 import { requestPermission, showNotification } from '@/lib/platform/notifications';
 import { findProposals } from '@/lib/proposals/moves';
 import { pullEvents } from '@/lib/sync/pull-events';
@@ -15,7 +16,7 @@ export function createLocalNotifier(workspace: Workspace): Notifier & { check():
   onEvent((announcement) => {
     // Where the device shows no notifications, the app's own toast and the timeline still tell.
     showNotification({ ...describeAnnouncement(announcement), proposalId: announcement.proposal.id }).catch(
-      () => {},
+      logged('Raising a notification'),
     );
   });
 

@@ -1,3 +1,4 @@
+import { logFailure } from '@/lib/log';
 import type * as Native from './clipboard';
 
 /** Safari allows a write only within the tap, so it is handed a promise. expo-clipboard reports a refusal as success. */
@@ -6,7 +7,8 @@ export const copyText: typeof Native.copyText = async (text) => {
   try {
     await Promise.all([blob, navigator.clipboard.write([new ClipboardItem({ 'text/plain': blob })])]);
     return true;
-  } catch {
+  } catch (error) {
+    logFailure('Copying', error);
     return false;
   }
 };

@@ -1,3 +1,4 @@
+import { logged } from '@/lib/log';
 import type * as Native from './host';
 
 export const apiUrl = () => location.origin;
@@ -24,7 +25,7 @@ export const watchForNewBuild: typeof Native.watchForNewBuild = (onReady) => {
   const { serviceWorker } = navigator;
   if (serviceWorker.controller) serviceWorker.addEventListener('controllerchange', onReady);
   // Offline this fails, and the worker from before carries on.
-  serviceWorker.register('/app/sw.js', { scope: '/app' }).catch(() => {});
+  serviceWorker.register('/app/sw.js', { scope: '/app' }).catch(logged('Installing the service worker'));
 };
 
 export const declareLanguage: typeof Native.declareLanguage = (locale) => {

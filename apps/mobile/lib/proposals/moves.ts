@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
 import { readEntries } from '@/lib/database/queue';
 import { readProposals, saveConfirmed } from '@/lib/database/records';
+import { logFailure } from '@/lib/log';
 import { type Change, proposalCreation, proposalLabel } from '@/lib/sync/change';
 import { push } from '@/lib/sync/push';
 import type { Workspace } from '@/lib/workspace';
@@ -83,6 +84,7 @@ export async function reachesServer(workspace: Workspace, id: string, action: 'd
   await push(workspace, [id]).catch((error: unknown) => {
     // The change stays in the queue for the next sync.
     if (!(error instanceof ApiError)) throw error;
+    logFailure('Sending a change', error);
   });
   const entries = await workspace.read((sql) => readEntries(sql, 'proposal', [id]));
   const left = entries.filter(({ change }) => change.action === action).at(-1);

@@ -1,3 +1,5 @@
+import { logged } from '@/lib/log';
+
 const POLL_MS = 2500;
 /** Long enough for a burst of keystrokes to merge into one write. */
 const AFTER_CHANGE_MS = 800;
@@ -28,7 +30,7 @@ export function startScheduler(sync: () => Promise<boolean>) {
     dueAt = Infinity;
     if (stopped) return undefined;
     running ??= sync()
-      .catch(() => false)
+      .catch(logged('Syncing', false))
       .then((succeeded) => {
         running = undefined;
         failures = succeeded ? 0 : failures + 1;

@@ -22,7 +22,9 @@ export async function connectPostgres(connectionString: string, longestUseMs = 3
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_MS });
   // A broken connection fails its query and is replaced. Idle or in use, its unheard event would end the process.
-  pool.on('error', () => {});
+  pool.on('error', ({ code, name }: NodeJS.ErrnoException) =>
+    console.warn(`An idle connection to PostgreSQL was lost: ${code ?? name}`),
+  );
   pool.on('connect', (client) => client.on('error', () => {}));
 
   const db: Database = new Kysely({ dialect: new PostgresDialect({ pool }) });

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { ProblemCode } from '@sales-proposal/core';
 import { Unreadable } from '../unreadable';
 
@@ -17,11 +18,6 @@ export function decodeText(file: Buffer): string {
   const start = file.toString('latin1', 0, 32);
   const wrongKind = WRONG_KINDS.find(([signature]) => signature.test(start));
   if (wrongKind) throw new Unreadable(wrongKind[1]);
-  try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(file);
-    if (!text.includes('\0')) return text;
-  } catch {
-    // Refused below, like text that holds NUL.
-  }
-  throw new Unreadable('price_list_not_utf8');
+  if (!isUtf8(file) || file.includes(0)) throw new Unreadable('price_list_not_utf8');
+  return new TextDecoder().decode(file);
 }

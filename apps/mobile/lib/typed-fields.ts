@@ -23,7 +23,13 @@ export const typed = <Result>(parse: (text: string) => Parsed<Result>) =>
 export const typedPrice = (currency: string) =>
   typed((text) => parsePrice(text, currency)).transform(({ amount }) => amount);
 
-export const priceText = (amount: Amount | undefined, currency: string) =>
+/** Nothing typed is null. */
+export const typedOptionalPrice = (currency: string) =>
+  typed<{ amount: Amount | null }>((text) =>
+    text.trim() ? parsePrice(text, currency) : { amount: null },
+  ).transform(({ amount }) => amount);
+
+export const priceText = (amount: Amount | null | undefined, currency: string) =>
   amount ? formatAmount(amount, currency) : '';
 
 export const typedPercent = typed(parsePercent).transform(({ rate }) => rate);

@@ -72,6 +72,20 @@ export const CATALOGUE_TEXTS = {
     quantityRule: ['Quantity for clients', 'Cantidad para el cliente'],
     any: ['Their choice', 'Libre'],
     anyHint: ['The client can change the quantity.', 'El cliente puede cambiar la cantidad.'],
+    tied: ['By guests', 'Por invitados'],
+    tiedHint: [
+      "It follows the proposal's number of guests.",
+      'Depende del número de invitados de la propuesta.',
+    ],
+    perHeads: ['Guests for each unit', 'Invitados por unidad'],
+    perHeadsHint: ['1 for a dinner, 10 for a table of ten.', '1 para una cena, 10 para una mesa de diez.'],
+    category: ['Category', 'Categoría'],
+    categoryPlaceholder: ['Optional, such as Drinks', 'Opcional, por ejemplo Bebidas'],
+    cost: ['Your cost', 'Tu costo'],
+    costHint: [
+      'Optional. For one unit, before tax. Only you see it.',
+      'Opcional. Por unidad y sin impuestos. Solo tú lo ves.',
+    ],
     fixed: ['Fixed', 'Fija'],
     fixedHint: [
       'The client gets the quantity that you set in each proposal.',

@@ -18,6 +18,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { RowsCard } from '@/components/ui/Card';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { SuggestingField } from '@/components/ui/SuggestingField';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useStack } from '@/hooks/use-stack';
@@ -86,7 +87,8 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
 
   function chooseRule(rule: typeof quantityRule) {
     setValue('quantityRule', rule, { shouldDirty: true });
-    if (rule !== 'minimum') setValue('minQuantity', '');
+    if (rule === 'any' || rule === 'fixed') setValue('minQuantity', '');
+    setValue('perHeads', rule === 'tied' ? String(service?.perHeads ?? 1) : '');
   }
 
   // A required line's quantity is fixed unless it is given a minimum.
@@ -167,7 +169,17 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
         >
           <Text variant="small">{t(`service.${rule}Hint`)}</Text>
         </ChoiceChips>
-        {rule === 'minimum' && (
+        {rule === 'tied' && (
+          <FormField
+            control={control}
+            name="perHeads"
+            label={t('service.perHeads')}
+            hint={t('service.perHeadsHint')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        )}
+        {(rule === 'minimum' || rule === 'tied') && (
           <FormField
             control={control}
             name="minQuantity"
@@ -175,6 +187,21 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
             inputMode="numeric"
           />
         )}
+        <SuggestingField
+          control={control}
+          name="category"
+          label={t('service.category')}
+          placeholder={t('service.categoryPlaceholder')}
+          limit={LIMITS.name}
+          suggestions={[...new Set(others.flatMap(({ category }) => category ?? []))]}
+        />
+        <PriceField
+          control={control}
+          name="unitCost"
+          label={t('service.cost')}
+          hint={t('service.costHint')}
+          currency={currency}
+        />
       </ScreenScroll>
     </Screen>
   );

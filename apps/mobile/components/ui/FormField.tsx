@@ -5,7 +5,7 @@ import { priceText } from '@/lib/typed-fields';
 import { Field, type FieldProps } from './Field';
 import { Text, textStyles } from './Text';
 
-interface Props<Values extends FieldValues, Output> extends FieldProps {
+export interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null>;
   /** Rewrites the text as it was understood, once the provider leaves the field. */
@@ -17,7 +17,7 @@ export function FormField<Values extends FieldValues, Output>({
   name,
   tidy,
   ...props
-}: Props<Values, Output>) {
+}: FormFieldProps<Values, Output>) {
   const {
     field: { ref, onChange, onBlur, value },
     fieldState,
@@ -41,7 +41,7 @@ export function FormField<Values extends FieldValues, Output>({
 export function PriceField<Values extends FieldValues, Output>({
   currency,
   ...props
-}: Props<Values, Output> & { currency: string }) {
+}: FormFieldProps<Values, Output> & { currency: string }) {
   const tidy = (text: string) => {
     const price = parsePrice(text, currency);
     return price.problem ? text : priceText(price.amount, currency);

@@ -8,15 +8,24 @@ import {
 } from '@sales-proposal/core';
 import { z } from 'zod';
 import { changedFields } from '@/lib/changed-fields';
-import { priceText, typedPrice, typedWholeNumber } from '@/lib/typed-fields';
+import { priceText, typedOptionalPrice, typedPrice, typedWholeNumber } from '@/lib/typed-fields';
 
-export const QUANTITY_RULES = ['any', 'fixed', 'minimum'] as const;
+export const QUANTITY_RULES = ['any', 'fixed', 'minimum', 'tied'] as const;
 
 export const serviceFormSchema = (currency: string) =>
   withoutDefaults(serviceContentSchema)
-    .pick({ name: true, description: true, unitLabel: true, defaultSelected: true, required: true })
+    .pick({
+      name: true,
+      description: true,
+      category: true,
+      unitLabel: true,
+      defaultSelected: true,
+      required: true,
+    })
     .extend({
       unitPrice: typedPrice(currency),
+      unitCost: typedOptionalPrice(currency),
+      perHeads: typedWholeNumber(serviceContentSchema.shape.perHeads),
       quantityRule: z.enum(QUANTITY_RULES),
       minQuantity: typedWholeNumber(serviceContentSchema.shape.minQuantity),
     })
@@ -24,7 +33,17 @@ export const serviceFormSchema = (currency: string) =>
       ...failsWith('required'),
       path: ['minQuantity'],
     })
+    .refine(({ quantityRule, perHeads }) => quantityRule !== 'tied' || perHeads !== null, {
+      ...failsWith('required'),
+      path: ['perHeads'],
+    })
     .transform(({ quantityRule, ...service }) => ({ ...service, quantityFixed: quantityRule === 'fixed' }));
+
+function quantityRuleOf(service: Service | undefined) {
+  if (service?.perHeads) return 'tied';
+  if (service?.quantityFixed) return 'fixed';
+  return service?.minQuantity ? 'minimum' : 'any';
+}
 
 /** A new service starts pre-selected, so that a first proposal does not add up to nothing. */
 export const serviceFormValues = (
@@ -34,13 +53,23 @@ export const serviceFormValues = (
   name: service?.name ?? '',
   description: service?.description ?? '',
   unitPrice: priceText(service?.unitPrice, currency),
+  unitCost: priceText(service?.unitCost, currency),
+  category: service?.category ?? '',
   unitLabel: service?.unitLabel ?? '',
   defaultSelected: service?.defaultSelected ?? true,
   required: service?.required ?? false,
-  quantityRule: service?.quantityFixed ? 'fixed' : service?.minQuantity ? 'minimum' : 'any',
+  quantityRule: quantityRuleOf(service),
+  perHeads: String(service?.perHeads ?? ''),
   minQuantity: String(service?.minQuantity ?? ''),
 });
 
 /** What the provider changed. The form shows a price in the currency's digits, and that rounding is no change. */
 export const serviceChanges = (service: Service, content: Partial<ServiceContent>, currency: string) =>
-  changedFields({ ...service, unitPrice: roundAmount(service.unitPrice, currency) }, content);
+  changedFields(
+    {
+      ...service,
+      unitPrice: roundAmount(service.unitPrice, currency),
+      unitCost: service.unitCost && roundAmount(service.unitCost, currency),
+    },
+    content,
+  );

@@ -43,6 +43,7 @@ export * from './records/upgrade';
 export * from './schemas/account';
 export * from './schemas/api';
 export * from './schemas/event';
+export * from './schemas/image';
 export * from './schemas/pricing';
 export * from './schemas/provider';
 export * from './schemas/service';

@@ -4,7 +4,7 @@ import type {
   EditBase,
   ErrorBody,
   Instant,
-  LogoShape,
+  ImageShape,
   OfferChange,
   PlainKind,
   RecordKind,
@@ -13,7 +13,7 @@ import type {
 export interface Logo {
   /** A data URI, so that it shows offline and inside the page's preview. */
   uri: string;
-  shape: LogoShape;
+  shape: ImageShape;
 }
 
 type PlainChange<Kind extends PlainKind> =

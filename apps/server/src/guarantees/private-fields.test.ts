@@ -27,7 +27,8 @@ it('lets no field that is not marked public reach the page or a public reply', a
     privateNotes: 'secret-privateNotes',
     unitCost: expect.stringContaining('7654'),
   });
-  const provider = await server.signUp(brand);
+  // How to pay is the one private field that a signed page shows.
+  const provider = await server.signUp({ ...brand, paymentDetails: null });
   const sent = await provider.shared({
     ...terms,
     clientEmail: 'secret-@example.com',

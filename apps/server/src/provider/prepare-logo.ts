@@ -1,4 +1,4 @@
-import { LIMITS, LOGO_BACKINGS, LOGO_SAMPLE_SIDE, logoBacking, type LogoShape } from '@sales-proposal/core';
+import { LIMITS, LOGO_BACKINGS, LOGO_SAMPLE_SIDE, logoBacking, type ImageShape } from '@sales-proposal/core';
 import { Refusal } from '../http/refusal';
 
 /** Chat apps want a link's picture at least 300 px wide and no wider than 4:1. A padded square suits any logo. */
@@ -7,7 +7,7 @@ const PREVIEW_MARGIN = 44;
 export interface PreparedLogo {
   bytes: Buffer;
   extension: 'png' | 'jpg';
-  shape: LogoShape;
+  shape: ImageShape;
   linkPreview: Buffer;
 }
 

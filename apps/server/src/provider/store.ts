@@ -1,7 +1,7 @@
 import {
   type Brand,
   brandSchema,
-  type LogoShape,
+  type ImageShape,
   pickFields,
   type Provider,
   providerSchema,
@@ -48,5 +48,5 @@ async function updateProvider(write: Write, columns: Partial<Tables['providers']
 export const saveBrand = (write: Write, brand: Brand) =>
   updateProvider(write, { record: storedBrand(brand) });
 
-export const saveLogo = (write: Write, logoFile: string | null, shape: LogoShape | null) =>
+export const saveLogo = (write: Write, logoFile: string | null, shape: ImageShape | null) =>
   updateProvider(write, { logoFile, logoShape: shape && JSON.stringify(shape) });

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import type { LogoShape } from '../schemas/provider';
+import type { ImageShape } from '../schemas/image';
 
 interface Rgb {
   r: number;
@@ -23,7 +23,7 @@ function visiblePixels(rgba: ArrayLike<number>): Rgb[] {
 }
 
 /** A logo with its own background needs no tile. A transparent one gets the tile on which less of it vanishes. */
-export function logoBacking(rgba: ArrayLike<number>): LogoShape['backing'] {
+export function logoBacking(rgba: ArrayLike<number>): ImageShape['backing'] {
   const brightness = visiblePixels(rgba).map((pixel) => colord(pixel).brightness());
   if (brightness.length * 4 === rgba.length) return 'none';
   const lostOnWhite = brightness.filter((level) => level > 0.85).length;

@@ -2,9 +2,9 @@ import { getCountryForTimezone } from 'countries-and-timezones';
 import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { cleanContact } from '../text/pasted';
 
-/** Where the business is, going by its time zone. A zone of no country, such as UTC, gives Mexico. */
-export function businessCountry({ timeZone }: { timeZone: string }): CountryCode {
-  const country = getCountryForTimezone(timeZone)?.id;
+/** Where the business is: as it says, or else by its time zone. A zone of no country, such as UTC, gives Mexico. */
+export function businessCountry(brand: { timeZone: string; country?: string | null }): CountryCode {
+  const country = brand.country ?? getCountryForTimezone(brand.timeZone)?.id;
   return country && isSupportedCountry(country) ? country : 'MX';
 }
 

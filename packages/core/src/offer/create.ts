@@ -13,6 +13,7 @@ const TERMS_DEFAULTS = defaultsOf(termsSchema);
 export const blankOffer = (brand: Brand, now: Instant): Offer => ({
   ...TERMS_DEFAULTS,
   ...pickFields(brand, snapshotSchema.shape),
+  notes: brand.defaultGreeting,
   terms: brand.defaultTerms,
   validUntil: addDays(dayOf(now, brand.timeZone), brand.defaultValidityDays),
   lines: [],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { defaultsOf, inputForm, isPublic, pickFields, publicForm } from '../records/fields';
 import * as field from '../schemas/fields';
+import { CENTRE, focusSchema } from '../schemas/image';
 import { snapshotSchema } from '../schemas/pricing';
 import { serviceContentSchema, serviceLineSchema } from '../schemas/service';
 
@@ -66,6 +67,8 @@ export const termsSchema = z.object({
   location: isPublic(field.optionalText(LIMITS.location).default(null)),
   notes: isPublic(field.optionalText(LIMITS.notes).default(null)),
   terms: isPublic(field.optionalText(LIMITS.terms).default(null)),
+  coverId: isPublic(field.id.nullable().default(null).describe("In place of the brand's cover.")),
+  coverFocus: isPublic(focusSchema.default(CENTRE)),
   privateNotes: field.optionalText(LIMITS.notes).default(null),
   validUntil: isPublic(field.calendarDate),
   headcount: isPublic(headcountSchema.nullable().default(null)),

@@ -29,6 +29,11 @@ const MESSAGES = {
     'Elige una zona horaria como America/Mexico_City',
   ],
   currency_invalid: ['Choose an ISO 4217 currency such as MXN', 'Elige una moneda ISO 4217, como MXN'],
+  country_invalid: ['Choose a country code such as MX', 'Elige un código de país como MX'],
+  link_invalid: [
+    'Enter a web address such as https://example.com',
+    'Escribe una dirección web como https://ejemplo.com',
+  ],
   rate_invalid: ['Enter a rate from 0 to 1, such as 0.16', 'Escribe una tasa de 0 a 1, como 0.16'],
   percent_invalid: ['Enter a percentage from 0 to 100', 'Escribe un porcentaje de 0 a 100'],
 
@@ -116,7 +121,17 @@ const MESSAGES = {
     'Esta propuesta cambió. Revísala y confirma de nuevo',
   ],
 
-  // A logo
+  // An image
+  image_too_large: ['An image must be 30 MB or smaller', 'Una imagen debe pesar 30 MB o menos'],
+  image_too_many_pixels: [
+    'An image must have 70 megapixels or fewer',
+    'Una imagen debe tener 70 megapíxeles o menos',
+  ],
+  image_format: ['Use a PNG, JPEG, WebP or GIF image', 'Usa una imagen PNG, JPEG, WebP o GIF'],
+  images_full: [
+    'An account holds at most 20,000 images and 10 GB. Remove photos that you no longer use',
+    'Una cuenta guarda máximo 20,000 imágenes y 10 GB. Quita las fotos que ya no uses',
+  ],
   logo_too_large: ['The logo must be 5 MB or smaller', 'El logo debe pesar 5 MB o menos'],
   logo_too_many_pixels: [
     'The logo must have 50 megapixels or fewer',

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { parseHexColor } from '../brand/colors';
 import { isTimeZone } from '../dates/calendar';
@@ -58,6 +59,18 @@ export const currency = z
   .string()
   .toUpperCase()
   .refine((code) => CURRENCY_CODES.includes(code), failsWith('currency_invalid'));
+
+export const country = z
+  .string()
+  .toUpperCase()
+  .refine((code): boolean => isSupportedCountry(code), failsWith('country_invalid'));
+
+// A host with a dot, and no user name before it that could pass for another host.
+const WEB_ADDRESS = /^https?:\/\/[\p{L}\d-]+(\.[\p{L}\d-]+)+(:\d{1,5})?([/?#]\S*)?$/iu;
+
+export const webAddress = text(LIMITS.link, cleanContact)
+  .refine((value) => WEB_ADDRESS.test(value), failsWith('link_invalid'))
+  .meta({ examples: ['https://example.com'] });
 
 export const color = z
   .string()

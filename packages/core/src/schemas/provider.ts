@@ -3,7 +3,11 @@ import { LIMITS } from '../limits';
 import { defaultsOf, isPublic, pickFields, publicForm } from '../records/fields';
 import { formatField } from '../records/upgrade';
 import * as field from './fields';
+import { CENTRE, focusSchema, imageIds, imageShapeSchema } from './image';
 import { snapshotSchema } from './pricing';
+
+export const TYPE_STYLES = ['modern', 'classic', 'friendly'] as const;
+export type TypeStyle = (typeof TYPE_STYLES)[number];
 
 const identitySchema = z.object({
   businessName: isPublic(field.text(LIMITS.name).min(1)),
@@ -14,6 +18,30 @@ const identitySchema = z.object({
     z.boolean().default(true).describe('Whether contactPhone takes WhatsApp messages.'),
   ),
   contactEmail: isPublic(field.optionalEmail.default(null)),
+  logoId: field.id.nullable().default(null),
+  coverId: isPublic(field.id.nullable().default(null)),
+  coverFocus: isPublic(focusSchema.default(CENTRE)),
+  galleryIds: isPublic(imageIds(LIMITS.gallery).default([])),
+  typeStyle: isPublic(z.enum(TYPE_STYLES).default('modern')),
+  about: isPublic(field.optionalText(LIMITS.about).default(null)),
+  links: isPublic(z.array(field.webAddress).max(LIMITS.links).default([])),
+  legalName: isPublic(field.optionalText(LIMITS.legalName).default(null)),
+  taxId: isPublic(field.optionalText(LIMITS.taxId).default(null)),
+  address: isPublic(field.optionalText(LIMITS.address).default(null)),
+  country: field.country
+    .nullable()
+    .default(null)
+    .describe("Where phone numbers without a country code are from. Null means the time zone's country."),
+  paymentDetails: field
+    .optionalText(LIMITS.paymentDetails)
+    .default(null)
+    .describe('How to pay. The page shows it only once it is signed.'),
+  categoryOrder: z
+    .array(field.text(LIMITS.name))
+    .max(LIMITS.categories)
+    .default([])
+    .describe("The order of the catalogue's sections. Categories that it lacks follow."),
+  defaultGreeting: field.optionalText(LIMITS.notes).default(null).describe("A new proposal's notes."),
   defaultTerms: field.optionalText(LIMITS.terms).default(null),
   defaultValidityDays: z.int().min(1).max(LIMITS.validityDays).default(15),
   pushToken: field.optionalText(512).default(null),
@@ -25,20 +53,13 @@ export type Brand = z.infer<typeof brandSchema>;
 
 export const DEFAULT_BRAND: Brand = { ...defaultsOf(brandSchema), businessName: '' };
 
-const logoShapeSchema = z.object({
-  width: z.int(),
-  height: z.int(),
-  backing: z.enum(['light', 'dark', 'none']).describe('The tile that a transparent logo needs behind it.'),
-});
-export type LogoShape = z.infer<typeof logoShapeSchema>;
-
 export const providerSchema = brandSchema.extend({
   id: field.id,
   format: formatField,
   authSubject: z.string(),
   businessName: z.string().describe('Empty until the brand is set up.'),
   logoUrl: z.string().nullable(),
-  logoShape: logoShapeSchema.nullable(),
+  logoShape: imageShapeSchema.nullable(),
   createdAt: field.instant,
 });
 export type Provider = z.infer<typeof providerSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { defaultsOf, inputForm, isPublic } from '../records/fields';
 import * as field from './fields';
+import { imageIds } from './image';
 
 export const LAST_SORT_ORDER = 1e15;
 
@@ -10,6 +11,7 @@ export const serviceLineSchema = z.object({
   unitPrice: isPublic(field.price),
   unitLabel: isPublic(field.optionalText(LIMITS.unitLabel).default(null)),
   unitCost: field.price.nullable().default(null).describe('What one unit costs the provider.'),
+  photoIds: isPublic(imageIds(LIMITS.photos).default([])),
   required: isPublic(z.boolean().default(false)),
   quantityFixed: isPublic(z.boolean().default(false).describe('Clients cannot change the quantity.')),
   minQuantity: isPublic(field.quantity.nullable().default(null)),

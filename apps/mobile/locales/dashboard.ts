@@ -36,6 +36,8 @@ export const DASHBOARD_TEXTS = {
     opened: ['Opened', 'La abrió'],
     line_viewed: ['Read', 'La revisó'],
     selection_changed: ['Adjusted', 'La ajustó'],
+    replied: ['Replied', 'Respondió'],
+    opened_late: ['Came back', 'Volvió al enlace'],
     authorised: ['Signed', 'Firmada'],
     cancelled: ['Withdrawn', 'Retirada'],
   },

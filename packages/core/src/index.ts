@@ -15,6 +15,8 @@ export * from './dates/calendar';
 export * from './dates/format';
 export * from './dates/period';
 export * from './dates/time-zones';
+export * from './deal/schema';
+export * from './deal/versions';
 export * from './limits';
 export * from './local-address';
 export * from './locale';

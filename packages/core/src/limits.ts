@@ -11,6 +11,7 @@ export const LIMITS = {
   chargeLabel: 40,
   email: 254,
   phone: 40,
+  message: 1000,
   notes: 4000,
   terms: 8000,
   about: 1000,
@@ -47,6 +48,8 @@ export const LIMITS = {
   priceListRows: 5000,
   strokes: 100,
   signaturePoints: 5000,
+  dealNumber: 999_999_999,
+  repliesPerProposal: 50,
   eventsPerRequest: 250,
   eventsPerProposal: 5000,
 } as const;

@@ -23,7 +23,7 @@ const typedPhone = (brand: Located) =>
 
 const brandFormSchema = (brand: Located) =>
   withoutDefaults(brandSchema)
-    .omit({ pushToken: true, notifyOnEvents: true, categoryOrder: true })
+    .omit({ nextNumber: true, pushToken: true, notifyOnEvents: true, categoryOrder: true })
     .extend({
       taxRate: typedPercent,
       contactPhone: typedPhone(brand),

@@ -12,7 +12,7 @@ import { clause, type Sql } from './sql';
 export const datedIn = ({ from, to }: Span) => clause`datedAt >= ${from} AND datedAt < ${to}`;
 
 /** What was sent in a period stays there when it is signed in a later one. */
-const sentIn = ({ from, to }: Span) => clause`sentAt >= ${from} AND sentAt < ${to}`;
+const sentIn = ({ from, to }: Span) => clause`dealSentAt >= ${from} AND dealSentAt < ${to}`;
 
 export async function readTally(sql: Sql, span: Span, now: Instant, currency: string) {
   // Two passes in the index's own order are several times quicker than one that must sort by validity.

@@ -51,8 +51,11 @@ const createTables: Migration = (sqlite) =>
   CREATE TABLE snoozes (proposalId TEXT PRIMARY KEY, until TEXT NOT NULL);
   `);
 
-const indexSendingDates: Migration = (sqlite) =>
-  sqlite.execAsync('CREATE INDEX summariesBySending ON summaries (sentAt, stage) WHERE sentAt IS NOT NULL');
+const countDeals: Migration = (sqlite) =>
+  sqlite.execAsync(`
+    ALTER TABLE summaries ADD COLUMN dealSentAt TEXT;
+    CREATE INDEX summariesBySending ON summaries (dealSentAt, stage) WHERE dealSentAt IS NOT NULL;
+  `);
 
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
-export const MIGRATIONS = [createTables, indexSendingDates];
+export const MIGRATIONS = [createTables, countDeals];

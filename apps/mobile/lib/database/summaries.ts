@@ -42,14 +42,18 @@ function lineFacts({ offer, selection, reviewedLineIds, sentAt, authorisedAt }: 
 }
 
 function summarise(proposal: Proposal) {
-  const { offer, sentAt, authorisedAt } = proposal;
+  const { offer, deal, authorisedAt } = proposal;
+  const counted = tallyFacts(proposal);
   return {
     ...pick(proposal, ['id', 'expiresAt', 'sentAt', 'firstViewedAt', 'openCount']),
     ...pick(offer, ['title', 'clientName', 'validUntil']),
-    ...tallyFacts(proposal),
+    ...counted,
     ...lastActivity(proposal),
     total: proposal.breakdown.total,
-    msToSign: sentAt && authorisedAt ? Date.parse(authorisedAt) - Date.parse(sentAt) : null,
+    msToSign:
+      counted.dealSentAt && authorisedAt
+        ? Date.parse(deal?.signedAt ?? authorisedAt) - Date.parse(counted.dealSentAt)
+        : null,
     searchText: foldAll(offer.clientName, offer.clientCompany, offer.title),
     clientText: foldAll(offer.clientName, offer.clientCompany),
     lineFacts: lineFacts(proposal),

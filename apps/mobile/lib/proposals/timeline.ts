@@ -1,7 +1,8 @@
-import { dayOf, type Instant, type ViewEvent } from '@sales-proposal/core';
+import { dayOf, type Instant, type ReplyKind, type ViewEvent } from '@sales-proposal/core';
 
 interface Entry {
-  kind: 'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'headcount' | 'signed';
+  kind:
+    'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'headcount' | 'signed' | 'late' | ReplyKind;
   at: Instant;
   names: string[];
   quantity: number | null;
@@ -24,6 +25,10 @@ function entryFor(event: ViewEvent): Entry {
       return event.change === 'headcount'
         ? { ...plain, kind: 'headcount', names: [event.label], quantity: event.headcount }
         : { ...plain, kind: event.change, names: [event.lineName], quantity: event.quantity };
+    case 'replied':
+      return { ...plain, kind: event.kind, names: [event.message] };
+    case 'opened_late':
+      return { ...plain, kind: 'late' };
     case 'authorised':
       return { ...plain, kind: 'signed' };
   }

@@ -29,8 +29,8 @@ export async function readDashboard(context: ProviderContext, period: Period) {
       sql<number>`count(*) filter (where stage = 'authorised')`.as('signedCount'),
     ])
     .where('providerId', '=', context.providerId)
-    .where('sentAt', '>=', from)
-    .where('sentAt', '<', to)
+    .where('dealSentAt', '>=', from)
+    .where('dealSentAt', '<', to)
     .executeTakeFirstOrThrow();
   return tally(groups, sent, currency);
 }

@@ -85,6 +85,19 @@ describe.each(released.accounts)('the account of $email', (account) => {
   });
 });
 
+it('numbers what was already shared in order of sending, and tells the phones', async () => {
+  const [account] = released.accounts;
+  const phone = untouched.as(account.session);
+  const shared = proposalsOf(account)
+    .filter(({ sentAt }) => sentAt)
+    .sort((a, b) => a.sentAt.localeCompare(b.sentAt));
+  const feed = await phone.get(`/changes?since=${account.cursor}`);
+  expect(shared.map(({ id }) => byId(feed.proposals)[id].number)).toEqual(
+    shared.map((_, index) => index + 1),
+  );
+  expect(feed.provider.nextNumber).toBe(shared.length + 1);
+});
+
 it('gives each agreement the fingerprint of what was signed, and of nothing later', async () => {
   const [account] = released.accounts;
   const { id, authorisation } = proposalsOf(account).find(({ status }) => status === 'authorised');

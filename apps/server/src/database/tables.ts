@@ -39,7 +39,8 @@ export interface Tables {
       publicToken: string | null;
       createdAt: Instant;
       expiresAt: Instant;
-      sentAt: Instant | null;
+      number: number | null;
+      dealId: string | null;
     };
   authorisations: Owned & Stored & { proposalId: string };
   events: Owned & Stored & { proposalId: string; position: number; sessionId: string };

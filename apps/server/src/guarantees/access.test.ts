@@ -16,6 +16,7 @@ const PUBLIC_ROUTES = [
   'GET /p/:token',
   'POST /p/:token/events',
   'POST /p/:token/authorise',
+  'POST /p/:token/replies',
   'GET /o/:token',
   'GET /i/:file',
 ];

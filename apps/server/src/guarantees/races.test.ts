@@ -57,6 +57,51 @@ describe.each([
     ]);
   });
 
+  it('20 first shares at once get 20 numbers in a row', async () => {
+    const provider = await here.signUp();
+    const drafts = await times(20, () => provider.draft());
+    const shared = await times(20, (index) =>
+      either(index).as(provider).post(`/proposals/${drafts[index].id}/share`),
+    );
+    expect(shared.map(({ number }) => number).sort((a, b) => a - b)).toEqual(
+      drafts.map((_, index) => index + 1),
+    );
+  });
+
+  it('a signing and a revision have one winner, and a replaced price is never signed', async () => {
+    const provider = await here.signUp();
+    const outcomes = [
+      [200, 409, 'authorised', 'draft'],
+      [409, 200, 'cancelled', 'sent'],
+    ];
+    await expectBothOrders(outcomes, async (race) => {
+      const sent = await provider.shared();
+      const revision = await provider.post('/proposals', { replaces: sent.id, discountRate: '0.1' });
+      const [signing, sharing] = await race(
+        () => there.visit(sent).sign(),
+        () => provider.send('POST', `/proposals/${revision.id}/share`),
+      );
+      const [old, revised] = await Promise.all([sent, revision].map(provider.reload));
+      return [signing.status, sharing.status, old.status, revised.status];
+    });
+  });
+
+  it.each(['replaces', 'amends'])('of two drafts that each say "%s", one is shared', async (relation) => {
+    const provider = await here.signUp();
+    const outcomes = [
+      [200, 409],
+      [409, 200],
+    ];
+    await expectBothOrders(outcomes, async (race) => {
+      const sent = await provider.shared();
+      if (relation === 'amends') await here.visit(sent).sign();
+      const drafts = await times(2, () => provider.post('/proposals', { [relation]: sent.id }));
+      const share = (index) => () =>
+        either(index).as(provider).send('POST', `/proposals/${drafts[index].id}/share`);
+      return (await race(share(0), share(1))).map(({ status }) => status);
+    });
+  });
+
   it('a signing and an edit have one winner, and the signed total is the one that the client saw', async () => {
     const provider = await here.signUp();
     const outcomes = [

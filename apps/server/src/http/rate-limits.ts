@@ -12,5 +12,6 @@ export const RATE_LIMITS = {
   signIn: perMinute(60),
   events: perMinute(1200),
   upload: perMinute(60),
+  replies: perMinute(30),
   signing: perMinute(120),
 };

@@ -1,4 +1,5 @@
 import {
+  cancellationSchema,
   flatEventSchema,
   flatProposalSchema,
   listOf,
@@ -12,9 +13,10 @@ import { idParams as params, noContent, type Routes } from '../http/routes';
 import { issueOwnerLink } from '../public/owner-visits';
 import { createProposal } from './create-proposal';
 import { editProposal } from './edit-proposal';
+import { cancelProposal, deleteProposal } from './end-proposal';
 import { eventListQuery, listEvents } from './list-events';
 import { listProposals, proposalListQuery } from './list-proposals';
-import { cancelProposal, deleteProposal, shareProposal } from './move-proposal';
+import { shareProposal } from './share-proposal';
 import { loadProposal } from './store';
 
 const response = { 200: flatProposalSchema };
@@ -66,8 +68,13 @@ export const proposalRoutes: Routes = (server) => {
 
   server.post(
     '/proposals/:id/cancel',
-    { schema: { summary: 'Cancel a proposal and close its link', params, response } },
-    (request) => writeOnce(request, (write) => cancelProposal(write, request.params.id).then(toFlat)),
+    {
+      schema: { summary: 'Cancel a proposal and close its link', params, body: cancellationSchema, response },
+    },
+    (request) =>
+      writeOnce(request, (write) =>
+        cancelProposal(write, { ...request.body, ...request.params }).then(toFlat),
+      ),
   );
 
   server.post(

@@ -22,7 +22,7 @@ type ProposalQuery = ReturnType<typeof selectProposals>;
 /** Adds the fields that depend on the clock and the settings, and so are never stored. */
 const withDerived = (proposal: Proposal, { now, publicUrl }: Context): Proposal => ({
   ...asOf(proposal, now()),
-  url: proposal.sentAt && `${publicUrl()}/p/${proposal.publicToken}`,
+  url: proposal.sentAt && !proposal.replacedBy ? `${publicUrl()}/p/${proposal.publicToken}` : null,
 });
 
 export async function loadProposals(
@@ -45,14 +45,25 @@ export const loadProposal = async (context: ProviderContext, id: string) =>
   (await findProposal(context, id)) ?? refuseMissing(context, 'proposal', id);
 
 export async function saveProposal(write: Write, proposal: Proposal): Promise<Proposal> {
-  const { id, providerId, publicToken, createdAt, expiresAt, sentAt } = proposal;
+  const { id, providerId, publicToken, createdAt, expiresAt, number, sentAt, deal } = proposal;
   await upsert(write.db, 'proposals', [
     {
-      ...{ id, providerId, publicToken, createdAt, expiresAt, sentAt },
+      ...{ id, providerId, publicToken, createdAt, expiresAt, number },
+      dealId: sentAt && (deal?.id ?? id),
       ...tallyFacts(proposal),
       seq: write.seq,
       record: JSON.stringify(toStored(proposal)),
     },
   ]);
   return withDerived(proposal, write);
+}
+
+/** The highest number that the provider has given a deal, or 0. */
+export async function highestNumber({ db, providerId }: ProviderContext) {
+  const { highest } = await db
+    .selectFrom('proposals')
+    .select((row) => row.fn.max<number | null>('number').as('highest'))
+    .where('providerId', '=', providerId)
+    .executeTakeFirstOrThrow();
+  return highest ?? 0;
 }

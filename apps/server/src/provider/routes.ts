@@ -3,6 +3,7 @@ import { writeOnce } from '../changes/write';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { refuseProblems } from '../http/refusal';
 import { fileBody, type Routes } from '../http/routes';
+import { highestNumber } from '../proposals/store';
 import { prepareLogo } from './prepare-logo';
 import { setLogo } from './set-logo';
 import { loadProvider, saveBrand } from './store';
@@ -20,14 +21,17 @@ export const providerRoutes: Routes = (server) => {
     '/provider',
     { schema: { summary: 'Change the given fields of the brand', body, response } },
     (request) =>
-      writeOnce(request, (write) => {
+      writeOnce(request, async (write) => {
         const untouched =
           write.provider.businessName === '' &&
           Object.keys(request.body).length === Object.keys(brandSchema.shape).length;
         if (request.body.businessName === '' && !untouched) refuseProblems({ businessName: 'required' });
         const brand = { ...write.provider, ...request.body };
         refuseProblems(pricingProblems(brand));
-        return saveBrand(write, brand);
+        return saveBrand(write, {
+          ...brand,
+          nextNumber: Math.max(brand.nextNumber, (await highestNumber(write)) + 1),
+        });
       }),
   );
 

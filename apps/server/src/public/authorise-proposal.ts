@@ -23,9 +23,11 @@ import {
 import { isEqual, sortBy } from 'es-toolkit';
 import type { Write } from '../changes/write';
 import { Refusal } from '../http/refusal';
+import { loadProposal, saveProposal } from '../proposals/store';
 import { keyedHash } from '../tokens';
 import { saveWithEvents } from './event-log';
 import { fingerprintOf } from './fingerprint';
+import { unavailable } from './links';
 
 /** What to try of a visitor's choices, in order. A choice that an edit has reset since they saw it is none. */
 function choicesToKeep(proposal: Proposal, { lines, headcount, revision }: Signing): SelectionChange[] {
@@ -69,6 +71,7 @@ export async function authoriseProposal(
   write: Write,
   { proposal, signing, address }: { proposal: Proposal; signing: Signing; address: string },
 ): Promise<{ receipt: Receipt; isKept: boolean }> {
+  if (proposal.status === 'expired') throw unavailable();
   const first = proposal.agreement;
   if (first)
     return { receipt: pickFields(first.frozen, receiptSchema.shape), isKept: isOnRecord(signing, first) };
@@ -105,5 +108,7 @@ export async function authoriseProposal(
     sessionId: signing.sessionId,
     happenings: [{ type: 'authorised' }],
   });
+  const { amends } = proposal.offer;
+  if (amends) await saveProposal(write, { ...(await loadProposal(write, amends)), amendedBy: proposal.id });
   return { receipt: pickFields(frozen, receiptSchema.shape), isKept: true };
 }

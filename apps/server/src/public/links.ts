@@ -1,4 +1,4 @@
-import { isOpen, type Proposal, statusOf } from '@sales-proposal/core';
+import { type Proposal, stageOf, type Status, statusOf } from '@sales-proposal/core';
 import { CompiledQuery, type InferResult } from 'kysely';
 import { write, type Write } from '../changes/write';
 import type { Context } from '../context';
@@ -6,12 +6,12 @@ import { Refusal } from '../http/refusal';
 import { findProposal } from '../proposals/store';
 import { isToken } from '../tokens';
 
-/** Unknown, unshared, expired, cancelled and deleted links all get this one answer. */
+/** Unknown, unshared, cancelled and deleted links all get this one answer, and so does signing an expired one. */
 export const unavailable = () => new Refusal(410, 'unavailable');
 
-const isReadable = (status: Proposal['status']) => isOpen(status) || status === 'authorised';
+const hasLink = (stage: Status) => stage !== 'draft' && stage !== 'cancelled';
 
-/** Finds whose proposal a working link names, and just enough to tell whether it or the brand has changed. */
+/** Finds whose proposal a link names, expired or not, and just enough to tell whether it or the brand has changed. */
 export function linkFinder({ db, now }: Context) {
   // Compiled once, since every page asks this and building the query takes longer than running it.
   const query = db
@@ -28,7 +28,8 @@ export function linkFinder({ db, now }: Context) {
     const [link] = (
       await db.executeQuery<InferResult<typeof query>[0]>(CompiledQuery.raw(query.sql, [token]))
     ).rows;
-    return link && isReadable(statusOf(link.stage, link.expiresAt <= now())) ? link : undefined;
+    if (!link || !hasLink(link.stage)) return undefined;
+    return { ...link, isExpired: statusOf(link.stage, link.expiresAt <= now()) === 'expired' };
   };
 }
 
@@ -41,7 +42,9 @@ export const writeAsVisitor = <Result>(
   work: (write: Write, proposal: Proposal) => Promise<Result>,
 ) =>
   write({ ...context, providerId: link.providerId }, unavailable, async (current) => {
-    const proposal = await findProposal(current, link.id);
-    if (!proposal || !isReadable(proposal.status)) throw unavailable();
+    let proposal = await findProposal(current, link.id);
+    // A revision may have taken the link over since it was looked up.
+    while (proposal?.replacedBy) proposal = await findProposal(current, proposal.replacedBy);
+    if (!proposal || !hasLink(stageOf(proposal))) throw unavailable();
     return work(current, proposal);
   });

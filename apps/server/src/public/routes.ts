@@ -3,6 +3,7 @@ import {
   field,
   publicProposalSchema,
   receiptSchema,
+  replySchema,
   SIGNING_OUTCOME_HEADER,
   signingSchema,
   visitReportSchema,
@@ -17,6 +18,7 @@ import { linkFinder, unavailable, writeAsVisitor } from './links';
 import { sendNotice } from './notice';
 import { isOwnerVisit, redeemOwnerTicket } from './owner-visits';
 import { createPageCache } from './page-cache';
+import { recordLateVisit, recordReply } from './record-reply';
 import { recordVisit } from './record-visit';
 import { isRobot } from './robots';
 import { sendPage } from './send-page';
@@ -41,6 +43,7 @@ export const publicRoutes: Routes = (server, context) => {
     { compress: false, schema: { summary: "The client's page, or 410", params, produces: ['text/html'] } },
     async (request, reply) => {
       const link = await findLink(request.params.token);
+      if (link?.isExpired) return sendNotice(reply, 410);
       if (link) return sendPage(request, reply, await pageFor(link, request.headers['accept-encoding']));
       for (const token of tokensMeantBy(request.params.token))
         if (await findLink(token)) return reply.redirect(`/p/${token}`);
@@ -62,14 +65,37 @@ export const publicRoutes: Routes = (server, context) => {
     async (request, reply) => {
       const link = await findLink(request.params.token);
       if (!link) throw unavailable();
-      if (
-        !isRobot(request.headers['user-agent']) &&
-        !(await isOwnerVisit(context, request, link.providerId))
-      ) {
-        await writeAsVisitor(context, link, (write, proposal) =>
-          recordVisit(write, { ...request.body, proposal }),
-        );
-      }
+      const isClient =
+        !isRobot(request.headers['user-agent']) && !(await isOwnerVisit(context, request, link.providerId));
+      const isExpired = isClient
+        ? await writeAsVisitor(context, link, async (write, proposal) => {
+            const isLate = proposal.status === 'expired';
+            await (isLate ? recordLateVisit : recordVisit)(write, { ...request.body, proposal });
+            return isLate;
+          })
+        : link.isExpired;
+      if (isExpired) throw unavailable();
+      return reply.code(204).send(null);
+    },
+  );
+
+  server.post(
+    '/p/:token/replies',
+    {
+      config: RATE_LIMITS.replies,
+      schema: {
+        summary: 'Ask, decline or request a renewal',
+        params,
+        body: replySchema,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const link = await findLink(request.params.token);
+      if (!link) throw unavailable();
+      await writeAsVisitor(context, link, (write, proposal) =>
+        recordReply(write, { ...request.body, proposal }),
+      );
       return reply.code(204).send(null);
     },
   );

@@ -90,6 +90,8 @@ export function visitorOf(url, proposal, sessionId = randomUUID()) {
     page: (headers?) => send('GET', path, undefined, headers),
     report,
     open: (headers?) => report([{ type: 'opened' }], headers),
+    reply: (kind, message?, fields = {}) =>
+      send('POST', `${path}/replies`, { sessionId, kind, message, ...fields }),
     sign: (fields = {}) =>
       send('POST', `${path}/authorise`, {
         sessionId,

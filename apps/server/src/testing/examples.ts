@@ -80,6 +80,10 @@ export function exampleRequest(route, { email, records: { brand, service, draft,
         ],
       },
     },
+    'POST /p/:token/replies': {
+      path: `${page}/replies`,
+      body: { sessionId: 'a visit', kind: 'question', message: 'Is there parking?', lineId },
+    },
     'POST /p/:token/authorise': {
       path: `${page}/authorise`,
       body: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { chosenLines } from '../breakdown/price';
 import { type Breakdown, totalsSchema } from '../breakdown/schema';
+import { dealHistorySchema } from '../deal/schema';
 import { publicLineSchema, type PublicOffer, publicOffer, publicTermsSchema } from '../offer/offer';
 import { inputForm, pickFields } from '../records/fields';
 import { formatField, upgrade, withFormat } from '../records/upgrade';
@@ -14,6 +15,7 @@ const signedTermsSchema = publicTermsSchema.extend({
   ...totalsSchema.shape,
   businessName: z.string(),
   revision: z.int(),
+  ...dealHistorySchema.pick({ number: true, version: true }).shape,
   clientHeadcount: field.quantity.nullable().default(null),
 });
 
@@ -57,18 +59,23 @@ type Signature = Pick<
   'id' | 'signerName' | 'signerEmail' | 'signatureSvg' | 'ipHash' | 'signedAt'
 >;
 
-interface Deal extends Pick<PublicAgreement, 'businessName' | 'offer' | 'selection' | 'breakdown'> {
+interface Signable extends Pick<PublicAgreement, 'businessName' | 'offer' | 'selection' | 'breakdown'> {
   id: string;
   revision: number;
+  number: number | null;
+  version: number;
 }
 
 /** All of an authorisation but its fingerprint. */
-export function freezeAgreement(deal: Deal, signature: Signature): Omit<Authorisation, 'fingerprint'> {
-  const { lines, ...terms } = publicOffer(deal.offer);
+export function freezeAgreement(
+  proposal: Signable,
+  signature: Signature,
+): Omit<Authorisation, 'fingerprint'> {
+  const { lines, ...terms } = publicOffer(proposal.offer);
   return withFormat({
     ...signature,
-    proposalId: deal.id,
-    selectedLinesJson: chosenLines(deal.breakdown.lines).map(({ line, quantity, amount }) => ({
+    proposalId: proposal.id,
+    selectedLinesJson: chosenLines(proposal.breakdown.lines).map(({ line, quantity, amount }) => ({
       ...pickFields(line, publicLineSchema.shape),
       groupName: groupOf(line),
       quantity,
@@ -76,12 +83,14 @@ export function freezeAgreement(deal: Deal, signature: Signature): Omit<Authoris
     })),
     agreement: {
       ...terms,
-      ...pickFields(deal.breakdown, totalsSchema.shape),
-      businessName: deal.businessName,
-      revision: deal.revision,
-      clientHeadcount: deal.selection.headcount,
+      ...pickFields(proposal.breakdown, totalsSchema.shape),
+      businessName: proposal.businessName,
+      revision: proposal.revision,
+      number: proposal.number,
+      version: proposal.version,
+      clientHeadcount: proposal.selection.headcount,
     },
-    totalAtSigning: deal.breakdown.total,
+    totalAtSigning: proposal.breakdown.total,
   });
 }
 

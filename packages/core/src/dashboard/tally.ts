@@ -1,5 +1,7 @@
+import Big from 'big.js';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import { isSuperseded } from '../deal/versions';
 import { fromHundredths, sumAmounts, toHundredths } from '../money/amount';
 import type { Proposal } from '../proposal/proposal';
 import { stageOf, type Status, STATUSES, statusOf } from '../proposal/status';
@@ -17,14 +19,37 @@ export const dashboardSchema = z.object({
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-/** What the server and the phone each store beside a proposal, so that SQL can group without opening it. */
-export const tallyFacts = (proposal: Proposal) => ({
-  stage: stageOf(proposal),
-  /** A proposal belongs to the day it was signed, else sent, else created. */
-  datedAt: proposal.authorisedAt ?? proposal.sentAt ?? proposal.createdAt,
-  currency: proposal.offer.currency,
-  totalHundredths: toHundredths(proposal.breakdown.total),
-});
+/** Earlier than any period's start, for what belongs to none. */
+const NO_DATE = '';
+
+function countedAs(proposal: Proposal) {
+  const { offer, breakdown, deal, sentAt, createdAt, authorisedAt } = proposal;
+  if (isSuperseded(proposal)) return { datedAt: NO_DATE, dealSentAt: null, amount: '0' };
+  if (offer.amends && !authorisedAt) {
+    const added = new Big(breakdown.total).minus(offer.amendedTotal ?? 0);
+    return { datedAt: sentAt ?? createdAt, dealSentAt: null, amount: added.gt(0) ? added.toFixed() : '0' };
+  }
+  const dealSentAt = deal?.sentAt ?? sentAt;
+  return {
+    datedAt: deal?.signedAt ?? authorisedAt ?? dealSentAt ?? createdAt,
+    dealSentAt,
+    amount: breakdown.total,
+  };
+}
+
+/**
+ * What the server and the phone each store beside a proposal, so that SQL can group without opening it. A deal counts
+ * once, on the day it was first signed, else first sent, else created. An unsigned amendment counts for what it adds.
+ */
+export function tallyFacts(proposal: Proposal) {
+  const { amount, ...dates } = countedAs(proposal);
+  return {
+    ...dates,
+    stage: stageOf(proposal),
+    currency: proposal.offer.currency,
+    totalHundredths: toHundredths(amount),
+  };
+}
 
 /** One row of a GROUP BY over stage, validity and currency. */
 export interface TallyGroup {

@@ -1,4 +1,5 @@
 import { addDays, dayOf, type Instant } from '../dates/calendar';
+import { NO_SUCCESSION } from '../deal/schema';
 import { roundAmount } from '../money/amount';
 import { defaultsOf, pickFields } from '../records/fields';
 import type { Service } from '../records/kinds';
@@ -38,6 +39,7 @@ export const duplicateOffer = (
   { brand, now, newId }: { brand: Brand; now: Instant; newId: () => string },
 ): Offer => ({
   ...offer,
+  ...NO_SUCCESSION,
   duplicateOf: id,
   validUntil: addDays(dayOf(now, offer.timeZone), brand.defaultValidityDays),
   lines: offer.lines.map((line) => ({ ...line, id: newId() })),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { successionSchema } from '../deal/schema';
 import { LIMITS } from '../limits';
 import { defaultsOf, inputForm, isPublic, pickFields, publicForm } from '../records/fields';
 import * as field from '../schemas/fields';
@@ -76,6 +77,7 @@ export const termsSchema = z.object({
   discountRate: isPublic(field.rate.nullable().default(null)),
   discountAmount: isPublic(field.amount.nullable().default(null).describe('In place of discountRate.')),
   duplicateOf: field.id.nullable().default(null),
+  ...successionSchema.shape,
 });
 
 const listOfLines = <Item extends z.ZodType>(line: Item) => z.array(line).max(LIMITS.lines);

@@ -103,6 +103,27 @@ const MESSAGES = {
   proposal_expired: ['This proposal has expired', 'Esta propuesta ya venció'],
   proposal_shared: ['This proposal has already been shared', 'Esta propuesta ya se compartió'],
   proposal_unshared: ['This proposal has not been shared yet', 'Esta propuesta aún no se comparte'],
+  proposal_unsigned: [
+    'Only a signed proposal can be amended',
+    'Solo una propuesta firmada admite una modificación',
+  ],
+  proposal_replaced: [
+    'A newer version has replaced this proposal',
+    'Una versión más reciente reemplazó esta propuesta',
+  ],
+  proposal_amended: [
+    'The client has since signed an amendment to this proposal',
+    'El cliente ya firmó una modificación de esta propuesta',
+  ],
+  amendment_open: [
+    'This deal already has an amendment waiting to be signed',
+    'Este trato ya tiene una modificación pendiente de firma',
+  ],
+  proposal_not_expired: ['This proposal has not expired', 'Esta propuesta sigue vigente'],
+  too_many_replies: [
+    'This proposal takes no more messages. Contact the business directly',
+    'Esta propuesta ya no admite más mensajes. Contacta directamente al negocio',
+  ],
   revision_conflict: [
     'This proposal was changed on another device',
     'Esta propuesta se modificó en otro dispositivo',

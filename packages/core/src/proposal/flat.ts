@@ -96,7 +96,7 @@ export function fromFlat(stored: unknown): Proposal {
 }
 
 export const publicProposalSchema = publicTermsSchema.extend({
-  revision: z.int(),
+  ...historySchema.pick({ revision: true, number: true, version: true }).shape,
   clientHeadcount,
   headcountResetAtRevision: resetAtRevision,
   lines: z.array(publicLineSchema.extend({ ...choiceShape, resetAtRevision })),

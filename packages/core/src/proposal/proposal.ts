@@ -3,6 +3,7 @@ import type { Agreement } from '../agreement/agreement';
 import { price } from '../breakdown/price';
 import type { Breakdown } from '../breakdown/schema';
 import { endOfDay, type Instant } from '../dates/calendar';
+import { dealHistorySchema } from '../deal/schema';
 import { settleOffer } from '../offer/change';
 import type { Offer } from '../offer/offer';
 import { defaultsOf } from '../records/fields';
@@ -32,6 +33,7 @@ export const historySchema = z.object({
   // A newer server may know more types.
   lastEventType: z.enum(EVENT_TYPES).nullable().catch(null).default(null),
   lastEventAt: milestone,
+  ...dealHistorySchema.shape,
 });
 
 export interface Proposal extends z.infer<typeof historySchema> {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { replyContentSchema } from '../deal/schema';
 import { formatField, upgrade } from '../records/upgrade';
 import * as field from './fields';
 
@@ -23,6 +24,13 @@ const happeningSchema = z.union([
     headcount: field.quantity,
   }),
   ofType('authorised', {}),
+  ofType('replied', {
+    ...replyContentSchema.shape,
+    lineId: field.id.nullable(),
+    lineName: z.string().nullable(),
+  }),
+  // A visit after the link has expired.
+  ofType('opened_late', {}),
 ]);
 export type Happening = z.infer<typeof happeningSchema>;
 

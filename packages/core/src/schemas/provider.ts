@@ -44,6 +44,12 @@ const identitySchema = z.object({
   defaultGreeting: field.optionalText(LIMITS.notes).default(null).describe("A new proposal's notes."),
   defaultTerms: field.optionalText(LIMITS.terms).default(null),
   defaultValidityDays: z.int().min(1).max(LIMITS.validityDays).default(15),
+  nextNumber: z
+    .int()
+    .min(1)
+    .max(LIMITS.dealNumber)
+    .default(1)
+    .describe("The next deal's number. It never goes back to one that was used."),
   pushToken: field.optionalText(512).default(null),
   notifyOnEvents: z.boolean().default(true),
 });

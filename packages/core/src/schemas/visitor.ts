@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { replyContentSchema } from '../deal/schema';
 import { LIMITS, SIGNATURE_BOX } from '../limits';
 import { failsWith } from '../problems/issues';
 import { hasStroke, SIGNER_NAME_MIN } from '../agreement/signature';
@@ -28,6 +29,9 @@ export const visitReportSchema = z.object({
   events: z.array(visitEventSchema).max(LIMITS.eventsPerRequest),
 });
 export type VisitReport = z.infer<typeof visitReportSchema>;
+
+export const replySchema = replyContentSchema.extend({ sessionId, lineId: field.id.nullish() });
+export type Reply = z.infer<typeof replySchema>;
 
 const point = z.tuple([
   z.number().min(0).max(SIGNATURE_BOX.width),

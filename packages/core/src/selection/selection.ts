@@ -154,6 +154,6 @@ export const selectionIn = (flat: {
 });
 
 /** The line's id, or HEADCOUNT, that a choice or an event is about. Empty when it is about neither. */
-export function subjectOf(change: object & { lineId?: string; headcount?: number; type?: string }) {
+export function subjectOf(change: object & { lineId?: string | null; headcount?: number; type?: string }) {
   return change.headcount === undefined ? (change.lineId ?? '') : HEADCOUNT;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { apiClient, PASSWORD } from '../testing';
 import { serverForFile } from '../testing/use-server';
@@ -89,4 +90,16 @@ it('deletes every record of an account and closes its links', async () => {
   expect((await provider.send('DELETE', '/account')).status).toBe(204);
   expect(await tablesHolding()).toEqual([]);
   expect((await server.visit(proposal).page()).status).toBe(410);
+});
+
+it('tells a deleted account from a signed-out one, and from one that it never held', async () => {
+  const standing = async ({ providerId }) => (await server.post('/auth/standing', { providerId })).standing;
+  const [kept, deleted] = [await server.signUp(), await server.signUp()];
+  await kept.post('/auth/signout');
+  await deleted.delete('/account');
+  await server.post('/auth/signup', { email: deleted.email, password: PASSWORD });
+
+  expect(await standing(kept)).toBe('exists');
+  expect(await standing(deleted)).toBe('deleted');
+  expect(await standing({ providerId: randomUUID() })).toBe('unknown');
 });

@@ -1,8 +1,15 @@
-import { sessionSchema, signInSchema, signUpSchema } from '@sales-proposal/core';
+import {
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  standingQuerySchema,
+  standingSchema,
+} from '@sales-proposal/core';
 import { emptyWriteAheadLog } from '../database/sweep';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { noContent, type Routes } from '../http/routes';
 import { visitorOf } from '../http/visitors';
+import { deleteAccount, standingOf } from './deletion';
 import { bearerToken, endSession } from './sessions';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
@@ -21,6 +28,19 @@ export const signInRoutes: Routes = (server, context) => {
     { config: RATE_LIMITS.signIn, schema: { summary: 'Start a session', body: signInSchema, response } },
     (request) => signIn(context, request.body, visitorOf(request, context.settings)),
   );
+
+  server.post(
+    '/auth/standing',
+    {
+      config: RATE_LIMITS.signIn,
+      schema: {
+        summary: 'Say whether an account exists, was deleted or is unknown here',
+        body: standingQuerySchema,
+        response: { 200: standingSchema },
+      },
+    },
+    async ({ body }) => ({ standing: await standingOf(context, body.providerId) }),
+  );
 };
 
 export const accountRoutes: Routes = (server, context) => {
@@ -37,7 +57,7 @@ export const accountRoutes: Routes = (server, context) => {
     '/account',
     { schema: { summary: 'Delete the account and every record of it', response: noContent } },
     async (request, reply) => {
-      await context.db.deleteFrom('providers').where('id', '=', request.account.providerId).execute();
+      await deleteAccount(request.account);
       await emptyWriteAheadLog(context).catch((err: Error) => request.log.warn({ err }, 'log_not_emptied'));
       return reply.code(204).send(null);
     },

@@ -3,11 +3,17 @@ import { OperatorError } from '../operator-error';
 import { initial } from './migrations/001-initial';
 import { records } from './migrations/002-records';
 import { deals } from './migrations/003-deals';
+import { deletedAccounts } from './migrations/004-deleted-accounts';
 import type { Database } from './tables';
 
 /** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
 export async function migrate(db: Database, binary: ColumnDataType) {
-  const migrations = { '001-initial': initial(binary), '002-records': records, '003-deals': deals };
+  const migrations = {
+    '001-initial': initial(binary),
+    '002-records': records,
+    '003-deals': deals,
+    '004-deleted-accounts': deletedAccounts,
+  };
   const result = await new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(migrations) },

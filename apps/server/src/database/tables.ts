@@ -28,6 +28,7 @@ export interface Tables {
     };
   accounts: Owned & { id: string; email: string; passwordHash: string };
   sessions: Owned & { tokenHash: string; expiresAt: Instant };
+  deletedAccounts: { mark: string };
   guesses: { account: string; address: string; tries: number; expiresAt: Instant };
   images: Owned & { file: string; bytes: Buffer };
   records: Owned & InFeed & Stored & { kind: PlainKind; id: string; sortOrder: number };

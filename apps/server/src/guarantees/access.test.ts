@@ -13,6 +13,7 @@ const PUBLIC_ROUTES = [
   'GET /openapi.json',
   'POST /auth/signup',
   'POST /auth/signin',
+  'POST /auth/standing',
   'GET /p/:token',
   'POST /p/:token/events',
   'POST /p/:token/authorise',

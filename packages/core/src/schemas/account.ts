@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { email } from './fields';
+import { email, id } from './fields';
 
 const password = z.string().max(LIMITS.passwordMax);
 
@@ -10,3 +10,8 @@ export type Credentials = z.infer<typeof signInSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), providerId: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const standingQuerySchema = z.object({ providerId: id });
+/** What an installation knows of an account. `unknown` is the answer of one that never held it. */
+export const standingSchema = z.object({ standing: z.enum(['exists', 'deleted', 'unknown']) });
+export type Standing = z.infer<typeof standingSchema>['standing'];

@@ -136,6 +136,7 @@ export const COMMON_TEXTS = {
     provider: ['Brand', 'Marca'],
     logo: ['Logo', 'Logo'],
     service: ['Service', 'Servicio'],
+    template: ['Template', 'Plantilla'],
     proposal: ['Proposal', 'Propuesta'],
     create: ['New', 'Alta'],
     update: ['Edit', 'Edición'],

@@ -28,6 +28,7 @@ import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
 import { publicRoutes } from './public/routes';
 import { serviceRoutes } from './services/routes';
+import { templateRoutes } from './templates/routes';
 import type { Settings } from './settings';
 import { serveWebApp } from './web-app/serve';
 
@@ -35,6 +36,7 @@ const PRIVATE_ROUTES = [
   accountRoutes,
   providerRoutes,
   serviceRoutes,
+  templateRoutes,
   priceListRoutes,
   proposalRoutes,
   changeRoutes,

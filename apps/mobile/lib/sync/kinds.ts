@@ -50,7 +50,7 @@ function plainRules(kind: PlainKind): Rules<RecordOf<PlainKind>> {
     change,
     overlay(record, { change }, providerId) {
       if (!('body' in change)) return undefined;
-      if (change.action === 'update') return record && { ...record, ...change.body };
+      if (change.action === 'update') return record && ({ ...record, ...change.body } as typeof record);
       return (
         record ??
         (withFormat({ ...defaults, ...change.body, id: change.id, providerId }) as RecordOf<PlainKind>)

@@ -18,7 +18,7 @@ export async function editProposal(
   const current = await loadProposal(write, id);
   const refusal = editRefusal(current, { revision, status });
   if (refusal) throw new Refusal(409, refusal);
-  if (change.currency && change.currency !== current.offer.currency)
+  if (current.sentAt && change.currency && change.currency !== current.offer.currency)
     refuseProblems({ currency: 'currency_fixed' });
 
   const edited = withOffer(current, checkedOffer(current.offer, change), write.now());

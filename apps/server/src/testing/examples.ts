@@ -18,6 +18,7 @@ export async function furnishedProvider(server, brand?) {
     records: {
       brand: await provider.put('/provider/logo', LOGO),
       service,
+      template: await provider.post('/templates', { name: 'Wedding', lines: sent.lines }),
       draft: await provider.draft(),
       sent,
       ownerLink: await provider.post(`/proposals/${sent.id}/owner-link`),
@@ -26,7 +27,10 @@ export async function furnishedProvider(server, brand?) {
 }
 
 /** One valid request for every route, about a furnished provider's records. A route that lacks one fails the guards. */
-export function exampleRequest(route, { email, records: { brand, service, draft, sent, ownerLink } }) {
+export function exampleRequest(
+  route,
+  { email, records: { brand, service, template, draft, sent, ownerLink } },
+) {
   const page = `/p/${sent.publicToken}`;
   const lineId = sent.lines[0].id;
   const examples = {
@@ -49,6 +53,11 @@ export function exampleRequest(route, { email, records: { brand, service, draft,
     'GET /services/:id': { path: `/services/${service.id}` },
     'PUT /services/:id': { path: `/services/${service.id}`, body: service },
     'DELETE /services/:id': { path: `/services/${service.id}` },
+    'GET /templates': { query: { cursor: `0_${template.id}` } },
+    'POST /templates': { body: template },
+    'GET /templates/:id': { path: `/templates/${template.id}` },
+    'PUT /templates/:id': { path: `/templates/${template.id}`, body: template },
+    'DELETE /templates/:id': { path: `/templates/${template.id}` },
     'POST /price-lists/read': {
       query: { name: '0', unitPrice: '1', sheet: '0' },
       body: Buffer.from('name,price\nMenu,485\n'),

@@ -3,6 +3,7 @@ import { addDays } from '../dates/calendar';
 import { type Amount, isZero, type Rate, roundAmount, sumAmounts, TWO_THIRDS } from '../money/amount';
 import { removeTax } from '../money/reprice';
 import type { PublicOffer } from '../offer/offer';
+import { balanceRate } from '../offer/schedule';
 import type { Payment, Totals } from './schema';
 
 type Pricing = Omit<PublicOffer, 'lines'>;
@@ -42,8 +43,8 @@ function scheduleOf(total: Amount, { depositRate, instalments, eventDate, curren
         dueDate ?? (eventDate && daysFromEvent !== undefined ? addDays(eventDate, daysFromEvent) : null),
     })),
   ];
-  const balanceRate = named.reduce((left, { rate }) => left.minus(rate), new Big(1)).toFixed();
-  const due = [...named, { kind: 'balance' as const, label: null, rate: balanceRate, dueDate: null }].filter(
+  const left = balanceRate({ depositRate, instalments });
+  const due = [...named, { kind: 'balance' as const, label: null, rate: left, dueDate: null }].filter(
     ({ rate }) => new Big(rate).gt(0),
   );
   const { take, rest } = portionsOf(total, currency);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { successionSchema } from '../deal/schema';
 import { LIMITS } from '../limits';
+import { exchangeSchema } from '../money/exchange';
 import { defaultsOf, inputForm, isPublic, pickFields, publicForm } from '../records/fields';
 import * as field from '../schemas/fields';
 import { CENTRE, focusSchema } from '../schemas/image';
@@ -76,6 +77,12 @@ export const termsSchema = z.object({
   ...snapshotSchema.shape,
   discountRate: isPublic(field.rate.nullable().default(null)),
   discountAmount: isPublic(field.amount.nullable().default(null).describe('In place of discountRate.')),
+  exchange: exchangeSchema
+    .nullable()
+    .default(null)
+    .describe(
+      "The rate at which the app brings the catalogue's prices into this currency. It moves no amount.",
+    ),
   duplicateOf: field.id.nullable().default(null),
   ...successionSchema.shape,
 });

@@ -91,8 +91,12 @@ const MESSAGES = {
   withholdings_too_large: ['The withholdings are more than the total', 'Las retenciones superan el total'],
   schedule_too_large: ['The payments add up to more than 100%', 'Los pagos suman más de 100%'],
   currency_fixed: [
-    'A proposal keeps the currency it was created in',
-    'Una propuesta conserva la moneda con la que se creó',
+    'A proposal keeps its currency once it is shared',
+    'Una propuesta conserva su moneda una vez compartida',
+  ],
+  exchange_rate_invalid: [
+    'Enter a rate such as 17.5 or 4100, with no thousands mark',
+    'Escribe un tipo de cambio como 17.5 o 4100, sin separador de miles',
   ],
   proposal_viewed: [
     'The client has already opened this proposal. Duplicate it to make changes',

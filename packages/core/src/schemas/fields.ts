@@ -94,6 +94,12 @@ export const rate = z
   .overwrite((value) => new Big(value).toFixed())
   .meta({ examples: ['0.16'] });
 
+export const exchangeRate = z
+  .string()
+  .refine((value) => DECIMAL.test(value) && new Big(value).gt(0), failsWith('exchange_rate_invalid'))
+  .overwrite((value) => new Big(value).toFixed())
+  .meta({ examples: ['17.5'] });
+
 export const measure = z
   .string()
   .refine(

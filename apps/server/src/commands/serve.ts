@@ -31,6 +31,8 @@ async function stop(server: Server) {
 }
 
 export async function serve(settings: Settings, parts: Pick<ServerOptions, 'webAppDir' | 'tasksScript'>) {
+  // A line that cannot be written, as to a full disk, has nowhere to be reported, and must not end the server.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
   const { server, context } = await buildServer({ db: await openDatabase(settings), settings, ...parts });
   const isEmpty = !(await context.db.selectFrom('providers').select('id').limit(1).executeTakeFirst());
   await server.listen({ port: settings.port, host: settings.host }).catch(async (error: Error) => {

@@ -1,8 +1,13 @@
+import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
+import { existsSync, openSync } from 'node:fs';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
-import { PASSWORD } from '../testing';
+import { expect, inject, it, onTestFinished } from 'vitest';
+import { openDatabase } from '../database/open';
+import { readSettings } from '../settings';
+import { apiClient, PASSWORD } from '../testing';
 import { exampleRequest, furnishedProvider, sendRequest } from '../testing/examples';
-import { onPostgres } from '../testing/installation';
+import { newInstallation, onPostgres } from '../testing/installation';
 import { startProcess } from '../testing/processes';
 import { serverForFile } from '../testing/use-server';
 
@@ -47,4 +52,26 @@ it('logs each failure, but no password, session token, link token or signature',
   ];
   for (const secret of [...secrets, 'M100 200', 'firma@example.com'])
     expect(stdout + stderr).not.toContain(secret);
+});
+
+it.runIf(existsSync('/dev/full'))('goes on serving when its log is on a full disk', async () => {
+  const installation = await newInstallation();
+  // It cannot print its address, so it gets a port from below those that the system hands out.
+  const PORT = String(randomInt(10_000, 15_000));
+  const child = spawn(process.execPath, [inject('command')], {
+    env: { ...installation, PORT },
+    stdio: ['ignore', openSync('/dev/full', 'w'), 'ignore'],
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  const server = apiClient(`http://127.0.0.1:${PORT}`);
+  await expect.poll(() => server.get('/health'), { timeout: 60_000 }).toEqual({ status: 'ok' });
+
+  const db = await openDatabase(readSettings(installation));
+  await db.schema.alterTable('accounts').renameTo('lost').execute();
+  await db.destroy();
+  for (let count = 0; count < 3; count++)
+    expect(
+      (await server.send('POST', '/auth/signin', { email: 'a@example.com', password: PASSWORD })).status,
+    ).toBe(500);
+  expect(await server.get('/health')).toEqual({ status: 'ok' });
 });

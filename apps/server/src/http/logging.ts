@@ -14,6 +14,8 @@ const describeError = ({ name, code, stack = '', message }: NodeJS.ErrnoExceptio
 /** Only failures are logged, and by their route's pattern, since an address may hold a link's token. */
 export const logger: FastifyServerOptions['logger'] = {
   level: 'warn',
+  // The default stream hangs the process when its disk is full.
+  stream: process.stdout,
   serializers: {
     req: (request) => ({ method: request.method, url: request.routeOptions.url }),
     err: describeError,

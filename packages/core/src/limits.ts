@@ -52,6 +52,8 @@ export const LIMITS = {
   repliesPerProposal: 50,
   eventsPerRequest: 250,
   eventsPerProposal: 5000,
+  /** Of each kind. */
+  accountRecords: 100_000,
 } as const;
 
 /** The box in which a signature's points are measured, whatever the size of the pad. */

@@ -4,6 +4,7 @@ import { initial } from './migrations/001-initial';
 import { records } from './migrations/002-records';
 import { deals } from './migrations/003-deals';
 import { deletedAccounts } from './migrations/004-deleted-accounts';
+import { replyDifferences } from './migrations/005-reply-differences';
 import type { Database } from './tables';
 
 /** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
@@ -13,6 +14,7 @@ export async function migrate(db: Database, binary: ColumnDataType) {
     '002-records': records,
     '003-deals': deals,
     '004-deleted-accounts': deletedAccounts,
+    '005-reply-differences': replyDifferences,
   };
   const result = await new Migrator({
     db,

@@ -46,7 +46,16 @@ export interface Tables {
   authorisations: Owned & Stored & { proposalId: string };
   events: Owned & Stored & { proposalId: string; position: number; sessionId: string };
   deletions: Owned & InFeed & { kind: RecordKind; id: string };
-  replies: Owned & { key: string; request: string; body: string; expiresAt: Instant };
+  replies: Owned & {
+    key: string;
+    request: string;
+    body: string;
+    expiresAt: Instant;
+    /** The record that a whole reply holds. */
+    recordId: string | null;
+    /** The reply from which `body` is a difference. */
+    baseKey: string | null;
+  };
   ownerTickets: Owned & { tokenHash: string; publicToken: string; expiresAt: Instant };
 }
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { LIMITS } from '@sales-proposal/core';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { line, STROKES } from '../testing';
 import { serverForFile } from '../testing/use-server';
 
@@ -97,12 +97,38 @@ it('still keeps choices and signs when the event log is full', async () => {
     await server.visit(sent).report(many(LIMITS.eventsPerRequest, (index) => choice(index + 3)));
 
   await server.visit(sent).report([{ type: 'opened' }, choice(2)]);
+  const returning = server.visit(sent);
+  await returning.open();
+  // The page repeats a report that got no answer.
+  await returning.open();
   expect(await provider.reload(sent)).toMatchObject({
     status: 'viewed',
     total: '2900.00',
     eventCount: LIMITS.eventsPerProposal,
+    openCount: 2,
   });
   expect((await server.visit(sent).sign()).status).toBe(200);
   const lastPage = await provider.get(`/proposals/${sent.id}/events?cursor=${LIMITS.eventsPerProposal}`);
   expect(lastPage.items).toMatchObject([{ type: 'authorised' }]);
+});
+
+it('refuses a record that an account has no room for, and still changes, signs and deletes those that it has', async () => {
+  const limit = vi.spyOn(LIMITS, 'accountRecords', 'get').mockReturnValue(2);
+  onTestFinished(() => limit.mockRestore());
+  const full = await server.signUp();
+  const service = (name) => ({ name, unitPrice: '485' });
+  const importing = (...names) => full.send('POST', '/services/import', { services: names.map(service) });
+  const FULL = { status: 413, body: { code: 'account_full' } };
+
+  const [draft, sent] = [await full.draft(), await full.shared()];
+  await full.post('/services', service('Menu'));
+  expect(await importing('Bar', 'Tent')).toMatchObject(FULL);
+  expect((await importing('Menu', 'Bar')).body).toMatchObject({ created: 1, updated: 1 });
+  expect(await full.send('POST', '/services', service('Tent'))).toMatchObject(FULL);
+  expect(await full.send('POST', '/proposals')).toMatchObject(FULL);
+
+  await full.put(`/proposals/${draft.id}`, { ...draft, title: 'Still editable' });
+  expect((await server.visit(sent).sign()).status).toBe(200);
+  await full.delete(`/proposals/${draft.id}`);
+  expect((await full.send('POST', '/proposals')).status).toBe(200);
 });

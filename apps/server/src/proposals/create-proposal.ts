@@ -9,6 +9,7 @@ import {
   type ProblemCode,
   revisionOf,
 } from '@sales-proposal/core';
+import { refuseIfFull } from '../changes/account-limit';
 import { refuseIfDeleted } from '../changes/deletions';
 import type { Write } from '../changes/write';
 import { Refusal } from '../http/refusal';
@@ -39,6 +40,7 @@ export async function createProposal(
   const existing = await findProposal(write, id);
   if (existing) return existing;
   await refuseIfDeleted(write, 'proposal', id);
+  await refuseIfFull(write, 'proposal');
 
   const offer = checkedOffer(await startingOffer(write, input), input);
   return saveProposal(

@@ -14,6 +14,7 @@ import {
   withSelection,
 } from '@sales-proposal/core';
 import { isEqual } from 'es-toolkit';
+import { isFirstReport } from '../changes/idempotency';
 import type { Write } from '../changes/write';
 import { loadEvents, saveWithEvents } from './event-log';
 
@@ -98,9 +99,17 @@ export async function recordVisit(
 
   if (!before.firstViewedAt && applied.some(({ type }) => type === 'opened'))
     proposal = { ...proposal, firstViewedAt: write.now() };
-  // A full log takes no more events, but the client's choices are still kept.
+  // A full log takes no more events, but the client's choices are still kept, and their visits counted.
   const room = Math.max(0, LIMITS.eventsPerProposal - before.eventCount);
   const happenings = session.slice(logged.length, logged.length + room);
+  const isUnloggedVisit = session.slice(logged.length + room).some(({ type }) => type === 'opened');
+  if (isUnloggedVisit && (await isFirstReport(write, `opened ${before.id} ${sessionId}`)))
+    proposal = {
+      ...proposal,
+      openCount: proposal.openCount + 1,
+      lastEventType: 'opened',
+      lastEventAt: write.now(),
+    };
   if (happenings.length > 0 || proposal !== before)
     await saveWithEvents(write, { proposal, sessionId, happenings });
 }

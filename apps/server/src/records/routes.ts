@@ -8,6 +8,7 @@ import {
   withFormat,
 } from '@sales-proposal/core';
 import type { z } from 'zod';
+import { refuseIfFull } from '../changes/account-limit';
 import { deleteRecord, refuseIfDeleted } from '../changes/deletions';
 import { type Write, writeOnce } from '../changes/write';
 import type { ProviderContext } from '../context';
@@ -60,6 +61,7 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
     const existing = await findRecord<PlainKind>(write, kind, id);
     if (existing) return existing;
     await refuseIfDeleted(write, kind, id);
+    await refuseIfFull(write, kind);
     return save(write, withFormat({ ...(await complete(write, given)), id, providerId: write.providerId }));
   }
 

@@ -9,6 +9,7 @@ import {
   withFormat,
 } from '@sales-proposal/core';
 import { orderBy } from 'es-toolkit';
+import { refuseIfFull } from '../changes/account-limit';
 import { raiseCounter, type Write } from '../changes/write';
 import { refuseProblems } from '../http/refusal';
 import { loadRecords, saveRecords } from '../records/store';
@@ -42,6 +43,7 @@ export async function importServices(write: Write, imported: ImportedService[]):
     return { ...base, archived: false, ...input };
   });
 
+  await refuseIfFull(write, 'service', created);
   await raiseCounter(write, services.length - 1);
   await saveRecords(write, 'service', services);
   return { created, updated: services.length - created };

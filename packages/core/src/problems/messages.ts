@@ -279,6 +279,10 @@ const MESSAGES = {
     'Este correo ya tiene una cuenta. Inicia sesión',
   ],
   signups_closed: ['This server is not taking new accounts', 'Este servidor no acepta cuentas nuevas'],
+  account_full: [
+    'An account holds at most 100,000 proposals and 100,000 services. Delete drafts or services that you no longer need',
+    'Una cuenta admite máximo 100,000 propuestas y 100,000 servicios. Elimina borradores o servicios que ya no necesites',
+  ],
   not_found: ['This was not found', 'No se encontró'],
   deleted: ['This was deleted on another device', 'Esto se eliminó en otro dispositivo'],
   key_reused: [

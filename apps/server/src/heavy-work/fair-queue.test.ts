@@ -51,6 +51,13 @@ it('keeps room in a crowded queue for newcomers, up to its limit, and takes all 
   expect(started).toHaveLength(QUEUE.full + QUEUE.perProvider);
 });
 
+it('counts a large upload as several', async () => {
+  const inTurn = fairQueue();
+  const upload = () => inTurn('a', settle, 6 * QUEUE.placeBytes);
+  const outcomes = await Promise.allSettled([upload(), upload(), upload()]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+});
+
 it('goes on after a job has failed', async () => {
   const inTurn = fairQueue();
   for (let count = 0; count <= QUEUE.full; count++)

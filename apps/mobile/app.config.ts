@@ -11,7 +11,7 @@ if (!baseUrl && !/^https?:\/\/\S+$/.test(apiUrl ?? ''))
 
 const identifier = process.env.APP_ID ?? 'app.salesproposal.mobile';
 const backgroundColor = '#0A0A0A';
-const photosPermission = 'Choose your logo from your photos.';
+const photosPermission = 'Choose your logo and the photos for your proposals.';
 
 export default {
   name: 'Proposals',
@@ -40,7 +40,7 @@ export default {
     es: {
       ios: {
         CFBundleDisplayName: 'Propuestas',
-        NSPhotoLibraryUsageDescription: 'Elige tu logo entre tus fotos.',
+        NSPhotoLibraryUsageDescription: 'Elige tu logo y las fotos de tus propuestas.',
       },
       android: { app_name: 'Propuestas' },
     },

@@ -16,7 +16,7 @@ const TOUCHABLE = [...RECORD_KIND_NAMES, 'provider', 'events', 'copied'] as cons
 export type Touched = Record<(typeof TOUCHABLE)[number], string[]>;
 
 export interface Transaction extends Sql {
-  touch(kind: Change['kind'] | keyof Touched, ids: string[]): void;
+  touch(kind: keyof Touched, ids: string[]): void;
   /** Queues changes of one kind. The queue entry is the change, so neither can be saved without the other. */
   queue(changes: Change[]): Promise<void>;
 }
@@ -45,8 +45,7 @@ export async function openWorkspace({
   async function write<Result>(work: (transaction: Transaction) => Promise<Result>) {
     const touched = Object.fromEntries(TOUCHABLE.map((kind): [string, string[]] => [kind, []])) as Touched;
     const touch: Transaction['touch'] = (kind, ids) => {
-      const list = kind === 'logo' ? 'provider' : kind;
-      touched[list] = union(touched[list], ids);
+      touched[kind] = union(touched[kind], ids);
     };
 
     const result = await database.transaction(async (sql) => {

@@ -134,7 +134,6 @@ export const COMMON_TEXTS = {
       'Solo existe en este teléfono, así que no se podrá recuperar.',
     ],
     provider: ['Brand', 'Marca'],
-    logo: ['Logo', 'Logo'],
     service: ['Service', 'Servicio'],
     template: ['Template', 'Plantilla'],
     proposal: ['Proposal', 'Propuesta'],

@@ -4,6 +4,7 @@ import { BRAND_TEXTS } from './brand';
 import { CATALOGUE_TEXTS } from './catalogue';
 import { COMMON_TEXTS } from './common';
 import { DASHBOARD_TEXTS } from './dashboard';
+import { IMAGE_TEXTS } from './images';
 import { inLanguage, type Pairs } from './pair';
 import { PROPOSAL_TEXTS } from './proposal';
 import { WIZARD_TEXTS } from './wizard';
@@ -13,6 +14,7 @@ export const ALL_TEXTS = {
   ...ACCOUNT_TEXTS,
   ...BRAND_TEXTS,
   ...CATALOGUE_TEXTS,
+  ...IMAGE_TEXTS,
   ...WIZARD_TEXTS,
   ...PROPOSAL_TEXTS,
   ...DASHBOARD_TEXTS,

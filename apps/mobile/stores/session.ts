@@ -13,6 +13,7 @@ import { hasUnsentWork } from '@/lib/proposals/editing';
 import { queryClient } from '@/lib/query-client';
 import { openWorkspace, type Workspace } from '@/lib/workspace';
 import { loadAccount, reloadTouched, workspace } from './account';
+import { startImages } from './images';
 import { connectNotifier } from './notifications';
 import { startSync } from './sync';
 
@@ -43,7 +44,7 @@ async function enter({ token, providerId, email }: StoredSession) {
   await loadAccount(opened);
 
   const notifier = createLocalNotifier(opened);
-  running = [connectNotifier(notifier), await startSync(opened, () => notifier.check())];
+  running = [connectNotifier(notifier), await startSync(opened, () => notifier.check()), startImages(opened)];
   useSession.setState({ email });
 }
 

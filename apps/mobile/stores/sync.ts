@@ -6,7 +6,7 @@ import { logFailure, logged } from '@/lib/log';
 import { onConnectivityChange } from '@/lib/platform/connectivity';
 import { onForeground } from '@/lib/platform/foreground';
 import type { Entry } from '@/lib/sync/change';
-import { type Progress, pull, pullLogo } from '@/lib/sync/pull';
+import { type Progress, pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { discardRefused, keepAsNewDraft } from '@/lib/sync/refused';
 import { startScheduler } from '@/lib/sync/scheduler';
@@ -37,7 +37,6 @@ async function syncOnce(opened: Workspace, afterPull: () => Promise<void>) {
     );
     await pull(opened, (progress) => report({ progress, trouble: null }));
     await afterPull();
-    await pullLogo(opened);
     report({ trouble: pushed ? null : 'failing', syncedAt: opened.now(), progress: null });
     return pushed;
   } catch (error) {

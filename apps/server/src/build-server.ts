@@ -23,6 +23,8 @@ import { publishOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
 import { schemaController } from './http/schemas';
 import { visitorOf } from './http/visitors';
+import { imageFileRoutes, imageRoutes } from './images/routes';
+import { imageSweeper } from './images/sweep';
 import { priceListRoutes } from './price-lists/routes';
 import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
@@ -35,6 +37,7 @@ import { serveWebApp } from './web-app/serve';
 const PRIVATE_ROUTES = [
   accountRoutes,
   providerRoutes,
+  imageRoutes,
   serviceRoutes,
   templateRoutes,
   priceListRoutes,
@@ -103,6 +106,7 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   healthRoutes(server, context);
   signInRoutes(server, context);
   publicRoutes(server, context);
+  imageFileRoutes(server, context);
   await server.register((scope, _options, done) => {
     requireSession(scope, context);
     for (const routes of PRIVATE_ROUTES) routes(scope, context);
@@ -110,8 +114,11 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   });
   if (webAppDir) await serveWebApp(server, webAppDir);
 
+  const sweepImages = imageSweeper(context);
   const sweep = () =>
-    sweepExpiredRows(context).catch((err: Error) => server.log.warn({ err }, 'sweep_failed'));
+    sweepExpiredRows(context)
+      .then(sweepImages)
+      .catch((err: Error) => server.log.warn({ err }, 'sweep_failed'));
   const sweeper = setInterval(() => void sweep(), SWEEP_EVERY_MS).unref();
   server.addHook('onClose', async () => {
     clearInterval(sweeper);

@@ -45,6 +45,7 @@ export * from './proposal/flat';
 export * from './proposal/proposal';
 export * from './proposal/status';
 export * from './records/fields';
+export { firstFormatLogoId } from './records/first-format';
 export * from './records/kinds';
 export * from './records/upgrade';
 export * from './schemas/account';

@@ -1,6 +1,6 @@
 import { LIMITS, type Provider } from '@sales-proposal/core';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { BrandPreview } from '@/components/brand/BrandPreview';
@@ -15,19 +15,13 @@ import { forwardArrow, PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenHead, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
+import { useImage } from '@/hooks/images';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { brandFormValues, brandResolver } from '@/lib/brand/brand-form';
 import { changedFields } from '@/lib/changed-fields';
 import { attempt, toast } from '@/lib/feedback/toasts';
-import type { Logo } from '@/lib/sync/change';
 import { currentProvider } from '@/stores/account';
-import {
-  keepUnfinishedBrand,
-  keepUnfinishedLogo,
-  readUnfinishedBrand,
-  saveBrand,
-  type UnfinishedBrand,
-} from '@/stores/brand';
+import { keepUnfinishedBrand, readUnfinishedBrand, saveBrand, type UnfinishedBrand } from '@/stores/brand';
 import { signOut } from '@/stores/session';
 
 /** In a shorter window a pinned preview would leave the keyboard no room for the fields. */
@@ -52,12 +46,9 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
     resolver: brandResolver,
     defaultValues: { ...brandFormValues(before), ...unfinished?.typed },
   });
-  const [logo, setLogo] = useState<Logo | null>(
-    unfinished?.logo ??
-      (before.logoUrl && before.logoShape ? { uri: before.logoUrl, shape: before.logoShape } : null),
-  );
-  const logoChanged = (logo?.uri ?? null) !== before.logoUrl;
-  const leave = useLeaveGuard(!isFirstRun && (form.formState.isDirty || logoChanged));
+  const logoId = useWatch({ control: form.control, name: 'logoId' });
+  const logo = useImage(logoId, 'large') ?? null;
+  const leave = useLeaveGuard(!isFirstRun && form.formState.isDirty);
   const pinsPreview = useWindowDimensions().height >= PINS_PREVIEW_FROM;
 
   useEffect(() => {
@@ -68,13 +59,8 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
     });
   }, [form, isFirstRun]);
 
-  function changeLogo(next: Logo | null) {
-    setLogo(next);
-    if (isFirstRun) void attempt(() => keepUnfinishedLogo(next));
-  }
-
   const save = form.handleSubmit(async (brand) => {
-    await saveBrand(changedFields(before, brand), logoChanged ? logo : undefined);
+    await saveBrand(changedFields(before, brand));
     toast(t('brand.saved'));
     if (!isFirstRun) leave();
   });
@@ -109,7 +95,7 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
           autoCapitalize="words"
           autoComplete="organization"
         />
-        <LogoCard logo={logo} onChange={changeLogo} />
+        <LogoCard id={logoId} onChange={(id) => form.setValue('logoId', id, { shouldDirty: true })} />
         <ColorFields form={form} logo={logo} />
         <MoneyFields form={form} />
         <OptionalFields form={form} startOpen={!isFirstRun} />

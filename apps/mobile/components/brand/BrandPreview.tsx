@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LIGHT } from '@/constants/theme';
 import type { BrandForm } from '@/lib/brand/brand-form';
-import type { Logo } from '@/lib/sync/change';
+import type { ShownImage } from '@/lib/images/show';
 import { LogoTile } from './LogoTile';
 
 function BrandTick({ fill, edge, text }: Paint) {
@@ -28,7 +28,7 @@ function BrandTick({ fill, edge, text }: Paint) {
 }
 
 /** The header and button of the client's page, following the form as it is typed. */
-export function BrandPreview({ form: { control }, logo }: { form: BrandForm; logo: Logo | null }) {
+export function BrandPreview({ form: { control }, logo }: { form: BrandForm; logo: ShownImage | null }) {
   const { t } = useTranslation();
   const [name, primaryColor, accentColor, lng] = useWatch({
     control,

@@ -12,10 +12,10 @@ import { TYPEFACES } from '@/constants/fonts';
 import { TOUCH } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { BrandForm } from '@/lib/brand/brand-form';
-import { suggestColors } from '@/lib/brand/pick-logo';
 import { showSheet } from '@/lib/feedback/sheets';
+import { suggestColors } from '@/lib/images/pick';
 import { logged } from '@/lib/log';
-import type { Logo } from '@/lib/sync/change';
+import type { ShownImage } from '@/lib/images/show';
 import { BrandPreview } from './BrandPreview';
 import { ColorSheet } from './ColorSheet';
 
@@ -42,16 +42,17 @@ function Swatch({ colors, style, ...props }: TouchableProps & { colors: readonly
   );
 }
 
-function useLogoColors(logo: Logo | null) {
-  const [found, setFound] = useState<{ logo: Logo; colors: string[] }>();
+function useLogoColors(logo: ShownImage | null) {
+  const [found, setFound] = useState<{ logo: ShownImage; colors: string[] }>();
   useEffect(() => {
     // Without suggestions the form still works.
-    if (logo) suggestColors(logo).then((colors) => setFound({ logo, colors }), logged('Suggesting colours'));
+    if (logo)
+      suggestColors(logo.uri).then((colors) => setFound({ logo, colors }), logged('Suggesting colours'));
   }, [logo]);
   return found?.logo === logo ? found.colors : [];
 }
 
-export function ColorFields({ form, logo }: { form: BrandForm; logo: Logo | null }) {
+export function ColorFields({ form, logo }: { form: BrandForm; logo: ShownImage | null }) {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const typed = useWatch({ control, name: ROLES });

@@ -1,31 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { UploadNotice } from '@/components/images/UploadNotice';
+import { useImagePicker } from '@/components/images/use-image-picker';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { FieldError } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { pickLogo } from '@/lib/brand/pick-logo';
-import { describeError } from '@/lib/describe-error';
-import type { Logo } from '@/lib/sync/change';
+import { useImage } from '@/hooks/images';
 import { LogoTile } from './LogoTile';
 
-export function LogoCard({ logo, onChange }: { logo: Logo | null; onChange: (logo: Logo | null) => void }) {
+export function LogoCard({ id, onChange }: { id: string | null; onChange: (id: string | null) => void }) {
   const { t } = useTranslation();
-  const [trouble, setTrouble] = useState<{ denied?: boolean; message?: string }>({});
+  const logo = useImage(id, 'large');
+  const { pick, status } = useImagePicker('logo');
 
   async function choose() {
-    try {
-      const picked = await pickLogo();
-      setTrouble({ denied: picked === 'denied' });
-      if (picked && picked !== 'denied') onChange(picked);
-    } catch (error) {
-      setTrouble({ message: describeError(error) });
-    }
+    const [picked] = await pick(1);
+    if (picked) onChange(picked);
   }
 
   return (
@@ -38,16 +31,16 @@ export function LogoCard({ logo, onChange }: { logo: Logo | null; onChange: (log
         )}
         <Column grow>
           <Text variant="strong">{t('brand.logo')}</Text>
-          {!logo && <Text variant="small">{t('brand.logoHint')}</Text>}
+          {!id && <Text variant="small">{t('brand.logoHint')}</Text>}
         </Column>
         <Row gap={0}>
           <Chip
             slow
-            label={t(logo ? 'common.change' : 'common.add')}
-            aria-label={t(logo ? 'brand.changeLogo' : 'brand.addLogo')}
+            label={t(id ? 'common.change' : 'common.add')}
+            aria-label={t(id ? 'brand.changeLogo' : 'brand.addLogo')}
             onPress={choose}
           />
-          {logo && (
+          {id && (
             <IconButton
               kind="bare"
               icon="trash-2"
@@ -57,8 +50,8 @@ export function LogoCard({ logo, onChange }: { logo: Logo | null; onChange: (log
           )}
         </Row>
       </Row>
-      <FieldError message={trouble.message} />
-      {trouble.denied && <PermissionNotice icon="image" message={t('brand.photosDenied')} />}
+      {status}
+      {id && <UploadNotice among={[id]} />}
     </Card>
   );
 }

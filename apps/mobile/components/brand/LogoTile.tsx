@@ -2,7 +2,7 @@ import { LOGO_BACKINGS } from '@sales-proposal/core';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Logo } from '@/lib/sync/change';
+import type { ShownImage } from '@/lib/images/show';
 
 /** The logo uncropped, on the tile that it needs in order to show. */
 export function LogoTile({
@@ -10,7 +10,7 @@ export function LogoTile({
   height,
   maxWidth,
 }: {
-  logo: Logo;
+  logo: ShownImage;
   height: number;
   maxWidth: number;
 }) {

@@ -24,7 +24,7 @@ function WaysOut({ entry, navigation, onClose }: Props & { entry: Entry }) {
 
   function fix() {
     onClose();
-    if (kind === 'provider' || kind === 'logo') navigation.navigate('Brand');
+    if (kind === 'provider') navigation.navigate('Brand');
     else navigation.navigate(kind === 'service' ? 'ServiceEditor' : 'Wizard', { id });
   }
 

@@ -1,10 +1,11 @@
-import { createDraft, publicBrand, publicProposal } from '@sales-proposal/core';
+import { coverOf, createDraft, photosOnPage, publicBrand, publicProposal } from '@sales-proposal/core';
 import { renderPreviewPage } from '@sales-proposal/page';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { LIGHT } from '@/constants/theme';
+import { useImage, usePageImages } from '@/hooks/images';
 import { useProvider, workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { PageFrame } from './PageFrame';
@@ -15,13 +16,14 @@ export function PagePreview({ style }: { style: StyleProp<ViewStyle> }) {
   const provider = useProvider();
   const { id } = useWizard();
   const offer = useDeferredValue(useWizardState((state) => state.offer));
+  const logo = useImage(provider.logoId, 'large');
+  const images = usePageImages(photosOnPage(provider, offer), coverOf(provider, offer)?.id);
   const html = useMemo(() => {
     const draft = createDraft({ id, providerId: provider.id, publicToken: null }, offer, workspace().now());
-    return renderPreviewPage({
-      brand: publicBrand(provider, provider.logoUrl),
-      proposal: publicProposal(draft),
-    });
-  }, [id, provider, offer]);
+    const brand = publicBrand({ ...provider, logoShape: logo?.shape ?? null }, logo?.uri ?? null);
+    const page = { brand, images, proposal: publicProposal(draft) };
+    return renderPreviewPage(page);
+  }, [id, provider, offer, logo, images]);
 
   return (
     <Card style={[styles.frame, style]}>

@@ -3,6 +3,8 @@ import {
   type FeedPage,
   type FlatEvent,
   type FlatProposal,
+  type ImageRecord,
+  imageTypeOf,
   type ImportedService,
   type ImportResult,
   type List,
@@ -15,8 +17,8 @@ import {
   type Session,
 } from '@sales-proposal/core';
 import type { AxiosProgressEvent } from 'axios';
-import { fromByteArray, toByteArray } from 'base64-js';
-import { type Change, type Entry, kindOf } from '@/lib/sync/change';
+import type { ImageCopy, ImageFile } from '@/lib/images/copies';
+import type { Change, Entry } from '@/lib/sync/change';
 import { KINDS } from '@/lib/sync/kinds';
 import { refusalOf } from './api-error';
 import {
@@ -37,15 +39,15 @@ const largeUpload = (onProgress?: OnProgress) => ({
   onUploadProgress: onProgress && ((event: AxiosProgressEvent) => onProgress(event.progress ?? 0)),
 });
 
-const fileUpload = (bytes: Uint8Array, headers = {}, onProgress?: OnProgress) => ({
+const fileUpload = (bytes: Uint8Array, onProgress: OnProgress) => ({
   ...largeUpload(onProgress),
   data: new Uint8Array(bytes).buffer,
-  headers: { ...headers, 'Content-Type': 'application/octet-stream' },
+  headers: { 'Content-Type': 'application/octet-stream' },
 });
 
 const isRecord = hasField('id');
 
-const pathOf = (change: Change) => KINDS[kindOf(change)].path(change.id);
+const pathOf = (change: Change) => KINDS[change.kind].path(change.id);
 
 export function createApi(connection: Connection) {
   const call = createTransport(connection);
@@ -66,7 +68,7 @@ export function createApi(connection: Connection) {
 
     readPriceList: (bytes: Uint8Array, params: PriceListQuery, onProgress: OnProgress) =>
       call<PriceList>('POST', '/price-lists/read', hasField('rows'), {
-        ...fileUpload(bytes, {}, onProgress),
+        ...fileUpload(bytes, onProgress),
         params,
       }),
     importServices: (services: ImportedService[], onProgress: OnProgress) =>
@@ -75,12 +77,18 @@ export function createApi(connection: Connection) {
         data: { services },
       }),
 
-    /** The logo as a data URI. It is asked of our own server, whatever host the public address names. */
-    async downloadLogo(logoUrl: string) {
-      const bytes = await call<ArrayBuffer>('GET', new URL(logoUrl).pathname, isImage, {
+    uploadImage: ({ id, purpose, bytes }: ImageCopy, onProgress: OnProgress) =>
+      call<ImageRecord>('PUT', KINDS.image.path(id), isRecord, {
+        ...fileUpload(bytes, onProgress),
+        params: { purpose },
+      }),
+
+    /** It is asked of our own server, whatever host the public address names. */
+    async downloadImage(url: string): Promise<ImageFile> {
+      const bytes = await call<ArrayBuffer>('GET', new URL(url).pathname, isImage, {
         responseType: 'arraybuffer',
       });
-      return `data:image/${logoUrl.endsWith('.png') ? 'png' : 'jpeg'};base64,${fromByteArray(new Uint8Array(bytes))}`;
+      return { type: imageTypeOf(url), bytes: new Uint8Array(bytes) };
     },
 
     /** Sends one queued write, and gives the record as that write left it: none after a deletion. */
@@ -95,11 +103,6 @@ export function createApi(connection: Connection) {
           headers,
           data: { ...change.body, id: change.id },
         });
-      if (change.kind === 'logo') {
-        if (!change.body) return call('DELETE', '/provider/logo', isRecord, { headers });
-        const bytes = toByteArray(change.body.uri.split(',')[1] ?? '');
-        return call('PUT', '/provider/logo', isRecord, fileUpload(bytes, headers));
-      }
       const data = { ...change.body, ...('base' in change && change.base) };
       return call('PUT', pathOf(change), isRecord, { headers, data });
     },

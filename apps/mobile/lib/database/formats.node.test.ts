@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { periodSpan, withFormat } from '@sales-proposal/core';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
+import { loadImage } from '@/lib/images/show';
 import { defaultDatabaseDirectory } from '@/testing/expo-sqlite';
 import { serverWithPhones } from '@/testing/sync/setup';
 import { NewerDatabaseError, openDatabase } from './database';
@@ -35,7 +36,10 @@ test('a database of the first format opens whole', async () => {
   expect(await phone.provider()).toMatchObject({
     businessName: 'Banquetes del Sol',
     taxLabel: 'VAT',
-    logoUrl: expect.stringContaining('data:image/png'),
+  });
+  expect(await loadImage(phone, (await phone.provider()).logoId, 'large')).toMatchObject({
+    uri: expect.stringContaining('data:image/png;base64,iVBOR'),
+    shape: { width: 512, height: 8 },
   });
   expect(await phone.services()).toMatchObject([{ name: 'Photo session', unitPrice: '2800.00' }]);
 

@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { keepImagesApart } from '@/lib/images/migration';
 import type { Sql } from './sql';
 
 type Migration = (sqlite: SQLiteDatabase, sql: Sql) => Promise<void>;
@@ -58,4 +59,4 @@ const countDeals: Migration = (sqlite) =>
   `);
 
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
-export const MIGRATIONS = [createTables, countDeals];
+export const MIGRATIONS = [createTables, countDeals, keepImagesApart];

@@ -2,7 +2,7 @@ import { type Instant, upgrade, withFormat } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import type { RawValue } from 'sql-template-tag';
 import { canMerge, type Change, combine, type Entry } from '@/lib/sync/change';
-import { KINDS } from '@/lib/sync/kinds';
+import { KINDS, type SyncedKind } from '@/lib/sync/kinds';
 import { clause, empty, inList, insertRows, type Sql } from './sql';
 
 type QueueRow = Omit<Entry, 'change' | 'sent' | 'refusal'> & {
@@ -13,11 +13,11 @@ type QueueRow = Omit<Entry, 'change' | 'sent' | 'refusal'> & {
 
 /** A body is stored with its format. One from an earlier release gains no fields, so that sending it resets none. */
 const storedChange = (change: Change) =>
-  change.kind !== 'logo' && 'body' in change ? { ...change, body: withFormat(change.body) } : change;
+  'body' in change ? { ...change, body: withFormat(change.body) } : change;
 
 function readChange(stored: string) {
   const change = JSON.parse(stored) as Change;
-  if (change.kind === 'logo' || !('body' in change)) return change;
+  if (!('body' in change)) return change;
   return { ...change, body: upgrade(change.kind, KINDS[change.kind].change, change.body) } as Change;
 }
 
@@ -35,7 +35,7 @@ async function selectEntries(sql: Sql, narrowing: RawValue): Promise<Entry[]> {
 const among = (ids?: string[]) => (ids ? clause`AND id ${inList(ids)}` : empty);
 
 /** The queued changes to some records of a kind, or to all of them, oldest first. */
-export const readEntries = (sql: Sql, kind: Change['kind'], ids?: string[]) =>
+export const readEntries = (sql: Sql, kind: SyncedKind, ids?: string[]) =>
   selectEntries(sql, clause`WHERE kind = ${kind} ${among(ids)} ORDER BY position`);
 
 export const readQueue = (sql: Sql, limit: number) =>

@@ -1,8 +1,6 @@
-import type { RecordKind } from '@sales-proposal/core';
-import { isShown } from '@/lib/sync/change';
+import { type ChangedKind, isShown } from '@/lib/sync/change';
 import { KINDS, type Records, type SyncedKind } from '@/lib/sync/kinds';
 import { readEntries } from './queue';
-import { readSetting } from './settings';
 import { clause, empty, inList, insertRows, type Sql } from './sql';
 
 export async function readConfirmed<Kind extends SyncedKind>(sql: Sql, kind: Kind, ids?: string[]) {
@@ -28,7 +26,7 @@ export const readStale = (sql: Sql) =>
   sql.all<{ kind: SyncedKind; id: string }>`SELECT kind, id FROM confirmed WHERE stale = 1`;
 
 /** Reads records as the provider sees them, with this phone's queued changes. */
-export async function readRecords<Kind extends RecordKind>(
+export async function readRecords<Kind extends ChangedKind>(
   sql: Sql,
   kind: Kind,
   providerId: string,
@@ -46,16 +44,10 @@ export async function readRecords<Kind extends RecordKind>(
 export const readProposals = (sql: Sql, providerId: string, ids?: string[]) =>
   readRecords(sql, 'proposal', providerId, ids);
 
-/** In the app `logoUrl` is a data URI, or null until the logo has been downloaded. */
 export async function readProvider(sql: Sql) {
   const [confirmed] = await readConfirmed(sql, 'provider');
   if (!confirmed) return null;
-  const logo = confirmed.logoUrl ? await readSetting(sql, 'logo') : undefined;
-  const entries = [...(await readEntries(sql, 'provider')), ...(await readEntries(sql, 'logo'))];
-  return entries
+  return (await readEntries(sql, 'provider'))
     .filter(isShown)
-    .reduce((provider, entry) => KINDS.provider.overlay(provider, entry, provider.id) ?? provider, {
-      ...confirmed,
-      logoUrl: logo?.url === confirmed.logoUrl ? logo.uri : null,
-    });
+    .reduce((provider, entry) => KINDS.provider.overlay(provider, entry, provider.id) ?? provider, confirmed);
 }

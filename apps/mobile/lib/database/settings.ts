@@ -1,6 +1,5 @@
 import type { Instant } from '@sales-proposal/core';
 import type { Typing } from '@/lib/proposals/typing';
-import type { Logo } from '@/lib/sync/change';
 import { insertRows, type Sql } from './sql';
 
 export interface FeedState {
@@ -15,11 +14,8 @@ export interface FeedState {
 
 interface Settings {
   feed: FeedState;
-  /** The logo at `url`, kept as a data URI. */
-  logo: { url: string; uri: string };
-  /** A first Brand Setup that is yet to be saved: its fields as they were typed, and its logo. */
+  /** A first Brand Setup that is yet to be saved: its fields as they were typed. */
   unfinishedBrand: object;
-  unfinishedLogo: Logo;
   /** A wizard's loose text. It goes by the session, so that it follows the wizard into a copy. */
   [name: `typing/${string}`]: Partial<Typing>;
 }

@@ -21,6 +21,7 @@ import {
   saveWizard,
   type WizardRow,
 } from '@/lib/database/wizards';
+import { hasUnsentImages } from '@/lib/images/copies';
 import { baseRevision, proposalCreation, proposalEdit } from '@/lib/sync/change';
 import { offerAfter } from '@/lib/sync/kinds';
 import type { Transaction, Workspace } from '@/lib/workspace';
@@ -157,4 +158,4 @@ export const keepUnfinishedEditAsDraft = (workspace: Workspace, id: string) =>
 /** Whether the phone holds anything that the server does not. */
 export const hasUnsentWork = async (sql: Sql) =>
   (await sql.all`SELECT 1 FROM queue UNION ALL SELECT 1 FROM wizards WHERE content IS NOT NULL LIMIT 1`)
-    .length > 0;
+    .length > 0 || hasUnsentImages(sql);

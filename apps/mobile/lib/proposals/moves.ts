@@ -1,8 +1,10 @@
-import { asOf, fromFlat, type Offer, type Proposal } from '@sales-proposal/core';
+import { asOf, fromFlat, type Offer, photosOnPage, type Proposal } from '@sales-proposal/core';
+import { compact } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
 import { readEntries } from '@/lib/database/queue';
-import { readProposals, saveConfirmed } from '@/lib/database/records';
+import { readProposals, readProvider, saveConfirmed } from '@/lib/database/records';
+import { uploadNow } from '@/lib/images/uploads';
 import { logFailure } from '@/lib/log';
 import { type Change, proposalCreation, proposalLabel } from '@/lib/sync/change';
 import { push } from '@/lib/sync/push';
@@ -59,20 +61,25 @@ function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel'
   });
 }
 
-/** Needs a connection. The client must see what the provider sees, so waiting changes go first, and a refusal stops it. */
+async function imagesShownWith(workspace: Workspace, id: string) {
+  const [[proposal], brand] = [await findProposals(workspace, [id]), await workspace.read(readProvider)];
+  return proposal && brand ? compact([brand.logoId, ...photosOnPage(brand, proposal.offer)]) : [];
+}
+
+/** Needs a connection. The client must see what the provider sees, so changes and photos go first, and a refusal stops it. */
 export async function shareProposal(workspace: Workspace, id: string) {
   const { providerId, lastRefusals } = workspace;
   const known = lastRefusals.get(id);
   await push(workspace, [providerId, id]);
   const left = await workspace.read(async (sql) => [
     ...(await readEntries(sql, 'provider')),
-    ...(await readEntries(sql, 'logo')),
     ...(await readEntries(sql, 'proposal', [id])),
   ]);
   const latest = lastRefusals.get(id);
   const conflict = latest !== known && latest?.status === 409 ? latest : undefined;
   const refusal = left.find((entry) => entry.refusal)?.refusal ?? conflict;
   if (refusal) throw new ApiError(refusal.status, refusal);
+  await uploadNow(workspace, await imagesShownWith(workspace, id));
   return moveOnServer(workspace, id, 'share');
 }
 

@@ -4,17 +4,13 @@ import type {
   EditBase,
   ErrorBody,
   Instant,
-  ImageShape,
   OfferChange,
   PlainKind,
   RecordKind,
 } from '@sales-proposal/core';
 
-export interface Logo {
-  /** A data URI, so that it shows offline and inside the page's preview. */
-  uri: string;
-  shape: ImageShape;
-}
+/** Images are uploaded beside the queue, and never changed. */
+export type ChangedKind = Exclude<RecordKind, 'image'>;
 
 type PlainChange<Kind extends PlainKind> =
   | { kind: Kind; action: 'create'; body: ContentOf<Kind> }
@@ -23,12 +19,11 @@ type PlainChange<Kind extends PlainKind> =
 /** One write that the provider made on this phone. `label` names its record in the list of waiting changes. */
 export type Change = { id: string; label: string } & (
   | { kind: 'provider'; action: 'update'; body: Partial<Brand> }
-  | { kind: 'logo'; action: 'update'; body: Logo | null }
   | { [Kind in PlainKind]: PlainChange<Kind> }[PlainKind]
   | { kind: 'proposal'; action: 'create'; body: OfferChange }
   | { kind: 'proposal'; action: 'update'; body: OfferChange; base: EditBase }
   | { kind: 'proposal'; action: 'cancel' }
-  | { kind: RecordKind; action: 'delete' }
+  | { kind: ChangedKind; action: 'delete' }
 );
 
 export type Refusal = ErrorBody & { status: number };
@@ -51,9 +46,6 @@ export const isFixable = ({ refusal }: Entry) =>
 
 /** A refused change stays in sight only while an edit could mend it. */
 export const isShown = (entry: Entry) => !entry.refusal || isFixable(entry);
-
-/** The kind of record that a change is about. */
-export const kindOf = ({ kind }: Pick<Change, 'kind'>) => (kind === 'logo' ? 'provider' : kind);
 
 export const proposalLabel = ({ title, clientName }: OfferChange) => title || (clientName ?? '');
 
@@ -89,7 +81,7 @@ export function canMerge(entry: Entry, made: Change) {
 /** One change with the effect of two to the same record, or null when together they come to nothing. */
 export function combine(earlier: Change, later: Change): Change | null {
   if (later.action === 'delete') return earlier.action === 'create' ? null : later;
-  if (!('body' in earlier) || !('body' in later) || later.kind === 'logo') return later;
+  if (!('body' in earlier) || !('body' in later)) return later;
   // The earlier one says whether the record is new and which revision the edit began from.
   return { ...earlier, label: later.label, body: { ...earlier.body, ...later.body } } as Change;
 }

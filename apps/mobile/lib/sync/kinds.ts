@@ -7,6 +7,8 @@ import {
   DEFAULT_BRAND,
   defaultsOf,
   fromFlat,
+  type ImageRecord,
+  imageSchema,
   inputForm,
   type Instant,
   type OfferChange,
@@ -24,10 +26,12 @@ import {
 } from '@sales-proposal/core';
 import { mapValues } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { baseRevision, type Entry } from './change';
 
-export type Records = { provider: Provider; proposal: Proposal } & { [Kind in PlainKind]: RecordOf<Kind> };
+export type Records = { provider: Provider; proposal: Proposal; image: ImageRecord } & {
+  [Kind in PlainKind]: RecordOf<Kind>;
+};
 export type SyncedKind = keyof Records;
 
 interface Rules<Item> {
@@ -63,12 +67,7 @@ const providerRules: Rules<Provider> = {
   path: () => '/provider',
   read: (stored) => upgrade('provider', providerSchema, stored),
   change: inputForm(brandSchema),
-  overlay(provider, { change, refusal }) {
-    if (!provider || change.kind === 'provider')
-      return provider && { ...provider, ...('body' in change && change.body) };
-    if (change.kind !== 'logo' || refusal) return provider;
-    return { ...provider, logoUrl: change.body?.uri ?? null, logoShape: change.body?.shape ?? null };
-  },
+  overlay: (provider, { change }) => provider && { ...provider, ...('body' in change && change.body) },
 };
 
 /** The offer after a save. One made by an earlier release lacks the later fields, which stay as the proposal has them. */
@@ -96,8 +95,17 @@ const proposalRules: Rules<Proposal> = {
   },
 };
 
+/** The feed tells which images the server has. No change to one is ever queued. */
+const imageRules: Rules<ImageRecord> = {
+  path: (id) => `/${RECORD_KINDS.image.plural}/${id}`,
+  read: (stored) => upgrade('image', imageSchema, stored),
+  change: z.never(),
+  overlay: (image) => image,
+};
+
 export const KINDS = {
   ...mapValues(PLAIN_KINDS, (_declared, kind) => plainRules(kind)),
   provider: providerRules,
   proposal: proposalRules,
+  image: imageRules,
 } as { [Kind in SyncedKind]: Rules<Records[Kind]> };

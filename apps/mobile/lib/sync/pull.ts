@@ -7,8 +7,8 @@ import {
 } from '@sales-proposal/core';
 import { sumBy } from 'es-toolkit';
 import { noteNews } from '@/lib/database/news';
-import { markAllStale, readConfirmed, readStale, saveConfirmed } from '@/lib/database/records';
-import { type FeedState, readFeedState, readSetting, writeSetting } from '@/lib/database/settings';
+import { markAllStale, readStale, saveConfirmed } from '@/lib/database/records';
+import { type FeedState, readFeedState, writeSetting } from '@/lib/database/settings';
 import type { Transaction, Workspace } from '@/lib/workspace';
 import { forget } from './forget';
 
@@ -89,20 +89,4 @@ export async function pull(workspace: Workspace, onProgress?: (progress: Progres
     done += sumBy(RECORD_KIND_NAMES, (kind) => listIn(page, kind).length) + page.deleted.length;
     onProgress?.({ done, total: done + page.remaining });
   }
-}
-
-/** Keeps a copy of a logo that was set on another phone. */
-export async function pullLogo({ read, write, api, providerId }: Workspace) {
-  const url = await read(async (sql) => {
-    const [provider] = await readConfirmed(sql, 'provider');
-    return provider?.logoUrl && provider.logoUrl !== (await readSetting(sql, 'logo'))?.url
-      ? provider.logoUrl
-      : null;
-  });
-  if (!url) return;
-  const uri = await api.downloadLogo(url);
-  await write(async (transaction) => {
-    await writeSetting(transaction, 'logo', { url, uri });
-    transaction.touch('provider', [providerId]);
-  });
 }

@@ -1,10 +1,9 @@
 import type { ServerRecord } from '@/lib/api/api';
 import { readEntries, removeEntries, saveEntries, waitingEntry } from '@/lib/database/queue';
 import { removeConfirmed, saveConfirmed } from '@/lib/database/records';
-import { writeSetting } from '@/lib/database/settings';
 import { rebaseWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
-import { combine, type Entry, kindOf, type Refusal } from './change';
+import { combine, type Entry, type Refusal } from './change';
 import { keepAsNewDraft } from './refused';
 
 /** The other phone's edit or share came first. */
@@ -32,7 +31,7 @@ export async function acknowledge(
   current: ServerRecord | null,
 ) {
   const { change } = entry;
-  const kind = kindOf(change);
+  const { kind } = change;
   transaction.touch(kind, [change.id]);
   await removeEntries(transaction, [entry]);
   if (current) await saveConfirmed(transaction, kind, [current]);
@@ -41,8 +40,6 @@ export async function acknowledge(
   if (!reply) return;
   if ('base' in change && 'revision' in reply)
     await passOnRevision(transaction, entry, change.base.revision, reply.revision);
-  if (change.kind === 'logo' && change.body && 'logoUrl' in reply && reply.logoUrl)
-    await writeSetting(transaction, 'logo', { url: reply.logoUrl, uri: change.body.uri });
 }
 
 /** Keeps an entry that the server refused, where it holds up nothing else. */

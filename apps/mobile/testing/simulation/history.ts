@@ -40,9 +40,7 @@ const MEANWHILE = {
   providerActs: (world, phone) => act(world, phone, odds.PROVIDER_ODDS, '    '),
   outsideActs: (world, phone) => act(world, phone, odds.OUTSIDE_ODDS, '    '),
   appDies: (world, phone) => kill(world, phone, 0),
-  async providerShares(world, phone, { path }) {
-    // A logo downloads beside other requests, and two at once would arrive in an order that no seed decides.
-    if (path.startsWith('/i/')) return;
+  async providerShares(world, phone) {
     world.story.push(`    ${phone.name} share`);
     const seen = await proposalOffering('share', world, phone).catch(expectedFailure);
     // It must wait for the request in flight, so it is awaited at the end of the step.
@@ -103,7 +101,7 @@ export async function playHistory(server, seed, story) {
   const account = await server.signUp();
   const [random, model] = [seededRandom(seed), createModel(account.providerId)];
   const world = {
-    ...{ server, account, random, model, story, time: START, logos: 0, phones: [], unfinished: [] },
+    ...{ server, account, random, model, story, time: START, phones: [], unfinished: [] },
     /** One phone acts at a time, so the process's clock can stand for its own. */
     turnTo(phone) {
       server.clock.stopAt(world.time);

@@ -2,7 +2,7 @@
 import { expect } from 'vitest';
 import { ApiError } from '@/lib/api/api-error';
 import { cancelProposal, shareProposal } from '@/lib/proposals/moves';
-import { pull, pullLogo } from '@/lib/sync/pull';
+import { pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { Killed } from '../expo-sqlite';
 import { marksOf } from './model';
@@ -27,7 +27,6 @@ export const ONLINE_ACTIONS = {
     await push(phone).catch(expectedFailure);
     await pull(phone);
   },
-  fetchLogo: (_world, phone) => pullLogo(phone),
   share: async (world, phone) => shareAsSeen(world, phone, await proposalOffering('share', world, phone)),
   async cancel(world, phone) {
     const proposal = await proposalOffering('cancel', world, phone);

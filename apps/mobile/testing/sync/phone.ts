@@ -4,9 +4,10 @@ import { raw } from 'sql-template-tag';
 import { createApi } from '@/lib/api/api';
 import { readQueue } from '@/lib/database/queue';
 import { readProposals, readProvider, readRecords } from '@/lib/database/records';
+import { uploadWaiting } from '@/lib/images/uploads';
 import { beginEditing } from '@/lib/proposals/editing';
 import { findProposals } from '@/lib/proposals/moves';
-import { pull, pullLogo } from '@/lib/sync/pull';
+import { pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { openWorkspace } from '@/lib/workspace';
 import { startNetwork, WAYS } from './network';
@@ -69,7 +70,7 @@ export async function startPhone(serverUrl, { providerId, token }, options = {})
     async sync() {
       await push(phone);
       await pull(phone);
-      await pullLogo(phone);
+      await uploadWaiting(phone);
     },
 
     /** Does some work while the network behaves in one way, and gives its result or its error. */

@@ -19,13 +19,11 @@ export const aService = (fields = {}) => ({
   ...fields,
 });
 
-/** A logo that is already as wide as the server makes them, so that its height tells it from any other. */
-export function aLogo(height) {
+/** An image as the picker hands it over. It is as wide as the server makes logos, so its height tells it apart. */
+export function anImage(height, purpose = 'photo') {
   const png = encode([new Uint8Array(512 * height * 4).fill(255).buffer], 512, height, 0);
-  return {
-    uri: `data:image/png;base64,${Buffer.from(png).toString('base64')}`,
-    shape: { width: 512, height, backing: 'none' },
-  };
+  const file = { type: 'image/png', bytes: new Uint8Array(png) };
+  return { purpose, width: 512, height, backing: 'none', files: { small: file, large: file } };
 }
 
 /** One real server for a test file, and phones that last as long as the test that asked for them. */

@@ -6,7 +6,7 @@ import type { Write } from './write';
 type Kind = Tables['deletions']['kind'];
 
 /** Deletes a record and leaves its id in the feed, so that other phones drop it and cannot bring it back. */
-export async function deleteRecord({ db, providerId, seq }: Write, kind: Kind, id: string) {
+export async function deleteRecord({ db, providerId, seq }: Write, kind: Exclude<Kind, 'image'>, id: string) {
   const key = { providerId, id };
   await (
     kind === 'proposal'

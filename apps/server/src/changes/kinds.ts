@@ -2,11 +2,12 @@ import { type FeedPage, PLAIN_KIND_NAMES, RECORD_KINDS, type RecordKind, toFlat 
 import type { ExpressionBuilder } from 'kysely';
 import type { ProviderContext } from '../context';
 import type { Tables } from '../database/tables';
+import { loadImages } from '../images/store';
 import { loadProposals } from '../proposals/store';
 import { loadRecords } from '../records/store';
 
 /** The tables whose rows have a place in the feed. Every plain kind is in `records`. */
-export const FEED_TABLES = ['records', 'proposals', 'deletions'] as const;
+export const FEED_TABLES = ['records', 'proposals', 'images', 'deletions'] as const;
 export type FeedTable = (typeof FEED_TABLES)[number];
 
 export const between =
@@ -27,6 +28,7 @@ export async function loadLists(
   const lists = {
     ...EMPTY_LISTS,
     proposals: (await loadProposals(context, (query) => query.where(inPage))).map(toFlat),
+    images: await loadImages(context, (query) => query.where(inPage)),
   };
   for (const kind of PLAIN_KIND_NAMES)
     Object.assign(lists, {

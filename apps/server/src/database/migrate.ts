@@ -5,6 +5,7 @@ import { records } from './migrations/002-records';
 import { deals } from './migrations/003-deals';
 import { deletedAccounts } from './migrations/004-deleted-accounts';
 import { replyDifferences } from './migrations/005-reply-differences';
+import { images } from './migrations/006-images';
 import type { Database } from './tables';
 
 /** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
@@ -15,6 +16,7 @@ export async function migrate(db: Database, binary: ColumnDataType) {
     '003-deals': deals,
     '004-deleted-accounts': deletedAccounts,
     '005-reply-differences': replyDifferences,
+    '006-images': images(binary),
   };
   const result = await new Migrator({
     db,

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { firstFormatLogoId } from '@sales-proposal/core';
 import canonicalize from 'canonicalize';
 import { sql } from 'kysely';
 import pg from 'pg';
@@ -118,6 +119,19 @@ it.each(released.images)('serves the same $type at the same address', async ({ p
   const image = await fetch(untouched.url + path);
   expect(image.headers.get('content-type')).toBe(type);
   expect(hash('sha256', await image.bytes())).toBe(sha256);
+});
+
+it('makes each logo an image, under the id that a phone works out from its address', async () => {
+  const account = released.accounts.find((each) => replyTo(each, '/provider').logoUrl);
+  const { logoUrl, logoShape } = replyTo(account, '/provider');
+  const id = firstFormatLogoId(logoUrl);
+  expect(await untouched.as(account.session).get(`/changes?since=${account.cursor}`)).toMatchObject({
+    provider: { logoId: id, logoUrl },
+    images: [{ ...logoShape, id, purpose: 'logo', url: logoUrl }],
+  });
+
+  await inUse.as(account.session).delete('/provider/logo');
+  expect((await inUse.send('GET', new URL(logoUrl).pathname)).status).toBe(404);
 });
 
 it.each(released.remembered)('does not repeat $key', async ({ method, path, body, key, status, reply }) => {

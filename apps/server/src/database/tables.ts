@@ -30,7 +30,9 @@ export interface Tables {
   sessions: Owned & { tokenHash: string; expiresAt: Instant };
   deletedAccounts: { mark: string };
   guesses: { account: string; address: string; tries: number; expiresAt: Instant };
-  images: Owned & { file: string; bytes: Buffer };
+  /** `usedAt` is when it was uploaded, or when a sweep last found it in use. */
+  images: Owned & InFeed & Stored & { id: string; byteCount: number; usedAt: Instant };
+  imageFiles: Owned & { imageId: string; file: string; bytes: Buffer };
   records: Owned & InFeed & Stored & { kind: PlainKind; id: string; sortOrder: number };
   proposals: Owned &
     InFeed &

@@ -10,7 +10,11 @@ export function handleBodies(server: Server) {
     if (body === '') done(null);
     else void parseJson(request, body, done);
   });
-  server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (request, body, done) => {
-    done(request.routeOptions.schema?.consumes ? null : new Refusal(415, 'unsupported_type'), body);
-  });
+  server.addContentTypeParser(
+    /^(application\/octet-stream|image\/)/,
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      done(request.routeOptions.schema?.consumes ? null : new Refusal(415, 'unsupported_type'), body);
+    },
+  );
 }

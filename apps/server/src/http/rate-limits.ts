@@ -13,5 +13,6 @@ export const RATE_LIMITS = {
   events: perMinute(1200),
   upload: perMinute(60),
   replies: perMinute(30),
+  images: perMinute(600),
   signing: perMinute(120),
 };

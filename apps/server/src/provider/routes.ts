@@ -4,7 +4,7 @@ import { RATE_LIMITS } from '../http/rate-limits';
 import { refuseProblems } from '../http/refusal';
 import { fileBody, type Routes } from '../http/routes';
 import { highestNumber } from '../proposals/store';
-import { prepareLogo } from './prepare-logo';
+import { prepareInTurn } from '../images/add-image';
 import { setLogo } from './set-logo';
 import { loadProvider, saveBrand } from './store';
 
@@ -43,7 +43,7 @@ export const providerRoutes: Routes = (server) => {
       schema: { summary: 'Replace the logo', ...fileBody, response },
     },
     async (request) => {
-      const logo = await request.account.inTurn(request.account.providerId, () => prepareLogo(request.body));
+      const logo = await prepareInTurn(request.account, request.body, 'logo');
       return writeOnce(request, (write) => setLogo(write, logo));
     },
   );

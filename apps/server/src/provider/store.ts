@@ -1,7 +1,8 @@
 import {
   type Brand,
   brandSchema,
-  type ImageShape,
+  type ImageRecord,
+  imageShapeSchema,
   pickFields,
   type Provider,
   providerSchema,
@@ -12,6 +13,7 @@ import type { Write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
 import type { Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
+import { fileOf, findImage } from '../images/store';
 
 export const toProvider = (
   { record, logoFile, ...row }: Tables['providers'],
@@ -45,8 +47,17 @@ async function updateProvider(write: Write, columns: Partial<Tables['providers']
   return toProvider(row, write);
 }
 
-export const saveBrand = (write: Write, brand: Brand) =>
-  updateProvider(write, { record: storedBrand(brand) });
+/** The logo's file and shape stand in the provider's row, since every write and every page reads that row. */
+const logoColumns = (logo: ImageRecord | null) => ({
+  logoFile: logo && fileOf(logo.url),
+  logoShape: logo && JSON.stringify(pickFields(logo, imageShapeSchema.shape)),
+});
 
-export const saveLogo = (write: Write, logoFile: string | null, shape: ImageShape | null) =>
-  updateProvider(write, { logoFile, logoShape: shape && JSON.stringify(shape) });
+/** While a new logo has yet to be uploaded, the old one stays on the page. */
+export async function saveBrand(write: Write, brand: Brand) {
+  const { logoId } = brand;
+  const logo = logoId === null ? null : await findImage(write, logoId);
+  return updateProvider(write, { record: storedBrand(brand), ...(logo !== undefined && logoColumns(logo)) });
+}
+
+export const saveLogo = (write: Write, logo: ImageRecord) => updateProvider(write, logoColumns(logo));

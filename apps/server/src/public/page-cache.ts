@@ -3,8 +3,9 @@ import { renderProposalPage, renderSignedPage } from '@sales-proposal/page';
 import { contentSecurityPolicy } from '@sales-proposal/page/policy';
 import { LRUCache } from 'lru-cache';
 import type { Context, ProviderContext } from '../context';
+import { loadPageImages } from '../images/page-images';
+import { pathOf } from '../images/store';
 import { loadProposal } from '../proposals/store';
-import { linkPreviewOf } from '../provider/set-logo';
 import { loadProvider } from '../provider/store';
 import type { Link } from './links';
 import { encodePage, type Encoding, encodingFor, type Page } from './send-page';
@@ -15,15 +16,16 @@ async function renderPage(context: ProviderContext, proposalId: string, encoding
   const provider = await loadProvider(context);
   const proposal = await loadProposal(context, proposalId);
   const { agreement } = proposal;
+  const { isWhole, ...pictures } = await loadPageImages(context, provider, proposal.offer);
   const common = {
-    brand: publicBrand(provider, provider.logoUrl && new URL(provider.logoUrl).pathname),
+    brand: publicBrand(provider, provider.logoUrl && pathOf(provider.logoUrl)),
     url: proposal.url ?? '',
-    previewImageUrl: provider.logoUrl && linkPreviewOf(provider.logoUrl),
+    ...pictures,
   };
   const html = agreement
     ? renderSignedPage({ ...common, agreement: publicAgreement(agreement) })
     : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
-  return encodePage(html, contentSecurityPolicy(common.brand), encoding);
+  return { page: await encodePage(html, contentSecurityPolicy(common.brand), encoding), isWhole };
 }
 
 /**
@@ -44,8 +46,13 @@ export function createPageCache(context: Context) {
     const cached = cache.get(key);
     if (cached?.version === version) return cached;
 
-    const page = await renderPage({ ...context, providerId: link.providerId }, link.id, encoding);
-    cache.set(key, { ...page, version });
+    const { page, isWhole } = await renderPage(
+      { ...context, providerId: link.providerId },
+      link.id,
+      encoding,
+    );
+    // An image's arrival changes neither the proposal nor the brand.
+    if (isWhole) cache.set(key, { ...page, version });
     return page;
   };
 }

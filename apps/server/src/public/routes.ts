@@ -10,7 +10,6 @@ import {
 } from '@sales-proposal/core';
 import { z } from 'zod';
 import { RATE_LIMITS } from '../http/rate-limits';
-import { Refusal } from '../http/refusal';
 import { noContent, type Routes } from '../http/routes';
 import { authoriseProposal } from './authorise-proposal';
 import { tokensMeantBy } from './damaged-links';
@@ -130,27 +129,6 @@ export const publicRoutes: Routes = (server, context) => {
     async (request, reply) => {
       const path = await redeemOwnerTicket(context, reply, request.params.token);
       return path ? reply.redirect(path, 303) : sendNotice(reply, 410);
-    },
-  );
-
-  server.get(
-    '/i/:file',
-    { schema: { summary: 'A logo', params: z.object({ file: z.string().regex(/^[\w.-]+$/) }) } },
-    async (request, reply) => {
-      const { file } = request.params;
-      const image = await context.db
-        .selectFrom('images')
-        .select('bytes')
-        .where('file', '=', file)
-        .executeTakeFirst();
-      if (!image) throw new Refusal(404, 'not_found');
-      return reply
-        .type(file.endsWith('.png') ? 'image/png' : 'image/jpeg')
-        .headers({
-          'cache-control': 'private, max-age=31536000, immutable',
-          'cross-origin-resource-policy': 'cross-origin',
-        })
-        .send(image.bytes);
     },
   );
 };

@@ -47,6 +47,8 @@ export function exampleRequest(
     'PUT /provider': { body: brand },
     'PUT /provider/logo': { body: LOGO },
     'DELETE /provider/logo': {},
+    'PUT /images/:id': { path: `/images/${brand.logoId}`, query: { purpose: 'logo' }, body: LOGO },
+    'GET /images/:id': { path: `/images/${brand.logoId}` },
     'GET /services': { query: { cursor: `0_${service.id}` } },
     'POST /services': { body: service },
     'POST /services/import': { body: { services: [service] } },

@@ -37,8 +37,18 @@ function completeFigures(stored: Json): Json {
   };
 }
 
+/** A logo had no id. Server and phone each make the same one from its random file name, or its address. */
+export function firstFormatLogoId(logo: string) {
+  const name = [...logo.slice(logo.lastIndexOf('/') + 1)].slice(0, 16);
+  const digits = name.map((letter) => letter.charCodeAt(0).toString(16)).join('');
+  return digits.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
+const nameLogo = (stored: Json): Json =>
+  typeof stored.logoUrl === 'string' ? { logoId: firstFormatLogoId(stored.logoUrl), ...stored } : stored;
+
 export const fromFirstFormat: UpgradeStep = {
-  provider: renameTaxIncluded,
+  provider: (stored) => nameLogo(renameTaxIncluded(stored)),
   proposal: renameTaxIncluded,
   agreement: (stored) => completeFigures(renameTaxIncluded(stored)),
 };

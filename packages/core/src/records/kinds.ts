@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { templateContentSchema } from '../offer/template';
 import { flatProposalSchema } from '../proposal/flat';
 import * as field from '../schemas/fields';
+import { imageSchema } from '../schemas/image';
 import { serviceContentSchema } from '../schemas/service';
 import { inputForm } from './fields';
 import { formatField } from './upgrade';
@@ -26,6 +27,7 @@ export const PLAIN_KINDS = {
 export const RECORD_KINDS = {
   ...PLAIN_KINDS,
   proposal: { plural: 'proposals' as const, record: flatProposalSchema },
+  image: { plural: 'images' as const, record: imageSchema },
 };
 
 export type PlainKind = keyof typeof PLAIN_KINDS;

@@ -32,6 +32,9 @@ export type PageImage = Pick<ImageRecord, 'width' | 'height' | 'sources'>;
 /** By id. An image that has not arrived is absent, and the page does without it. */
 export type PageImages = Partial<Record<string, PageImage>>;
 
+export const imageTypeOf = (file: string) =>
+  `image/${file.endsWith('.jpg') ? 'jpeg' : file.slice(file.lastIndexOf('.') + 1)}`;
+
 export const imageIds = (most: number) =>
   z
     .array(field.id)

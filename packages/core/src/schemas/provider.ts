@@ -64,7 +64,7 @@ export const providerSchema = brandSchema.extend({
   format: formatField,
   authSubject: z.string(),
   businessName: z.string().describe('Empty until the brand is set up.'),
-  logoUrl: z.string().nullable(),
+  logoUrl: z.string().nullable().describe('It follows logoId once that image has been uploaded.'),
   logoShape: imageShapeSchema.nullable(),
   createdAt: field.instant,
 });

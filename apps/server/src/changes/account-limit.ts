@@ -4,7 +4,11 @@ import { Refusal } from '../http/refusal';
 import type { Write } from './write';
 
 /** Refuses new records that the account has no room for. Those that it has can always be changed and deleted. */
-export async function refuseIfFull({ db, providerId }: Write, kind: RecordKind, adding = 1) {
+export async function refuseIfFull(
+  { db, providerId }: Write,
+  kind: Exclude<RecordKind, 'image'>,
+  adding = 1,
+) {
   if (adding === 0) return;
   const count = sql<number>`count(*)`.as('held');
   const { held } = await (

@@ -78,7 +78,7 @@ test('cards, statuses, periods and search filter the list, which exports as it i
   expect(heading).toMatch(/^Title,Client,Company,/);
   expect(exported).toEqual([
     expect.stringMatching(
-      /^"'=SUM\(A1\)",Hacienda Norte,Galería Poniente,,"'\+524421234567",Draft,MXN,1500.00,0.00,240.00,1740.00,,2026-02-16,2026-02-01/,
+      /^"'=SUM\(A1\)",Hacienda Norte,Galería Poniente,,"'\+524421234567",Draft,MXN,1500.00,0.00,0.00,1500.00,240.00,0.00,1740.00,0.00,,2026-02-16,2026-02-01/,
     ),
   ]);
 });

@@ -7,6 +7,7 @@ import { DASHBOARD_TEXTS } from './dashboard';
 import { IMAGE_TEXTS } from './images';
 import { inLanguage, type Pairs } from './pair';
 import { PROPOSAL_TEXTS } from './proposal';
+import { REVIEW_TEXTS } from './review';
 import { WIZARD_TEXTS } from './wizard';
 
 export const ALL_TEXTS = {
@@ -16,6 +17,7 @@ export const ALL_TEXTS = {
   ...CATALOGUE_TEXTS,
   ...IMAGE_TEXTS,
   ...WIZARD_TEXTS,
+  ...REVIEW_TEXTS,
   ...PROPOSAL_TEXTS,
   ...DASHBOARD_TEXTS,
 };

@@ -44,9 +44,6 @@ export const WIZARD_TEXTS = {
     fromEarlier: ['Start from an earlier proposal', 'Partir de una propuesta anterior'],
     earlierTitle: ['Earlier proposals', 'Propuestas anteriores'],
     preview: ['What your client sees', 'Lo que verá tu cliente'],
-    enlarge: ['Enlarge the preview', 'Ampliar la vista previa'],
-    shrink: ['Shrink the preview', 'Reducir la vista previa'],
-    deposit: ['Deposit', 'Anticipo'],
     lineCount_one: ['{{count}} line, {{chosen}} in the total', '{{count}} concepto, {{chosen}} en el total'],
     lineCount_other: [
       '{{count}} lines, {{chosen}} in the total',

@@ -11,11 +11,16 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { placeAfter } from '@/lib/catalogue/ordering';
-import { useAccount, workspace } from './account';
+import { currentProvider, useAccount, workspace } from './account';
 
 type NewService = Pick<ServiceContent, 'name' | 'unitPrice'> & Partial<ServiceContent>;
 
 export const useServices = () => useAccount((account) => account.services);
+
+export const currentCatalogue = () => ({
+  currency: currentProvider().currency,
+  services: useAccount.getState().services,
+});
 
 export const findService = (id: string | null | undefined) =>
   useAccount.getState().services.find((service) => service.id === id);

@@ -5,6 +5,7 @@ import { snooze } from '@/lib/database/follow-ups';
 import { type ListFilter, listProposals } from '@/lib/database/proposal-list';
 import { exportCsv } from '@/lib/platform/files';
 import { findProposals } from '@/lib/proposals/moves';
+import { currentLocale } from '@/lib/i18n';
 import { proposalsCsv } from '@/lib/proposals/proposals-csv';
 import { currentProvider, workspace } from './account';
 
@@ -27,7 +28,7 @@ export async function exportProposals(filter: ProposalFilter) {
   );
   await exportCsv(
     `${t('dashboard.fileName')}-${dayOf(workspace().now(), timeZone)}.csv`,
-    proposalsCsv(proposals, timeZone),
+    proposalsCsv(proposals, timeZone, currentLocale()),
   );
 }
 

@@ -1,13 +1,4 @@
-import {
-  blankOffer,
-  exceedsTotalLimit,
-  initialSelection,
-  LIMITS,
-  type Offer,
-  price,
-  type Proposal,
-  settleOffer,
-} from '@sales-proposal/core';
+import { blankOffer, initialSelection, type Offer, price, type Proposal } from '@sales-proposal/core';
 import { Mutex } from 'async-mutex';
 import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
@@ -15,11 +6,11 @@ import { describeError } from '@/lib/describe-error';
 import { buzz } from '@/lib/feedback/haptics';
 import { raiseShield } from '@/lib/feedback/shield';
 import { toast } from '@/lib/feedback/toasts';
-import { problemText } from '@/lib/i18n';
+import { currentLocale } from '@/lib/i18n';
 import { type Client, knownClient } from '@/lib/proposals/clients';
 import { beginEditing, type Editing } from '@/lib/proposals/editing';
-import { editOffer, type OfferAction } from '@/lib/proposals/offer-actions';
-import { type Mistyped, type SheetText, typingAfter, withMistyped } from '@/lib/proposals/typing';
+import { applyEdit, type WizardAction } from '@/lib/proposals/pricing-actions';
+import { type Mistyped, NO_TYPING, type SheetText, withMistyped } from '@/lib/proposals/typing';
 import { findProblems, stepOf, STEPS } from '@/lib/proposals/wizard-steps';
 import { currentProvider, workspace } from './account';
 
@@ -36,6 +27,8 @@ const initialState = ({ offer, step, typing, isSent }: Editing) => ({
   problems: {} as Record<string, string>,
   /** A new object each time a field should take the focus. */
   focus: null as { field: string } | null,
+  /** The client's page fills the screen. */
+  isPreviewing: false,
 });
 
 export type WizardState = ReturnType<typeof initialState>;
@@ -72,26 +65,24 @@ function createWizard(id: string, editing: Editing) {
   }
 
   /** Makes an edit, or gives the reason why no proposal may hold its result. */
-  function attempt(action: OfferAction) {
-    const { offer, typing } = getState();
-    const next = figuresOf(settleOffer(editOffer(offer, action)));
-    if (next.offer.lines.length > LIMITS.lines) return problemText('too_many_lines');
-    if (exceedsTotalLimit(next.breakdown)) return problemText('total_too_large');
-    save({ ...next, typing: typingAfter(typing, offer, next.offer) });
+  function attempt(action: WizardAction) {
+    const next = applyEdit(getState(), action, currentLocale());
+    if ('refusal' in next) return next.refusal;
+    save({ ...figuresOf(next.offer), typing: next.typing });
     return undefined;
   }
 
   /** Says whether the edit was made. If not, it tells the provider why. */
-  function dispatch(action: OfferAction) {
+  function dispatch(action: WizardAction) {
     const refusal = attempt(action);
     if (refusal) toast(refusal, { kind: 'error' });
     return !refusal;
   }
 
-  /** Stops at the first step before `target` that has a problem, and shows it. Says whether the way was clear. */
-  function isClearUpTo(target: number) {
+  /** Stops at the first problem in the fields that matter, and shows it. Says whether there was none. */
+  function isClearOf(matters: (field: string) => boolean) {
     const blocking = currentProblems()
-      .filter(([field]) => stepOf(field) < target)
+      .filter(([field]) => matters(field))
       .sort(([a], [b]) => stepOf(a) - stepOf(b));
     const field = blocking[0]?.[0];
     if (field === undefined) return true;
@@ -104,6 +95,8 @@ function createWizard(id: string, editing: Editing) {
     });
     return false;
   }
+
+  const isClearUpTo = (target: number) => isClearOf((field) => stepOf(field) < target);
 
   /** Does nothing if the way has cleared meanwhile, so that a double tap makes one draft. */
   const keepAsNewDraft = () =>
@@ -118,11 +111,22 @@ function createWizard(id: string, editing: Editing) {
     store,
     attempt,
     dispatch,
+    isClearOf,
     obstacle: editing.obstacle,
     keepAsNewDraft,
 
     keepMistyped: (path: string, entry: Mistyped | null) =>
       save({ typing: withMistyped(getState().typing, path, entry) }),
+
+    /** Gives mistyped text the path that its field now has. Null drops it. */
+    moveMistyped: (pathNow: (path: string) => string | null) => {
+      const { typing } = getState();
+      const moved = Object.entries(typing.mistyped).flatMap(([path, entry]) => {
+        const now = pathNow(path);
+        return now === null ? [] : [[now, entry] as const];
+      });
+      save({ typing: { ...typing, mistyped: Object.fromEntries(moved) } });
+    },
 
     keepSheetText: (sheet: SheetText | null) => {
       const { typing } = getState();
@@ -154,6 +158,18 @@ export type Wizard = ReturnType<typeof createWizard>;
 
 export const openWizard = async (id: string) =>
   createWizard(id, await beginEditing(workspace(), id, blankOffer(currentProvider(), workspace().now())));
+
+/** A wizard on an offer that is stored nowhere. Its caller reads the result from its store. */
+export const scratchWizard = (offer: Offer) =>
+  createWizard('', {
+    offer,
+    step: STEPS.indexOf('review'),
+    typing: NO_TYPING,
+    isSent: false,
+    save: () => Promise.resolve(''),
+    obstacle: () => Promise.resolve(null),
+    moveToNewDraft: () => Promise.resolve(),
+  });
 
 export const WizardContext = createContext<Wizard | null>(null);
 

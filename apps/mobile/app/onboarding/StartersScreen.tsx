@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fold } from '@sales-proposal/core';
+import { pick, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ import { toggled } from '@/lib/toggled';
 import { typedPrice } from '@/lib/typed-fields';
 import { useProvider } from '@/stores/account';
 import { addServices, useServices } from '@/stores/catalogue';
+import { addStarterTemplates } from '@/stores/templates';
 
 export function StartersScreen() {
   const { t } = useTranslation();
@@ -44,14 +46,13 @@ export function StartersScreen() {
 
   const add = handleSubmit(async (typed) => {
     await addServices(
-      chosen.map(({ key, name, description, unitLabel }) => ({
-        name,
-        description,
-        unitLabel,
-        unitPrice: typed[key] ?? '',
+      chosen.map((starter) => ({
+        ...pick(starter, ['name', 'description', 'unitLabel', 'category', 'perHeads']),
+        unitPrice: typed[starter.key] ?? '',
         defaultSelected: true,
       })),
     );
+    await addStarterTemplates(uniq(chosen.map((starter) => starter.trade)));
     toast(t('starters.added', { count: chosen.length }));
     leave();
   });

@@ -1,14 +1,13 @@
-import { allowedActions, price, type ProposalAction } from '@sales-proposal/core';
+import { allowedActions, type ProposalAction } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
-import { Ledger, PricedLines } from '@/components/proposal/Ledger';
+import { Ledger } from '@/components/proposal/Ledger';
 import { actionItem, openProposalMenu } from '@/components/proposal/proposal-actions';
 import { ProposalNotices } from '@/components/proposal/ProposalNotices';
 import { ProposalFacts, ProposalSummary } from '@/components/proposal/ProposalSummary';
 import { SignatureCard } from '@/components/proposal/SignatureCard';
 import { Timeline } from '@/components/proposal/Timeline';
 import { ButtonPair } from '@/components/ui/ButtonPair';
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TopBar } from '@/components/ui/Headers';
@@ -50,8 +49,7 @@ export function DetailScreen({
 
   const [main = 'duplicate', ...others] = allowedActions(proposal);
   const item = (name: ProposalAction) => actionItem(name, proposal, navigation);
-  const { offer, selection, breakdown, agreement } = proposal;
-  const passedOver = price(offer, selection).lines.filter(({ selected }) => !selected);
+  const { agreement } = proposal;
 
   return (
     <Screen
@@ -78,16 +76,7 @@ export function DetailScreen({
           ))}
         </Row>
         {agreement && <SignatureCard agreement={agreement} />}
-        <Section title={t(agreement ? 'proposal.finalSelection' : 'wizard.services')}>
-          <Ledger offer={agreement?.offer ?? offer} breakdown={breakdown} />
-        </Section>
-        {passedOver.length > 0 && (
-          <Section title={t('proposal.notChosen')}>
-            <Card>
-              <PricedLines lines={passedOver} currency={offer.currency} tone="secondary" />
-            </Card>
-          </Section>
-        )}
+        <Ledger proposal={proposal} />
         <Section title={t('timeline.title')}>
           <Timeline proposal={proposal} />
         </Section>

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '@/app/routes';
 import { TopBar } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ClientStep } from '@/components/wizard/ClientStep';
 import { reopenSheet } from '@/components/wizard/line-actions';
 import { NextButton } from '@/components/wizard/NextButton';
+import { PagePreview } from '@/components/wizard/PagePreview';
 import { ProjectStep } from '@/components/wizard/ProjectStep';
 import { ReviewStep } from '@/components/wizard/ReviewStep';
 import { ServicesStep } from '@/components/wizard/ServicesStep';
@@ -27,13 +29,17 @@ function Steps() {
   const { t } = useTranslation();
   const navigation = useStack();
   const wizard = useWizard();
-  const { goTo } = wizard;
+  const { goTo, store } = wizard;
   useEffect(() => void reopenSheet(wizard), [wizard]);
   const step = useWizardState((state) => state.step);
   const name = STEPS[step] ?? 'client';
   const Step = STEP_VIEWS[name];
 
-  const stepBack = useCallback(() => goTo(step - 1), [goTo, step]);
+  const isPreviewing = useWizardState((state) => state.isPreviewing);
+  const stepBack = useCallback(
+    () => (isPreviewing ? store.setState({ isPreviewing: false }) : goTo(step - 1)),
+    [goTo, store, step, isPreviewing],
+  );
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
@@ -44,8 +50,18 @@ function Steps() {
       }),
     [navigation, step, stepBack],
   );
+  const { bottom } = useSafeAreaInsets();
   const hasRoom = useWindowDimensions().height >= SHOWS_PROGRESS_FROM;
 
+  if (isPreviewing)
+    return (
+      <Screen>
+        <TopBar title={t('wizard.preview')} onBack={null}>
+          <IconButton icon="x" label={t('review.closePreview')} onPress={stepBack} />
+        </TopBar>
+        <PagePreview style={[styles.fullPage, { marginBottom: bottom }]} />
+      </Screen>
+    );
   return (
     <Screen footer={<NextButton from={name} />}>
       <TopBar title={t(`wizard.${name}`)} onBack={step > 0 ? stepBack : undefined}>
@@ -74,3 +90,5 @@ export function WizardScreen({
 
   return <WizardContext value={wizard}>{wizard?.id === id ? <Steps /> : <Screen />}</WizardContext>;
 }
+
+const styles = StyleSheet.create({ fullPage: { flex: 1, borderRadius: 0, borderWidth: 0 } });

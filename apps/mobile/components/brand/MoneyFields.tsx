@@ -1,19 +1,18 @@
-import { CURRENCY_CODES, currencyName, LIMITS } from '@sales-proposal/core';
+import { LIMITS } from '@sales-proposal/core';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { describeCurrency, pickCurrency } from '@/components/pricing/CurrencySheet';
 import { confirm } from '@/components/sheets/confirm';
-import { pickFromList } from '@/components/sheets/SearchList';
 import { FormField } from '@/components/ui/FormField';
 import { FormSwitch } from '@/components/ui/FormSwitch';
 import { PercentChoice, TAX_PRESETS } from '@/components/ui/PercentChoice';
 import { PickerField } from '@/components/ui/PickerField';
 import type { BrandForm } from '@/lib/brand/brand-form';
-import { currentLocale } from '@/lib/i18n';
 import { useProvider } from '@/stores/account';
+import { PricingDefaults } from './PricingDefaults';
 
-const LIKELIEST_FIRST = [...new Set(['MXN', 'USD', 'EUR', ...CURRENCY_CODES])];
-
-export function MoneyFields({ form: { control, setValue } }: { form: BrandForm }) {
+export function MoneyFields({ form }: { form: BrandForm }) {
+  const { control, setValue } = form;
   const { t } = useTranslation();
   const saved = useProvider();
   const [currency, taxLabel, pricesIncludeTax] = useWatch({
@@ -24,14 +23,9 @@ export function MoneyFields({ form: { control, setValue } }: { form: BrandForm }
     field: { ref, value: taxRate, onChange },
     fieldState,
   } = useController({ control, name: 'taxRate' });
-  const describe = (code: string) => `${code} · ${currencyName(code, currentLocale())}`;
 
   async function chooseCurrency() {
-    const picked = await pickFromList(
-      t('brand.currency'),
-      LIKELIEST_FIRST.map((value) => ({ value, label: describe(value) })),
-      currency,
-    );
+    const picked = await pickCurrency(currency);
     if (!picked || picked === currency) return;
     const question = {
       title: t('brand.currencyTitle', { currency: picked }),
@@ -45,7 +39,7 @@ export function MoneyFields({ form: { control, setValue } }: { form: BrandForm }
 
   return (
     <>
-      <PickerField label={t('brand.currency')} value={describe(currency)} onPress={chooseCurrency} />
+      <PickerField label={t('brand.currency')} value={describeCurrency(currency)} onPress={chooseCurrency} />
       <PercentChoice
         ref={ref}
         label={t('brand.tax')}
@@ -70,6 +64,7 @@ export function MoneyFields({ form: { control, setValue } }: { form: BrandForm }
           autoCapitalize="characters"
         />
       )}
+      {saved.businessName !== '' && <PricingDefaults form={form} />}
     </>
   );
 }

@@ -1,7 +1,14 @@
-import { allowedActions, type Proposal, type ProposalAction } from '@sales-proposal/core';
+import {
+  allowedActions,
+  forAnotherClient,
+  type Offer,
+  type Proposal,
+  type ProposalAction,
+} from '@sales-proposal/core';
 import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { type MenuItem, showMenu } from '@/components/sheets/menu';
+import { saveAsTemplate } from '@/components/templates/template-sheets';
 import type { IconName } from '@/components/ui/Icon';
 import type { Stack } from '@/hooks/use-stack';
 import { addDraft, cancel, copyOf, deleteDraft, findProposal, openPage, renew } from '@/stores/proposals';
@@ -23,6 +30,24 @@ const askBefore = (action: 'cancel' | 'delete') =>
     destructive: true,
   });
 
+async function duplicate(proposal: Proposal, navigation: Stack) {
+  async function start(copy: Offer) {
+    const priced = await offerTodaysPrices(copy);
+    if (priced) navigation.navigate('Wizard', { id: await addDraft(priced) });
+  }
+
+  const copy = copyOf(proposal);
+  await showMenu({ title: t('review.duplicateFor') }, [
+    { icon: 'user', label: t('review.sameClient'), detail: copy.clientName, onPress: () => start(copy) },
+    {
+      icon: 'user-plus',
+      label: t('review.anotherClient'),
+      detail: t('review.anotherClientHint'),
+      onPress: () => start(forAnotherClient(copy)),
+    },
+  ]);
+}
+
 const ACTIONS: Record<ProposalAction, Action> = {
   share: {
     icon: 'send',
@@ -36,13 +61,7 @@ const ACTIONS: Record<ProposalAction, Action> = {
     icon: 'refresh-cw',
     run: async (draft, navigation) => editInstead(navigation, await renew(draft)),
   },
-  duplicate: {
-    icon: 'copy',
-    run: async (proposal, navigation) => {
-      const copy = await offerTodaysPrices(copyOf(proposal));
-      if (copy) navigation.navigate('Wizard', { id: await addDraft(copy) });
-    },
-  },
+  duplicate: { icon: 'copy', run: duplicate },
   cancel: {
     icon: 'x-circle',
     destructive: true,
@@ -74,8 +93,15 @@ export function actionItem(name: ProposalAction, proposal: Proposal, navigation:
 export async function openProposalMenu(id: string, navigation: Stack) {
   const proposal = await findProposal(id);
   if (!proposal) return;
-  await showMenu(
-    { title: proposal.offer.title || t('proposal.untitled'), titleIsTyped: true },
-    allowedActions(proposal).map((name) => actionItem(name, proposal, navigation)),
-  );
+  const { offer } = proposal;
+  const items = allowedActions(proposal).map((name) => actionItem(name, proposal, navigation));
+  await showMenu({ title: offer.title || t('proposal.untitled'), titleIsTyped: true }, [
+    ...items.filter((item) => !item.destructive),
+    offer.lines.length > 0 && {
+      icon: 'bookmark',
+      label: t('templates.save'),
+      onPress: () => saveAsTemplate(offer),
+    },
+    ...items.filter((item) => item.destructive),
+  ]);
 }

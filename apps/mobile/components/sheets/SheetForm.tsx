@@ -6,6 +6,11 @@ import { FormScroll } from '@/components/ui/Screen';
 /** How a form tells its sheet that closing would lose something. */
 export const UnsavedContext = createContext((_hasChanges: boolean) => {});
 
+export function useUnsaved(hasChanges: boolean) {
+  const reportUnsaved = use(UnsavedContext);
+  useEffect(() => reportUnsaved(hasChanges), [reportUnsaved, hasChanges]);
+}
+
 interface Props {
   hasChanges: boolean;
   submitLabel: string;
@@ -14,8 +19,7 @@ interface Props {
 
 /** The content of a tall sheet: fields that scroll above a pinned button. */
 export function SheetForm({ hasChanges, submitLabel, onSubmit, children }: PropsWithChildren<Props>) {
-  const reportUnsaved = use(UnsavedContext);
-  useEffect(() => reportUnsaved(hasChanges), [reportUnsaved, hasChanges]);
+  useUnsaved(hasChanges);
   return (
     <>
       <FormScroll contentContainerStyle={styles.fields}>{children}</FormScroll>

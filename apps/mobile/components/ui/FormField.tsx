@@ -38,6 +38,19 @@ export function FormField<Values extends FieldValues, Output>({
   );
 }
 
+/** The props that make a field a large amount of money. */
+export const priceInput = (currency: string): Partial<FieldProps> => ({
+  inputMode: 'decimal',
+  selectTextOnFocus: true,
+  leading: (
+    <Text variant="figure" tone="secondary" aria-hidden style={styles.sign}>
+      {currencySymbol(currency)}
+    </Text>
+  ),
+  trailing: <Suffix text={currency} />,
+  style: [textStyles.figure, styles.price],
+});
+
 export function PriceField<Values extends FieldValues, Output>({
   currency,
   ...props
@@ -46,21 +59,7 @@ export function PriceField<Values extends FieldValues, Output>({
     const price = parsePrice(text, currency);
     return price.problem ? text : priceText(price.amount, currency);
   };
-  return (
-    <FormField
-      inputMode="decimal"
-      selectTextOnFocus
-      tidy={tidy}
-      leading={
-        <Text variant="figure" tone="secondary" aria-hidden style={styles.sign}>
-          {currencySymbol(currency)}
-        </Text>
-      }
-      trailing={<Suffix text={currency} />}
-      style={[textStyles.figure, styles.price]}
-      {...props}
-    />
-  );
+  return <FormField {...priceInput(currency)} tidy={tidy} {...props} />;
 }
 
 export function Suffix({ text }: { text: string }) {

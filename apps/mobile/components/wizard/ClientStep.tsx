@@ -1,6 +1,7 @@
 import { LIMITS, type Proposal } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { TemplateChoice } from '@/components/templates/TemplateChoice';
 import { Chip } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
 import { EMAIL_INPUT } from '@/components/ui/Field';
@@ -47,6 +48,7 @@ export function ClientStep() {
   return (
     <ScreenScroll>
       {isSent && <Notice icon="info" message={t('wizard.editingSent')} />}
+      <TemplateChoice />
       <WizardField
         name="clientName"
         next="clientEmail"

@@ -1,81 +1,82 @@
-import { chosenLines, formatDate, parsePercent, type Rate } from '@sales-proposal/core';
-import { useDeferredValue, useState } from 'react';
+import { chosenLines, formatDate } from '@sales-proposal/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Ledger } from '@/components/proposal/Ledger';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { changeCurrency, describeCurrency, describeExchange } from '@/components/pricing/CurrencySheet';
+import { showMenu } from '@/components/sheets/menu';
+import { saveAsTemplate } from '@/components/templates/template-sheets';
 import { RowsCard } from '@/components/ui/Card';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { PercentChoice, TAX_PRESETS } from '@/components/ui/PercentChoice';
-import { ScreenHead, ScreenScroll } from '@/components/ui/Screen';
+import { ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { LANGUAGES } from '@/constants/languages';
+import { LIGHT, RADIUS } from '@/constants/theme';
+import { toast } from '@/lib/feedback/toasts';
 import { currentLocale, problemText } from '@/lib/i18n';
-import type { RateField } from '@/lib/proposals/offer-actions';
 import { STEPS } from '@/lib/proposals/wizard-steps';
-import { percentText } from '@/lib/typed-fields';
+import { useProvider } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { EventDateWarning } from './EventDateWarning';
 import { PagePreview } from './PagePreview';
-import { type Reading, useTypedValue } from './use-typed-value';
+import { ReviewHero } from './review/ReviewHero';
+import { ReviewLedger } from './review/ReviewLedger';
 
-const PRESETS = { discountRate: ['5', '10', '15'], depositRate: ['30', '50'], taxRate: TAX_PRESETS };
+const chevron = <Icon name="chevron-right" size={16} tone="secondary" />;
 
-function readRate(text: string): Reading<Rate | null> {
-  const parsed = parsePercent(text);
-  return parsed.problem ? { message: problemText(parsed.problem) } : { value: parsed.rate };
-}
-
-function RateChoice({ field, label }: { field: RateField; label: string }) {
-  const { input, enter } = useTypedValue({
-    path: field,
-    value: useWizardState(({ offer }) => offer[field]),
-    show: percentText,
-    read: readRate,
-    set: (rate) => ({ type: 'setRate', field, rate }),
-  });
+/** The client's page in miniature, in the brand's colours. */
+function PageThumbnail() {
+  const { primaryColor, accentColor } = useProvider();
   return (
-    <PercentChoice
-      {...input}
-      label={label}
-      presets={PRESETS[field]}
-      onChange={input.onChangeText}
-      onChoose={enter}
-    />
+    <View style={[styles.thumbnail, { backgroundColor: primaryColor }]}>
+      <View style={styles.paper}>
+        <View style={[styles.button, { backgroundColor: accentColor }]} />
+      </View>
+    </View>
   );
 }
 
-export function ReviewStep() {
+function PageSettings() {
   const { t } = useTranslation();
-  const { goTo, dispatch } = useWizard();
-  const offer = useWizardState((state) => state.offer);
-  const breakdown = useWizardState((state) => state.breakdown);
-  // They stand below the fold, so the step appears without waiting for them.
-  const ledgerLines = useDeferredValue(breakdown.lines, []);
-  const [enlarged, setEnlarged] = useState(false);
-  const { height } = useWindowDimensions();
-
-  const resize = (
-    <IconButton
-      kind="bare"
-      icon={enlarged ? 'minimize-2' : 'maximize-2'}
-      label={t(enlarged ? 'wizard.shrink' : 'wizard.enlarge')}
-      onPress={() => setEnlarged(!enlarged)}
-    />
-  );
-  if (enlarged) {
-    return (
-      <>
-        <ScreenHead>
-          <Section title={t('wizard.preview')} aside={resize} />
-        </ScreenHead>
-        <PagePreview style={styles.enlarged} />
-      </>
+  const wizard = useWizard();
+  const { currency, exchange, locale } = useWizardState(({ offer }) => offer);
+  const isSent = useWizardState((state) => state.isSent);
+  const chooseLanguage = () =>
+    showMenu(
+      { title: t('common.pageLanguage') },
+      LANGUAGES.map(({ value, label }) => ({
+        label,
+        selected: value === locale,
+        onPress: () => wizard.dispatch({ type: 'setDetails', details: { locale: value } }),
+      })),
     );
-  }
+  return (
+    <RowsCard>
+      <ListRow
+        title={t('brand.currency')}
+        detail={[describeCurrency(currency), exchange && describeExchange(exchange)]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={isSent ? <Icon name="lock" size={16} tone="secondary" /> : chevron}
+        onPress={() =>
+          isSent ? toast(problemText('currency_fixed'), { kind: 'info' }) : changeCurrency(wizard)
+        }
+      />
+      <ListRow
+        title={t('common.pageLanguage')}
+        detail={LANGUAGES.find(({ value }) => value === locale)?.label}
+        trailing={chevron}
+        onPress={chooseLanguage}
+      />
+    </RowsCard>
+  );
+}
 
+function EarlierSteps() {
+  const { t } = useTranslation();
+  const { goTo } = useWizard();
+  const offer = useWizardState((state) => state.offer);
+  const chosen = useWizardState(({ breakdown }) => chosenLines(breakdown.lines).length);
   const date = (day: string | null) => day && formatDate(day, currentLocale(), 'medium');
   const summaries = {
     client: [offer.clientName, offer.clientCompany, offer.clientEmail, offer.clientPhone],
@@ -85,40 +86,70 @@ export function ReviewStep() {
       offer.location,
       t('proposal.validUntil', { date: date(offer.validUntil) }),
     ],
-    services: [
-      t('wizard.lineCount', { count: offer.lines.length, chosen: chosenLines(breakdown.lines).length }),
-    ],
+    services: [t('wizard.lineCount', { count: offer.lines.length, chosen })],
   };
+  return (
+    <RowsCard>
+      {(['client', 'project', 'services'] as const).map((step) => (
+        <ListRow
+          key={step}
+          title={t(`wizard.${step}`)}
+          detail={summaries[step].filter(Boolean).join(' · ')}
+          trailing={<Icon name="edit-2" size={16} />}
+          onPress={() => goTo(STEPS.indexOf(step))}
+        />
+      ))}
+      <ListRow
+        title={t('templates.save')}
+        trailing={<Icon name="bookmark" size={16} />}
+        onPress={() => saveAsTemplate(offer)}
+      />
+    </RowsCard>
+  );
+}
 
+export function ReviewStep() {
+  const { t } = useTranslation();
+  const { store } = useWizard();
+  const { height } = useWindowDimensions();
+  // It stands below the fold, so the step appears without waiting for it.
+  const showsRest = useDeferredValue(true, false);
   return (
     <ScreenScroll>
       <EventDateWarning onlyIfPassed />
-      <Section title={t('wizard.preview')} aside={resize}>
-        <PagePreview style={{ height: height * 0.54 }} />
-      </Section>
-      <RateChoice field="discountRate" label={t('columns.discount')} />
-      <RateChoice field="depositRate" label={t('wizard.deposit')} />
-      <RateChoice field="taxRate" label={offer.taxLabel} />
-      <ChoiceChips
-        label={t('common.pageLanguage')}
-        options={LANGUAGES}
-        value={offer.locale}
-        onChange={(locale) => dispatch({ type: 'setDetails', details: { locale } })}
-      />
-      <Ledger offer={offer} breakdown={{ ...breakdown, lines: ledgerLines }} />
+      <ReviewHero />
       <RowsCard>
-        {(['client', 'project', 'services'] as const).map((step) => (
-          <ListRow
-            key={step}
-            title={t(`wizard.${step}`)}
-            detail={summaries[step].filter(Boolean).join(' · ')}
-            trailing={<Icon name="edit-2" size={16} />}
-            onPress={() => goTo(STEPS.indexOf(step))}
-          />
-        ))}
+        <ListRow
+          title={t('review.seePage')}
+          detail={t('review.seePageHint')}
+          leading={<PageThumbnail />}
+          trailing={<Icon name="maximize-2" size={16} />}
+          onPress={() => store.setState({ isPreviewing: true, focus: null })}
+        />
       </RowsCard>
+      <ReviewLedger />
+      <PageSettings />
+      {showsRest && (
+        <>
+          <Section title={t('wizard.preview')}>
+            <PagePreview style={{ height: height * 0.54 }} />
+          </Section>
+          <EarlierSteps />
+        </>
+      )}
     </ScreenScroll>
   );
 }
 
-const styles = StyleSheet.create({ enlarged: { flex: 1, borderRadius: 0, borderWidth: 0 } });
+const styles = StyleSheet.create({
+  thumbnail: { width: 48, height: 48, borderRadius: RADIUS.control, paddingHorizontal: 8, paddingTop: 18 },
+  paper: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    padding: 5,
+    borderTopLeftRadius: 5,
+    borderTopRightRadius: 5,
+    backgroundColor: LIGHT.card,
+  },
+  button: { height: 6, borderRadius: 3 },
+});

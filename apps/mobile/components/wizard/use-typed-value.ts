@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { OfferAction } from '@/lib/proposals/offer-actions';
+import type { WizardAction } from '@/lib/proposals/pricing-actions';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { useFocusRequest } from './WizardField';
 
@@ -7,13 +7,13 @@ const PAUSE_MS = 600;
 
 export type Reading<Value> = { value: Value } | { message: string };
 
-interface TypedValue<Value> {
+export interface TypedValue<Value> {
   /** The field's name in the offer, or its `linePath`. */
   path: string;
   value: Value;
   show: (value: Value) => string;
   read: (text: string) => Reading<Value>;
-  set: (value: Value) => OfferAction;
+  set: (value: Value) => WizardAction;
 }
 
 /** One stretch of typing, from the first key until the field is left. */

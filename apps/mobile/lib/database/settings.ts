@@ -17,7 +17,7 @@ interface Settings {
   /** A first Brand Setup that is yet to be saved: its fields as they were typed. */
   unfinishedBrand: object;
   /** A wizard's loose text. It goes by the session, so that it follows the wizard into a copy. */
-  [name: `typing/${string}`]: Partial<Typing>;
+  [name: `typing/${string}`]: Partial<Typing & { format: number }>;
 }
 
 export async function readSetting<Name extends keyof Settings>(sql: Sql, name: Name) {

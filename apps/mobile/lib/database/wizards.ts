@@ -1,10 +1,12 @@
 import {
   type EditBase,
+  lineSchema,
   type OfferChange,
   offerChangeSchema,
   upgrade,
   withFormat,
 } from '@sales-proposal/core';
+import { z } from 'zod';
 import { holdsText, NO_TYPING, type Typing } from '@/lib/proposals/typing';
 import { readSetting, removeSetting, writeSetting } from './settings';
 import { clause, inList, insertRows, type Sql } from './sql';
@@ -44,14 +46,20 @@ export const rebaseWizard = (sql: Sql, proposalId: string, from: number, to: num
 export const moveWizard = (sql: Sql, draftId: string, copyId: string) =>
   sql.run`UPDATE wizards SET proposalId = ${copyId}, revision = 1 WHERE proposalId = ${draftId} AND status = 'draft'`;
 
-export const readTyping = async (sql: Sql, session: string): Promise<Typing> => ({
-  ...NO_TYPING,
-  ...(await readSetting(sql, `typing/${session}`)),
-});
+const heldLineSchema = z.object({ lines: z.array(lineSchema) });
+
+/** An open sheet may hold a line, which an earlier release may have written. */
+export async function readTyping(sql: Sql, session: string): Promise<Typing> {
+  const { format, ...stored } = (await readSetting(sql, `typing/${session}`)) ?? {};
+  const { sheet, ...typing } = { ...NO_TYPING, ...stored };
+  if (sheet?.kind !== 'line') return { ...typing, sheet };
+  const [line = sheet.line] = upgrade('proposal', heldLineSchema, { format, lines: [sheet.line] }).lines;
+  return { ...typing, sheet: { ...sheet, line } };
+}
 
 export const saveTyping = (sql: Sql, session: string, typing: Typing) =>
   holdsText(typing)
-    ? writeSetting(sql, `typing/${session}`, typing)
+    ? writeSetting(sql, `typing/${session}`, withFormat(typing))
     : removeSetting(sql, `typing/${session}`);
 
 export const removeAbandonedTyping = (sql: Sql) =>

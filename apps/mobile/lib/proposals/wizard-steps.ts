@@ -6,6 +6,7 @@ import {
   offerSchema,
   sharingProblems,
 } from '@sales-proposal/core';
+import { findKey } from 'es-toolkit';
 import { currentLocale } from '@/lib/i18n';
 import { linePath, type Typing } from './typing';
 
@@ -15,11 +16,23 @@ export type StepName = (typeof STEPS)[number];
 // The zone is not typed here, and a phone's engine may not know every valid name.
 const typedOfferSchema = offerSchema.omit({ timeZone: true });
 
+/** Review's sheets, each with the fields that it holds. */
+const SETTINGS = {
+  discount: /^discount/,
+  service: /^service(Rate|Label)/,
+  tax: /^tax/,
+  withholdings: /^withholdings/,
+  payments: /^(depositRate|instalments)/,
+};
+export type Setting = keyof typeof SETTINGS;
+
+export const settingOf = (field: string) => findKey(SETTINGS, (fields) => fields.test(field));
+
 /** The step that shows a field, given its path, such as `title` or a `linePath`. */
 export function stepOf(field: string) {
   if (field.startsWith('client')) return STEPS.indexOf('client');
-  if (field.startsWith('lines')) return STEPS.indexOf('services');
-  return STEPS.indexOf(field.endsWith('Rate') ? 'review' : 'project');
+  if (/^(lines|headcount)/.test(field)) return STEPS.indexOf('services');
+  return STEPS.indexOf(settingOf(field) ? 'review' : 'project');
 }
 
 /** A message for each field that stands between this offer and a client, by the same rules as the server's. */
@@ -33,8 +46,8 @@ export function findProblems(offer: Offer, { mistyped }: Typing, now: Instant) {
 
   const problems: Record<string, string> = {};
   for (const [path, message] of Object.entries(byPosition)) {
-    const [, position, field] = path.split('.');
-    const line = offer.lines[Number(position)];
+    const [list, position, field] = path.split('.');
+    const line = list === 'lines' && offer.lines[Number(position)];
     problems[line && field ? linePath(line.id, field) : path] = message;
   }
   for (const [path, entry] of Object.entries(mistyped)) if (entry) problems[path] = entry.message;

@@ -35,6 +35,7 @@ const MESSAGES = {
     'Escribe una dirección web como https://ejemplo.com',
   ],
   rate_invalid: ['Enter a rate from 0 to 1, such as 0.16', 'Escribe una tasa de 0 a 1, como 0.16'],
+  percent_missing: ['Enter a percentage above 0', 'Escribe un porcentaje mayor que 0'],
   percent_invalid: ['Enter a percentage from 0 to 100', 'Escribe un porcentaje de 0 a 100'],
 
   // A price

@@ -1,0 +1,112 @@
+import { formatRate, LIMITS, snapshotSchema, TWO_THIRDS, type Withholding } from '@sales-proposal/core';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Suffix } from '@/components/ui/FormField';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { percentText } from '@/lib/typed-fields';
+import { useWizard, useWizardState } from '@/stores/wizard';
+import { FieldPair, RowCard } from './RowCard';
+import { readBy, readNeededPercent, showText, TypedField, useRowRemoval } from './typed-inputs';
+
+/** What a Mexican company withholds from a person: on fees, under RESICO, and of the IVA. */
+const PRESETS: Withholding[] = [
+  { label: 'ISR', rate: '0.1', of: 'net' },
+  { label: 'ISR', rate: '0.0125', of: 'net' },
+  { label: 'IVA', rate: TWO_THIRDS, of: 'tax' },
+];
+
+const labelSchema = snapshotSchema.shape.withholdings.unwrap().element.shape.label;
+
+function WithholdingRow({ withholding, index }: { withholding: Withholding; index: number }) {
+  const { t } = useTranslation();
+  const { dispatch } = useWizard();
+  const remove = useRowRemoval('withholdings');
+  const lacksTax = useWizardState(({ offer }) => withholding.of === 'tax' && !offer.taxRate);
+  const amount = useWizardState(({ breakdown }) => breakdown.withheldEach[index]);
+  const change = (changes: Partial<Withholding>) => ({ type: 'changeWithholding', index, changes }) as const;
+  const name = t('pricing.withholdingNumber', { number: index + 1 });
+  return (
+    <RowCard title={name} amount={amount} onRemove={() => remove(index)}>
+      <FieldPair
+        wide={
+          <TypedField
+            label={t('pricing.name')}
+            aria-label={t('pricing.nameOf', { name })}
+            limit={LIMITS.chargeLabel}
+            typed={{
+              path: `withholdings.${index}.label`,
+              value: withholding.label,
+              show: showText,
+              read: readBy(labelSchema),
+              set: (label) => change({ label }),
+            }}
+          />
+        }
+        narrow={
+          <TypedField
+            label={t('pricing.share')}
+            aria-label={t('common.asPercent', { label: name })}
+            inputMode="decimal"
+            selectTextOnFocus
+            trailing={withholding.rate !== TWO_THIRDS && <Suffix text="%" />}
+            typed={{
+              path: `withholdings.${index}.rate`,
+              value: withholding.rate,
+              show: (rate) => (rate === TWO_THIRDS ? rate : percentText(rate)),
+              read: (text) => (text.trim() === TWO_THIRDS ? { value: TWO_THIRDS } : readNeededPercent(text)),
+              set: (rate) => change({ rate }),
+            }}
+          />
+        }
+      />
+      <ChoiceChips
+        label={t('pricing.withheldFrom')}
+        options={(['net', 'tax'] as const).map((value) => ({ value, label: t(`pricing.${value}Base`) }))}
+        value={withholding.of}
+        onChange={(of) => dispatch(change({ of }))}
+      >
+        {lacksTax && (
+          <Text variant="small" tone="expired">
+            {t('pricing.noTaxToWithhold')}
+          </Text>
+        )}
+      </ChoiceChips>
+    </RowCard>
+  );
+}
+
+export function WithholdingsSheet() {
+  const { t } = useTranslation();
+  const { dispatch } = useWizard();
+  const { withholdings, locale } = useWizardState(({ offer }) => offer);
+  const add = (added: Withholding) =>
+    dispatch({ type: 'setPricing', pricing: { withholdings: [...withholdings, added] } });
+  const unused = PRESETS.filter(({ label }) => !withholdings.some((used) => used.label === label));
+  return (
+    <>
+      <Text tone="secondary">{t('pricing.withholdingsHint')}</Text>
+      {withholdings.length < LIMITS.withholdings && (
+        <Row wrap>
+          {unused.map((preset) => (
+            <Chip
+              key={preset.rate}
+              icon="plus"
+              label={`${preset.label} ${formatRate(preset.rate)}`}
+              onPress={() => add(preset)}
+            />
+          ))}
+          <Chip
+            icon="plus"
+            label={t('common.other')}
+            onPress={() => add({ label: t('pricing.withholding', { lng: locale }), rate: '0.04', of: 'net' })}
+          />
+        </Row>
+      )}
+      {withholdings.map((withholding, index) => (
+        <WithholdingRow key={`${index}/${withholdings.length}`} withholding={withholding} index={index} />
+      ))}
+    </>
+  );
+}

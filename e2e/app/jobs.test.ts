@@ -20,7 +20,9 @@ test('a wedding for 120 with extras', async ({ app, provider, client }) => {
   await app.tap('Use 120 for the other 2 “per guest” lines');
   // 120 × (485 + 260) + 6,500 = 95,900, and 16% makes 111,244.
   await app.tap('Review $111,244.00');
-  await app.choose('Deposit', '50%');
+  await app.tap('Deposit or instalments');
+  await app.choose('Usual splits', '50/50');
+  await app.tap('Done');
   await app.tap(/^Finish/);
 
   await client.goto(await app.copyLink());
@@ -48,8 +50,10 @@ test("a photographer's choose-one packages with a discount", async ({ app, provi
   await app.tap('Create group');
   await app.fromMenu(/^How Premium is offered/, 'One of: Package');
   await app.tap(/^Review /);
+  await app.tap('Discount');
   await app.choose('Discount', 'Other');
   await app.fill({ 'Discount as a percentage': '12,5' });
+  await app.tap('Done');
   // 12,500 − 1,562.50 = 10,937.50, and 16% adds 1,750.
   await app.tap('Finish $12,687.50');
 

@@ -16,11 +16,27 @@ test("each status's menu has only the actions that it allows", async ({ app, pro
   await app.openAs(provider);
 
   for (const [title, actions] of Object.entries({
-    Draft: ['Share link', 'Copy link', 'Edit', 'Duplicate', 'Cancel proposal', 'Delete draft'],
-    Sent: ['Share link', 'Copy link', 'Open page', 'Edit', 'Duplicate', 'Cancel proposal'],
-    Viewed: ['Share link', 'Copy link', 'Open page', 'Duplicate', 'Cancel proposal'],
-    Signed: ['Share link', 'Copy link', 'Open page', 'Duplicate'],
-    Cancelled: ['Duplicate'],
+    Draft: [
+      'Share link',
+      'Copy link',
+      'Edit',
+      'Duplicate',
+      'Save as a template',
+      'Cancel proposal',
+      'Delete draft',
+    ],
+    Sent: [
+      'Share link',
+      'Copy link',
+      'Open page',
+      'Edit',
+      'Duplicate',
+      'Save as a template',
+      'Cancel proposal',
+    ],
+    Viewed: ['Share link', 'Copy link', 'Open page', 'Duplicate', 'Save as a template', 'Cancel proposal'],
+    Signed: ['Share link', 'Copy link', 'Open page', 'Duplicate', 'Save as a template'],
+    Cancelled: ['Duplicate', 'Save as a template'],
   })) {
     await app.tap(`Actions for ${title}`);
     await expect(app.sheet().getByRole('button', { name: /^(?!Close)/ })).toHaveText(
@@ -182,6 +198,7 @@ test("Duplicate offers today's prices, and sharing it offers to cancel the origi
   await provider.shared({ taxRate: '0.08', lines: [line('Menu', '1000', { serviceId: service.id })] });
   await app.openAs(provider);
   await app.fromMenu('Actions for Garden wedding', 'Duplicate');
+  await app.tap(/^The same client/);
   await app.sees('$1,000.00 → $1,200.00');
   await app.tap("Use today's prices");
   await app.tap('Step 3: Services');

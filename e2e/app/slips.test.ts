@@ -21,10 +21,15 @@ test('a refused quantity or percentage leaves nothing of itself behind', async (
   await expect(app.field('Quantity of Menu')).toBeFocused();
   await app.fill({ 'Quantity of Menu': '1' });
   await app.tap(/^Review /);
-  await app.choose('Deposit', '50%');
+  await app.tap('Deposit or instalments');
+  await app.choose('Usual splits', '50/50');
+  await app.tap('Done');
+  await app.tap('Discount');
   await app.choose('Discount', 'Other');
   await app.field('Discount as a percentage').pressSequentially('1000', { delay: 30 });
   await app.expectError('Discount as a percentage', 'Enter a percentage from 0 to 100');
+  await app.tap('Close');
+  await app.sees('1000: Enter a percentage from 0 to 100');
   await app.tap('Close');
   await expect(app.button(/^Garden wedding.*\$1,740\.00 Draft$/)).toBeVisible();
   await onServer(provider, '/proposals').toMatchObject([{ depositRate: '0.5', discountRate: null }]);
@@ -37,10 +42,12 @@ test('a mistyped rate keeps the chosen one, outlasts a restart and blocks finish
 }) => {
   const discount = app.field('Discount as a percentage');
   await app.tap(/^Review /);
+  await app.tap('Discount');
   await app.choose('Discount', '15%');
   await app.choose('Discount', 'Other');
   await discount.clear();
   await page.keyboard.type('10..5', { delay: 30 });
+  await app.tap('Close');
   await app.sees('Not saved');
   await onServer(provider, '/proposals').toMatchObject([{ discountRate: '0.15' }]);
 
@@ -54,6 +61,7 @@ test('a mistyped rate keeps the chosen one, outlasts a restart and blocks finish
   await expect(discount).toHaveValue('10,50');
   await discount.blur();
   await expect(discount).toHaveValue('10.5');
+  await app.tap('Done');
   await app.tap(/^Finish/);
   await onServer(provider, '/proposals').toMatchObject([{ discountRate: '0.105' }]);
 });

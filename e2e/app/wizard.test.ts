@@ -116,6 +116,7 @@ test("closing the question about today's prices copies nothing, and an override 
   });
   await app.openAs(provider);
   await app.fromMenu('Actions for Garden wedding', 'Duplicate');
+  await app.tap(/^The same client/);
   await expect(app.text(/→ \$1,200\.00$/)).toHaveText(['$1,000.00 → $1,200.00']);
   await app.tap('Close');
 
@@ -289,8 +290,10 @@ test('offline, the review shows the real page, where nothing is saved, tracked o
   await expect(app.button('Finish $7,540.00')).toBeVisible();
   await expect(preview.getByRole('button', { name: 'Authorise proposal' })).toBeDisabled();
 
+  await app.tap(/^IVA 16%/);
   await app.choose('IVA', '8%');
-  await app.tap(app.radio('Español'));
+  await app.tap('Done');
+  await app.fromMenu(/^Language of the client/, 'Español');
   await expect(total(preview)).toHaveText('$7,020.00');
   await expect(preview.locator('html')).toHaveAttribute('lang', 'es-MX');
   await app.tap('Client <b>Hacienda</b>');

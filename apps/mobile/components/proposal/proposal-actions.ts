@@ -11,6 +11,7 @@ import { type MenuItem, showMenu } from '@/components/sheets/menu';
 import { saveAsTemplate } from '@/components/templates/template-sheets';
 import type { IconName } from '@/components/ui/Icon';
 import type { Stack } from '@/hooks/use-stack';
+import { currentProvider } from '@/stores/account';
 import { addDraft, cancel, copyOf, deleteDraft, findProposal, openPage, renew } from '@/stores/proposals';
 import { handOverLink } from './sharing';
 import { offerTodaysPrices } from './todays-prices';
@@ -43,7 +44,7 @@ async function duplicate(proposal: Proposal, navigation: Stack) {
       icon: 'user-plus',
       label: t('review.anotherClient'),
       detail: t('review.anotherClientHint'),
-      onPress: () => start(forAnotherClient(copy)),
+      onPress: () => start({ ...forAnotherClient(copy), notes: currentProvider().defaultGreeting }),
     },
   ]);
 }

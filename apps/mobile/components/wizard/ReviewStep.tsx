@@ -40,7 +40,7 @@ function PageSettings() {
   const { t } = useTranslation();
   const wizard = useWizard();
   const { currency, exchange, locale } = useWizardState(({ offer }) => offer);
-  const isSent = useWizardState((state) => state.isSent);
+  const isFixed = useWizardState(({ isSent, offer }) => isSent || (offer.replaces ?? offer.amends) !== null);
   const chooseLanguage = () =>
     showMenu(
       { title: t('common.pageLanguage') },
@@ -57,9 +57,9 @@ function PageSettings() {
         detail={[describeCurrency(currency), exchange && describeExchange(exchange)]
           .filter(Boolean)
           .join(' · ')}
-        trailing={isSent ? <Icon name="lock" size={16} tone="secondary" /> : chevron}
+        trailing={isFixed ? <Icon name="lock" size={16} tone="secondary" /> : chevron}
         onPress={() =>
-          isSent ? toast(problemText('currency_fixed'), { kind: 'info' }) : changeCurrency(wizard)
+          isFixed ? toast(problemText('currency_fixed'), { kind: 'info' }) : changeCurrency(wizard)
         }
       />
       <ListRow

@@ -4,23 +4,24 @@ import { daysBetween } from '../dates/calendar';
 import { LIMITS } from '../limits';
 import { defaultsOf, pickFields } from '../records/fields';
 import * as field from '../schemas/fields';
-import type { Instalment } from '../schemas/pricing';
+import { type Instalment, snapshotSchema } from '../schemas/pricing';
 import { fold } from '../text/fold';
 import { type Offer, offerSchema, termsSchema } from './offer';
 
-/** The fields that belong to one client and their occasion. */
-const PERSONAL = {
-  clientName: true,
-  clientEmail: true,
-  clientPhone: true,
-  clientCompany: true,
-  eventDate: true,
-  location: true,
-  privateNotes: true,
-  duplicateOf: true,
-} as const;
-
-const reusableSchema = offerSchema.omit({ ...PERSONAL, title: true, validUntil: true, timeZone: true });
+/** Named one by one, so that a field added to offers never carries one client's details to the next. */
+const reusableSchema = offerSchema
+  .pick({
+    notes: true,
+    terms: true,
+    coverId: true,
+    coverFocus: true,
+    headcount: true,
+    discountRate: true,
+    discountAmount: true,
+    exchange: true,
+    lines: true,
+  })
+  .extend(snapshotSchema.omit({ timeZone: true }).shape);
 export type Reusable = z.infer<typeof reusableSchema>;
 
 export const templateContentSchema = reusableSchema.extend({ name: field.text(LIMITS.title).min(1) });
@@ -57,8 +58,9 @@ export function forAnotherClient(offer: Offer): Offer {
     (name) => name && fold(offer.title).includes(fold(name)),
   );
   return {
-    ...offer,
-    ...pick(defaultsOf(termsSchema), Object.keys(PERSONAL) as (keyof typeof PERSONAL)[]),
+    ...defaultsOf(termsSchema),
+    ...reusablePart(offer),
+    ...pick(offer, ['validUntil', 'timeZone']),
     title: namesClient ? '' : offer.title,
     notes: null,
     instalments: undated(offer),

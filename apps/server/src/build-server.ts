@@ -28,6 +28,7 @@ import { imageSweeper } from './images/sweep';
 import { priceListRoutes } from './price-lists/routes';
 import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
+import { fontRoutes } from './public/fonts';
 import { publicRoutes } from './public/routes';
 import { serviceRoutes } from './services/routes';
 import { templateRoutes } from './templates/routes';
@@ -107,6 +108,7 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   signInRoutes(server, context);
   publicRoutes(server, context);
   imageFileRoutes(server, context);
+  fontRoutes(server, context);
   await server.register((scope, _options, done) => {
     requireSession(scope, context);
     for (const routes of PRIVATE_ROUTES) routes(scope, context);

@@ -1,5 +1,6 @@
 export * from './agreement/agreement';
 export * from './agreement/signature';
+export * from './brand/clabe';
 export * from './brand/colors';
 export * from './brand/logo-pixels';
 export * from './brand/phone';

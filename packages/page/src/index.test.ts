@@ -9,12 +9,12 @@ import { aBrand, aPublicProposal, LINK } from './testing/samples';
 const proposalPage = (fields = {}, brand = {}, link = {}) =>
   renderProposalPage({ brand: aBrand(brand), proposal: aPublicProposal(fields), ...LINK, ...link });
 
-function signedPage(fields = {}) {
+function signedPage(fields = {}, page = {}) {
   const frozen = freezeAgreement(
     { ...aProposal({ locale: 'en-US', ...fields }), businessName: 'Cocina del Sol' },
     { signerName: 'Hacienda Norte', signedAt: NOW },
   );
-  return renderSignedPage({ brand: aBrand(), agreement: readAgreement(frozen), ...LINK });
+  return renderSignedPage({ brand: aBrand(), agreement: readAgreement(frozen), ...LINK, ...page });
 }
 
 const withoutCode = (html) => html.replace(/<(script|style)\b.*?<\/\1>/gs, '');
@@ -65,7 +65,7 @@ describe('the proposal page', () => {
 
 it("records the signing in the proposal's time zone, under the business name of that day", () => {
   const text = textOf(signedPage({ lines: [aLine({ quantity: 120, unitLabel: 'per guest' })] }));
-  expect(text).toContain('Three-course menu $58,200.00 120 × $485.00 per guest');
+  expect(text).toContain('Three-course menu $58,200.00 120 × $485 per guest');
   expect(text).toMatch(
     /Issued by Cocina del Sol Signed by Hacienda Norte Signed on January 7, 2027.*12:00 PM/,
   );
@@ -75,6 +75,39 @@ it('names the signer before the lines, so never alone on a last printed page, an
   expect(textOf(signedPage({ lines: [aLine({ groupName: 'Banquet' })] }))).toMatch(
     /Signed by Hacienda Norte.* Banquet Three-course menu/,
   );
+});
+
+describe('how to pay', () => {
+  const CLABE = '999180000000012346';
+
+  it("gives the first payment, the proposal's number and the CLABE to copy", () => {
+    const html = signedPage({ depositRate: '0.3' }, { number: 42, paymentDetails: `CLABE ${CLABE}` });
+    expect(textOf(html)).toMatch(
+      /How to pay Deposit · 30% · On signing \$145\.50.*Reference 0042 CLABE 999 180 00000001234 6 Copy/,
+    );
+    expect(html).toContain(`data-copy="${CLABE}"`);
+  });
+
+  it('asks for the total where there is no schedule, and offers no mistyped CLABE', () => {
+    const html = signedPage({}, { paymentDetails: CLABE.replace('123', '132') });
+    expect(textOf(html)).toContain('Amount due $485.00');
+    expect(withoutCode(html)).not.toContain('data-copy');
+  });
+});
+
+it("shows the proposal's cover at its focal point, and no frame for a photo that has not arrived", () => {
+  const images = { own: { width: 900, height: 600, sources: [{ width: 900, url: '/i/own.webp' }] } };
+  const brand = aBrand({ coverId: 'usual', galleryIds: ['late'] });
+  const proposal = aPublicProposal({
+    coverId: 'own',
+    coverFocus: { x: 0.25, y: 1 },
+    lines: [aLine({ photoIds: ['late'] })],
+  });
+  const html = renderProposalPage({ brand, proposal, images, ...LINK });
+  expect(withoutCode(html).match(/<img[^>]*>|class="photo"|Our work/g)).toEqual([
+    '<img alt src="/i/own.webp"/>',
+  ]);
+  expect(html).toContain('--focus:25% 100%');
 });
 
 it("isolates a user's right-to-left text from the figures beside it", () => {
@@ -87,7 +120,7 @@ it("isolates a user's right-to-left text from the figures beside it", () => {
 it('previews a draft that has no title, client or lines yet', () => {
   const proposal = aPublicProposal({ title: '', clientName: '', lines: [] });
   expect(textOf(renderPreviewPage({ brand: aBrand(), proposal }))).toMatch(
-    /Proposal Valid until.*No services yet.*\$0\.00/,
+    /Proposal No services yet.*\$0\.00.*Valid until/,
   );
 });
 
@@ -104,7 +137,7 @@ it.each([
   ['signed', signedPage(), aBrand()],
   ['notice', renderNoticePage('retry'), null],
 ])('allows the %s page its own code by hash alone', (_kind, html, brand) => {
-  const policy = contentSecurityPolicy(brand);
+  const policy = contentSecurityPolicy(brand && { brand, offer: aPublicProposal() });
   const blocks = [...html.matchAll(/<(script|style)>(.*?)<\/\1>/gs)];
   expect(blocks).not.toHaveLength(0);
   for (const [, , code] of blocks)

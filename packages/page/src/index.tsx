@@ -1,5 +1,6 @@
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import { headingFonts } from '#assets';
 import type * as Api from '../types';
 import { NoticeDocument } from './document/notice-document';
 import { ProposalDocument } from './document/proposal-document';
@@ -7,13 +8,15 @@ import { SignedDocument } from './document/signed-document';
 
 const toHtml = (document: VNode) => `<!doctype html>${renderToString(document)}`;
 
-export const renderProposalPage: typeof Api.renderProposalPage = ({ brand, proposal, ...link }) =>
-  toHtml(<ProposalDocument brand={brand} proposal={proposal} link={link} />);
+export const renderProposalPage: typeof Api.renderProposalPage = ({ url, previewImageUrl, ...page }) =>
+  toHtml(<ProposalDocument {...page} link={{ url, previewImageUrl }} />);
 
-export const renderPreviewPage: typeof Api.renderPreviewPage = ({ brand, proposal }) =>
-  toHtml(<ProposalDocument brand={brand} proposal={proposal} link={null} />);
+export const renderPreviewPage: typeof Api.renderPreviewPage = (page) =>
+  toHtml(<ProposalDocument {...page} link={null} />);
 
-export const renderSignedPage: typeof Api.renderSignedPage = ({ brand, agreement, ...link }) =>
-  toHtml(<SignedDocument brand={brand} agreement={agreement} link={link} />);
+export const renderSignedPage: typeof Api.renderSignedPage = ({ url, previewImageUrl, ...page }) =>
+  toHtml(<SignedDocument {...page} link={{ url, previewImageUrl }} />);
 
 export const renderNoticePage: typeof Api.renderNoticePage = (kind) => toHtml(<NoticeDocument kind={kind} />);
+
+export const HEADING_FONTS: typeof Api.HEADING_FONTS = Object.values(headingFonts);

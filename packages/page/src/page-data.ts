@@ -1,4 +1,12 @@
-import type { CalendarDate, Locale, PublicProposal } from '@sales-proposal/core';
+import type {
+  CalendarDate,
+  Locale,
+  PageImages,
+  PublicBrand,
+  PublicOffer,
+  PublicProposal,
+  Totals,
+} from '@sales-proposal/core';
 import type { Words } from './words';
 
 export const ROOT_ID = 'page';
@@ -6,27 +14,30 @@ export const DATA_ID = 'data';
 export const SIGN_FORM_ID = 'sign';
 export const RECORD_ID = 'record';
 
-export interface WrittenDates {
-  eventDate: string | null;
-  validUntil: string | null;
-}
+/** Each date of an offer, as the reader's language writes it. */
+export type WrittenDates = Record<CalendarDate, string>;
 
 /** All that the script needs to carry on from the server's HTML. */
 export interface PageData {
-  businessName: string;
+  brand: Pick<PublicBrand, 'businessName' | 'logoUrl' | 'logoShape' | 'about' | 'galleryIds'>;
   proposal: PublicProposal;
+  coverId: string | null;
+  images: PageImages;
   dates: WrittenDates;
   words: Words;
   isPreview: boolean;
 }
 
 export const writeDates = (
-  { eventDate, validUntil, locale }: Pick<PublicProposal, 'eventDate' | 'validUntil' | 'locale'>,
+  { eventDate, validUntil, locale }: PublicOffer,
+  { schedule }: Totals,
   format: (date: CalendarDate, locale: Locale) => string,
-): WrittenDates => ({
-  eventDate: eventDate && format(eventDate, locale),
-  validUntil: format(validUntil, locale),
-});
+): WrittenDates =>
+  Object.fromEntries(
+    [eventDate, validUntil, ...schedule.map(({ dueDate }) => dueDate)].flatMap((date) =>
+      date ? [[date, format(date, locale)]] : [],
+    ),
+  );
 
 /** Gives JSON that no text can break out of when it stands in a script element. */
 export const writePageData = (data: PageData) => JSON.stringify(data).replace(/</g, '\\u003c');

@@ -12,5 +12,7 @@ const NOTICE = `${EVERY_PAGE}; style-src ${hashSource(noticeStyles)}`;
 const SCRIPTS = `script-src ${hashSource(proposalScript)} ${hashSource(recordScript)}`;
 const PAGE_STYLES = hashSource(pageStyles);
 
-export const contentSecurityPolicy: typeof Api.contentSecurityPolicy = (brand) =>
-  brand ? `${EVERY_PAGE}; ${SCRIPTS}; style-src ${PAGE_STYLES} ${hashSource(brandStyles(brand))}` : NOTICE;
+export const contentSecurityPolicy: typeof Api.contentSecurityPolicy = (page) =>
+  page
+    ? `${EVERY_PAGE}; ${SCRIPTS}; font-src 'self'; style-src ${PAGE_STYLES} ${hashSource(brandStyles(page.brand, page.offer))}`
+    : NOTICE;

@@ -1,26 +1,39 @@
 // Importers see only this file, so they need no setting for the page's JSX. src/index.tsx is checked against it.
-import type { PublicAgreement, PublicBrand, PublicProposal } from '@sales-proposal/core';
+import type { PageImages, PublicAgreement, PublicBrand, PublicProposal } from '@sales-proposal/core';
 
 export interface SharedLink {
   url: string;
-  /** An absolute 600×600 JPEG for link previews, or null with no logo. */
+  /** A JPEG for link previews, at an absolute address: the cover, or else the logo. */
   previewImageUrl: string | null;
+}
+
+export interface ProposalPage {
+  brand: PublicBrand;
+  proposal: PublicProposal;
+  images?: PageImages;
+}
+
+export interface SignedPage {
+  brand: PublicBrand;
+  agreement: PublicAgreement;
+  /** The proposal's, which is the reference for payments. */
+  number?: number | null;
+  paymentDetails: string | null;
 }
 
 export type NoticeKind = 'unavailable' | 'retry';
 
 /** The page on which a client chooses and signs. */
-export function renderProposalPage(
-  page: SharedLink & { brand: PublicBrand; proposal: PublicProposal },
-): string;
+export function renderProposalPage(page: SharedLink & ProposalPage): string;
 
-/** The read-only thanks and printable record. */
-export function renderSignedPage(
-  page: SharedLink & { brand: PublicBrand; agreement: PublicAgreement },
-): string;
+/** The read-only thanks, how to pay, and the printable record. */
+export function renderSignedPage(page: SharedLink & SignedPage): string;
 
 /** The same page for the wizard. It works offline, and saves, tracks and signs nothing. */
-export function renderPreviewPage(page: { brand: PublicBrand; proposal: PublicProposal }): string;
+export function renderPreviewPage(page: ProposalPage): string;
 
 /** Unbranded, in both languages, and the same for every visitor. */
 export function renderNoticePage(kind: NoticeKind): string;
+
+/** The WOFF2 files that pages ask for under `/f/`. Each is named by its contents. */
+export const HEADING_FONTS: { file: string; base64: string }[];

@@ -1,4 +1,4 @@
-import type { PublicBrand } from '@sales-proposal/core';
+import type { PublicBrand, PublicOffer } from '@sales-proposal/core';
 
-/** The Content-Security-Policy header for a brand's pages, or with null for a notice page. */
-export function contentSecurityPolicy(brand: PublicBrand | null): string;
+/** The Content-Security-Policy header for a proposal's pages, or with null for a notice page. */
+export function contentSecurityPolicy(page: { brand: PublicBrand; offer: PublicOffer } | null): string;

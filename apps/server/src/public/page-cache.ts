@@ -23,9 +23,15 @@ async function renderPage(context: ProviderContext, proposalId: string, encoding
     ...pictures,
   };
   const html = agreement
-    ? renderSignedPage({ ...common, agreement: publicAgreement(agreement) })
+    ? renderSignedPage({
+        ...common,
+        agreement: publicAgreement(agreement),
+        number: proposal.number,
+        paymentDetails: provider.paymentDetails,
+      })
     : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
-  return { page: await encodePage(html, contentSecurityPolicy(common.brand), encoding), isWhole };
+  const policy = contentSecurityPolicy({ brand: common.brand, offer: (agreement ?? proposal).offer });
+  return { page: await encodePage(html, policy, encoding), isWhole };
 }
 
 /**

@@ -3,3 +3,7 @@ const RIGHT_TO_LEFT =
 
 /** Keeps a user's Arabic or Hebrew from reordering the words and figures beside it. */
 export const isolate = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+
+/** "Hacienda Norte · Querétaro", of the parts that there are. */
+export const joinParts = (parts: (string | null | false | undefined)[]) =>
+  parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ');

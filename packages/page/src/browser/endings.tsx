@@ -1,7 +1,7 @@
 import type { Receipt } from '@sales-proposal/core';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { type PageData, RECORD_ID } from '../page-data';
-import { Hero } from '../view/hero';
+import { Cover } from '../view/cover';
 import { Thanks } from '../view/thanks';
 import { fetchPage, pagePath } from './request';
 
@@ -38,7 +38,7 @@ interface SignedProps extends PageData {
   isKept: boolean;
 }
 
-export function Signed({ receipt, isKept, proposal, dates, businessName, words }: SignedProps) {
+export function Signed({ receipt, isKept, proposal, brand, words }: SignedProps) {
   const signedAt = new Date(receipt.signedAt).toLocaleString(proposal.locale, {
     dateStyle: 'long',
     timeStyle: 'short',
@@ -48,35 +48,37 @@ export function Signed({ receipt, isKept, proposal, dates, businessName, words }
   const record = useSignedRecord();
   return (
     <>
-      <Hero project={proposal} dates={{ ...dates, validUntil: null }} words={words} />
       <Thanks
+        brand={brand}
+        offer={proposal}
         signerName={receipt.signerName}
-        businessName={businessName}
         total={receipt.totalAtSigning}
-        currency={proposal.currency}
         words={words}
         signedEarlierAt={isKept ? undefined : signedAt}
         headingRef={heading}
-      >
+      />
+      <main>
         {record ? (
           <div ref={(holder) => holder?.append(record)} />
         ) : (
-          <a class="button quiet" href={pagePath()}>
-            {isKept ? words.openRecord : words.openAgreement}
-          </a>
+          <p class="column layout">
+            <a class="button quiet" href={pagePath()}>
+              {isKept ? words.openRecord : words.openAgreement}
+            </a>
+          </p>
         )}
-      </Thanks>
+      </main>
     </>
   );
 }
 
-export function Unavailable({ words }: Pick<PageData, 'words'>) {
+export function Unavailable({ brand, words }: PageData) {
   const heading = useOpeningHeading();
   return (
-    <div class="hero">
-      <h1 ref={heading} class="column" tabIndex={-1}>
+    <Cover brand={brand}>
+      <h1 ref={heading} class="long" tabIndex={-1}>
         {words.unavailable}
       </h1>
-    </div>
+    </Cover>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import { type PageData, writeDates } from '../page-data';
 import type { EditSummary } from '../view/controls';
+import type { Album } from '../view/photo';
 import { ProposalView } from '../view/proposal-view';
 import { Signed, Unavailable } from './endings';
 import { checkOnReturn } from './history';
@@ -11,6 +12,8 @@ import { useSignForm } from './signing/use-sign-form';
 import { watchLines } from './tracking/attention';
 import type { Visit } from './tracking/visit';
 import { useChoices } from './use-choices';
+import { Viewer } from './viewer';
+import { revealPhotos } from './viewport';
 
 interface Props {
   data: PageData;
@@ -24,7 +27,8 @@ const formatChangedDate = (date: string, locale: string) =>
   new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
 
 export function LivePage({ data, visit, early }: Props) {
-  const { chosen, overLimitLineId, controls: lines, adopt } = useChoices(data.proposal, visit, early);
+  const [album, setAlbum] = useState<Album | null>(null);
+  const { chosen, overLimit, controls: lines, adopt } = useChoices(data.proposal, visit, early, setAlbum);
   const [dates, setDates] = useState(data.dates);
   const [changes, setChanges] = useState<EditSummary | null>(null);
   const [ending, setEnding] = useState<Outcome | null>(null);
@@ -38,7 +42,7 @@ export function LivePage({ data, visit, early }: Props) {
     }
     // The page carries one language, so it keeps it until the next load.
     const next = adopt({ ...outcome.proposal, locale: proposal.locale });
-    const nextDates = writeDates(next.proposal, formatChangedDate);
+    const nextDates = writeDates(next.proposal, next.breakdown, formatChangedDate);
     setChanges(describeChanges(page, { ...next, dates: nextDates }, data.words));
     setDates(nextDates);
   });
@@ -55,7 +59,14 @@ export function LivePage({ data, visit, early }: Props) {
     [proposal.revision, ending],
   );
 
+  useEffect(revealPhotos, [proposal]);
+
   if (ending?.kind === 'signed') return <Signed {...page} receipt={ending.receipt} isKept={ending.isKept} />;
-  if (ending) return <Unavailable words={data.words} />;
-  return <ProposalView {...page} controls={{ lines, sign, changes, overLimitLineId }} />;
+  if (ending) return <Unavailable {...data} />;
+  return (
+    <>
+      <ProposalView {...page} controls={{ lines, sign, changes, overLimit }} />
+      {album && <Viewer album={album} words={data.words} onClosed={() => setAlbum(null)} />}
+    </>
+  );
 }

@@ -13,23 +13,28 @@ const controlsOf = (lines: PricedLine[]) =>
     return { ...line, tick, field };
   });
 
-/** On a slow connection the lines can be ticked and typed in before the script has arrived. */
-export function readEarlyInput(lines: PricedLine[]) {
-  const controls = controlsOf(lines);
-  return {
-    ticks: controls.flatMap(({ line, selected, tick }): LineChange[] =>
-      tick && tick.checked !== selected ? [{ lineId: line.id, selected: tick.checked }] : [],
-    ),
-    typedIn: controls.flatMap(({ field }) => (field && field.value !== field.defaultValue ? [field] : [])),
-  };
-}
+const inputs = (selector: string) => [...document.querySelectorAll<HTMLInputElement>(selector)];
+
+/** On a slow connection the page can be ticked and typed in before the script has arrived. */
+export const readEarlyInput = (lines: PricedLine[]) => ({
+  ticks: controlsOf(lines).flatMap(({ line, selected, tick }): LineChange[] =>
+    tick && tick.checked !== selected ? [{ lineId: line.id, selected: tick.checked }] : [],
+  ),
+  typedIn: inputs('.stepper input').filter((field) => field.value !== field.defaultValue),
+});
 
 export type EarlyInput = ReturnType<typeof readEarlyInput>;
 
 /** Undoes whatever the browser restored on Back: WebKit does so without an event, behind the total's back. */
-export function showChoices(lines: PricedLine[]) {
+export function showChoices(lines: PricedLine[], headcount: number | null) {
+  const showNumber = (field: HTMLInputElement | undefined, number: number | null) => {
+    if (field && !field.hasAttribute('aria-invalid')) field.value = String(number);
+  };
+  showNumber(inputs('[data-headcount] input')[0], headcount);
+  // A group's chosen line then takes the tick from "none".
+  for (const none of inputs('.none input')) none.checked = true;
   for (const { selected, quantity, tick, field } of controlsOf(lines)) {
     if (tick) tick.checked = selected;
-    if (field && !field.hasAttribute('aria-invalid')) field.value = String(quantity);
+    showNumber(field, quantity);
   }
 }

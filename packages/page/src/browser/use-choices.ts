@@ -6,9 +6,11 @@ import {
   type Selection,
   type SelectionChange,
   selectionIn,
+  subjectOf,
 } from '@sales-proposal/core';
 import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks';
 import type { LineControls } from '../view/controls';
+import type { Album } from '../view/photo';
 import { type EarlyInput, showChoices } from './read-page';
 import type { Visit } from './tracking/visit';
 
@@ -32,16 +34,21 @@ function applyChoice({ proposal, selection }: Chosen, change: SelectionChange) {
 }
 
 /** The one holder of the client's choices: the controls, the total and the signing request all follow it. */
-export function useChoices(served: PublicProposal, visit: Visit | null, early: EarlyInput | null) {
+export function useChoices(
+  served: PublicProposal,
+  visit: Visit | null,
+  early: EarlyInput | null,
+  onView: (album: Album) => void,
+) {
   const [shown, setShown] = useState(() => asServed(served));
-  const [overLimitLineId, setOverLimitLineId] = useState<string | null>(null);
+  const [overLimit, setOverLimit] = useState<string | null>(null);
   // The controls read from here and so never change, which lets untouched rows skip drawing.
   const latest = useRef(shown);
 
   function show(next: Chosen) {
     latest.current = next;
     setShown(next);
-    setOverLimitLineId(null);
+    setOverLimit(null);
   }
 
   /** Shows a version from the server, with the choices that had not reached it, and gives the result. */
@@ -59,13 +66,14 @@ export function useChoices(served: PublicProposal, visit: Visit | null, early: E
     () => ({
       onChoose(choice) {
         const result = applyChoice(latest.current, choice);
-        if (result === 'over-limit') setOverLimitLineId(choice.lineId);
+        if (result === 'over-limit') setOverLimit(subjectOf(choice));
         if (typeof result === 'string') return false;
         show(result);
         visit?.chose(choice, result.proposal.revision);
         return true;
       },
       onExpand: (lineId) => visit?.viewed(lineId),
+      onView,
     }),
     [visit],
   );
@@ -79,9 +87,10 @@ export function useChoices(served: PublicProposal, visit: Visit | null, early: E
       early?.ticks.forEach(controls.onChoose);
     });
     addEventListener('pageshow', ({ persisted }) => {
-      if (persisted || !early) setTimeout(() => showChoices(latest.current.breakdown.lines));
+      if (persisted || !early)
+        setTimeout(() => showChoices(latest.current.breakdown.lines, latest.current.selection.headcount));
     });
   }, []);
 
-  return { chosen: shown, overLimitLineId, controls, adopt };
+  return { chosen: shown, overLimit, controls, adopt };
 }

@@ -1,19 +1,17 @@
-import type { Locale, PublicBrand } from '@sales-proposal/core';
+import { joinParts, type PublicBrand, type PublicOffer } from '@sales-proposal/core';
 import type { ComponentChildren } from 'preact';
 import { pageStyles } from '#assets';
 import type { SharedLink } from '../../types';
 import { DATA_ID, type PageData, ROOT_ID, writePageData } from '../page-data';
 import type { Words } from '../words';
-import { joinParts } from '../words/fill';
 import { brandIcon, brandStyles } from './brand-styles';
 import { Contact } from './contact';
 import { Head } from './head';
 import { LinkPreview } from './link-preview';
-import { Masthead } from './masthead';
 
 interface Props {
   brand: PublicBrand;
-  project: { title: string; locale: Locale };
+  offer: PublicOffer;
   words: Words;
   /** Null in the preview. */
   link: SharedLink | null;
@@ -22,21 +20,24 @@ interface Props {
   children: ComponentChildren;
 }
 
-export function BrandedDocument({ brand, project, words, link, script, data, children }: Props) {
+export function BrandedDocument({ brand, offer, words, link, script, data, children }: Props) {
   const business = brand.businessName;
-  const title = joinParts([project.title || words.proposal, business]);
+  const title = joinParts([offer.title || words.proposal, business]);
   return (
-    <html lang={project.locale}>
-      <Head title={title} icon={brandIcon(brand)} styles={[pageStyles, brandStyles(brand)]}>
+    <html lang={offer.locale}>
+      <Head
+        title={title}
+        icon={brandIcon(brand)}
+        styles={[pageStyles, brandStyles(brand, offer, link === null)]}
+      >
         <meta name="theme-color" content={brand.primaryColor} />
         {link && (
-          <LinkPreview link={link} title={title} business={business} locale={project.locale} words={words} />
+          <LinkPreview link={link} title={title} business={business} locale={offer.locale} words={words} />
         )}
       </Head>
       <body>
-        <Masthead brand={brand} />
-        <main id={ROOT_ID}>{children}</main>
-        <Contact brand={brand} words={words} linked={link !== null} />
+        <div id={ROOT_ID}>{children}</div>
+        <Contact brand={brand} words={words} />
         {data && (
           <script
             id={DATA_ID}

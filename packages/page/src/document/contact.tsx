@@ -1,14 +1,19 @@
-import type { PublicBrand } from '@sales-proposal/core';
+import { fill, type PublicBrand } from '@sales-proposal/core';
+import { Icon } from '../view/photo';
+import { IN_NEW_TAB } from '../view/prose';
 import type { Words } from '../words';
-import { fill } from '../words/fill';
 
 const ICONS = {
   chat: 'M3 21l1.4-4.8a9 9 0 1 1 3.5 3.5z',
   phone: 'M4 3h4l2 5-2.5 2a12 12 0 0 0 6.5 6.5l2-2.5 5 2v4l-1 1A17 17 0 0 1 3 4z',
   mail: 'M3 5h18v14H3zM3 7l9 6 9-6',
+  web: 'M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0h18M12 3c5 5 5 13 0 18-5-5-5-13 0-18',
 };
 
-function contactWays({ contactPhone, contactWhatsApp, contactEmail }: PublicBrand) {
+/** "instagram.com/banquetes", which also reads right on paper. */
+const shortAddress = (link: string) => link.replace(/^https?:\/\/(www\.)?|\/?([?#].*)?$/gi, '');
+
+function contactWays({ contactPhone, contactWhatsApp, contactEmail, links }: PublicBrand) {
   const ways: { icon: keyof typeof ICONS; label: string; href: string }[] = [];
   if (contactPhone) {
     const number = contactPhone.replace(/[^\d+]/g, '');
@@ -21,31 +26,33 @@ function contactWays({ contactPhone, contactWhatsApp, contactEmail }: PublicBran
     const address = contactEmail.split('@').map(encodeURIComponent).join('@');
     ways.push({ icon: 'mail', label: contactEmail, href: `mailto:${address}` });
   }
+  for (const href of links) ways.push({ icon: 'web', label: shortAddress(href), href });
   return ways;
 }
 
-export function Contact({ brand, words, linked }: { brand: PublicBrand; words: Words; linked: boolean }) {
+export function Contact({ brand, words }: { brand: PublicBrand; words: Words }) {
   const ways = contactWays(brand);
-  if (ways.length === 0) return null;
+  const { legalName, taxId, address } = brand;
+  const business = [legalName, taxId && `${words.taxId} ${taxId}`, address].filter(Boolean).join('\n');
+  if (ways.length === 0 && !business) return null;
   return (
     <footer class="contact column">
-      <h2>{fill(words.contact, { business: brand.businessName })}</h2>
-      <ul>
-        {ways.map(({ icon, label, href }) => (
-          <li class={icon}>
-            <a
-              class="button quiet"
-              // Leaving for WhatsApp's site in this tab would lose a half-filled form.
-              {...(linked && { href, rel: 'noreferrer', target: icon === 'chat' ? '_blank' : undefined })}
-            >
-              <svg viewBox="0 0 24 24" aria-hidden="true">
-                <path d={ICONS[icon]} />
-              </svg>
-              {label}
-            </a>
-          </li>
-        ))}
-      </ul>
+      {ways.length > 0 && (
+        <>
+          <h2>{fill(words.contact, { business: brand.businessName })}</h2>
+          <ul>
+            {ways.map(({ icon, label, href }) => (
+              <li class={icon}>
+                <a class="button quiet" href={href} {...(/^http/i.test(href) && IN_NEW_TAB)}>
+                  <Icon path={ICONS[icon]} />
+                  {label}
+                </a>
+              </li>
+            ))}
+          </ul>
+        </>
+      )}
+      {business && <p class="muted">{business}</p>}
     </footer>
   );
 }

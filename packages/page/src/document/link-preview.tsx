@@ -1,9 +1,6 @@
-import type { Locale } from '@sales-proposal/core';
+import { fill, type Locale } from '@sales-proposal/core';
 import type { SharedLink } from '../../types';
 import type { Words } from '../words';
-import { fill } from '../words/fill';
-
-const IMAGE_SIDE = '600';
 
 interface Props {
   link: SharedLink;
@@ -22,12 +19,7 @@ export function LinkPreview({ link, title, business, locale, words }: Props) {
     description: fill(words.linkSummary, { business }),
     url: link.url,
     locale: locale.replace('-', '_'),
-    ...(link.previewImageUrl && {
-      image: link.previewImageUrl,
-      'image:type': 'image/jpeg',
-      'image:width': IMAGE_SIDE,
-      'image:height': IMAGE_SIDE,
-    }),
+    ...(link.previewImageUrl && { image: link.previewImageUrl, 'image:type': 'image/jpeg' }),
   };
   return (
     <>

@@ -1,23 +1,12 @@
-import { describeProblem, type Locale, LOCALES } from '@sales-proposal/core';
+import { describeProblem, inLanguage, LOCALES, type Pair } from '@sales-proposal/core';
 import { noticeStyles } from '#assets';
 import type { NoticeKind } from '../../types';
 import { Head } from './head';
 
-const NOTICES: Record<NoticeKind, Record<Locale, { heading: string; advice: string }>> = {
-  unavailable: {
-    'es-MX': {
-      heading: describeProblem('unavailable', 'es-MX'),
-      advice: 'Pide un enlace nuevo a quien te la envió.',
-    },
-    'en-US': {
-      heading: describeProblem('unavailable', 'en-US'),
-      advice: 'Ask whoever sent it for a new link.',
-    },
-  },
-  retry: {
-    'es-MX': { heading: 'No pudimos abrir esta página', advice: 'Espera un minuto y vuelve a cargarla.' },
-    'en-US': { heading: 'We could not open this page', advice: 'Wait a minute, then reload it.' },
-  },
+const RETRY: Pair = ['We could not open this page', 'No pudimos abrir esta página'];
+const ADVICE: Record<NoticeKind, Pair> = {
+  unavailable: ['Ask whoever sent it for a new link.', 'Pide un enlace nuevo a quien te la envió.'],
+  retry: ['Wait a minute, then reload it.', 'Espera un minuto y vuelve a cargarla.'],
 };
 
 export function NoticeDocument({ kind }: { kind: NoticeKind }) {
@@ -28,8 +17,8 @@ export function NoticeDocument({ kind }: { kind: NoticeKind }) {
         <main>
           {LOCALES.map((locale) => (
             <section lang={locale}>
-              <h1>{NOTICES[kind][locale].heading}</h1>
-              <p class="muted">{NOTICES[kind][locale].advice}</p>
+              <h1>{kind === 'retry' ? inLanguage(RETRY, locale) : describeProblem(kind, locale)}</h1>
+              <p class="muted">{inLanguage(ADVICE[kind], locale)}</p>
             </section>
           ))}
         </main>

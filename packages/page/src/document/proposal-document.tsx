@@ -1,37 +1,40 @@
-import { formatDate, price, type PublicBrand, type PublicProposal, selectionIn } from '@sales-proposal/core';
+import { coverOf, formatDate, price, selectionIn } from '@sales-proposal/core';
+import { pick } from 'es-toolkit';
 import { proposalScript } from '#assets';
-import type { SharedLink } from '../../types';
+import type { ProposalPage, SharedLink } from '../../types';
 import { type PageData, writeDates } from '../page-data';
 import { ProposalView } from '../view/proposal-view';
 import { wordsFor } from '../words';
 import { BrandedDocument } from './branded-document';
 
-interface Props {
-  brand: PublicBrand;
-  proposal: PublicProposal;
+interface Props extends ProposalPage {
   /** Null makes the page a preview. */
   link: SharedLink | null;
 }
 
-export function ProposalDocument({ brand, proposal, link }: Props) {
+export function ProposalDocument({ brand, proposal, images = {}, link }: Props) {
   const words = wordsFor(proposal.locale);
+  const selection = selectionIn(proposal);
+  const breakdown = price(proposal, selection);
   const data: PageData = {
-    businessName: brand.businessName,
+    brand: pick(brand, ['businessName', 'logoUrl', 'logoShape', 'about', 'galleryIds']),
     proposal,
-    dates: writeDates(proposal, formatDate),
+    coverId: coverOf(brand, proposal)?.id ?? null,
+    images,
+    dates: writeDates(proposal, breakdown, formatDate),
     words,
     isPreview: link === null,
   };
   return (
     <BrandedDocument
       brand={brand}
-      project={proposal}
+      offer={proposal}
       words={words}
       link={link}
       script={proposalScript}
       data={data}
     >
-      <ProposalView {...data} breakdown={price(proposal, selectionIn(proposal))} />
+      <ProposalView {...data} selection={selection} breakdown={breakdown} />
     </BrandedDocument>
   );
 }

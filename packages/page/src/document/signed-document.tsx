@@ -1,34 +1,19 @@
-import { formatDate, type PublicAgreement, type PublicBrand } from '@sales-proposal/core';
 import { recordScript } from '#assets';
-import type { SharedLink } from '../../types';
-import { writeDates } from '../page-data';
-import { Hero } from '../view/hero';
+import type { SharedLink, SignedPage } from '../../types';
 import { Thanks } from '../view/thanks';
 import { wordsFor } from '../words';
 import { BrandedDocument } from './branded-document';
 import { SignedRecord } from './signed-record';
 
-interface Props {
-  brand: PublicBrand;
-  agreement: PublicAgreement;
-  link: SharedLink;
-}
-
-export function SignedDocument({ brand, agreement, link }: Props) {
-  const { offer, signerName } = agreement;
+export function SignedDocument({ brand, link, ...signed }: SignedPage & { link: SharedLink }) {
+  const { offer, signerName, breakdown } = signed.agreement;
   const words = wordsFor(offer.locale);
   return (
-    <BrandedDocument brand={brand} project={offer} words={words} link={link} script={recordScript}>
-      <Hero project={offer} dates={{ ...writeDates(offer, formatDate), validUntil: null }} words={words} />
-      <Thanks
-        signerName={signerName}
-        businessName={agreement.businessName}
-        total={agreement.breakdown.total}
-        currency={offer.currency}
-        words={words}
-      >
-        <SignedRecord agreement={agreement} words={words} />
-      </Thanks>
+    <BrandedDocument brand={brand} offer={offer} words={words} link={link} script={recordScript}>
+      <Thanks brand={brand} offer={offer} signerName={signerName} total={breakdown.total} words={words} />
+      <main>
+        <SignedRecord {...signed} words={words} />
+      </main>
     </BrandedDocument>
   );
 }

@@ -1,15 +1,16 @@
 :root {
   --ink: #1b1b1d;
   --muted: #5c5c63;
-  --hairline: #e4e4e7;
+  --hairline: #00000017;
+  --border: #00000026;
   --outline: #85858c;
-  --wash: #f2f2f4;
+  --wash: #0000000d;
   --danger: #b3261e;
   /* Each size and weight is a font that the browser must set up before the first paint, so there are few. */
   --caption: 0.75rem;
   --small: 0.875rem;
   --heading: 1.125rem;
-  --large: clamp(1.25rem, 6.2vw, 1.5rem);
+  --large: clamp(1.375rem, 6.6vw, 1.75rem);
   color-scheme: only light;
   font-family:
     system-ui,
@@ -29,7 +30,6 @@
 }
 
 body {
-  background: #fff;
   color: var(--ink);
   line-height: 1.45;
   overflow-wrap: break-word;

@@ -1,35 +1,27 @@
 @media screen and (min-width: 60rem) {
+  body {
+    --gap: 44px;
+    padding-bottom: 3rem;
+  }
+
   .column {
-    max-width: 66rem;
-  }
-
-  .masthead .column,
-  .layout {
-    padding-top: 36px;
-  }
-
-  .hero {
-    padding: 28px 0 36px;
-
-    .facts {
-      column-gap: 40px;
-      font-size: 1rem;
-    }
+    max-width: 70rem;
   }
 
   .layout {
     grid-template-columns: minmax(0, 1fr) 21rem;
     gap: 0 56px;
+    padding-top: var(--gap);
 
     > * {
       grid-column: 1;
-      margin-bottom: 28px;
+      margin-bottom: var(--gap);
     }
 
     > .side {
       position: sticky;
       top: 24px;
-      grid-area: 1 / 2 / span 4;
+      grid-area: 1 / 2 / span 9;
       margin: 0;
     }
   }
@@ -38,36 +30,53 @@
     margin-top: 12px;
   }
 
-  /* The bar's large total takes the place of the ledger's own row. */
   .summary {
     display: grid;
-    padding: 20px 24px 24px;
-    border: 1px solid var(--hairline);
-    border-radius: 18px;
-    box-shadow: 0 8px 28px #0000000f;
+    max-height: calc(100vh - 48px);
+    padding: 20px 24px;
+    overflow: auto;
+    box-shadow: 0 10px 32px #00000012;
 
     .ledger,
     .bar {
       display: contents;
     }
 
-    .ledger-total {
+    .ledger div {
+      font-size: var(--small);
+    }
+
+    /* The bar's large total takes the place of the ledger's own row. */
+    .ledger .ledger-total {
       display: none;
     }
 
     .total {
-      margin: 12px 0 4px;
-      padding-top: 14px;
+      margin: 12px 0 6px;
+      padding-top: 16px;
       border-top: 1px solid var(--hairline);
+
+      strong {
+        font-size: 2.375rem;
+      }
+
+      .long {
+        font-size: 1.5rem;
+      }
     }
 
-    .ledger-deposit,
-    .button {
+    .ledger-total ~ div,
+    .button,
+    .validity {
       order: 1;
     }
 
     .button {
       margin-top: 14px;
+    }
+
+    .validity {
+      text-align: center;
     }
   }
 }

@@ -1,9 +1,4 @@
-.tick,
-.seal {
-  /* Shapes, not images: the browser would set up a whole document for each SVG before the first paint. */
-  --icon: path(
-    'M2.9 10.25a1.2 1.2 0 0 1 1.7-1.7l2.5 2.5 6.3-6.3a1.2 1.2 0 0 1 1.7 1.7L7.95 13.6a1.2 1.2 0 0 1-1.7 0z'
-  );
+.tick {
   display: grid;
   place-content: center;
   flex: none;
@@ -11,12 +6,12 @@
   height: 26px;
   border: 1.5px solid var(--outline);
   border-radius: 8px;
+  background: #fff;
   appearance: none;
   cursor: inherit;
 }
 
-.tick:checked,
-.seal {
+.tick:checked {
   border-color: var(--primary-edge);
   background: var(--primary);
 
@@ -41,17 +36,21 @@
   --icon: path(
     'M5.2 7.5V5.6a3.8 3.8 0 0 1 7.6 0v1.9q1.7 0 1.7 1.7v5q0 1.7-1.7 1.7H5.2q-1.7 0-1.7-1.7v-5q0-1.7 1.7-1.7zm1.7 0h4.2V5.6a2.1 2.1 0 0 0-4.2 0z'
   );
+  border-color: #0000;
+  background: var(--wash);
   opacity: 1;
+  cursor: default;
 
-  &,
-  + * {
-    cursor: default;
+  &::before {
+    background: var(--muted);
+    transform: scale(0.85);
   }
 }
 
 .stepper {
   display: flex;
-  border-radius: 12px;
+  flex: none;
+  border-radius: var(--button-radius);
   background: var(--wash);
   font-weight: 600;
 
@@ -66,7 +65,7 @@
   button {
     width: 44px;
     min-height: 44px;
-    border-radius: 12px;
+    border-radius: inherit;
     font-size: var(--heading);
     user-select: none;
   }

@@ -1,18 +1,57 @@
-.line {
-  padding: 14px 0;
-  border-bottom: 1px solid var(--hairline);
+.headcount {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+  padding: 14px 16px;
+
+  p {
+    flex: 1 1 6rem;
+  }
+
+  .muted {
+    display: block;
+  }
 }
 
-.lines .line {
-  display: flow-root;
+.lines > section + section {
+  margin-top: var(--gap);
+}
 
-  > :not(.line-head) {
-    margin-left: 38px;
-  }
+.section-head,
+.group legend {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0 12px;
+}
+
+.section-head h2 {
+  margin: 0;
+}
+
+.line {
+  display: flex;
+  align-items: flex-start;
+  gap: 14px;
+  padding: 16px 0;
+  border-bottom: 1px solid var(--hairline);
 
   /* A change in one row leaves the layout and paint of the others alone. */
   @media screen {
     contain: layout;
+  }
+
+  .photo {
+    flex: none;
+    width: clamp(68px, 21vw, 92px);
+    aspect-ratio: 1;
+  }
+
+  &:last-child {
+    padding-bottom: 4px;
+    border-bottom: 0;
   }
 }
 
@@ -22,77 +61,32 @@
  */
 @supports (overflow-anchor: auto) {
   @media screen {
-    .far {
+    section > .far {
       content-visibility: auto;
-      contain-intrinsic-size: 1px 5rem;
-      contain-intrinsic-height: auto 5rem;
+      contain-intrinsic-size: 1px 6rem;
+      contain-intrinsic-height: auto 6rem;
       /* Room for a focus ring. */
       overflow-clip-margin: 4px;
     }
   }
 }
 
-/* The price and the details stand beside the stepper, so its coming and going need not move the rows below. */
-.line-body {
-  .stepper,
-  .amount {
-    float: right;
-    margin-left: 12px;
+.line-text {
+  flex: 1;
+
+  > .prose,
+  > .muted {
+    margin: 2px 0;
   }
-
-  /* A long price goes under the stepper rather than break in two. */
-  p {
-    display: flow-root;
-    width: fit-content;
-    max-width: 100%;
-    word-break: normal;
-  }
-
-  .problem {
-    padding-top: 4px;
-  }
-
-  @media screen {
-    .stepper ~ .amount {
-      display: none;
-    }
-  }
-}
-
-.line .problem,
-.line .prose {
-  clear: both;
-  font-size: var(--small);
-}
-
-.bounds,
-.line .badge {
-  display: block;
-  width: fit-content;
-  margin: 0;
 }
 
 .line-head {
   display: flex;
-  flex-wrap: wrap;
-  align-items: flex-start;
-  gap: 2px 12px;
-  margin-bottom: 2px;
-  line-height: 1.625rem;
-
-  /* The name gives way first. Only a very long amount drops to a row of its own. */
-  > :first-child {
-    flex: 1 1 9rem;
-  }
-
-  label {
-    display: flex;
-    gap: 12px;
-    /* Stretches the target to a thumb's height without moving the text. */
-    margin: -12px 0 -8px;
-    padding: 12px 0 8px;
-    z-index: 0;
-  }
+  justify-content: space-between;
+  gap: 12px;
+  /* Stretches the target to a thumb's height without moving the text. */
+  margin: -14px 0 -4px;
+  padding: 14px 0 4px;
 }
 
 .line-name {
@@ -102,8 +96,49 @@
   text-align: left;
 }
 
-.unchosen .amount {
-  color: var(--muted);
+.recommended {
+  width: fit-content;
+  margin-bottom: 6px;
+  padding: 2px 10px;
+  border: 1px solid var(--primary-edge);
+  border-radius: 12px;
+  background: var(--primary);
+  color: var(--on-primary);
+  font-size: var(--caption);
+  font-weight: 600;
+}
+
+.line-price {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 12px;
+  margin-top: 4px;
+
+  /* A long amount sends the stepper below it rather than break in two. */
+  > :first-child {
+    flex: 1 1 min-content;
+  }
+
+  strong {
+    margin-right: 2px;
+    white-space: nowrap;
+  }
+
+  /* The stepper's place is kept, so its coming and going does not move the rows below. */
+  section > .line &.adjustable {
+    min-height: 44px;
+    line-height: 1.3;
+
+    .muted {
+      display: block;
+    }
+  }
+}
+
+.line-price .problem,
+.headcount .problem {
+  flex: 1 0 100%;
 }
 
 summary {
@@ -112,23 +147,10 @@ summary {
   gap: 8px;
   width: fit-content;
   min-height: 44px;
-  margin: -8px 0 -12px;
+  margin: 0 0 -10px;
+  padding-bottom: 14px;
   font-size: var(--small);
   white-space: nowrap;
-
-  /* Hugs the word, not the larger target around it. */
-  &:focus-visible {
-    position: relative;
-    outline: 0;
-
-    &::before {
-      content: '';
-      position: absolute;
-      inset: 10px -5px;
-      border-radius: 6px;
-      outline: 2px solid;
-    }
-  }
 
   &::-webkit-details-marker {
     display: none;
@@ -145,31 +167,5 @@ summary {
 
   [open] > &::after {
     transform: translateY(2px) rotate(225deg);
-  }
-
-  + .prose {
-    padding-top: 6px;
-  }
-}
-
-.group {
-  margin: 16px 0 4px;
-  padding: 0 12px;
-  border: 1px solid #cfcfd4;
-  border-radius: 14px;
-
-  legend {
-    margin-left: -4px;
-    padding: 0 4px;
-    font-weight: 600;
-
-    span {
-      display: inline-block;
-      margin-left: 4px;
-    }
-  }
-
-  .line:last-child {
-    border: 0;
   }
 }

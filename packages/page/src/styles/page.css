@@ -1,7 +1,10 @@
 @import './base.css';
 @import './parts.css';
-@import './brand.css';
+@import './cover.css';
+@import './prose.css';
+@import './photos.css';
 @import './lines.css';
+@import './cards.css';
 @import './line-controls.css';
 @import './summary.css';
 @import './sign.css';

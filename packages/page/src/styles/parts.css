@@ -1,25 +1,65 @@
-.column {
-  max-width: 42rem;
-  margin: 0 auto;
-  padding: 0 clamp(16px, 5vw, 32px);
+html {
+  background: var(--paper);
 }
 
-.layout,
-.record {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  gap: 28px;
-  align-items: start;
+body {
+  --gap: 32px;
+  --gutter: clamp(16px, 5vw, 32px);
+  /* Shapes, not images: the browser would set up a whole document for each SVG before the first paint. */
+  --icon: path(
+    'M2.9 10.25a1.2 1.2 0 0 1 1.7-1.7l2.5 2.5 6.3-6.3a1.2 1.2 0 0 1 1.7 1.7L7.95 13.6a1.2 1.2 0 0 1-1.7 0z'
+  );
+}
+
+.column {
+  width: 100%;
+  max-width: 42rem;
+  margin: 0 auto;
+  padding: 0 var(--gutter);
 }
 
 .layout {
-  padding-top: 22px;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--gap);
+  align-items: start;
+  padding-top: 26px;
+}
+
+/* The font's one file has the weight that it is meant to be seen in. */
+h1,
+h2,
+.cards .line-name,
+.total strong {
+  font-family: var(--heading-font);
+  font-weight: 400;
+  letter-spacing: var(--tracking);
 }
 
 h2 {
-  margin-bottom: 6px;
-  font-size: var(--heading);
-  line-height: 1.3;
+  margin-bottom: 12px;
+  font-size: var(--large);
+  line-height: 1.25;
+}
+
+.headcount,
+.summary,
+.facts,
+.how-to-pay {
+  border: 1px solid var(--hairline);
+  border-radius: var(--radius);
+  background: #fff;
+}
+
+.icon {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 ul {
@@ -66,15 +106,11 @@ summary {
 h1,
 .line-name,
 .group-name,
-.prose,
+.prose p,
+.prose li,
 .facts dd,
 .masthead p {
   unicode-bidi: plaintext;
-}
-
-.prose {
-  color: #3f3f45;
-  white-space: pre-wrap;
 }
 
 .button {
@@ -85,7 +121,7 @@ h1,
   min-height: 52px;
   padding: 8px clamp(14px, 6vw, 28px);
   border: 1px solid var(--accent-edge);
-  border-radius: 14px;
+  border-radius: var(--button-radius);
   background: var(--accent);
   color: var(--on-accent);
   font-weight: 600;
@@ -94,7 +130,7 @@ h1,
   &.quiet {
     min-height: 46px;
     padding: 8px 16px;
-    border-color: #cfcfd4;
+    border-color: var(--border);
     background: #fff;
     color: inherit;
     font-size: var(--small);
@@ -150,6 +186,8 @@ button[aria-disabled] {
   padding: 1px 8px;
   border-radius: 10px;
   font-size: var(--caption);
+  font-family: system-ui, sans-serif;
   font-weight: 600;
+  letter-spacing: 0;
   vertical-align: 1px;
 }

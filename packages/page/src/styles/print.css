@@ -4,35 +4,41 @@
 
 @media print {
   html {
+    background: none;
     font-size: 10pt;
   }
 
   body,
-  .column,
-  .masthead .column {
+  .column {
     max-width: none;
     padding: 0;
   }
 
   /* Browsers leave backgrounds out, so the brand shows as a rule and the text turns dark. */
-  .masthead,
-  .hero {
+  .cover,
+  .cover:not(.pictured),
+  .cover .masthead,
+  .cover .headline {
+    min-height: 0;
+    margin: 0;
+    padding: 0;
     background: none;
     color: inherit;
   }
 
-  .hero {
+  .cover .headline {
     padding: 14px 0;
-    border-bottom-width: 3px;
+    border-bottom: 3px solid var(--primary-edge);
   }
 
   .logo,
+  .recommended,
   .tick {
     print-color-adjust: exact;
   }
 
-  .layout,
-  .record {
+  .layout {
+    padding: 0;
     display: block;
 
     > * {
@@ -40,11 +46,14 @@
     }
   }
 
-  .line {
+  .line,
+  .signed-line {
     padding: 8px 0;
   }
 
   .line,
+  .signed-line,
+  .how-to-pay,
   .ledger,
   .facts,
   .contact {
@@ -56,7 +65,8 @@
     break-before: avoid;
   }
 
-  h2 {
+  h2,
+  .section-head {
     break-after: avoid;
   }
 
@@ -64,7 +74,6 @@
     content-visibility: visible;
   }
 
-  .thanks,
   .contact .button {
     min-height: 0;
     padding: 0;
@@ -87,11 +96,14 @@
 
   .bar,
   .sign,
-  .seal,
-  .thanks .total,
+  .cover picture,
+  .cover .total,
+  .line .photo,
+  .work,
   .chat,
   .contact svg,
-  .stepper,
+  .line .stepper,
+  .stepper button,
   button.button,
   summary {
     display: none;

@@ -1,38 +1,99 @@
-.thanks {
-  padding: 24px 20px;
-  border-radius: 18px;
-  background: var(--wash);
-  text-align: center;
+.facts {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+  gap: 14px 20px;
+  padding: 18px;
+  font-size: var(--small);
 
-  h2 {
-    font-size: var(--large);
-    text-wrap: balance;
+  dt {
+    color: var(--muted);
+    font-size: var(--caption);
   }
 
-  .total {
-    margin-top: 16px;
+  dd {
+    font-weight: 600;
   }
 }
 
-.seal {
-  width: 52px;
-  height: 52px;
-  margin: 0 auto 12px;
-  border-radius: 50%;
+.next-steps {
+  display: grid;
+  gap: 10px;
+}
 
-  &::before {
-    transform: scale(1.6);
+.how-to-pay {
+  display: grid;
+  gap: 12px;
+  padding: 20px;
+
+  h2 {
+    margin: 0;
+    font-size: var(--heading);
+  }
+
+  .prose {
+    font-size: var(--small);
+  }
+
+  .total strong {
+    font-size: clamp(1.25rem, 8vw, 2rem);
+    white-space: normal;
+  }
+
+  .total .muted {
+    white-space: normal;
+  }
+}
+
+.clabe {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0 8px;
+  padding-top: 12px;
+  border-top: 1px solid var(--hairline);
+
+  .muted {
+    width: 100%;
+  }
+
+  strong {
+    font-size: var(--small);
+    font-variant-numeric: tabular-nums;
   }
 }
 
 .record {
-  .line .prose {
-    margin-top: 4px;
+  .section-head {
+    margin-top: 22px;
+    padding-bottom: 6px;
+    border-bottom: 1px solid var(--outline);
   }
 
-  .facts {
-    padding: 16px;
-    border: 1px solid var(--hairline);
-    border-radius: 14px;
+  h3 {
+    color: var(--muted);
+    font-size: var(--caption);
+    letter-spacing: 0.1em;
+    text-transform: uppercase;
+  }
+
+  ul + .ledger {
+    margin-top: 12px;
+  }
+}
+
+.signed-line {
+  padding: 12px 0;
+  border-bottom: 1px solid var(--hairline);
+
+  > div:first-of-type {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    gap: 0 12px;
+  }
+
+  .line-name {
+    flex: 1 1 9rem;
   }
 }

@@ -1,10 +1,19 @@
 .sign {
-  padding-top: 24px;
-  border-top: 1px solid var(--hairline);
+  /* From edge to edge on a phone, where the pad needs all the width. */
+  margin: 0 calc(-1 * var(--gutter));
+  padding: 28px var(--gutter);
+  border: solid var(--hairline);
+  border-width: 1px 0;
+  background: #fff;
+
+  @media (min-width: 42rem) {
+    margin-inline: 0;
+    border-width: 1px;
+    border-radius: var(--radius);
+  }
 
   h2 {
     margin-bottom: 16px;
-    font-size: var(--large);
   }
 
   fieldset > * + * {
@@ -34,7 +43,7 @@
   input,
   .pad {
     border: 1px solid var(--outline);
-    border-radius: 12px;
+    border-radius: min(var(--radius), 14px);
 
     :disabled & {
       background: var(--wash);

@@ -8,17 +8,28 @@ body {
 }
 
 .summary {
-  margin-top: -28px;
+  padding: 14px 16px;
+}
+
+.validity {
+  margin-top: 12px;
 }
 
 .ledger {
-  padding-top: 12px;
-
   div {
     display: flex;
     flex-wrap: wrap;
     gap: 0 12px;
-    padding: 3px 0;
+    padding: 4px 0;
+  }
+
+  dt {
+    flex: 1 1 6rem;
+  }
+
+  .muted {
+    display: block;
+    font-size: var(--caption);
   }
 
   .ledger-total {
@@ -26,19 +37,67 @@ body {
     padding-top: 10px;
     border-top: 1px solid var(--hairline);
     font-weight: 600;
+
+    ~ div {
+      padding: 2px 0;
+      color: var(--muted);
+      font-size: var(--small);
+    }
+  }
+}
+
+/* The payments stand along a line, in their order. */
+.payments {
+  padding-top: 8px;
+
+  div {
+    position: relative;
+    margin-left: 5px;
+    padding: 0 0 22px 22px;
+    border-left: 1px solid var(--border);
+
+    &::before {
+      content: '';
+      position: absolute;
+      top: 0;
+      left: -6px;
+      width: 7px;
+      height: 7px;
+      border: 2px solid var(--primary-edge);
+      border-radius: 50%;
+      background: #fff;
+    }
+
+    &:last-child {
+      margin-bottom: -6px;
+      padding-bottom: 0;
+      border-color: #0000;
+    }
+
+    > * {
+      margin-top: -6px;
+    }
+  }
+
+  dd {
+    font-weight: 600;
+  }
+
+  .muted {
+    font-size: var(--small);
   }
 }
 
 .bar {
   position: fixed;
-  z-index: 1;
+  z-index: 3;
   inset: auto 0 0;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
-  padding: 10px max(clamp(16px, 5vw, 32px), 50% - 19rem);
+  padding: 10px max(var(--gutter), 50% - 19rem);
   padding-bottom: max(10px, env(safe-area-inset-bottom));
   border-top: 1px solid var(--hairline);
   background: #fff;
@@ -70,11 +129,20 @@ body {
 .total {
   line-height: 1.2;
 
+  /* A long label for the headcount gives way, and never widens the bar. */
+  .muted {
+    display: block;
+    width: 0;
+    min-width: 100%;
+    margin-bottom: 2px;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
   strong {
     display: block;
     font-size: var(--large);
-    font-variant-numeric: tabular-nums;
-    letter-spacing: -0.01em;
     white-space: nowrap;
   }
 

@@ -1,7 +1,6 @@
-import { type Amount, formatMoney } from '@sales-proposal/core';
+import { type Amount, fill, formatMoney } from '@sales-proposal/core';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import type { Words } from '../words';
-import { fill } from '../words/fill';
 import type { EditSummary } from './controls';
 import { LiveText } from './live-text';
 
@@ -21,8 +20,11 @@ export function ChangesNotice({ changes, total, currency, words }: Props) {
     notice.current?.scrollIntoView();
   }, [changes]);
 
-  const before = formatMoney(changes.totalBefore, currency);
-  const after = formatMoney(total, currency);
+  // Many currencies share a sign.
+  const write = (amount: Amount, code: string) =>
+    formatMoney(amount, code) + (currency === changes.currencyBefore ? '' : ` ${code}`);
+  const before = write(changes.totalBefore, changes.currencyBefore);
+  const after = write(total, currency);
   return (
     <div ref={notice} class="callout" role="alert" tabIndex={-1}>
       <h3>{words.proposalChanged}</h3>

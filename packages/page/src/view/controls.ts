@@ -1,11 +1,13 @@
 // The views only draw. In the browser they are handed these controls; on the server they get none.
-import type { Amount, LineChange } from '@sales-proposal/core';
+import type { Amount, SelectionChange } from '@sales-proposal/core';
 import type { Ref } from 'preact';
+import type { Album } from './photo';
 
 export interface LineControls {
   /** Gives false when the choice is refused. */
-  onChoose: (change: LineChange) => boolean;
+  onChoose: (change: SelectionChange) => boolean;
   onExpand: (lineId: string) => void;
+  onView: (album: Album) => void;
 }
 
 /** What the provider changed while the client had the page open. */
@@ -13,7 +15,8 @@ export interface EditSummary {
   sentences: string[];
   /** The total that the client last tried to sign. */
   totalBefore: Amount;
-  /** The ids of changed lines, and "notes" or "terms". */
+  currencyBefore: string;
+  /** The ids of changed lines, and "headcount", "notes", "payments" or "terms". */
   marked: string[];
 }
 
@@ -43,6 +46,6 @@ export interface Controls {
   lines: LineControls;
   sign: SignControls;
   changes: EditSummary | null;
-  /** The line whose last change would have taken the total past its limit. */
-  overLimitLineId: string | null;
+  /** The line's id, or HEADCOUNT, whose last change would have taken the total past its limit. */
+  overLimit: string | null;
 }

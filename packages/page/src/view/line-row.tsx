@@ -1,39 +1,44 @@
 import {
-  formatMoney,
-  formatUnitPrice,
+  fill,
+  formatShortMoney,
   groupOf,
+  joinParts,
   LIMITS,
+  lineArithmetic,
+  lineRule,
   type PricedLine,
+  type PublicOffer,
   quantityRange,
 } from '@sales-proposal/core';
 import { useMemo } from 'preact/hooks';
+import type { PageData } from '../page-data';
 import type { Words } from '../words';
-import { fill, joinParts } from '../words/fill';
 import type { LineControls } from './controls';
 import { LiveText, UNTRANSLATED } from './live-text';
+import { Photo, photosIn } from './photo';
+import { Prose, Updated } from './prose';
 import { Stepper } from './stepper';
+import { Tick } from './tick';
 
-interface Props extends PricedLine {
+interface Props extends PricedLine, Pick<PageData, 'images' | 'words'> {
+  /** Among the offer's lines. */
   index: number;
-  currency: string;
-  words: Words;
+  isFar: boolean;
+  offer: PublicOffer;
   updated: boolean;
   overLimit: boolean;
   controls: LineControls | undefined;
 }
 
-/** From here on, rows start out of view even on a tall screen. */
-const FIRST_FAR_ROW = 10;
+/** A row shows a description up to this size, and folds a longer one. */
+const SHORT = { characters: 200, lines: 6 };
 
-/** A tap redraws only the rows that it changed, however many there are. */
+/** A row, or in a group a card. A tap redraws only those that it changed, however many there are. */
 export function LineRow(props: Props) {
-  const { index, selected } = props;
+  const { index, isFar, selected } = props;
   return useMemo(
     () => (
-      <div
-        class={`line${index >= FIRST_FAR_ROW ? ' far' : ''}${selected ? '' : ' unchosen'}`}
-        data-line={index}
-      >
+      <div class={`line${isFar ? ' far' : ''}${selected ? ' chosen' : ''}`} data-line={index}>
         <LineContent {...props} />
       </div>
     ),
@@ -41,100 +46,115 @@ export function LineRow(props: Props) {
   );
 }
 
-function LineContent({
-  line,
-  selected,
-  quantity,
-  index,
-  currency,
+function Description({
+  text,
+  name,
   words,
-  updated,
-  overLimit,
-  controls,
-  ...priced
-}: Props) {
-  const lineId = line.id;
+  onExpand,
+}: {
+  text: string;
+  name: string;
+  words: Words;
+  onExpand: () => void;
+}) {
+  const prose = <Prose text={text} ticked />;
+  if (text.length <= SHORT.characters && text.split('\n').length <= SHORT.lines) return prose;
+  return (
+    <details onToggle={({ currentTarget }) => currentTarget.open && onExpand()}>
+      <summary aria-label={`${words.details}: ${name}`}>{words.details}</summary>
+      {prose}
+    </details>
+  );
+}
+
+function LineContent(props: Props) {
+  const { line, selected, quantity, index, offer, words, controls } = props;
+  const { id: lineId, nameSnapshot: name, descriptionSnapshot: description } = line;
   const group = groupOf(line);
   const range = quantityRange(line);
   const adjustable = range.min < range.max;
-  const amount = formatMoney(priced.amount, currency);
-  const amountSaysItAll = !(adjustable && selected) && quantity === 1 && !line.unitLabel;
-  const bounds =
-    adjustable &&
-    joinParts([
-      range.min > 1 && fill(words.minimum, { n: range.min }),
-      range.max < LIMITS.quantity && fill(words.maximum, { n: range.max }),
-    ]);
-  const choose = (selected: boolean, quantity: number) =>
-    controls?.onChoose({ lineId, selected, quantity }) ?? false;
+  const amount = formatShortMoney(props.amount, offer.currency);
+  const arithmetic = lineArithmetic(props, offer);
+  const rules = joinParts([
+    line.required && words.required,
+    lineRule(line, offer, offer.locale),
+    adjustable && range.min > 1 && fill(words.minimum, { n: range.min }),
+    adjustable && range.max < LIMITS.quantity && fill(words.maximum, { n: range.max }),
+  ]);
+  const photos = photosIn(line.photoIds, props.images);
+  const choose = (selected: boolean, quantity?: number) =>
+    controls?.onChoose({ lineId, selected, quantity: line.perHeads ? undefined : quantity }) ?? false;
+  const onExpand = () => controls?.onExpand(lineId);
 
   return (
     <>
-      <div class="line-head">
-        <label>
-          <input
-            {...(group === null ? { type: 'checkbox' } : { type: 'radio', name: group })}
-            class="tick"
-            // Stops the browser from restoring a tick behind the total's back.
-            autocomplete="off"
-            checked={selected}
-            // WebKit puts it back to its default on Back all the same.
-            defaultChecked={controls && selected}
-            disabled={line.required}
-            aria-describedby={`price${index}`}
-            onClick={(event) => {
-              const { checked } = event.currentTarget;
-              if (checked !== selected && !choose(checked, quantity)) event.preventDefault();
-            }}
-          />
-          <span key={line.nameSnapshot} class="line-name">
-            {line.nameSnapshot}
+      {photos[0] && (
+        <Photo
+          photo={photos[0]}
+          label={fill(words.photosOf, { name })}
+          sizes={group === null ? '130px' : '(min-width: 40rem) 320px, 130px'}
+          more={photos.length - 1}
+          onOpen={() => {
+            onExpand();
+            controls?.onView({ name, photos, start: 0 });
+          }}
+        />
+      )}
+      <div class="line-text">
+        {line.recommended && <p class="recommended">{words.recommended}</p>}
+        <label class="line-head">
+          <span key={name} class="line-name">
+            {name}
           </span>
+          <Tick
+            group={group}
+            selected={selected}
+            isLocked={line.required}
+            isLive={Boolean(controls)}
+            describedBy={`price${index}`}
+            onToggle={(ticked) => choose(ticked, quantity)}
+          />
         </label>
-        <span class="amount" id={`price${index}`} {...UNTRANSLATED}>
-          <LiveText text={selected || group !== null ? amount : `+ ${amount}`} />
-        </span>
-      </div>
-      <div class="line-body">
-        {selected && adjustable && (
-          <Stepper
-            id={`quantity${index}`}
-            name={line.nameSnapshot}
-            quantity={quantity}
-            range={range}
-            words={words}
-            onChange={(next) => choose(true, next)}
-          />
+        {description && group === null && (
+          <Description text={description} name={name} words={words} onExpand={onExpand} />
         )}
-        {quantity > 1 && <span key={quantity} class="amount muted">{`× ${quantity}`}</span>}
-        <p class="muted">
-          <LiveText
-            text={joinParts([
-              !amountSaysItAll && formatUnitPrice(line.unitPrice, line.unitLabel, currency),
-              line.required && words.required,
-            ])}
-          />
-          {bounds && (
-            <span key={bounds} class="bounds">
-              {bounds}
-            </span>
-          )}
-          {updated && <span class="badge">{words.updated}</span>}
-        </p>
-      </div>
-      {line.descriptionSnapshot && (
-        <details onToggle={({ currentTarget }) => currentTarget.open && controls?.onExpand(lineId)}>
-          <summary aria-label={`${words.details}: ${line.nameSnapshot}`}>{words.details}</summary>
-          <p key={line.descriptionSnapshot} class="prose">
-            {line.descriptionSnapshot}
+        {rules && (
+          <p key={rules} class="muted">
+            {rules}
           </p>
-        </details>
-      )}
-      {overLimit && (
-        <p class="problem" role="alert">
-          {words.totalTooLarge}
-        </p>
-      )}
+        )}
+        <div class={adjustable ? 'line-price adjustable' : 'line-price'}>
+          <p id={`price${index}`}>
+            <strong key={amount + selected} {...UNTRANSLATED}>
+              {selected || group !== null ? amount : `+ ${amount}`}
+            </strong>
+            {arithmetic && (
+              <span class="muted">
+                <LiveText text={` ${arithmetic}`} />
+              </span>
+            )}
+            <Updated when={props.updated} words={words} />
+          </p>
+          {selected && adjustable && (
+            <Stepper
+              id={`quantity${index}`}
+              name={name}
+              label={fill(words.quantityOf, { name })}
+              quantity={quantity}
+              range={range}
+              words={words}
+              onChange={(next) => choose(true, next)}
+            />
+          )}
+        </div>
+        {/* Cards are there to be compared, so theirs is never folded. */}
+        {description && group !== null && <Prose text={description} ticked />}
+        {props.overLimit && (
+          <p class="problem" role="alert">
+            {words.totalTooLarge}
+          </p>
+        )}
+      </div>
     </>
   );
 }

@@ -1,42 +1,129 @@
-import type { Breakdown } from '@sales-proposal/core';
+import {
+  type Breakdown,
+  formatNumber,
+  headsIn,
+  isolate,
+  joinParts,
+  type Selection,
+} from '@sales-proposal/core';
+import { useMemo } from 'preact/hooks';
 import { type PageData, SIGN_FORM_ID } from '../page-data';
 import type { Controls } from './controls';
-import { Hero } from './hero';
-import { Ledger } from './ledger';
-import { LineList } from './line-list';
-import { NotesAndTerms } from './notes-and-terms';
+import { addressedTo, Cover } from './cover';
+import { HeadcountControl } from './headcount';
+import { Ledger, Payments } from './ledger';
+import { LiveText } from './live-text';
+import { Prose, ProseSection, Updated } from './prose';
+import { Sections } from './sections';
+import { Showcase } from './showcase';
 import { SignForm } from './sign-form';
 import { Total } from './total';
 
+/** Past these lengths, a title and a greeting are set smaller. */
+const LONG = { title: 36, greeting: 320 };
+
+function ProposalCover({ brand, proposal, coverId, images, dates, words }: PageData) {
+  const { title, number, eventDate, location } = proposal;
+  const eyebrow = joinParts([
+    title && (number ? `${words.proposal} ${formatNumber(number)}` : words.proposal),
+    addressedTo(proposal, words),
+  ]);
+  const occasion = joinParts([eventDate && dates[eventDate], location]);
+  return (
+    <Cover brand={brand} photo={images[coverId ?? '']}>
+      <p class="eyebrow">
+        <LiveText text={eyebrow} />
+      </p>
+      <h1 key={title} class={title.length > LONG.title ? 'long' : undefined}>
+        {title || words.proposal}
+      </h1>
+      {occasion && (
+        <p>
+          <LiveText text={occasion} />
+        </p>
+      )}
+    </Cover>
+  );
+}
+
 interface Props extends PageData {
+  selection: Selection;
   breakdown: Breakdown;
   controls?: Controls;
 }
 
-export function ProposalView({ proposal, breakdown, dates, words, isPreview, controls }: Props) {
+export function ProposalView({ selection, breakdown, controls, ...page }: Props) {
+  const { proposal, dates, words, isPreview } = page;
+  const { headcount, notes, currency } = proposal;
+  const heads = selection.headcount;
+  const isUpdated = (part: string) => controls?.changes?.marked.includes(part);
+
+  // No choice changes these, so a tap does not draw them again.
+  const { cover, greeting, showcase, terms } = useMemo(
+    () => ({
+      cover: <ProposalCover {...page} />,
+      greeting: notes && (
+        <div class={notes.length > LONG.greeting ? undefined : 'greeting'}>
+          <Prose text={notes} />
+          <Updated when={isUpdated('notes')} words={words} />
+        </div>
+      ),
+      showcase: <Showcase {...page} controls={controls?.lines} />,
+      terms: (
+        <ProseSection
+          heading={words.terms}
+          text={proposal.terms}
+          isUpdated={isUpdated('terms')}
+          words={words}
+        />
+      ),
+    }),
+    [proposal, dates, controls?.changes],
+  );
+
   return (
     <>
-      <Hero project={proposal} dates={dates} words={words} />
-      <div class="column layout">
-        <LineList lines={breakdown.lines} currency={proposal.currency} words={words} controls={controls} />
+      {cover}
+      <main class="column layout">
+        {greeting}
+        {headcount && heads && (
+          <HeadcountControl headcount={headcount} value={heads} words={words} controls={controls} />
+        )}
+        <Sections {...page} lines={breakdown.lines} headcount={heads} controls={controls} />
+        {showcase}
         <section class="summary side" aria-label={words.summary}>
           <Ledger offer={proposal} totals={breakdown} />
           <div class="bar" data-submit={controls?.sign.submitPlace}>
-            <Total total={breakdown.total} currency={proposal.currency} words={words} />
+            <Total
+              total={breakdown.total}
+              currency={currency}
+              heads={headcount && `${heads} ${isolate(headsIn(headcount.label))}`}
+              words={words}
+            />
             <a class="button" href={`#${SIGN_FORM_ID}`} onClick={controls?.sign.onJump}>
               {words.authorise}
             </a>
           </div>
+          <p class="muted validity">
+            <LiveText text={`${words.validUntil} ${dates[proposal.validUntil]}`} />
+          </p>
         </section>
-        <NotesAndTerms project={proposal} words={words} marked={controls?.changes?.marked} />
+        <Payments
+          offer={proposal}
+          totals={breakdown}
+          dates={dates}
+          isUpdated={isUpdated('payments')}
+          words={words}
+        />
+        {terms}
         <SignForm
           total={breakdown.total}
-          currency={proposal.currency}
+          currency={currency}
           words={words}
           isPreview={isPreview}
           controls={controls}
         />
-      </div>
+      </main>
     </>
   );
 }

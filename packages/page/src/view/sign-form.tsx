@@ -1,7 +1,6 @@
-import { type Amount, formatMoney } from '@sales-proposal/core';
+import { type Amount, fill, formatMoney } from '@sales-proposal/core';
 import { SIGN_FORM_ID } from '../page-data';
 import type { Words } from '../words';
-import { fill } from '../words/fill';
 import { ChangesNotice } from './changes-notice';
 import type { Controls } from './controls';
 import { LiveText } from './live-text';

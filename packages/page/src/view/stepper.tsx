@@ -1,5 +1,5 @@
+import { fill } from '@sales-proposal/core';
 import type { Words } from '../words';
-import { fill } from '../words/fill';
 import { LiveText } from './live-text';
 import { type Range, useTypedNumber } from './use-typed-number';
 
@@ -7,6 +7,7 @@ interface Props {
   /** Unique on the page. */
   id: string;
   name: string;
+  label: string;
   quantity: number;
   range: Range;
   words: Words;
@@ -16,14 +17,14 @@ interface Props {
 
 const KEY_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 
-export function Stepper({ id, name, quantity, range, words, onChange }: Props) {
+export function Stepper({ id, name, label, quantity, range, words, onChange }: Props) {
   const { field, showsProblem, set } = useTypedNumber(quantity, range, onChange);
   const after = (step: number) => Math.min(range.max, Math.max(range.min, quantity + step));
 
-  const stepButton = (step: number, label: string, sign: string) => (
+  const stepButton = (step: number, action: string, sign: string) => (
     <button
       type="button"
-      aria-label={fill(label, { name })}
+      aria-label={fill(action, { name })}
       // A button that became `disabled` under the keyboard would drop the focus.
       aria-disabled={after(step) === quantity || undefined}
       onClick={() => set(after(step))}
@@ -50,7 +51,7 @@ export function Stepper({ id, name, quantity, range, words, onChange }: Props) {
           role="spinbutton"
           inputMode="numeric"
           autocomplete="off"
-          aria-label={fill(words.quantityOf, { name })}
+          aria-label={label}
           aria-valuemin={range.min}
           aria-valuemax={range.max}
           aria-valuenow={quantity}

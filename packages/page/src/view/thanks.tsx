@@ -1,46 +1,28 @@
-import type { Amount } from '@sales-proposal/core';
-import type { ComponentChildren, Ref } from 'preact';
-import type { Words } from '../words';
-import { fill } from '../words/fill';
+import { type Amount, fill, joinParts, type PublicOffer } from '@sales-proposal/core';
+import type { Ref } from 'preact';
+import type { PageData } from '../page-data';
+import { addressedTo, Cover } from './cover';
 import { Total } from './total';
 
-interface Props {
+interface Props extends Pick<PageData, 'brand' | 'words'> {
+  offer: PublicOffer;
   signerName: string;
-  businessName: string;
   total: Amount;
-  currency: string;
-  words: Words;
   /** When the signature on record is not the one that this visitor sent: the time it was made. */
   signedEarlierAt?: string;
   headingRef?: Ref<HTMLHeadingElement>;
-  /** The signed record. */
-  children: ComponentChildren;
 }
 
-export function Thanks({
-  signerName,
-  businessName,
-  total,
-  currency,
-  words,
-  signedEarlierAt: time,
-  headingRef,
-  children,
-}: Props) {
-  const names = { name: signerName, business: businessName };
+export function Thanks({ brand, offer, signerName, total, words, signedEarlierAt: time, headingRef }: Props) {
+  const names = { name: signerName, business: brand.businessName };
   return (
-    <div class="column layout">
-      <section class="thanks side">
-        {!time && <span class="seal" />}
-        <h2 ref={headingRef} tabIndex={-1}>
-          {time ? words.alreadySigned : fill(words.thanks, names)}
-        </h2>
-        <p class="muted">
-          {time ? fill(words.signatureDiscarded, { ...names, time }) : fill(words.received, names)}
-        </p>
-        <Total total={total} currency={currency} words={words} />
-      </section>
-      {children}
-    </div>
+    <Cover brand={brand}>
+      <p class="eyebrow">{joinParts([offer.title, addressedTo(offer, words)])}</p>
+      <h1 ref={headingRef} class="long" tabIndex={-1}>
+        {time ? words.alreadySigned : fill(words.thanks, names)}
+      </h1>
+      <p>{time ? fill(words.signatureDiscarded, { ...names, time }) : fill(words.received, names)}</p>
+      <Total total={total} currency={offer.currency} words={words} />
+    </Cover>
   );
 }

@@ -1,10 +1,10 @@
-import { describeProblem, type Locale, SIGNER_NAME_MIN } from '@sales-proposal/core';
-import { en } from './en';
-import { es } from './es';
+import { describeProblem, inLanguage, type Locale, SIGNER_NAME_MIN } from '@sales-proposal/core';
+import { mapValues } from 'es-toolkit';
+import { TEXTS } from './texts';
 
 /** One language's words. They travel with the page, so the script itself holds none. */
 export const wordsFor = (locale: Locale) => ({
-  ...(locale === 'es-MX' ? es : en),
+  ...mapValues(TEXTS, (pair) => inLanguage(pair, locale)),
   nameMissing: describeProblem('signer_name_missing', locale),
   nameTooShort: describeProblem('text_too_short', locale, SIGNER_NAME_MIN),
   emailInvalid: describeProblem('email_invalid', locale),

@@ -1,11 +1,11 @@
+import { fill } from '@sales-proposal/core';
 import { expect, it } from 'vitest';
-import { en } from './en';
-import { es } from './es';
-import { fill } from './fill';
+import { TEXTS } from './texts';
 
 it('has the same slots in both languages', () => {
-  const slots = (words) => Object.keys(en).map((key) => [key, words[key].match(/\{\w+\}/g)?.sort()]);
-  expect(slots(es)).toEqual(slots(en));
+  const slots = (side) =>
+    Object.entries(TEXTS).map(([key, pair]) => [key, pair[side].match(/\{\w+\}/g)?.sort()]);
+  expect(slots(1)).toEqual(slots(0));
 });
 
 it("leaves braces and dollar signs in a user's text alone", () => {

@@ -12,7 +12,8 @@ const menu = aLine({ nameSnapshot: 'Menu', unitPrice: '1000.00' });
 
 function version(fields = {}) {
   const proposal = aPublicProposal({ lines: [menu], terms: 'Half now.\nHalf later.', ...fields });
-  return { ...asServed(proposal), dates: writeDates(proposal, formatDate) };
+  const served = asServed(proposal);
+  return { ...served, dates: writeDates(proposal, served.breakdown, formatDate) };
 }
 const changesAfter = (edit) => describeChanges(version(), version(edit), wordsFor('en-US'));
 const menuWith = (fields) => ({ lines: [{ ...menu, ...fields }] });
@@ -30,13 +31,53 @@ it.each([
   ['New service: \u2068زهور\u2069, for $485.00', { lines: [menu, aLine({ nameSnapshot: 'زهور' })] }],
   [UNCHANGED, { clientPhone: '+52 55 5555 0101' }],
   ['No longer offered: Menu', { lines: [] }],
-  ['Tax, discount and deposit: was none, now IVA 16% · Deposit 50%', { taxRate: '0.16', depositRate: '0.5' }],
+  ['Charges and discounts: was none, now IVA 16% · Deposit 50%', { taxRate: '0.16', depositRate: '0.5' }],
   ['Date: was none, now March 20, 2027', { eventDate: '2027-03-20' }],
   ['Title: was Garden wedding, now Beach wedding', { title: 'Beach wedding' }],
   ['The terms changed', { terms: 'All now.' }],
-  ['The notes changed', { notes: 'Gate two' }],
+  ['The opening message changed', { notes: 'Gate two' }],
 ])('says "%s"', (sentence, edit) => {
   expect(changesAfter(edit).sentences).toEqual([sentence]);
+});
+
+const guests = { label: 'Guests', value: 150, min: 80, max: 200 };
+const tied = { headcount: guests, ...menuWith({ perHeads: 10 }) };
+const floor = (amount) => menuWith({ unitLabel: 'm²', measure: { amount, rate: '380.00' } });
+const payment = (daysFromEvent) => ({
+  instalments: [{ label: 'Rest', rate: '1', dueDate: null, daysFromEvent }],
+});
+const withheld = (of) => ({ withholdings: [{ label: 'ISR', rate: '0.1', of }] });
+
+it.each([
+  [
+    ['Guests: was 150 (from 80 to 200), now 120 (from 80 to 200)'],
+    tied,
+    { headcount: { ...guests, value: 120 } },
+  ],
+  [['People: the details changed'], tied, { headcount: { ...guests, label: 'People' } }],
+  [['Menu: the quantity was 15 and is now 19', 'Menu: the details changed'], tied, menuWith({ perHeads: 8 })],
+  [['Menu: the price was 12.5 m² × $380 and is now 14 m² × $380'], floor('12.5'), floor('14')],
+  [['Menu: the details changed'], {}, menuWith({ section: 'Food' })],
+  [
+    ['Charges and discounts: was Discount $50.00, now Discount $20.00'],
+    { discountAmount: '50.00' },
+    { discountAmount: '20.00' },
+  ],
+  [
+    ['Charges and discounts: was none, now Service 10% · ISR 10%'],
+    {},
+    { serviceRate: '0.1', ...withheld('net') },
+  ],
+  [['Charges and discounts: the details changed'], withheld('net'), withheld('tax')],
+  [['Currency: was MXN, now USD'], {}, { currency: 'USD' }],
+  [
+    ['Payments: was Rest · 100% · 7 days before the event, now Rest · 100% · The day after the event'],
+    payment(-7),
+    payment(1),
+  ],
+])('says %j', (sentences, before, edit) => {
+  const after = version({ ...before, ...edit });
+  expect(describeChanges(version(before), after, wordsFor('en-US')).sentences).toEqual(sentences);
 });
 
 it('gives the earlier total and marks what to read again', () => {
@@ -50,6 +91,7 @@ it('sees no change in line endings that HTML does not keep', () => {
   expect(changesAfter({ terms: 'Half now.\r\nHalf later.' })).toEqual({
     sentences: [UNCHANGED],
     totalBefore: '1000.00',
+    currencyBefore: 'MXN',
     marked: [],
   });
 });

@@ -4,9 +4,9 @@ export function Facts({ facts }: { facts: [label: string, value: string | null][
   return (
     <dl class="facts">
       {known.map(([label, value]) => (
-        <div key={label}>
+        <div>
           <dt>{label}</dt>
-          <dd key={value}>{value}</dd>
+          <dd>{value}</dd>
         </div>
       ))}
     </dl>

@@ -1,5 +1,6 @@
 import { closeSync, openSync, readSync, statSync } from 'node:fs';
 import type Sqlite from 'better-sqlite3';
+import { isOutOfRoom } from './outage';
 
 /** Places in the header of an SQLite file: https://www.sqlite.org/fileformat.html#the_database_header */
 const HEADER = { length: 100, writeVersion: 18, userVersion: 60 };
@@ -8,8 +9,14 @@ const WAL_MODE = 2;
 /** Numbers this opening in the file itself, so that a copy from an earlier run can be told from it. */
 function countOpening(database: Sqlite.Database) {
   const count = () => Number(database.pragma('user_version', { simple: true }));
-  database.transaction(() => database.pragma(`user_version = ${count() + 1}`)).immediate();
-  database.pragma('wal_checkpoint(passive)');
+  try {
+    database.transaction(() => database.pragma(`user_version = ${count() + 1}`)).immediate();
+    database.pragma('wal_checkpoint(passive)');
+  } catch (error) {
+    if (!isOutOfRoom(error as NodeJS.ErrnoException)) throw error;
+    // The clients' pages can still be served.
+    console.error(`The disk of ${database.name} is full. Nothing can be saved until it has room.`);
+  }
 }
 
 function identityOf(file: string) {

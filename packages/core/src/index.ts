@@ -37,6 +37,7 @@ export * from './offer/offer';
 export * from './offer/problems';
 export * from './offer/schedule';
 export * from './offer/template';
+export * from './price-list/answers';
 export * from './price-list/catalogue-csv';
 export * from './price-list/schema';
 export * from './price-list/text-mark';

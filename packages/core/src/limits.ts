@@ -45,7 +45,7 @@ export const LIMITS = {
   gallery: 12,
   priceListBytes: 5 * MEGABYTE,
   priceListUnpackedBytes: 30 * MEGABYTE,
-  priceListRows: 5000,
+  priceListRows: 20_000,
   strokes: 100,
   signaturePoints: 5000,
   dealNumber: 999_999_999,

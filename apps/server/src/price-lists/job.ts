@@ -1,8 +1,9 @@
 import type { PriceList } from '@sales-proposal/core';
 import { readPriceList } from './read-price-list';
+import type { ReadOptions } from './rows/draft';
 import { Unreadable } from './unreadable';
 
-export type Job = Parameters<typeof readPriceList>[1] & { file: Uint8Array };
+export type Job = ReadOptions & { file: Uint8Array };
 export type Outcome = PriceList | Pick<Unreadable, 'code' | 'figure'>;
 
 /** Reads a price list from plain data to plain data, which can both pass between threads. */

@@ -1,84 +1,82 @@
-import { LIMITS, type Locale, type PriceList, type PriceListQuery } from '@sales-proposal/core';
-import { best } from './best';
+import { describeProblem, LIMITS, type PriceList } from '@sales-proposal/core';
 import { readChat } from './chat/read-chat';
-import { splitLines, splitRows } from './files/delimited';
+import { closeTabRuns, splitLines, splitRows } from './files/delimited';
 import { decodeText, isZip } from './files/file-kind';
 import { findSeparator } from './files/separator';
-import type { Sheet } from './files/workbook';
+import { readSheets } from './read-sheets';
 import { checkRows } from './rows/check-rows';
-import type { Reading } from './rows/draft';
-import { asTextLine, checkLineCount, filledCells, SAMPLE_ROWS, type SheetRow } from './sheet';
-import { readTable, type TableOptions } from './table/read-table';
+import type { Reading, ReadOptions } from './rows/draft';
+import { settleTax } from './rows/settle-tax';
+import { tidy } from './rows/tidy';
+import { readTables } from './table/read-tables';
 import { Unreadable } from './unreadable';
 
-type FileReading = Reading & Pick<PriceList, 'sheets' | 'sheet'>;
+type FileReading = Reading & Pick<PriceList, 'sheets' | 'sheet' | 'notes'>;
 
 const NO_TABLE = {
   columns: [],
-  mapping: { name: null, unitPrice: null, unitLabel: null, description: null },
+  mapping: {
+    name: null,
+    unitPrice: null,
+    unitLabel: null,
+    description: null,
+    category: null,
+    unitCost: null,
+  },
 };
 
-function readText(text: string, options: TableOptions): FileReading {
+function readText(text: string, options: ReadOptions): FileReading {
   const { separator, body } = findSeparator(text);
-  const reading = separator
-    ? readTable(splitRows(body, separator), { ...options, separator })
-    : readChat(splitLines(body), options.currency);
+  if (!separator) return { ...readChat(splitLines(body), options.currency), sheets: [], sheet: 0 };
+  const rows = splitRows(body, separator);
+  const reading = readTables(separator === '\t' ? closeTabRuns(rows) : rows, { ...options, separator });
   return { ...reading, sheets: [], sheet: 0 };
 }
 
-function readSheet(rows: SheetRow[], options: TableOptions): Reading {
-  checkLineCount(rows.length);
-  if (rows.some(({ cells }) => filledCells(cells).length > 1)) return readTable(rows, options);
-  // A message pasted down one column.
-  return readChat(rows.map(asTextLine), options.currency);
-}
-
-/** The first sheet with prices under a header wins. Failing that, the one with the most prices near its top. */
-function sheetScore({ rows }: Sheet, currency: string): number {
-  const corner = rows.slice(0, SAMPLE_ROWS).map(({ line, cells }) => ({ line, cells: cells.slice(0, 100) }));
-  const { drafts, table } = readSheet(corner, { currency, chosen: {} });
-  const priced = drafts.filter(({ name, price }) => name && price.amount !== null).length;
-  if (priced === 0) return rows.length > 0 ? 0.5 : 0;
-  return table?.columns.some(({ heading }) => heading) ? Infinity : priced;
-}
-
-async function readXlsx(file: Buffer, options: TableOptions): Promise<FileReading> {
-  // Loaded on first use, so that the server starts without the workbook libraries.
+async function readWorkbookFile(file: Buffer, options: ReadOptions): Promise<FileReading> {
+  // Loaded on first use, so that text is read without the workbook libraries.
   const { readWorkbook } = await import('./files/workbook');
-  const sheets = await readWorkbook(file);
-  const likeliest = () =>
-    best([...sheets.entries()], ([, sheet]) => sheetScore(sheet, options.currency))?.[0];
-  const index = options.chosen.sheet ?? likeliest() ?? 0;
-  const sheet = sheets[index];
-  if (!sheet) throw new Unreadable('price_list_sheet_missing');
-  return { ...readSheet(sheet.rows, options), sheets: sheets.map(({ name }) => name), sheet: index };
+  const workbook = await readWorkbook(file);
+  const { reading, sheet, leftOut } = readSheets(workbook, options);
+  const counts = { hidden_sheets: workbook.hiddenSheets, ...leftOut };
+  const notes = (Object.keys(counts) as (keyof typeof counts)[])
+    .filter((kind) => counts[kind] > 0)
+    .map((kind) => describeProblem(`price_list_${kind}`, options.locale, counts[kind]));
+  return { ...reading, sheets: workbook.sheets.map(({ name }) => name), sheet, notes };
 }
 
 /** Whether there is a price, good or bad, or a table in which the provider could point one out. */
 function isWorthShowing({ drafts, table }: Reading): boolean {
   if (!table) return drafts.some(({ price, problem }) => price.amount ?? price.problem ?? problem);
-  return table.mapping.unitPrice !== null || drafts.some(({ source }) => /\d/.test(source));
+  return (
+    drafts.length > 0 && (table.mapping.unitPrice !== null || drafts.some(({ source }) => /\d/.test(source)))
+  );
 }
 
-/** Reads a CSV or XLSX file, pasted cells or chat lines. Every row that holds anything is in `rows` or `skipped`. */
-export async function readPriceList(
-  file: Buffer,
-  { currency, locale, chosen = {} }: { currency: string; locale: Locale; chosen?: PriceListQuery },
-): Promise<PriceList> {
-  const options = { currency, chosen };
-  const reading = isZip(file) ? await readXlsx(file, options) : readText(decodeText(file), options);
-  const { drafts, skipped, table = NO_TABLE, sheets, sheet } = reading;
+const unlessEmpty = <Item>(items: Item[] = []) => (items.length > 0 ? items : undefined);
+
+/**
+ * Reads a workbook, a CSV file, pasted cells or chat lines. A row goes without a problem or a note only when it has
+ * one reasonable reading. Every visible row that holds anything is in `rows` or `skipped`.
+ */
+export async function readPriceList(file: Buffer, options: ReadOptions): Promise<PriceList> {
+  const found = isZip(file) ? await readWorkbookFile(file, options) : readText(decodeText(file), options);
+  const { drafts, skipped, table = NO_TABLE, sheets, sheet, notes } = found;
   if (drafts.length > LIMITS.priceListRows) throw new Unreadable('price_list_too_many_rows');
 
   // A provider who picks the wrong sheet or column still gets a preview, from which to pick another.
-  const isFirstLook = Object.values(chosen).every((choice) => choice === undefined);
-  if (isFirstLook && !isWorthShowing(reading))
+  const isFirstLook = Object.values(options.chosen).every((choice) => choice === undefined);
+  if (isFirstLook && !isWorthShowing(found))
     throw new Unreadable(drafts.length + skipped.length === 0 ? 'price_list_empty' : 'price_list_no_prices');
+
+  const reading = settleTax({ ...found, drafts: drafts.map(tidy) }, options);
   return {
-    rows: checkRows(reading, currency, locale),
+    rows: checkRows(reading, options),
+    questions: unlessEmpty(reading.questions),
+    notes: unlessEmpty(notes),
     ...table,
     sheets,
     sheet,
-    skipped: skipped.map(({ line, text }) => ({ line, text })),
+    skipped: skipped.map(({ line, text }) => ({ line, text })).sort((a, b) => a.line - b.line),
   };
 }

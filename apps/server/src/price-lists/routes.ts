@@ -1,4 +1,5 @@
 import {
+  brandTaxOf,
   describeProblem,
   LIMITS,
   priceListQuerySchema,
@@ -30,19 +31,20 @@ export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
       bodyLimit: LIMITS.priceListBytes,
       config: { ...RATE_LIMITS.upload, tooLarge: 'price_list_too_large' },
       schema: {
-        summary: 'Read a CSV or XLSX file, pasted cells or chat lines, storing nothing',
+        summary: 'Read an XLSX, ODS or CSV file, pasted cells or chat lines, storing nothing',
         ...fileBody,
         querystring: priceListQuerySchema,
         response: { 200: priceListSchema },
       },
     },
     async (request) => {
-      const { currency } = await loadProvider(request.account);
+      const provider = await loadProvider(request.account);
       const locale = localeOf(request);
       const outcome = await inTurn(request.account.providerId, () =>
         heavyWork('readPriceList', {
           file: request.body,
-          currency,
+          currency: provider.currency,
+          tax: brandTaxOf(provider),
           locale,
           chosen: request.query,
         }),

@@ -5,7 +5,7 @@ import { toCsv } from '../text/csv';
 import type { PriceListField, PriceListSettings } from './schema';
 import { keepAsText } from './text-mark';
 
-type Column = PriceListField | keyof PriceListSettings | 'currency';
+type Column = Exclude<PriceListField, 'category' | 'unitCost'> | keyof PriceListSettings | 'currency';
 
 /** The export's columns in order. The reader knows an export by the same headings. */
 export const CATALOGUE_HEADINGS = {

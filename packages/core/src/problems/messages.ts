@@ -171,8 +171,8 @@ const MESSAGES = {
     'El archivo debe pesar 5 MB o menos. Quítale las imágenes o divídelo',
   ],
   price_list_too_many_rows: [
-    'The list has more than 5,000 rows. Split it and import each part',
-    'La lista tiene más de 5,000 filas. Divídela e importa cada parte',
+    'The list has more than 20,000 rows. Split it and import each part',
+    'La lista tiene más de 20,000 filas. Divídela e importa cada parte',
   ],
   price_list_too_many_columns: [
     'The list has more than {n} columns. Copy the names and prices to a new file',
@@ -215,8 +215,8 @@ const MESSAGES = {
     'Es un archivo HTML, XML, RTF o JSON, no una tabla. Guárdalo como XLSX o CSV UTF-8, o pega los precios',
   ],
   price_list_not_workbook: [
-    'The file is damaged or is not an Excel workbook. Open it and save it as XLSX or CSV UTF-8',
-    'El archivo está dañado o no es un libro de Excel. Ábrelo y guárdalo como XLSX o CSV UTF-8',
+    'The file is damaged or is not a spreadsheet. Open it and save it as XLSX or CSV UTF-8',
+    'El archivo está dañado o no es una hoja de cálculo. Ábrelo y guárdalo como XLSX o CSV UTF-8',
   ],
   price_list_stray_quote: [
     'Line {n} has a quotation mark (") out of place. Remove it, or save the list as XLSX',
@@ -225,6 +225,51 @@ const MESSAGES = {
   price_list_sheet_missing: [
     'The file has no such sheet. Choose another',
     'El archivo no tiene esa hoja. Elige otra',
+  ],
+  price_list_hidden_sheets: ['Hidden sheets left out: {n}', 'Hojas ocultas omitidas: {n}'],
+  price_list_hidden_columns: ['Hidden columns left out: {n}', 'Columnas ocultas omitidas: {n}'],
+  price_list_hidden_rows: ['Hidden rows left out: {n}', 'Filas ocultas omitidas: {n}'],
+  price_list_struck_rows: ['Struck-out rows left out: {n}', 'Filas tachadas omitidas: {n}'],
+  price_list_struck_cells: ['Struck-out cells left out: {n}', 'Celdas tachadas omitidas: {n}'],
+  ask_sheet: [
+    'Which sheet has the prices that you charge now?',
+    '¿Qué hoja tiene los precios que cobras hoy?',
+  ],
+  ask_price: [
+    'Which column has the price that your clients pay?',
+    '¿Qué columna tiene el precio que pagan tus clientes?',
+  ],
+  ask_tax_out: [
+    'These prices include tax, and your proposals add it again. Take it out?',
+    'Estos precios ya incluyen impuesto y tus propuestas lo vuelven a sumar. ¿Se lo quitamos?',
+  ],
+  ask_tax_in: [
+    'These prices are before tax, and your catalogue includes it. Add it?',
+    'Estos precios no incluyen impuesto y los de tu catálogo sí. ¿Se lo sumamos?',
+  ],
+  answer_tax_out: ['Take the tax out', 'Quitar el impuesto'],
+  answer_tax_in: ['Add the tax', 'Sumar el impuesto'],
+  answer_tax_keep: ['Keep the prices as they are', 'Dejar los precios como están'],
+  answer_column: ['Column {value}', 'Columna {value}'],
+  answer_no_column: ['None. Leave this table out', 'Ninguna. Omitir esta tabla'],
+  row_sheet_open: ['Choose the sheet that holds the prices', 'Elige la hoja que tiene los precios'],
+  row_tax_open: [
+    'Say what to do with the tax of this price',
+    'Indica qué hacer con el impuesto de este precio',
+  ],
+  row_zero: ['The price of “{value}” is zero', 'El precio de “{value}” es cero'],
+  row_below_cost: [
+    'The price of “{value}” is below its cost',
+    'El precio de “{value}” es menor que su costo',
+  ],
+  row_other_price: ['“{value}” has another price on line {n}', '“{value}” tiene otro precio en la línea {n}'],
+  row_terms: [
+    '“{value}” looks like a condition or a detail, not a service',
+    '“{value}” parece una condición o un dato, no un servicio',
+  ],
+  row_description_cut: [
+    'The description was cut to {n} characters',
+    'La descripción se recortó a {n} caracteres',
   ],
   row_no_name: ['“{value}” has no name', '“{value}” no tiene nombre'],
   row_no_price: ['“{value}” has no price', '“{value}” no tiene precio'],

@@ -2,7 +2,7 @@ import { formatAmount, roundAmount } from '@sales-proposal/core';
 import { SEEDED } from '@sales-proposal/core/testing';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { pricesIn, read } from '../testing/read';
+import { pricesIn, read, tickedIn } from '../testing/read';
 
 it.each([
   ['DJ 5 horas - $4,500', 'DJ 5 horas', '4500.00', null, null],
@@ -13,7 +13,9 @@ it.each([
   ['📸 Sesión de 2 horas 👉 $1,800.50 MXN', 'Sesión de 2 horas', '1800.50', null, null],
   ['Mesa, mantel y 10 sillas, $1,250', 'Mesa, mantel y 10 sillas', '1250.00', null, null],
   ['Pintura a $85/m2 + IVA (dos manos)', 'Pintura', '85.00', 'm2', 'dos manos'],
-  ['Taquiza: 95 por persona, mínimo 50', 'Taquiza', '95.00', 'por persona', 'mínimo 50'],
+  ['Taquiza: 95 por persona, con aguas', 'Taquiza', '95.00', 'por persona', 'con aguas'],
+  ['Silla $35 pza', 'Silla', '35.00', 'pza', null],
+  ['\uf0b7\tMesero – $800', 'Mesero', '800.00', null, null],
   ['Second shooter $75 an hour', 'Second shooter', '75.00', 'an hour', null],
   ['DJ - $4,500 - 5 horas', 'DJ', '4500.00', null, '5 horas'],
   ['DJ | Precio: 4500 pesos 5 horas', 'DJ', '4500.00', null, '5 horas'],
@@ -47,7 +49,9 @@ it.each([
   ['DJ 3 mil 500 pesos', 'Check that this is the price'],
   ['Tacos 3 x $50', 'Check that this is the price'],
   ['Paquete 2 500', 'Check that this is the price'],
-  ['Descuento -$500', 'Check that this is the price'],
+  ['Cortesía -$500', 'Check that this is the price'],
+  ['Reserva tu fecha con $500', 'Check that this is the price'],
+  ['Envío gratis en compras mayores a $900', 'Check that this is the price'],
   ['Fotografía desde $8,000', 'starting price'],
   ['Pastel $500/600', 'Check that this is the price'],
   ['Pastel $4, 500', 'Check that this is the price'],
@@ -90,6 +94,46 @@ it('reads a whole message', async () => {
     ],
     skipped: [{ line: 1 }, { line: 8 }],
   });
+});
+
+it.each([
+  ['*Paquete 1*\n4 horas\n$5,000\n*Paquete 2*\n6 horas\n$8,000'],
+  ['Paquete 1\n4 horas\n$5,000\n\nPaquete 2\n6 horas\n$8,000'],
+  ['📸 *Paquete 1*\n\n4 horas\n\n$5,000\n\n📸 *Paquete 2*\n\n6 horas\n\n$8,000'],
+  ['Hola, buen día\n\nPaquete 1\n$5,000\n- 4 horas\nPaquete 2\n$8,000\n- 6 horas'],
+])('joins a name, its details and its price in %j', async (text) => {
+  expect((await read(text)).rows).toMatchObject([
+    { name: 'Paquete 1', unitPrice: '5000.00', description: '4 horas', note: undefined },
+    { name: 'Paquete 2', unitPrice: '8000.00', description: '6 horas', note: undefined },
+  ]);
+});
+
+it('takes headings for categories, or for the name of what is sold by size', async () => {
+  const { rows } = await read(
+    '*Bodas*\nDJ $9,000\nXV AÑOS\nDJ $7,000\nCabina:\n2 horas $3,000\n3 horas $4,000',
+  );
+  expect(rows.map(({ category, name, problem, note }) => [category, name, problem ?? note])).toEqual([
+    ['Bodas', 'DJ', undefined],
+    ['XV AÑOS', 'DJ', undefined],
+    [undefined, 'Cabina (2 horas)', undefined],
+    [undefined, 'Cabina (3 horas)', undefined],
+  ]);
+});
+
+it.each([
+  'Apartas con $2,000 de anticipo',
+  'Solo das $2,000 de anticipo',
+  'Anticipo: $1,000',
+  'Depósito en garantía $500',
+  'A $300 deposit holds your date',
+  'Descuento -$500',
+  'Consumo mínimo $3,000',
+  'Capacidad: 200',
+])('takes no service from %s', async (line) => {
+  expect(await tickedIn(`DJ - $4,500\n${line}\nDepósito de agua $700`)).toEqual([
+    ['DJ', '4500.00'],
+    ['Depósito de agua', '700.00'],
+  ]);
 });
 
 it('never takes the commas of chat lines for a separator', async () => {

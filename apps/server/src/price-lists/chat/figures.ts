@@ -1,5 +1,6 @@
 import { CURRENCY_CODES } from '@sales-proposal/core';
-import { PLUS_TAX, RANGE_JOINER, startsWithMeasure, takeUnit } from '../rows/wording';
+import { withoutTaxWords } from '../rows/tax';
+import { RANGE_JOINER, startsWithMeasure, takeUnit } from '../rows/wording';
 
 /** Why a number in a line may be its price, from the weakest reason to the strongest. */
 export const EVIDENCE = { none: 0, amidWords: 1, endsLine: 2, setApart: 3, currency: 4 };
@@ -29,12 +30,7 @@ const wholeDigits = (figure: string) => figure.replace(/[.,]\d\d?(?!\d)|\D/g, ''
 
 function evidenceFor(line: string, start: number, end: number): number {
   if (NAMES_MONEY.test(line.slice(start, end))) return EVIDENCE.currency;
-  const { unit, rest } = takeUnit(
-    line
-      .slice(end, end + 80)
-      .replace(PLUS_TAX, '')
-      .trim(),
-  );
+  const { unit, rest } = takeUnit(withoutTaxWords(line.slice(end, end + 80)).trim());
   const isSetApart = /(\D[:=|,;–—-]|[:=|,;–—-] )$/.test(line.slice(Math.max(0, start - 2), start));
   if (isSetApart && (unit || /^($|[(,;.|–—-]|iva\b|inclu)/i.test(rest))) return EVIDENCE.setApart;
   if (/^\.?$/.test(rest) && !/\S/.test(line.charAt(start - 1))) return EVIDENCE.endsLine;

@@ -1,4 +1,5 @@
-import { PLUS_TAX, STARTING_FROM, takeUnit } from '../rows/wording';
+import { withoutTaxWords } from '../rows/tax';
+import { STARTING_FROM, takeUnit, takeUnitAfterPrice } from '../rows/wording';
 import { EVIDENCE, findFigures } from './figures';
 import { plainLine } from './plain-line';
 
@@ -16,6 +17,9 @@ const NOT_AN_OFFER =
   /^(tel|tel[eé]fono|cel|celular|whats(app)?|phone|informes|contacto|clabe|cuenta|fecha|date|vigencia|v[aá]lid[oa]?s?)\b|\b(lista|list|precios|prices|tarifas|rates|paquetes|cat[aá]logo|temporada)\b.*\b20\d\d\b/i;
 // Words that lead from the name to its price.
 const LEAD_IN = /(\(| (a|en|de|por|entre|at|for|between) |[ ,|]([Pp]recio|[Cc]osto?|[Pp]rice):? ?)$/;
+const SENTENCE_BEFORE =
+  /\b(con|son|es|hasta|(mayor|menor)(es)? (a|de)|m[aá]s de|ahorra\w*|with|is|over|under|save|up to) (s[oó]lo |only |just )?$/i;
+const SENTENCE_AFTER = /^ (de|del|menos|m[aá]s(?! i\.?v\.?a)|off|less|more|to)(?!\p{L})/iu;
 const JOINERS = ' :=|,;–—-';
 
 function trimJoiners(text: string): string {
@@ -25,9 +29,9 @@ function trimJoiners(text: string): string {
 }
 
 /** Reads what follows a price: its unit, then any other words. */
-function readTail(tail: string): { unit: string; words: string } {
+function readTail(tail: string, isNamed: boolean): { unit: string; words: string } {
   const unwrap = (text: string) => trimJoiners(text.replace(/^[).]+/, '')).replace(/^\(([^()]*)\)\.?$/, '$1');
-  const { unit, rest } = takeUnit(unwrap(tail.replace(PLUS_TAX, '')));
+  const { unit, rest } = (isNamed ? takeUnitAfterPrice : takeUnit)(unwrap(withoutTaxWords(tail)));
   return { unit, words: unwrap(rest) };
 }
 
@@ -43,7 +47,17 @@ function isUnsure(before: string, figure: string, after: string, evidence: numbe
   const mayBeGrouped = /\d $/.test(before) && /^\d{3}(?!\d)/.test(figure);
   // "2 mil 800" is 2,800, and "3 x $50" is the price of three.
   const mayBePart = /\b(mil|\d+ ?(k|mil|x|×|por|for)) $/i.test(before);
-  return mayBePart || evidence === EVIDENCE.amidWords || mayBeMinus || mayRunOn || mayBeName || mayBeGrouped;
+  // In "Reserva con $500" and "$200 de descuento" the figure belongs to a sentence, not to a service.
+  const isInSentence = SENTENCE_BEFORE.test(before) || SENTENCE_AFTER.test(after);
+  return (
+    isInSentence ||
+    mayBePart ||
+    evidence === EVIDENCE.amidWords ||
+    mayBeMinus ||
+    mayRunOn ||
+    mayBeName ||
+    mayBeGrouped
+  );
 }
 
 /** Takes a line such as "• *Barra libre* $260 por persona, 5 horas" apart. */
@@ -65,7 +79,7 @@ export function parseChatLine(text: string): ChatLine {
   const price = starting ? `${starting} ${written}` : written;
   if (rival) return { name, price, unit: '', description: '', doubt: 'row_several_prices' };
 
-  const { unit, words } = readTail(after);
+  const { unit, words } = readTail(after, name !== '');
   return {
     // The price may come first: "$900 mesero".
     ...(name ? { name, description: words } : { name: words, description: '' }),

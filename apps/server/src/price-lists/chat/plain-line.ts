@@ -7,7 +7,7 @@ const EMPHASIS = /\*+|(?<![\p{L}\d_])_(?!_)|(?<!_)_(?![\p{L}\d_])/gu;
 const PICTURES =
   /\d\ufe0f?\u20e3|(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\ufe0f|\u200d/gu;
 const LEADERS = /\.{2,}|\.- |…+|_{2,}|-{2,}>?|[-=]>|[→➔➜]|\t/g;
-const BULLET = /^[\s\p{So}•·‣⁃>+#–—-]+/u;
+const BULLET = /^[\s\p{So}•·‣⁃\uf020-\uf0ff>+#–—-]+/u;
 const LIST_NUMBER = /^(\(?\d{1,4}(\.-|[.)](?!\d)| ?[-–] (?=\p{L}.*\d))|[a-z]\)) ?/u;
 
 /** A chat line without its sender, bullet, number, emphasis and emoji. A row of dots becomes a dash. */

@@ -1,59 +1,69 @@
 import { declaresForeignCurrency } from '../rows/currency-marks';
-import type { Draft, Reading } from '../rows/draft';
+import { type Draft, excerpt, type Reading } from '../rows/draft';
+import { speaksOfList } from '../rows/labels';
 import { readPrice } from '../rows/price';
-import { clip, type TextLine } from '../sheet';
-import { type ChatLine, parseChatLine } from './parse-line';
+import { isAmountOnly } from '../rows/wording';
+import { PICTURE_ROWS, type TextLine } from '../sheet';
+import { type Entry, isStressed, toEntries } from './paragraphs';
 
-type Entry = TextLine & ChatLine;
-
-const isPriceAlone = ({ name, price }: Entry) =>
-  price !== '' && /^(precio|costo|inversi[oó]n|price|cost|)$/i.test(name);
-
-const namesTheList = ({ name }: Entry) => /\b(precios|tarifas|prices|price list|rates)\b/i.test(name);
-
-/** Joins a price on a line of its own to the lines just above it: first the name, then what it includes. */
-function joinParagraphs(entries: Entry[]): Entry[] {
-  const joined: Entry[] = [];
-  for (const entry of entries) {
-    const above: Entry[] = [];
-    while (isPriceAlone(entry)) {
-      const last = joined.at(-1);
-      if (!last || last.price || namesTheList(last) || last.line !== entry.line - above.length - 1) break;
-      above.push(last);
-      joined.pop();
-    }
-    const [first, ...details] = above.reverse();
-    const description = clip(
-      [...details.map(({ name }) => name), entry.description].filter(Boolean).join('\n'),
-    );
-    joined.push(first ? { ...entry, line: first.line, name: first.name, description } : entry);
-  }
-  return joined;
-}
+const PAYMENT_AFTER =
+  /^(de (anticipo|apartado|enganche|dep[oó]sito|descuento)|deposit|retainer|down payment|off)\b/i;
 
 function isTitle(entry: Entry, firstPricedLine: number): boolean {
   if (entry.price) return false;
-  if (/:[*_]*$/.test(entry.text)) return true;
+  if (/:[*_]*$/.test(entry.text) || speaksOfList(entry.name)) return true;
   // "Fotografía - a consultar" is a service without a price, even at the top.
-  return entry.line < firstPricedLine && (namesTheList(entry) || !/(: | [-–—] )/.test(entry.name));
+  return entry.line < firstPricedLine && !/(: | [-–—] )/.test(entry.name);
 }
 
-function toDraft({ line, text, name, price, unit, description, doubt }: Entry, currency: string): Draft {
-  const draft = { line, source: text, name, unitLabel: unit, description };
+/** A line that stands out, right above prices. One alone at the top is the title of the whole list. */
+function findHeadings(entries: Entry[]): Set<Entry> {
+  const headings = entries.filter(
+    (entry, index) =>
+      !entry.price &&
+      entries[index + 1]?.price &&
+      (isStressed(entry) || /:[*_]*$/.test(entry.text)) &&
+      !/: | [-–—] /.test(entry.name),
+  );
+  const first = entries.findIndex(({ price }) => price);
+  const isTitleOnly =
+    headings.length === 1 && headings[0] === entries[first - 1] && !isAmountOnly(entries[first]?.name ?? '');
+  return new Set(isTitleOnly ? [] : headings);
+}
+
+function toDraft(entry: Entry, heading: string, currency: string): Draft {
+  const { line, text, name, price, unit, description, doubt } = entry;
+  // Under "Paquete 1", "4 horas $5,000" is one size of that package.
+  const names =
+    heading && isAmountOnly(name) ? { name: `${heading} (${name})` } : { name, category: heading };
+  const draft = { line, source: text, ...names, unitLabel: unit, description };
   if (doubt === 'row_several_prices')
     return { ...draft, price: { amount: null }, problem: { code: doubt, value: text } };
+  // "Con $2,000 de anticipo" and "A $300 deposit" say what they are only after the figure.
+  const isTerms = price && PAYMENT_AFTER.test(description);
   const code = declaresForeignCurrency(description, currency) ? 'row_other_currency' : doubt;
-  return { ...draft, price: readPrice(price, currency), note: code && { code, value: text } };
+  return {
+    ...draft,
+    price: readPrice(price, currency),
+    problem: isTerms ? { code: 'row_terms', value: text } : undefined,
+    note: code && { code, value: text },
+  };
 }
 
 /** Reads prices as people write them in a message. */
 export function readChat(lines: TextLine[], currency: string): Reading {
-  const entries = joinParagraphs(lines.map((line) => ({ ...line, ...parseChatLine(line.text) })));
+  const entries = toEntries(lines);
   const firstPricedLine = entries.find(({ price }) => price)?.line ?? Infinity;
-  const reading: Reading = { drafts: [], skipped: [] };
+  const headings = findHeadings(entries);
+  const rows = lines.slice(0, PICTURE_ROWS).map(({ line, text }) => ({ line, cells: [excerpt(text)] }));
+  const picture = { columns: [{ index: 0, heading: null }], rows };
+  const reading: Reading = { drafts: [], skipped: [], picture, questions: [] };
+  let heading = '';
   for (const entry of entries) {
-    if (isTitle(entry, firstPricedLine)) reading.skipped.push({ line: entry.line, text: entry.text });
-    else reading.drafts.push(toDraft(entry, currency));
+    if (headings.has(entry)) heading = speaksOfList(entry.name) ? '' : entry.name;
+    if (headings.has(entry) || isTitle(entry, firstPricedLine))
+      reading.skipped.push({ line: entry.line, text: entry.text });
+    else reading.drafts.push(toDraft(entry, heading, currency));
   }
   return reading;
 }

@@ -3,6 +3,7 @@ import {
   checkLineCount,
   cleanCell,
   clip,
+  filledCells,
   SAMPLE_ROWS,
   saysSomething,
   type SheetRow,
@@ -58,6 +59,15 @@ export function splitRows(text: string, delimiter: string, quotesAreText = false
   // Copied cells keep their quotes unescaped. In a file, a stray quote has swallowed the rows after it.
   if (delimiter === '\t' && !quotesAreText) return splitRows(text, delimiter, true);
   throw new Unreadable('price_list_stray_quote', strayQuoteLine);
+}
+
+/** In a text document, tabs align the prices, so each row has as many as its name leaves room for. */
+export function closeTabRuns(rows: SheetRow[]): SheetRow[] {
+  const wide = rows.filter(({ cells }) => filledCells(cells).length > 1);
+  const counts = new Set(wide.map(({ cells }) => filledCells(cells).length));
+  const ends = new Set(wide.map(({ cells }) => cells.findLastIndex((cell) => cell !== '')));
+  const hasRuns = counts.size === 1 && ends.size > 1;
+  return hasRuns ? rows.map(({ line, cells }) => ({ line, cells: filledCells(cells) })) : rows;
 }
 
 export function splitLines(text: string): TextLine[] {

@@ -1,8 +1,8 @@
+import { columnLetters } from '../sheet';
 import { Unreadable } from '../unreadable';
 import type { Parts } from './unpack';
 
-// Leaves room for a few sheets formatted down to the last row, which LibreOffice writes out.
-const MAX_CELLS = 5_000_000;
+export const MAX_CELLS = 5_000_000;
 
 // The address of a row or cell, and whether its element closes at once, holding nothing.
 const ADDRESS = /[\s:"']r\s*=\s*["']([^"'<]*)["']((?: [a-qs-z]\w*="\w*")* ?\/>)?/g;
@@ -10,20 +10,22 @@ const ADDRESS = /[\s:"']r\s*=\s*["']([^"'<]*)["']((?: [a-qs-z]\w*="\w*")* ?\/>)?
 const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
-function cellsSpanned(xml: string): number {
+function extentOf(xml: string) {
   const data = xml.slice(xml.indexOf('sheetData'));
+  // The library reads on past a tag that is never closed.
+  if (/<[^<>]*</.test(data)) throw new Unreadable('price_list_not_workbook');
   let lastRow = 0;
-  let lastFilledRow = 0;
-  let lastFilledColumn = 0;
+  let rows = 0;
+  let columns = 0;
   for (const [, address = '', isEmpty] of data.matchAll(ADDRESS)) {
     const [, letters = '', row] = /^([A-Z]{0,3})(\d{1,7})$/.exec(address) ?? [];
     if (!row) throw new Unreadable('price_list_not_workbook');
     lastRow = Math.max(lastRow, Number(row));
     if (isEmpty || !letters) continue;
-    lastFilledRow = lastRow;
-    lastFilledColumn = Math.max(lastFilledColumn, columnNumber(letters));
+    rows = lastRow;
+    columns = Math.max(columns, columnNumber(letters));
   }
-  return lastRow + lastFilledRow * lastFilledColumn;
+  return { rows, columns };
 }
 
 function listsOnePartTwice(parts: Parts): boolean {
@@ -35,11 +37,17 @@ function listsOnePartTwice(parts: Parts): boolean {
 /**
  * The workbook library fills in every cell up to the furthest one, for each sheet that is listed.
  * A tiny file with a value in XFD1048576 would exhaust the memory, so the addresses are looked at first.
+ * Gives the range that holds every value, since formatting often runs far past it.
  */
-export function checkExtent(parts: Parts): void {
+export function filledRange(parts: Parts): string | undefined {
   if (listsOnePartTwice(parts)) throw new Unreadable('price_list_not_workbook');
-  const cells = [...parts.values()]
+  const extents = [...parts.values()]
     .filter((part) => part.includes('sheetData'))
-    .reduce((sum, part) => sum + cellsSpanned(part.toString('latin1')), 0);
+    .map((part) => extentOf(part.toString('latin1')));
+  const cells = extents.reduce((sum, { rows, columns }) => sum + rows * columns, 0);
   if (cells > MAX_CELLS) throw new Unreadable('price_list_too_many_cells');
+  // Cells may go without addresses, and then follow one another.
+  if (cells === 0) return undefined;
+  const furthest = (side: 'rows' | 'columns') => Math.max(...extents.map((extent) => extent[side]));
+  return `A1:${columnLetters(furthest('columns') - 1)}${furthest('rows')}`;
 }

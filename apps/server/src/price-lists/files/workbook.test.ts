@@ -35,7 +35,7 @@ it('takes numbers as numbers, drops binary noise and owns up to rounding', async
     ['Fórmula', '0.10'],
     ['Texto', '1250.00'],
     ['2027', null, '“-5”: A price cannot be negative'],
-    ['Fecha', null, '“2027-03-04”: Enter a price such as 1250.00'],
+    ['Fecha', null, '“04/03/2027”: Enter a price such as 1250.00'],
   ]);
 });
 

@@ -1,33 +1,26 @@
 import {
   describeIssue,
   fold,
+  LIMITS,
   type Locale,
   type PriceListRow,
   serviceContentSchema,
+  truncate,
 } from '@sales-proposal/core';
 import { declaresForeignCurrency } from './currency-marks';
-import { aboutValue, describeRemark, type Draft, type Reading, type Remark } from './draft';
+import { aboutValue, describeRemark, type Draft, type Reading, type ReadOptions, type Remark } from './draft';
+import { whyNoService } from './labels';
+import { cutName } from './tidy';
 
 const TEXT_FIELDS = ['name', 'unitLabel', 'description'] as const;
 
-const TOTAL =
-  /^(sub[ -]?|gran |grand |importe |costo |precio |suma )?total(es|s)?( (general|neto|final|a pagar|due|(con|sin|mas) iva|mxn|usd))?$|^suma?$/;
-const TAX = /^(i\.?v\.?a\.?|vat|(sales )?tax|impuestos?)( ?\(?[\d.,]+ ?%\)?)?$/;
-
-function isTotalsRow({ name, source, settings }: Draft): boolean {
+function rowProblem({ name, source, price, problem, settings }: Draft): Remark | undefined {
   // Every row of an export is a service, whatever its name.
-  if (settings) return false;
-  const label = fold(name || source).replace(/ ?(:$|:? · .*)/, '');
-  return TOTAL.test(label) || TAX.test(label);
-}
-
-function rowProblem(draft: Draft, earlierLine: number | undefined): Remark | undefined {
-  const { name, source, price } = draft;
-  if (isTotalsRow(draft)) return { code: 'row_total', value: name || source };
-  if (draft.problem) return draft.problem;
+  const code = !settings && (price.amount !== null || problem) && whyNoService(name || source);
+  if (code) return { code, value: name || source };
+  if (problem) return problem;
   if (!name) return { code: 'row_no_name', value: source };
-  if (price.amount === null) return price.problem ?? { code: 'row_no_price', value: name };
-  return earlierLine === undefined ? undefined : { code: 'row_repeated', value: name, line: earlierLine };
+  return price.amount === null ? (price.problem ?? { code: 'row_no_price', value: name }) : undefined;
 }
 
 /** Applies the catalogue's own rules, so that no row that passes here can fail the import. */
@@ -51,34 +44,86 @@ function thousandsNote(
 }
 
 /** A title or a closing remark can put the whole list in another currency. */
-function currencyNote({ drafts, skipped }: Reading, currency: string): Remark | undefined {
-  const titles = skipped.filter(({ isHeader }) => !isHeader).map(({ text }) => text);
-  const remarks = drafts.filter(({ price }) => price.amount === null).map(({ name }) => name);
-  const value = [...titles, ...remarks].find((text) => declaresForeignCurrency(text, currency));
+function currencyNote(remarks: string[], currency: string): Remark | undefined {
+  const value = remarks.find((text) => declaresForeignCurrency(text, currency));
   return value === undefined ? undefined : { code: 'row_other_currency', value };
 }
 
-/** Gives each draft its verdict: a problem, a note or neither. */
-export function checkRows(reading: Reading, currency: string, locale: Locale): PriceListRow[] {
-  const { drafts } = reading;
-  const listNote = currencyNote(reading, currency);
-  const decimalMarks = new Set(drafts.map(({ price }) => decimalMark(price.typed)));
-  const takenNames = new Map<string, number>();
+/** What the list says outside its priced rows and its headers. */
+export const remarksOf = ({ drafts, skipped }: Reading) => [
+  ...skipped.filter(({ isHeader }) => !isHeader).map(({ text }) => text),
+  ...drafts
+    .filter(({ price, problem }) => price.amount === null && !problem)
+    .map(({ name, source }) => name || source),
+];
 
-  return drafts.map((draft) => {
-    const key = fold(draft.name);
-    const remark = rowProblem(draft, takenNames.get(key));
-    const problem = remark ? describeRemark(remark, locale) : textProblem(draft, locale);
-    const note = draft.price.note ?? draft.note ?? listNote ?? thousandsNote(draft, decimalMarks);
-    if (!problem) takenNames.set(key, draft.line);
-    return {
-      line: draft.line,
-      name: draft.name,
-      unitPrice: draft.price.amount,
-      unitLabel: draft.unitLabel || null,
-      description: draft.description || null,
-      ...(problem ? { problem } : note && { note: describeRemark(note, locale) }),
-      ...(draft.settings && { settings: draft.settings }),
-    };
+/** Categories that differ only by a year are one category at two dates. */
+const identity = ({ name, category = '', settings }: Draft) =>
+  `${fold(settings ? category : category.replace(/\b20\d\d\b/, ''))}\n${fold(name)}`;
+
+/** A second row of one name is left out. If its price differs, either could be the one in force. */
+function findRepeats(drafts: Draft[]): Draft[] {
+  const firsts = new Map<string, Draft>();
+  return drafts.map((given) => {
+    const draft = { ...given, problem: rowProblem(given) };
+    if (draft.problem) return draft;
+    const key = identity(draft);
+    const first = firsts.get(key);
+    if (!first) firsts.set(key, draft);
+    else {
+      draft.problem = { code: 'row_repeated', value: draft.name, line: first.line };
+      if (first.price.amount !== draft.price.amount)
+        first.note ??= { code: 'row_other_price', value: first.name, line: draft.line };
+    }
+    return draft;
   });
+}
+
+/** A long name continues in the description. Names that differ only past the cut are numbered. */
+function textFitter() {
+  const cuts = new Map<string, number>();
+  return (draft: Draft): Draft => {
+    let [name, rest] = cutName(draft.name);
+    if (rest) {
+      const key = identity({ ...draft, name });
+      const number = (cuts.get(key) ?? 0) + 1;
+      cuts.set(key, number);
+      if (number > 1) {
+        [name, rest] = cutName(draft.name, LIMITS.name - ` (${number})`.length);
+        name += ` (${number})`;
+      }
+    }
+    const whole = [rest, draft.description].filter(Boolean).join('\n');
+    const description = whole.length > LIMITS.description ? truncate(whole, LIMITS.description) : whole;
+    const cut: Remark = { code: 'row_description_cut', value: '', line: LIMITS.description };
+    return { ...draft, name, description, note: draft.note ?? (description === whole ? undefined : cut) };
+  };
+}
+
+/** Gives each draft its verdict: a problem, a note or neither. */
+export function checkRows(reading: Reading, { currency, locale }: ReadOptions): PriceListRow[] {
+  const listNote = currencyNote(remarksOf(reading), currency);
+  const decimalMarks = new Set(reading.drafts.map(({ price }) => decimalMark(price.typed)));
+
+  return findRepeats(reading.drafts)
+    .map(textFitter())
+    .map((draft) => {
+      const problem = draft.problem ? describeRemark(draft.problem, locale) : textProblem(draft, locale);
+      const note = draft.price.note ?? draft.note ?? listNote ?? thousandsNote(draft, decimalMarks);
+      return {
+        line: draft.line,
+        table: draft.table || undefined,
+        name: draft.name,
+        unitPrice: draft.price.amount,
+        unitLabel: draft.unitLabel || null,
+        description: draft.description || null,
+        category: draft.category ? cutName(draft.category)[0] : undefined,
+        unitCost: draft.unitCost,
+        minQuantity: draft.minQuantity,
+        listedPrice: draft.listedPrice,
+        problem,
+        note: note && !problem ? describeRemark(note, locale) : undefined,
+        settings: draft.settings,
+      };
+    });
 }

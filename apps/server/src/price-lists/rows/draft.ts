@@ -1,13 +1,18 @@
 import {
   type Amount,
+  type BrandTax,
   describeProblem,
   type Locale,
   type PriceList,
+  type PriceListQuery,
+  type PriceListQuestion,
   type PriceListSettings,
   type ProblemCode,
+  type SheetPicture,
   truncate,
 } from '@sales-proposal/core';
 import type { TextLine } from '../sheet';
+import type { StatedTax } from './tax';
 
 /** Something to tell the provider about a value, before it is put into their language. */
 export interface Remark {
@@ -33,6 +38,13 @@ export interface Draft {
   price: PriceReading;
   unitLabel: string;
   description: string;
+  category?: string;
+  unitCost?: Amount;
+  minQuantity?: number;
+  table?: number;
+  /** What the list says of this price's tax, if anything. */
+  tax?: StatedTax;
+  listedPrice?: Amount;
   settings?: PriceListSettings;
   problem?: Remark;
   note?: Remark;
@@ -42,12 +54,24 @@ export interface Reading {
   drafts: Draft[];
   skipped: (TextLine & { isHeader?: boolean })[];
   table?: Pick<PriceList, 'columns' | 'mapping'>;
+  picture: SheetPicture;
+  questions: PriceListQuestion[];
+  /** The prices come from a column headed as costs, for want of any other. */
+  readsCosts?: boolean;
+}
+
+export interface ReadOptions {
+  currency: string;
+  locale: Locale;
+  /** Left out for a brand with no tax rate. */
+  tax?: BrandTax;
+  chosen: PriceListQuery;
 }
 
 const QUOTED_LENGTH = 60;
 
-function excerpt(value: string): string {
-  const start = truncate(value, QUOTED_LENGTH);
+export function excerpt(value: string, length = QUOTED_LENGTH): string {
+  const start = truncate(value, length);
   return start === value ? value : `${start}…`;
 }
 
@@ -56,7 +80,7 @@ export const aboutValue = (value: string, sentence: string) => `“${excerpt(val
 
 export function describeRemark({ code, value, line }: Remark, locale: Locale): string {
   const sentence = describeProblem(code, locale, line);
-  return code.startsWith('row_')
+  return /^(row|answer)_/.test(code)
     ? sentence.replace('{value}', () => excerpt(value))
     : aboutValue(value, sentence);
 }

@@ -2,12 +2,14 @@ import { parsePrice, roundAmount, sameAmount } from '@sales-proposal/core';
 import { type Cell, cellText } from '../sheet';
 import { isForeignMark } from './currency-marks';
 import type { PriceReading } from './draft';
-import { PLUS_TAX, RANGE_JOINER, STARTING_FROM, takeUnit } from './wording';
+import { withoutTaxWords } from './tax';
+import { RANGE_JOINER, STARTING_FROM, takeUnit, takeUnitAfterPrice } from './wording';
 
 // A formula's binary noise lies far below a millionth, and a real fraction of a cent above it.
 const MEANINGFUL_DECIMALS = 6;
 const ANY_CURRENCY_WITH_CENTS = 'USD';
 const MAX_PRICE_LENGTH = 80;
+const PLAIN_PRICE = /^\$?\d{1,9}(\.\d\d?)?$/;
 
 function readNumber(value: number, currency: string): PriceReading {
   const exact = value.toFixed(MEANINGFUL_DECIMALS);
@@ -18,14 +20,17 @@ function readNumber(value: number, currency: string): PriceReading {
 }
 
 /** Takes "desde $260 por persona + IVA" apart. */
-function splitWording(text: string): { figure: string; unit: string; isStarting: boolean } {
+function splitWording(
+  text: string,
+  splitUnit = takeUnitAfterPrice,
+): { figure: string; unit: string; isStarting: boolean } {
   if (text.length > MAX_PRICE_LENGTH) return { figure: text, unit: '', isStarting: false };
-  const plain = text.replace(PLUS_TAX, '').replace(/\s+/g, ' ').trim();
+  const plain = withoutTaxWords(text).replace(/\s+/g, ' ').trim();
   const lead = /^[\p{L} :]+ /u.exec(plain)?.[0] ?? '';
   const isStarting = STARTING_FROM.exec(lead)?.index === 0;
   const priced = isStarting ? plain.slice(lead.length) : plain;
   for (const { index } of priced.matchAll(/ |(?<=\d)\p{L}|\//gu)) {
-    const { unit, rest } = takeUnit(priced.slice(index).trim());
+    const { unit, rest } = splitUnit(priced.slice(index).trim());
     if (unit && !rest) return { figure: priced.slice(0, index), unit, isStarting };
   }
   return { figure: priced, unit: '', isStarting };
@@ -56,9 +61,13 @@ export function readPrice(cell: Cell, currency: string): PriceReading {
 }
 
 export function looksLikePrice(cell: Cell = ''): boolean {
-  if (typeof cell === 'number') return true;
+  if (typeof cell === 'number' || PLAIN_PRICE.test(cell)) return true;
   if (!/\d/.test(cell)) return false;
-  const { problem } = parsePrice(splitWording(cell).figure, ANY_CURRENCY_WITH_CENTS);
+  // "$35 pza" is a price anywhere, but "1 kg" and "10501PP" only where a price is expected.
+  const hasSign = /\p{Sc}/u.test(cell);
+  if (!hasSign && /^\d+\p{L}{1,2}$/u.test(cell)) return false;
+  const { figure } = splitWording(cell, hasSign ? takeUnitAfterPrice : takeUnit);
+  const { problem } = parsePrice(figure, ANY_CURRENCY_WITH_CENTS);
   return problem === undefined || problem === 'price_decimals';
 }
 

@@ -1,7 +1,7 @@
 import { isForeignMark, markIn } from '../rows/currency-marks';
 import type { Remark } from '../rows/draft';
 import { type Cell, cellText, rowText } from '../sheet';
-import { headingWords, isCurrencyHeading, isLineTotalHeading, isQuantityHeading } from './headings';
+import { figureKind, headingWords, isCurrencyHeading, isQuantityHeading } from './headings';
 import type { Mapping } from './mapping';
 
 /** Gives a check of what the rest of a row says against a price that reads well by itself. */
@@ -13,9 +13,10 @@ export function doubtFinder(
   const words = headings.map(headingWords);
   const headingMark = markIn(headings[priceColumn] ?? '');
   const currencyColumn = words.findIndex(isCurrencyHeading);
-  const quantityColumn = isLineTotalHeading(words[priceColumn] ?? '')
-    ? words.findIndex(isQuantityHeading)
-    : -1;
+  const quantityColumn =
+    figureKind(words[priceColumn] ?? '') === 'total' ? words.findIndex(isQuantityHeading) : -1;
+  // A figure just past the table may be a newer price, or a sign that the row has shifted. Jottings further off are neither.
+  const end = headings.findLastIndex(Boolean) + 1;
 
   return (cells) => {
     const mark = markIn(cellText(cells[currencyColumn])) || headingMark;
@@ -23,7 +24,8 @@ export function doubtFinder(
       return { code: 'row_other_currency', value: `${cellText(cells[priceColumn])} ${mark}` };
     const quantity = cellText(cells[quantityColumn]);
     if (quantity && !/^1([.,]0{1,2})?$/.test(quantity)) return { code: 'row_line_total', value: quantity };
-    const extra = headings.length > 0 && rowText(cells.slice(headings.length));
+    const extra =
+      end > priceColumn && end > 0 && /\d/.test(cellText(cells[end])) && rowText(cells.slice(end));
     return extra ? { code: 'row_extra_cells', value: extra } : undefined;
   };
 }

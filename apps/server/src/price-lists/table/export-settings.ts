@@ -5,7 +5,7 @@ import { type Cell, cellText } from '../sheet';
 const SWITCHES = ['defaultSelected', 'required', 'quantityFixed', 'archived'] as const;
 const SETTINGS = [...SWITCHES, 'minQuantity'] as const;
 
-const isYes = (text: string) => /^(yes|si|true|verdadero|1|x)$/.test(fold(text));
+export const isYes = (text: string) => /^(yes|si|true|verdadero|1|x)$/.test(fold(text));
 const isNo = (text: string) => /^(no|false|falso|0|)$/.test(fold(text));
 
 type SettingsReader = (cells: Cell[]) => Pick<Draft, 'settings' | 'problem'>;

@@ -1,29 +1,33 @@
 import { best } from '../best';
 import { looksLikePrice } from '../rows/price';
 import { type Cell, cellText, filledCells, SAMPLE_ROWS, type SheetRow } from '../sheet';
+import { filledColumns, type GridRow, hasFigures, isWording } from './columns';
 import {
   descriptionRank,
+  figureKind,
   headingWords,
+  isCountHeading,
   isPlainNameHeading,
   isPlainPriceHeading,
+  isPriceHeading,
+  isQuantityHeading,
   nameRank,
-  priceRank,
   unitRank,
 } from './headings';
 
-/** A header and the rows under it. */
-export interface Section {
-  header: SheetRow | null;
-  rows: SheetRow[];
-}
-
 export const NAME_AND_PRICE = 2;
 
-const isYear = (cell: Cell) => /^20[2-4]\d$/.test(cellText(cell));
+const isYear = (cell?: Cell) => /^20[1-4]\d$/.test(cellText(cell));
+
+const areYearsInTurn = (cells: (Cell | undefined)[]) =>
+  cells.length > 1 &&
+  cells.every(
+    (cell, at) => isYear(cell) && (at === 0 || Math.abs(Number(cell) - Number(cells[at - 1])) === 1),
+  );
 
 // "Precio a consultar", "sin costo" and "Precio: $900" stand in for a price. They do not head a column.
 const standsInForPrice = (words: string) =>
-  /\b(consultar|convenir|cotizar|definir|confirmar|tratar|pendiente|variable|segun|request|call|ask|varies)\b|^(sin|no) cost|\$ ?\d/.test(
+  /\b(consultar|convenir|cotizar|definir|confirmar|tratar|pendiente|variable|segun|request|call|ask|varies)\b|^(sin|no) cost|\$ ?\d|^(n ?[ad]|gratis|free|inclu\w+|agotado|cortesia|no|si|yes|tbd|ref|div 0|value|)$/.test(
     words,
   );
 
@@ -35,7 +39,7 @@ export function headerStrength({ cells }: SheetRow): number {
     return 0;
 
   const headings = filled.map(headingWords);
-  const hasPrice = headings.some((words) => priceRank(words) > 0 && !standsInForPrice(words));
+  const hasPrice = headings.some((words) => isPriceHeading(words) && !standsInForPrice(words));
   if (hasPrice && headings.some(nameRank)) return NAME_AND_PRICE;
   const isHeader =
     hasPrice ||
@@ -46,7 +50,7 @@ export function headerStrength({ cells }: SheetRow): number {
 
 const isPricedRow = ({ cells }: SheetRow) => filledCells(cells).length > 1 && cells.some(looksLikePrice);
 
-/** Finds the header among the first rows. A doubtful one counts only above the first price. */
+/** Finds a header of known words among the first rows. A doubtful one counts only above the first price. */
 export function findHeader<Row extends SheetRow>(rows: Row[]): Row | null {
   const sample = rows.slice(0, SAMPLE_ROWS);
   const firstPricedLine = sample.find(isPricedRow)?.line ?? Infinity;
@@ -56,30 +60,114 @@ export function findHeader<Row extends SheetRow>(rows: Row[]): Row | null {
   });
 }
 
-/**
- * A later header repeats the price heading ("Bebidas, Precio") or has a plain one beside a name heading.
- * That is stricter than for the first, so that "Menú, Costo extra" stays a row.
- */
-function startsSection(row: SheetRow, above: SheetRow | null): boolean {
-  if (row.cells.some(looksLikePrice)) return false;
-  const earlier = new Set(above?.cells);
-  const isPriceHeading = (cell: Cell) => priceRank(headingWords(cell)) > 0;
-  if (row.cells.some((cell) => earlier.has(cell) && isPriceHeading(cell))) return true;
-  return row.cells.map(headingWords).some(isPlainPriceHeading) && headerStrength(row) === NAME_AND_PRICE;
+/** Years or rising counts head columns, when the words beside them are headings too: "Invitados, 50, 100". */
+export function headsByNumbers({ cells, figures }: GridRow): boolean {
+  const numbers = figures.map((column) => cellText(cells[column]));
+  if (numbers.length === 0 || !numbers.every((number) => /^\d{1,4}$/.test(number))) return false;
+  if (areYearsInTurn(numbers)) return true;
+  const rises =
+    numbers.length > 1 && numbers.every((number, at) => at === 0 || +number > Number(numbers[at - 1]));
+  if (!rises && !numbers.every(isYear)) return false;
+  return cells.every((cell, column) => {
+    if (cell === '' || figures.includes(column)) return true;
+    const words = headingWords(cell);
+    if (column > (figures[0] ?? 0) || words === 'menu') return false;
+    const labels = [isPlainNameHeading, isCountHeading, isQuantityHeading, isPlainPriceHeading, unitRank];
+    return labels.some((test) => test(words)) || descriptionRank(words) > 1;
+  });
 }
 
-/** Parts a sheet into its titles and its tables, each of which may order its columns differently. */
-export function splitSections(rows: SheetRow[]): { titles: SheetRow[]; sections: Section[] } {
-  const header = findHeader(rows);
-  const firstLine = (header ?? rows.find(({ cells }) => filledCells(cells).length > 1))?.line ?? 0;
-  let section: Section = { header, rows: [] };
-  const sections = [section];
-  for (const row of rows) {
-    if (row.line < firstLine || row === header) continue;
-    if (startsSection(row, section.header)) {
-      section = { header: row, rows: [] };
-      sections.push(section);
-    } else section.rows.push(row);
-  }
-  return { titles: rows.filter(({ line }) => line < firstLine), sections };
+/** The words of a row that stand over the figures of another, if all of them could be headings. */
+function wordsOver(row: GridRow, below: GridRow | undefined): string[] {
+  const words = (below?.figures ?? [])
+    .filter((column) => row.cells[column])
+    .map((column) => headingWords(row.cells[column]));
+  // Nor does a figure that is no price, such as a percentage or a date.
+  const isValue = (text: string) => standsInForPrice(text) || /^[\d %]+$/.test(text);
+  return hasFigures(row) || words.some(isValue) ? [] : words;
+}
+
+/** Whatever its words, a row heads a first table when they stand over all of its figures. */
+export const headsByShape = (row: GridRow, below: GridRow) =>
+  wordsOver(row, below).length === below.figures.length;
+
+/** "Paquete" and "Equipo" may head a column or name a service. These words only head. */
+const namesNoService = (words: string) =>
+  isCountHeading(words) ||
+  /^(servicios|services|productos?|products?|conceptos?|nombre|name|paquetes|packages|items?|articulos?)$/.test(
+    words,
+  );
+
+/**
+ * A later header needs more proof than the first, so that "Menú, Costo extra" stays a row: a heading that is plain
+ * or was used above, several headings, or figures in columns that had none.
+ */
+export function startsTable(
+  row: GridRow,
+  below: GridRow | undefined,
+  above: { headings: string[]; figures: Set<number> },
+) {
+  if (hasFigures(row))
+    return (
+      headsByNumbers(row) &&
+      (row.cells.map(headingWords).some(namesNoService) ||
+        areYearsInTurn(row.figures.map((column) => row.cells[column])))
+    );
+  if (row.cells.some((cell) => above.headings.includes(cellText(cell)) && isPriceHeading(headingWords(cell))))
+    return filledColumns(row).length > 1 || wordsOver(row, below).length > 0;
+  if (row.cells.map(headingWords).some(isPlainPriceHeading) && headerStrength(row) === NAME_AND_PRICE)
+    return true;
+  const words = wordsOver(row, below);
+  if (words.length === 0 || filledColumns(row).length < 2) return false;
+  return (
+    words.some(
+      (heading) =>
+        isPlainPriceHeading(heading) || (figureKind(heading) === 'other' && !heading.includes(' ')),
+    ) ||
+    row.cells.map(headingWords).some(namesNoService) ||
+    new Set(words).size > 1 ||
+    (above.figures.size > 0 &&
+      !!below?.figures.some((column) => row.cells[column] && !above.figures.has(column)))
+  );
+}
+
+/** Whether two rows are one header. Only one of them heads the names, unless a merge repeats that heading. */
+export function areOneHeader(
+  upper: GridRow | undefined,
+  lower: GridRow | undefined,
+  below: GridRow | undefined,
+) {
+  if (!upper || !lower || !below) return false;
+  if ([upper, lower].some((row) => hasFigures(row) && !headsByNumbers(row))) return false;
+  const name = below.cells.findIndex(isWording);
+  const [top = '', bottom = ''] = [upper.cells[name], lower.cells[name]];
+  const overFigures = ({ cells }: GridRow) =>
+    below.figures
+      .filter((column) => column > name)
+      .map((column) => headingWords(cells[column]))
+      .filter(Boolean);
+  if (
+    overFigures(upper).length === 0 ||
+    overFigures(lower).length === 0 ||
+    overFigures(lower).some(standsInForPrice)
+  )
+    return false;
+  if (bottom === '' || top === bottom) return true;
+  // Above a whole header, a date or a title that happens to stand over the prices is no part of it.
+  const isGroup = (words: string) =>
+    words.split(' ').length <= 3 && figureKind(words) !== 'other' && !/\blista?\b/.test(words);
+  return top === '' && upper.cells.map(headingWords).every(isGroup);
+}
+
+/** An upper heading runs on over the lower ones to its right, as it does when it is merged. */
+export function joinHeadings(headerRows: GridRow[]): string[] {
+  const [upper = [], lower] = headerRows.map(({ cells }) => cells.map(cellText));
+  if (!lower) return upper;
+  let group = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_unused, column) => {
+    const [top = '', bottom = ''] = [upper[column], lower[column]];
+    const heading = top === bottom ? top : `${top || (bottom && group)} ${bottom}`.trim();
+    if (top || !bottom) group = bottom && top !== bottom ? top : '';
+    return heading;
+  });
 }

@@ -5,7 +5,8 @@ const MAX_HEADING_LENGTH = 60;
 
 /** "Precio_Unitario ($)" and "precioUnitario $" both give "precio unitario $". */
 export function headingWords(cell: Cell = ''): string {
-  if (typeof cell === 'number' || cell.length > MAX_HEADING_LENGTH) return '';
+  if (typeof cell === 'number') return String(cell);
+  if (cell.length > MAX_HEADING_LENGTH) return '';
   return fold(cell.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
     .replace(/[^\p{L}\d$%]+/gu, ' ')
     .trim();
@@ -15,7 +16,8 @@ export function headingWords(cell: Cell = ''): string {
 const ranking = (ranks: [RegExp, number][]) => (words: string) =>
   ranks.find(([pattern]) => pattern.test(words))?.[1] ?? 0;
 
-const THING = '(servicio|service|producto|product|concepto|articulo|item|paquete|package|platillo|trabajo)s?';
+const THING =
+  '(servicio|service|producto|product|concepto|articulo|item|paquete|package|platillo|trabajo|tratamiento)s?';
 
 export const nameRank = ranking([
   [
@@ -25,51 +27,58 @@ export const nameRank = ranking([
   [/^(nombre|name)$/, 5],
   [new RegExp(`^((nombre( del?)?|name of) )?${THING}(( o| or)? ${THING})?( name| title)?$`), 4],
   [/^(titulo|title|menu|actividad|material|equipo)$/, 4],
-  [/\b(descripcion|description)\b|^(detalle|partida)$/, 1],
+  [/\b(descripcion|description|descrip)\b|^(detalle|partida)$/, 1],
   [new RegExp(`^(nombre|name|${THING})\\b`), 2],
 ]);
 
 export const isPlainNameHeading = (words: string) => nameRank(words) >= 4;
 
 const PRICE_WORD =
-  /\b(precios?|prices?|pricing|costos?|costes?|costs?|tarifas?|rates?|fees?|honorarios|cuota|importe|monto|amount|(sub)?total|valor|inversion|pvp|p ?u|p unit(ario)?|unitprice|menudeo|mayoreo|retail|wholesale)\b|^(\$|mxn|usd|eur|pesos|venta|renta|publico|unitario)$/;
-const LINE_TOTAL = /\b((sub)?total|importe|amount|monto|extended)\b/;
+  /\b(precios?|prices?|pricing|costos?|costes?|costs?|tarifas?|rates?|fees?|honorarios|cuota|importe|monto|amount|(sub)?total|valor|inversion|pvp|p ?u|p unit(ario)?|p (venta|publico|lista)|unitprice|menudeo|mayoreo|retail|wholesale)\b|^(\$|mxn|usd|eur|pesos|publico|unitario|compra|(con|sin|mas) iva|(venta|renta|alquiler|rental)( (por|per|x) \w+| diaria| mensual)?|(por|per) (persona|person|hora|hour|dia|day|pieza|evento))$/;
+const FIGURES_ABOUT_PRICES =
+  /%|\b(date|fecha|(tax|vat|exchange) (rate|amount)|(importe|monto|total) (del? )?(iva|piezas|unidades|horas)|tipo de cambio|ganancia|utilidad|margen|margin|profit|markup|diferencia|aumento|incremento)\b/;
+const OTHER_FIGURES =
+  /\b(cantidad|cant|quantity|qty|unidades|units|piezas|pzas?|stock|existencias?|inventario|inventory|disponibles?|id|sku|codigo|code|clave|cod|ref|referencia|ean|upc|barcode|folio|no|num|numero|number|item|partida|orden|order|position|peso|weight|grams|kg|largo|ancho|alto|length|width|height|volumen|medidas?|tamano|talla|size|duracion|duration|tiempo|time|minutos|minutes|min|horas|hours|dias|days|personas|invitados|pax|guests|capacidad|capacity|minim[oa]|minimum|maxim[oa]|ano|year|iva|tax|vat|impuestos?|descuento|discount|comision|calorias|calories|rating|activo|active|published|telefono|phone)\b/;
 const PER_UNIT = /\b(unit|unitario|unitprice|p ?u|c u|each)\b/;
 
-export const isLineTotalHeading = (words: string) => LINE_TOTAL.test(words) && !PER_UNIT.test(words);
+/**
+ * What a heading says of the figures under it. `cost` is also what many Mexican providers call their only price,
+ * `special` is for some buyers or dates only, and `bygone` is never what a client pays today.
+ */
+export type FigureKind = 'price' | 'cost' | 'special' | 'total' | 'purchase' | 'bygone' | 'other' | 'unknown';
 
-const kindOfPrice = ranking([
-  [
-    /%|\b(date|fecha|(tax|vat|exchange) (rate|amount)|(importe|monto) (del? )?iva|lista de precios|price list)\b/,
-    0,
-  ],
-  [/\b(compra|purchase|proveedor|supplier|vendor|interno|compare|anterior|antes|old|was|msrp)\b/, 1],
+const KINDS_OF_PRICE: [RegExp, FigureKind][] = [
+  [/\b(compare|anterior|antes(?! del? (iva|imp))|viejo|old|previous|was|msrp)\b/, 'bygone'],
+  [/\b(compra|purchase|proveedor|supplier|vendor|interno|adquisicion)\b/, 'purchase'],
   [
     /\b(mayoreo|mayorista|wholesale|distribuidor|minimo|minimum|promo\w*|oferta|descuento|discount\w*|rebajado)\b/,
-    3,
+    'special',
   ],
-  // "Costo" is what many Mexican providers call their price, so it loses only to a word for a selling price.
-  [/\bcost[oe]?s?\b.*\b(publico|cliente|venta)\b/, 7],
-  [/\bcost[oe]?s?\b.*\b(unit|unitario|por|per)\b|\bunit cost\b/, 5],
-  [/\bcost[oe]?s?\b/, 4],
-  // In a shop's export this is the promotion, but beside a cost it is the selling price.
-  [/\bsale price\b/, 6],
-  [PER_UNIT, 10],
-  [/\b(venta|selling|sales|pvp)\b/, 10],
-  [/^(precio|price)s?$/, 9],
-  [/\b(publico|cliente|regular|normal|lista|list|menudeo|retail)\b/, 8],
-  [/./, 7],
-]);
+  [/\b(publico|cliente|venta)\b/, 'price'],
+];
 
-export function priceRank(words: string): number {
-  if (!PRICE_WORD.test(words)) return 0;
-  const rank = isLineTotalHeading(words) ? Math.min(kindOfPrice(words), 2) : kindOfPrice(words);
-  // Catalogue prices are before tax.
-  return rank > 0 && /\b(con|with|incl\w*) (iva|tax|vat)\b|\biva incluido\b/.test(words) ? rank - 0.5 : rank;
+export function figureKind(words: string): FigureKind {
+  if (FIGURES_ABOUT_PRICES.test(words)) return 'other';
+  // "50 personas" and "4 horas" head prices, where "Personas" and "Horas" head counts.
+  if (!PRICE_WORD.test(words))
+    return OTHER_FIGURES.test(words) && !/(^| )\d+( |$)/.test(words) ? 'other' : 'unknown';
+  const kind = KINDS_OF_PRICE.find(([pattern]) => pattern.test(words))?.[1];
+  if (kind && kind !== 'price') return kind;
+  if (/\b((sub)?total|importe|amount|monto|extended)\b/.test(words) && !PER_UNIT.test(words)) return 'total';
+  return kind ?? (/\bcost[oe]?s?\b/.test(words) ? 'cost' : 'price');
 }
 
+export const isPriceKind = (kind: FigureKind) => kind !== 'other' && kind !== 'unknown';
+
+export const isPriceHeading = (words: string) =>
+  isPriceKind(figureKind(words)) && !/\b(lista de precios|price list)\b/.test(words);
+
 export const isPlainPriceHeading = (words: string) =>
-  priceRank(words) > 0 && (!words.includes(' ') || /\b(unit|unitario|por|per|venta)\b/.test(words));
+  isPriceHeading(words) &&
+  (!words.includes(' ') || /\b(unit|unitario|por|per|venta|iva|20\d\d)\b/.test(words));
+
+export const isProfitHeading = (words: string) =>
+  /\b(ganancia|utilidad|margen|margin|profit|markup)\b/.test(words);
 
 export const unitRank = ranking([
   [/^(unidad|unit)( de (medida|venta|cobro)| of measure| label| type)?$|^(u ?m|uom|udm|unid|und|ud)$/, 2],
@@ -88,3 +97,37 @@ export const isQuantityHeading = (words: string) =>
   /^(cantidad|cant|quantity|qty|unidades|units|piezas)$/.test(words);
 
 export const isCurrencyHeading = (words: string) => /^(moneda|divisa|currency)$/.test(words);
+
+export const isCategoryHeading = (words: string) =>
+  /^((product )?categor(ia|y|ias|ies)( del? (producto|servicio))?|familia|rubro|seccion|section|grupo|group|departamento)$/.test(
+    words,
+  );
+
+export const isMinimumHeading = (words: string) =>
+  /^((cantidad|pedido|compra) minim[oa]|minim[oa]( de (personas|piezas|invitados))?|min(imum)? (quantity|qty|order)|minimum)$/.test(
+    words,
+  );
+
+/** These count what one price covers, so "50" under "Personas" reads as "50 personas". */
+export const isCountHeading = (words: string) =>
+  /^((no|num|numero) (de )?)?(personas|invitados|comensales|pax|guests|people|horas|hours|minutos|minutes|dias|days)$/.test(
+    words,
+  );
+
+export const isSizeHeading = (words: string) =>
+  isCountHeading(words) ||
+  /^(medidas?|tamano|talla|size|presentacion|capacidad|capacity|duracion|duration|variante?|modalidad|option1 value)$/.test(
+    words,
+  );
+
+export const isCodeHeading = (words: string) =>
+  /\b(sku|codigo|code|clave|cod|ref|referencia|modelo|model)\b/.test(words);
+
+/** Words about a service that are not its name. */
+export const isAttributeHeading = (words: string) =>
+  unitRank(words) > 0 ||
+  descriptionRank(words) > 0 ||
+  isCategoryHeading(words) ||
+  isSizeHeading(words) ||
+  isCurrencyHeading(words) ||
+  /\b(proveedor|supplier|vendor|marca|brand|tipo|type|color|estado|status)\b/.test(words);

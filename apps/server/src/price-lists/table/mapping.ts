@@ -1,91 +1,101 @@
-import {
-  type PriceList,
-  PRICE_LIST_FIELDS,
-  type PriceListField,
-  type PriceListQuery,
-} from '@sales-proposal/core';
+import { type PriceList, PRICE_LIST_FIELDS, type PriceListField } from '@sales-proposal/core';
 import { best } from '../best';
-import { isForeignMark, markIn } from '../rows/currency-marks';
-import { looksLikeMoney, looksLikePrice } from '../rows/price';
-import { cellText, filledCells, SAMPLE_ROWS, usedColumns } from '../sheet';
+import type { ReadOptions } from '../rows/draft';
+import { looksLikePrice } from '../rows/price';
+import { filledCells } from '../sheet';
 import {
+  categoryByContent,
   type Column,
   descriptionByContent,
   mostly,
   nameByContent,
-  priceByContent,
   unitByContent,
-} from './column-content';
-import type { Section } from './header';
-import { descriptionRank, headingWords, nameRank, priceRank, unitRank } from './headings';
+} from './columns';
+import {
+  descriptionRank,
+  isAttributeHeading,
+  isCategoryHeading,
+  isPlainPriceHeading,
+  nameRank,
+  unitRank,
+} from './headings';
+import { type Candidates, costColumn, priceCandidates } from './price-column';
 
 export type Mapping = PriceList['mapping'];
-
-function sampleColumns({ header, rows }: Section): Column[] {
-  const sample = rows.slice(0, SAMPLE_ROWS);
-  return usedColumns(header ? [header, ...sample] : sample).map((index) => ({
-    index,
-    words: headingWords(header?.cells[index]),
-    cells: sample.map(({ cells }) => cells[index] ?? ''),
-  }));
-}
+export type Choices = Partial<Record<PriceListField, number>>;
 
 function nameScore(column: Column): number {
-  // "Item" often heads the row numbers, with the name under "Description".
-  const holdsNumbers = /^(item|articulo|partida)$/.test(column.words) && mostly(column, looksLikePrice);
-  return nameRank(column.words) / (holdsNumbers || filledCells(column.cells).length === 0 ? 10 : 1);
+  if (filledCells(column.cells).length === 0) return 0;
+  // "Item" often heads the row numbers, and "Material" a cost.
+  const holdsNumbers = !/^(nombre|name)$/.test(column.words) && mostly(column, looksLikePrice);
+  return holdsNumbers ? 0 : nameRank(column.words);
 }
 
-/** Chooses a column for each field: the provider's choice, else by its heading, else by what it holds. */
-export function mapColumns(section: Section, chosen: PriceListQuery, currency: string): Mapping {
-  const { header } = section;
-  const columns = sampleColumns(section);
-  const taken = new Set(PRICE_LIST_FIELDS.map((field) => chosen[field]));
+function guessName(free: Column[]): Column | null {
+  const headed = best(free, nameScore);
+  const wording = free.filter(({ words }) => !isPlainPriceHeading(words));
+  const unlabelled = nameByContent(
+    wording.filter(({ words, kind }) => !isAttributeHeading(words) && kind !== 'other'),
+  );
+  // In "Bebidas, Descripción, Precio" the first heading is the category of the names under it.
+  const isBeforeDescription =
+    headed && unlabelled && descriptionRank(headed.words) > 0 && unlabelled.index === free[0]?.index;
+  if (
+    isBeforeDescription &&
+    new Set(unlabelled.cells).size === unlabelled.cells.length &&
+    unlabelled.cells.some((cell) => /\p{Ll}{3}/u.test(String(cell)))
+  )
+    return unlabelled;
+  return (
+    headed ??
+    unlabelled ??
+    nameByContent(wording) ??
+    wording.find((column) => mostly(column, (cell) => !looksLikePrice(cell))) ??
+    best(wording, ({ words }) => nameRank(words))
+  );
+}
 
-  const assign = (field: PriceListField, guess: (free: Column[]) => Column | null) => {
+/**
+ * Chooses a column for each field: the provider's choice, else by its heading, else by what it holds.
+ * The price gets none while it is in doubt.
+ */
+export function mapColumns(
+  columns: Column[],
+  chosen: Choices,
+  options: ReadOptions & { doubt: (candidates: Candidates) => boolean },
+): { mapping: Mapping; candidates: Candidates } {
+  const isHeaded = columns.some(({ heading }) => heading);
+  const taken = new Set(PRICE_LIST_FIELDS.map((field) => chosen[field]));
+  const at = (index: number | null) => columns.find((column) => column.index === index);
+  const assign = (field: PriceListField, guess: (free: Column[]) => Column | null | undefined) => {
     const index = chosen[field] ?? guess(columns.filter((column) => !taken.has(column.index)))?.index;
     taken.add(index);
     return index === undefined || index < 0 ? null : index;
   };
-  const priceScore = ({ index, words }: Column) => {
-    const rank = priceRank(words);
-    return rank > 0 && isForeignMark(markIn(cellText(header?.cells[index])), currency) ? rank - 0.25 : rank;
-  };
-  // Under an unknown heading, plain numbers could be anything. The provider is asked instead.
-  const mayBePrices = (column: Column) => !column.words || mostly(column, looksLikeMoney);
 
-  const unitPrice = assign(
-    'unitPrice',
-    (free) => best(free, priceScore) ?? priceByContent(free.filter(mayBePrices), currency),
+  const name = assign('name', guessName);
+  const nameColumn = at(name);
+  const mayBePrice = columns.filter(
+    ({ index }) => index === chosen.unitPrice || index === name || !taken.has(index),
   );
-  const name = assign('name', (free) => best(free, nameScore) ?? nameByContent(free));
-  const nameColumn = columns.find(({ index }) => index === name);
+  const found = priceCandidates(mayBePrice, nameColumn ?? null, options);
+  const candidates = { ...found, isCertain: found.isCertain && !options.doubt(found) };
+  const unitPrice = assign('unitPrice', () => (candidates.isCertain ? candidates.columns[0] : null));
+  const unitCost = assign('unitCost', (free) => costColumn(free, at(unitPrice)));
+  for (const { index } of candidates.columns) taken.add(index);
+
+  const category = assign('category', (free) =>
+    isHeaded
+      ? free.find(({ words }) => isCategoryHeading(words))
+      : nameColumn && categoryByContent(free, nameColumn),
+  );
   const unitLabel = assign('unitLabel', (free) =>
-    header ? best(free, ({ words }) => unitRank(words)) : unitByContent(free),
+    isHeaded ? best(free, ({ words }) => unitRank(words)) : unitByContent(free),
   );
-  const description = assign('description', (free) => {
-    if (header) return best(free, ({ words }) => descriptionRank(words));
-    return nameColumn ? descriptionByContent(free, nameColumn) : null;
-  });
-  return { name, unitPrice, unitLabel, description };
-}
-
-/** A printed list may run in blocks side by side under repeated headings. Gives the mapping of each further block. */
-export function sideBlocks({ header }: Section, mapping: Mapping): Mapping[] {
-  const { name, unitPrice } = mapping;
-  if (!header || name === null || unitPrice === null || !header.cells[name]) return [];
-  return header.cells.flatMap((heading, index) => {
-    if (index <= name || heading !== header.cells[name]) return [];
-    const shift = (column: number | null) =>
-      column !== null && header.cells[column + index - name] === header.cells[column]
-        ? column + index - name
-        : null;
-    const block = {
-      name: index,
-      unitPrice: shift(unitPrice),
-      unitLabel: shift(mapping.unitLabel),
-      description: shift(mapping.description),
-    };
-    return block.unitPrice === null ? [] : [block];
-  });
+  const description = assign('description', (free) =>
+    isHeaded
+      ? best(free, ({ words }) => descriptionRank(words))
+      : nameColumn && descriptionByContent(free, nameColumn),
+  );
+  return { mapping: { name, unitPrice, unitLabel, description, category, unitCost }, candidates };
 }

@@ -1,9 +1,9 @@
-import { formatMoney, priceListSchema, roundAmount } from '@sales-proposal/core';
+import { formatMoney, priceListSchema, roundAmount, withAnswer } from '@sales-proposal/core';
 import { SEEDED } from '@sales-proposal/core/testing';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { pricesIn, read } from '../testing/read';
+import { pricesIn, read, tickedIn } from '../testing/read';
 
 const TWO_SERVICES = [
   ['Menú', '485.00'],
@@ -25,6 +25,14 @@ describe('the layout of a table', () => {
     ['a second table in another order', 'Servicio,Precio\nMenú,485\n\nPrecio,Servicio\n4500,DJ'],
     ['a header for each group', 'Comida,Precio\nMenú,485\nMúsica,Precio\nDJ,4500'],
     ['blocks side by side', 'Servicio,Precio,,Servicio,Precio\nMenú,485,,DJ,4500'],
+    [
+      'links beside names under no known heading',
+      'ID,Precio,Foto\nMenú,485,https://example.com/1\nDJ,4500,https://example.com/2',
+    ],
+    ['a category right under the header', 'No.,Nombre,Precio\nFiestas,,\n1,Menú,485\n2,DJ,4500'],
+    ['runs of tabs', 'Menú\t\t$485\nDJ\t\t\t\t$4,500'],
+    ['lists side by side under other headings', 'Servicio,Costo,,Extras,P.U.\nMenú,485,,DJ,4500'],
+    ['a second table with other columns', 'Servicio,Precio\nMenú,485\nMúsica,Piezas,Renta\nDJ,2,4500'],
     ['no header', 'Menú,485\nDJ,4500'],
     ['no header and quoted prices', 'Mis precios\nMenú,"$485"\nDJ,"$4,500"'],
     ['no header, with a category and a code', 'Bodas,SV-01,Menú,485\nBodas,SV-02,DJ,4500'],
@@ -80,7 +88,7 @@ describe('the layout of a table', () => {
         { index: 2, heading: 'Precio por persona', sample: '485' },
         { index: 3, heading: 'Incluye', sample: 'Sopa\ny postre' },
       ],
-      mapping: { name: 0, unitPrice: 2, unitLabel: null, description: 3 },
+      mapping: { name: 0, unitPrice: 2, unitLabel: null, description: 3, category: null, unitCost: null },
       sheets: [],
       sheet: 0,
     });
@@ -89,7 +97,7 @@ describe('the layout of a table', () => {
   it('reads any prices back, whatever the separator, marks, order and header', async () => {
     const names = ['Mesa, redonda', 'DJ 5 horas', 'Pastel "Luna"', 'Luces; humo', '林美 🎉'];
     const layout = fc.record({
-      cents: fc.array(fc.bigInt(0n, 99_999_999_999n), { minLength: 5, maxLength: 5 }),
+      cents: fc.array(fc.bigInt(1n, 99_999_999_999n), { minLength: 5, maxLength: 5 }),
       delimiter: fc.constantFrom(',', ';', '\t', '|'),
       decimalComma: fc.boolean(),
       priceFirst: fc.boolean(),
@@ -140,4 +148,108 @@ describe('the price column', () => {
       mapping: { name: 0, unitPrice: 2, description: null },
     });
   });
+});
+
+describe('a question', () => {
+  it.each([
+    ['Servicio,Precio 2026,Precio 2027', ['Precio 2026', 'Precio 2027']],
+    ['Servicio,2026,2027', ['2026', '2027']],
+    ['Artículo,Renta,Venta', ['Renta', 'Venta']],
+    ['Invitados,50,100', ['50', '100']],
+    ['Servicio,Costo material,Precio total', ['Costo material', 'Precio total']],
+    ['Producto,Precio unitario,Precio al público', ['Precio unitario', 'Precio al público']],
+    ['Servicio,Precio,Temporada alta', ['Precio', 'Temporada alta']],
+    ['Servicio,Precio,Costo', ['Precio', 'Costo']],
+    ['Servicio,Precio,\n,Chico,Grande', ['Precio Chico', 'Precio Grande']],
+    ['Servicio,Precio,', ['Precio', 'Column C']],
+    ['', ['Column B', 'Column C']],
+  ])('is asked under %j, and no row is ticked until it is answered', async (header, labels) => {
+    const text = `${header}\nTaquiza,150,190\nMesero,600,800`.replaceAll(',', ';');
+    const { questions } = priceListSchema.parse(await read(text));
+    expect(questions).toMatchObject([{ kind: 'price', table: 0, answer: null }]);
+    expect(questions[0].options.map(({ label, samples }) => [label, ...samples])).toEqual([
+      [labels[0], '150', '600'],
+      [labels[1], '190', '800'],
+    ]);
+    expect(questions[0].picture.rows[0].cells).toEqual(['Taquiza', '150', '190']);
+    expect(await tickedIn(text)).toEqual([]);
+    expect(await tickedIn(text, { chosen: withAnswer({}, questions[0], 2) })).toEqual([
+      ['Taquiza', '190.00'],
+      ['Mesero', '800.00'],
+    ]);
+  });
+
+  it.each([
+    'Servicio;Precio de compra\nDJ;900',
+    'Servicio;Costo;Precio\nDJ;900;',
+    'Servicio;Costo;Margen\nDJ;900;30%',
+  ])('is asked before costs pass for prices in %j', async (text) => {
+    expect(await read(text)).toMatchObject({ questions: [{ kind: 'price' }], rows: [{ unitPrice: null }] });
+  });
+
+  it('concerns only its own table, which can be left out', async () => {
+    const text = 'Servicio;Precio;;;\nDJ;4500;;Gasolina;600\nBar;900;;Casetas;240';
+    const { questions } = await read(text);
+    expect(questions).toMatchObject([{ table: 1, options: [{ value: 4 }, { value: -1 }] }]);
+    expect(await tickedIn(text)).toHaveLength(2);
+    expect(await tickedIn(text, { chosen: withAnswer({}, questions[0], 4) })).toHaveLength(4);
+    expect((await read(text, { chosen: withAnswer({}, questions[0], -1) })).rows).toHaveLength(2);
+  });
+
+  it('is asked once for a header that repeats', async () => {
+    const { questions } = await read('Mesas;Renta;Venta\nTablón;90;900\nSillas;Renta;Venta\nTiffany;25;400');
+    expect(questions).toHaveLength(1);
+  });
+});
+
+describe('what tells services apart', () => {
+  const named = async (text) =>
+    (await read(text)).rows.map(({ category, name, problem, note }) =>
+      [category, name, problem ?? note].filter(Boolean).join(' > '),
+    );
+
+  it.each([
+    'Servicio;Precio\nBODAS;\nDJ;900\nXV;\nDJ;700',
+    'Servicio;Costo;Precio\nBODAS;;0\nDJ;500;900\nXV;;0\nDJ;400;700',
+    'BODAS\nDJ;900\nXV\nDJ;700',
+    'BODAS\nServicio;Precio\nDJ;900\nXV\nServicio;Precio\nDJ;700',
+    'BODAS;Precio;;XV;Precio\nDJ;900;;DJ;700',
+    'Categoría;Servicio;Precio\nBODAS;DJ;900\nXV;DJ;700',
+  ])('is the category in %j', async (text) => {
+    expect(await named(text)).toEqual(['BODAS > DJ', 'XV > DJ']);
+  });
+
+  it('is the size, also where the name is written once', async () => {
+    expect(await named('Servicio;Personas;Precio\nTaquiza;50;9000\n;100;17000')).toEqual([
+      'Taquiza (50 personas)',
+      'Taquiza (100 personas)',
+    ]);
+  });
+
+  it('is the code, when nothing else differs', async () => {
+    expect(await named('Código;Nombre;Precio\n105PP;Anillo;900\n106PP;Anillo;700')).toEqual([
+      'Anillo (105PP)',
+      'Anillo (106PP)',
+    ]);
+  });
+
+  it('is not the year of a list', async () => {
+    const text = 'Temporada 2026\nServicio;Precio\nDJ;700\nTemporada 2027\nServicio;Precio\nDJ;900';
+    expect(await tickedIn(text)).toEqual([]);
+  });
+
+  it('is the column, in a comparison of packages', async () => {
+    expect(await pricesIn(';Plata;Oro\nHoras;4;6\nFotos;100;250\nPrecio;5000;8000')).toEqual([
+      ['Plata', '5000.00'],
+      ['Oro', '8000.00'],
+    ]);
+  });
+});
+
+it('offers a column of costs as the private cost', async () => {
+  const text = 'Servicio;Precio;\n;Costo;Venta\nTaquiza;95;190';
+  expect((await read(text)).rows).toMatchObject([
+    { unitPrice: '190.00', unitCost: '95.00', note: undefined },
+  ]);
+  expect((await read(text, { chosen: { unitCost: -1 } })).rows[0].unitCost).toBeUndefined();
 });

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { Refusal } from './refusal';
 import type { Server } from './routes';
 
@@ -17,4 +18,11 @@ export function handleBodies(server: Server) {
       done(request.routeOptions.schema?.consumes ? null : new Refusal(415, 'unsupported_type'), body);
     },
   );
+
+  // Closing on a sender who is still uploading breaks the connection before they read why. The rest is discarded instead.
+  server.addHook('onError', async (request, reply, error) => {
+    if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') return;
+    reply.removeHeader('connection');
+    if (!reply.raw.shouldKeepAlive) await Promise.allSettled([finished(request.raw.resume())]);
+  });
 }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { LIMITS, priceListSchema, serviceImportSchema } from '@sales-proposal/core';
 import { SEEDED } from '@sales-proposal/core/testing';
 import fc from 'fast-check';
@@ -32,7 +34,7 @@ it('remaps columns from the query', async () => {
   expect((await upload(file, '?unitPrice=x')).status).toBe(400);
 });
 
-it('takes 5,000 rows, not counting titles', async () => {
+it('takes 20,000 rows, not counting titles', async () => {
   expect((await upload(listOf(LIMITS.priceListRows))).body.rows).toHaveLength(LIMITS.priceListRows);
 });
 
@@ -55,6 +57,30 @@ it.each([
 ])('refuses a file as %s with %i', async (cause, status, file) => {
   expect(await upload(file)).toMatchObject({ status, body: { code: `price_list_${cause}` } });
 });
+
+it.each(['keep-alive', 'close'])(
+  'explains an oversize file to a sender who writes all of it first (%s)',
+  async (connection) => {
+    const { hostname, port } = new URL(server.url);
+    const file = Buffer.alloc(6 * LIMITS.priceListBytes, 'a');
+    const socket = connect(Number(port), hostname).pause();
+    const head = [
+      'POST /price-lists/read HTTP/1.1',
+      `Host: ${hostname}`,
+      `Authorization: Bearer ${provider.token}`,
+      'Content-Type: application/octet-stream',
+      `Content-Length: ${file.length}`,
+      `Connection: ${connection}`,
+    ];
+    socket.write(`${head.join('\r\n')}\r\n\r\n`);
+    await new Promise((resolve, reject) =>
+      socket.on('error', reject).write(file, (error) => (error ? reject(error) : resolve(null))),
+    );
+    const [reply] = await once(socket.resume(), 'data');
+    socket.destroy();
+    expect(String(reply)).toMatch(/^HTTP\/1.1 413 .*price_list_too_large/s);
+  },
+);
 
 it("names the line of a stray quote, in the request's language", async () => {
   const { body } = await upload('nombre,precio\nDJ,1\n"Mesa,2\nSilla,3', '', { 'accept-language': 'es-MX' });

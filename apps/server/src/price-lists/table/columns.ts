@@ -98,7 +98,7 @@ const averageLength = ({ cells }: Column) => cells.join('').length / (filledCell
 
 /** Names differ from row to row, unlike categories, and come before descriptions. */
 export function nameByContent(columns: Column[]): Column | null {
-  const wording = columns.filter((column) => mostly(column, isWording));
+  const wording = columns.filter(({ cells }) => cells.filter(isWording).length * 4 > cells.length);
   const most = Math.max(0, ...wording.map(({ variety }) => variety));
   return wording.find(({ variety }) => variety > most * 0.6) ?? null;
 }

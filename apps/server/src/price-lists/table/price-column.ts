@@ -38,6 +38,10 @@ function isBookkeeping(column: Column): boolean {
   );
 }
 
+/** Plain numbers before the names number or count them. */
+const followsNames = (column: Column, name: Column | null) =>
+  column.index > (name?.index ?? -1) || mostly(column, looksLikeMoney);
+
 /** Keeps the columns that pass, unless none does. */
 function narrow(columns: Column[], test: (column: Column) => boolean): Column[] {
   const passed = columns.filter(test);
@@ -47,7 +51,7 @@ function narrow(columns: Column[], test: (column: Column) => boolean): Column[] 
 /** With no heading to go by, one column of figures is the price. Several need a sign or a sum to tell them apart. */
 function byContent(figures: Column[], name: Column | null): Candidates {
   let columns = narrow(figures, (column) => !isBookkeeping(column) || mostly(column, hasSign));
-  columns = narrow(columns, (column) => column.index > (name?.index ?? -1) || mostly(column, looksLikeMoney));
+  columns = narrow(columns, (column) => followsNames(column, name));
   const [quantity, price, total] = columns;
   if (columns.length === 3 && quantity && price && total) {
     const multiplies = total.values.every(
@@ -133,10 +137,12 @@ export function priceCandidates(all: Column[], name: Column | null, options: Rea
   );
   const lastHeaded = all.findLast(({ heading }) => heading)?.index ?? -1;
   // A column with no heading belongs to a headed table if it is next to it and is filled more than once.
-  const unknown = figures.filter(
-    ({ kind, heading, index, figureCount }) =>
-      kind === 'unknown' && (heading || (index <= lastHeaded + 2 && figureCount > 1)),
-  );
+  const unknown = figures
+    .filter(
+      ({ kind, heading, index, figureCount }) =>
+        kind === 'unknown' && (heading || (index <= lastHeaded + 2 && figureCount > 1)),
+    )
+    .filter((column) => followsNames(column, name));
 
   const kind = PRECEDENCE.find((each) => headed.some((column) => kindAmong(column, all) === each));
   if (!kind) {

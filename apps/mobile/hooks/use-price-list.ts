@@ -1,24 +1,43 @@
-import { type ImportedService, LIMITS, type PriceList, type PriceListQuery } from '@sales-proposal/core';
+import { LIMITS, type PriceList, type PriceListQuery } from '@sales-proposal/core';
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { carryOver, changeOf, NEW_REVIEW, type PlannedRow } from '@/lib/catalogue/import-plan';
 import { describeError, needingConnection, UserFacingError } from '@/lib/describe-error';
 import { problemText } from '@/lib/i18n';
-import { logged } from '@/lib/log';
 import { fileSize, readFile } from '@/lib/platform/files';
-import { pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { workspace } from '@/stores/account';
+import { importServices } from '@/stores/imports';
+
+/** A file, or pasted text. */
+type Origin = { fileName: string; text?: undefined } | { fileName?: undefined; text: string };
+
+export interface Source {
+  origin: Origin;
+  bytes: Uint8Array;
+  /** The provider's answers and choices of columns. */
+  query: PriceListQuery;
+  list: PriceList;
+}
 
 /** Has the server read a price list, and then imports the rows that the provider takes. Nothing is stored before that. */
 export function usePriceList() {
   const { t } = useTranslation();
-  const [source, setSource] = useState<{ bytes: Uint8Array; list: PriceList } | null>(null);
+  const [source, setSource] = useState<Source | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [review, setReview] = useState(NEW_REVIEW);
   const [progress, setProgress] = useState<{ label: string; fraction: number } | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
+  const isBusy = useRef(false);
+  // A second try after a lost reply sends the same ids, and so adds no twins.
+  const newIds = useRef(new Map<string, string>());
 
   async function run<Result>(label: string, work: (report: (fraction: number) => void) => Promise<Result>) {
+    if (isBusy.current) return undefined;
+    isBusy.current = true;
     setFailure(null);
     setProgress({ label, fraction: 0 });
     try {
@@ -30,25 +49,43 @@ export function usePriceList() {
       setFailure(describeError(error));
       return undefined;
     } finally {
+      isBusy.current = false;
       setProgress(null);
     }
   }
 
-  const read = (load: () => Uint8Array | Promise<Uint8Array>, query: PriceListQuery = {}) =>
+  const read = (origin: Origin, load: () => Uint8Array | Promise<Uint8Array>, query: PriceListQuery = {}) =>
     run(t('import.reading'), async (report) => {
       const bytes = await load();
-      // The server reads prices in the brand's currency, which may have changed on this phone.
+      // The server reads prices in the brand's currency and tax, which may have changed on this phone.
       await push(workspace(), [workspace().providerId]);
-      setSource({ bytes, list: await workspace().api.readPriceList(bytes, query, report) });
+      const list = await workspace().api.readPriceList(bytes, query, report);
+      if (source && source.bytes !== bytes) {
+        setReview(carryOver(review, source.list, list));
+        newIds.current.clear();
+      }
+      setSource({ origin, bytes, query, list });
+      setIsOpen(true);
     });
 
+  function idFor({ key }: PlannedRow) {
+    const id = newIds.current.get(key) ?? randomUUID();
+    newIds.current.set(key, id);
+    return id;
+  }
+
   return {
-    list: source?.list ?? null,
+    source,
+    /** False on the first step, from which the provider can come back to the same review. */
+    isOpen,
+    review,
     progress,
     failure,
-    readText: (text: string) => read(() => new TextEncoder().encode(text)),
-    remap: (query: PriceListQuery) => source && read(() => source.bytes, query),
-    startOver: () => setSource(null),
+    setReview,
+    setIsOpen,
+    remap: (query: PriceListQuery) => source && read(source.origin, () => source.bytes, query),
+    readText: (text: string) =>
+      source?.origin.text === text ? setIsOpen(true) : read({ text }, () => new TextEncoder().encode(text)),
 
     pickFile: async () => {
       // Any type is offered, since phones report CSV files under many. Android reads the file where it is.
@@ -56,24 +93,20 @@ export function usePriceList() {
         (await getDocumentAsync({ base64: false, copyToCacheDirectory: Platform.OS !== 'android' })).assets ??
         [];
       if (!file) return;
-      await read(async () => {
+      await read({ fileName: file.name }, async () => {
         if ((await fileSize(file.uri)) > LIMITS.priceListBytes)
           throw new UserFacingError(problemText('price_list_too_large'));
         return readFile(file.uri);
       });
     },
 
-    importServices: (services: ImportedService[]) =>
-      run(t('import.importing'), async (report) => {
-        // Services added offline go first, so that the import updates them instead of adding twins.
-        await push(workspace());
-        const result = await workspace().api.importServices(services, (fraction) => report(fraction / 2));
-        // The import has happened by now. If the connection drops here, the next sync brings the rest.
-        await pull(workspace(), ({ done, total }) => report((1 + done / total) / 2)).catch(
-          logged('Reading imported services'),
-        );
-        return result;
-      }),
+    importRows: (rows: PlannedRow[]) =>
+      run(t('import.importing'), (report) =>
+        importServices(
+          rows.map((row) => changeOf(row, () => idFor(row))),
+          report,
+        ),
+      ),
   };
 }
 

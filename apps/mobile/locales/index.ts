@@ -5,6 +5,7 @@ import { CATALOGUE_TEXTS } from './catalogue';
 import { COMMON_TEXTS } from './common';
 import { DASHBOARD_TEXTS } from './dashboard';
 import { IMAGE_TEXTS } from './images';
+import { IMPORT_TEXTS } from './import';
 import { inLanguage, type Pairs } from './pair';
 import { PROPOSAL_TEXTS } from './proposal';
 import { REVIEW_TEXTS } from './review';
@@ -16,6 +17,7 @@ export const ALL_TEXTS = {
   ...BRAND_TEXTS,
   ...CATALOGUE_TEXTS,
   ...IMAGE_TEXTS,
+  ...IMPORT_TEXTS,
   ...WIZARD_TEXTS,
   ...REVIEW_TEXTS,
   ...PROPOSAL_TEXTS,

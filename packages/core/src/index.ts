@@ -40,6 +40,7 @@ export * from './offer/template';
 export * from './price-list/answers';
 export * from './price-list/catalogue-csv';
 export * from './price-list/schema';
+export * from './price-list/service-import';
 export * from './price-list/text-mark';
 export * from './problems/issues';
 export * from './problems/messages';

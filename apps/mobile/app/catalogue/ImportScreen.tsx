@@ -1,65 +1,44 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
 import { ImportPreview } from '@/components/import/ImportPreview';
-import { ImportStatus } from '@/components/import/ImportStatus';
-import { RowsCard } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
-import { TopBar } from '@/components/ui/Headers';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { forwardArrow, PillButton } from '@/components/ui/PillButton';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { ImportQuestion } from '@/components/import/ImportQuestion';
+import { ImportStart } from '@/components/import/ImportStart';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePriceList } from '@/hooks/use-price-list';
+import { useStack } from '@/hooks/use-stack';
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
 
 export function ImportScreen() {
-  const { t } = useTranslation();
+  const navigation = useStack();
   const importer = usePriceList();
+  const { source, isOpen, setIsOpen } = importer;
   const [pasted, setPasted] = useState('');
-  const leave = useLeaveGuard(pasted !== '' || importer.list !== null);
-  if (importer.list) return <ImportPreview importer={importer} list={importer.list} onDone={leave} />;
+  const [isDone, setIsDone] = useState(false);
 
+  // Android's and the browser's Back go to the first step.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!isOpen || isDone || event.defaultPrevented) return;
+        event.preventDefault();
+        setIsOpen(false);
+      }),
+    [navigation, isOpen, isDone, setIsOpen],
+  );
+  useUnloadGuard(isOpen && !isDone);
+  useLeaveGuard(!isOpen && (pasted !== '' || source !== null));
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [navigation, isDone]);
+
+  if (!source || !isOpen) return <ImportStart importer={importer} pasted={pasted} onPaste={setPasted} />;
+  const question = source.list.questions?.find(({ answer }) => answer === null);
+  if (!question) return <ImportPreview importer={importer} source={source} onDone={() => setIsDone(true)} />;
   return (
-    <Screen
-      footer={
-        <>
-          <ImportStatus importer={importer} />
-          <PillButton
-            label={t('import.preview')}
-            trailing={forwardArrow}
-            disabled={pasted.trim() === ''}
-            onPress={() => importer.readText(pasted)}
-          />
-        </>
-      }
-    >
-      <TopBar title={t('import.title')} />
-      <ScreenScroll>
-        <Text tone="secondary">{t('import.intro')}</Text>
-        <RowsCard>
-          <ListRow
-            title={t('import.chooseFile')}
-            detail={t('import.fileHint')}
-            leading={<Icon name="file-text" size={22} />}
-            trailing={<Icon name="chevron-right" />}
-            onPress={importer.pickFile}
-          />
-        </RowsCard>
-        <Field
-          multiline
-          label={t('import.paste')}
-          hint={t('import.pasteHint')}
-          placeholder={t('import.pastePlaceholder')}
-          autoCorrect={false}
-          value={pasted}
-          onChangeText={setPasted}
-          style={styles.paste}
-        />
-      </ScreenScroll>
-    </Screen>
+    <ImportQuestion
+      key={`${question.kind}/${question.table}`}
+      importer={importer}
+      source={source}
+      question={question}
+    />
   );
 }
-
-const styles = StyleSheet.create({ paste: { height: 190 } });

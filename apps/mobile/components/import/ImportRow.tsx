@@ -1,63 +1,124 @@
-import { formatMoney, sameAmount } from '@sales-proposal/core';
+import {
+  type Amount,
+  brandTaxOf,
+  changeByRate,
+  formatMoney,
+  formatPriceChange,
+  sameAmount,
+} from '@sales-proposal/core';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import type { PlannedRow } from '@/lib/catalogue/import-plan';
 import { useProvider } from '@/stores/account';
+import { FIELD_LABELS } from './ColumnMapping';
 
-export function ImportRow({
-  row,
-  taken,
-  onToggle,
-}: {
+const LABELS = { ...FIELD_LABELS, minQuantity: 'import.minimum' } as const;
+const NOTHING = '—';
+
+/** What a row would do: its values for a new service, and old → new for each one that it changes. */
+function describe({ fields, existing }: PlannedRow, unitPrice: Amount, currency: string): string[] {
+  const show = (name: keyof typeof LABELS, value?: string | number | null) =>
+    name === 'unitCost' && value ? formatMoney(String(value), currency) : String(value ?? NOTHING);
+  if (!existing) {
+    const figures = (['unitCost', 'minQuantity'] as const)
+      .filter((name) => fields[name])
+      .map((name) => `${t(LABELS[name])} ${show(name, fields[name])}`);
+    return [
+      [t('import.isNew'), fields.category, fields.unitLabel, ...figures].filter(Boolean).join(' · '),
+      fields.description ?? '',
+    ];
+  }
+
+  const changes = (['name', 'category', 'unitLabel', 'unitCost', 'minQuantity', 'description'] as const)
+    .map((name) => ({
+      label: t(LABELS[name]),
+      from: show(name, existing[name]),
+      to: show(name, fields[name] === undefined ? existing[name] : fields[name]),
+    }))
+    .filter(({ from, to }) => from !== to)
+    .map((change) => t('import.change', change));
+  if (!sameAmount(existing.unitPrice, unitPrice))
+    changes.unshift(formatPriceChange(existing.unitPrice, unitPrice, currency));
+  if (existing.archived !== (fields.archived ?? false))
+    changes.push(t(existing.archived ? 'import.restores' : 'import.archives'));
+  // An export may also change settings that are not listed here.
+  const effect = changes.length > 0 || 'required' in fields ? t('import.updates') : t('import.unchanged');
+  return [[effect, existing.category].filter(Boolean).join(' · '), ...changes];
+}
+
+interface Props {
   row: PlannedRow;
-  taken: boolean;
   onToggle: () => void;
-}) {
-  const { currency } = useProvider();
-  const money = (amount: string) => formatMoney(amount, currency);
-  const { service, unitPrice: listed, withTaxAgain, currentPrice } = row;
+  onCorrect: () => unknown;
+}
 
-  if (!service || listed === null) {
+export function ImportRow({ row, onToggle, onCorrect }: Props) {
+  const provider = useProvider();
+  const { currency } = provider;
+  const money = (amount: Amount) => formatMoney(amount, currency);
+  const { name, unitPrice } = row.fields;
+  const place = t('import.row', { number: row.line });
+  const correct = (
+    <IconButton
+      kind="bare"
+      icon="edit-2"
+      label={t('import.correct', { name: name || place })}
+      onPress={onCorrect}
+    />
+  );
+
+  if (row.problem !== undefined || !unitPrice) {
     return (
-      <Column gap={2} style={[styles.row, styles.refused]}>
-        <Text variant="strong" tone="secondary" numberOfLines={3}>
-          {[t('import.row', { number: row.line }), row.name].filter(Boolean).join(' · ')}
-        </Text>
-        <Text variant="small" tone="error">
-          {row.problem}
-        </Text>
-      </Column>
+      <Row gap={0} style={styles.row}>
+        <Column gap={2} style={[styles.grow, styles.refused]}>
+          <Text variant="strong" tone="secondary" numberOfLines={3}>
+            {[place, name].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="small" tone="error">
+            {row.problem}
+          </Text>
+        </Column>
+        {correct}
+      </Row>
     );
   }
 
-  const effect =
-    currentPrice === undefined ? t('import.isNew') : t('import.updates', { price: money(currentPrice) });
+  const tax = brandTaxOf(provider);
+  const { listedPrice } = row;
+  // With the tax added again, the price can miss the listed one by a cent.
+  const again =
+    listedPrice && tax && !tax.isIncluded ? changeByRate(unitPrice, tax.rate, currency) : undefined;
   const rounding =
-    withTaxAgain &&
-    !sameAmount(withTaxAgain, listed) &&
-    t('import.rounding', { listed: money(listed), again: money(withTaxAgain) });
+    again &&
+    listedPrice &&
+    !sameAmount(again, listedPrice) &&
+    t('import.rounding', { listed: money(listedPrice), again: money(again) });
+  const otherPrice = again
+    ? t('import.withTax', { price: money(again) })
+    : listedPrice && t('import.beforeTax', { price: money(listedPrice) });
   return (
     <Column style={styles.row}>
-      <ListRow
-        title={row.name}
-        detail={[[row.unitLabel, effect].filter(Boolean).join(' · '), row.description]
-          .filter(Boolean)
-          .join('\n')}
-        checked={taken}
-        onPress={onToggle}
-        value={
-          <>
-            <Text variant="figure">{money(service.unitPrice)}</Text>
-            {withTaxAgain && (
-              <Text variant="small">{t('import.withTax', { price: money(withTaxAgain) })}</Text>
-            )}
-          </>
-        }
-      />
+      <Row gap={0}>
+        <ListRow
+          style={styles.grow}
+          title={name}
+          detail={describe(row, unitPrice, currency).filter(Boolean).join('\n')}
+          checked={row.isTicked}
+          onPress={onToggle}
+          value={
+            <>
+              <Text variant="figure">{money(unitPrice)}</Text>
+              {otherPrice && <Text variant="small">{otherPrice}</Text>}
+            </>
+          }
+        />
+        {correct}
+      </Row>
       {[row.note, rounding].map(
         (warning) =>
           warning && (
@@ -71,7 +132,8 @@ export function ImportRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: GUTTER },
+  row: { paddingLeft: GUTTER, paddingRight: 2 },
+  grow: { flex: 1 },
   refused: { paddingVertical: 10 },
-  warning: { paddingBottom: 10 },
+  warning: { paddingBottom: 10, paddingRight: GUTTER },
 });

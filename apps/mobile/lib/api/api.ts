@@ -5,6 +5,7 @@ import {
   type FlatProposal,
   type ImageRecord,
   imageTypeOf,
+  type ImportChange,
   type ImportedService,
   type ImportResult,
   type List,
@@ -15,6 +16,7 @@ import {
   type RecordKind,
   type RecordOf,
   type Session,
+  type UndoResult,
 } from '@sales-proposal/core';
 import type { AxiosProgressEvent } from 'axios';
 import type { ImageCopy, ImageFile } from '@/lib/images/copies';
@@ -75,6 +77,11 @@ export function createApi(connection: Connection) {
       call<ImportResult>('POST', '/services/import', hasField('created'), {
         ...largeUpload(onProgress),
         data: { services },
+      }),
+    undoImport: (changes: ImportChange[]) =>
+      call<UndoResult>('POST', '/services/import/undo', hasField('removed'), {
+        ...largeUpload(() => {}),
+        data: { changes },
       }),
 
     uploadImage: ({ id, purpose, bytes }: ImageCopy, onProgress: OnProgress) =>

@@ -1,4 +1,4 @@
-import type { Instant } from '@sales-proposal/core';
+import type { ImportChange, Instant } from '@sales-proposal/core';
 import type { Typing } from '@/lib/proposals/typing';
 import { insertRows, type Sql } from './sql';
 
@@ -16,6 +16,8 @@ interface Settings {
   feed: FeedState;
   /** A first Brand Setup that is yet to be saved: its fields as they were typed. */
   unfinishedBrand: object;
+  /** What it takes to undo the last import from this phone. */
+  lastImport: ImportChange[];
   /** A wizard's loose text. It goes by the session, so that it follows the wizard into a copy. */
   [name: `typing/${string}`]: Partial<Typing & { format: number }>;
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database, Tables } from './tables';
 
 /** Keeps a statement under both databases' limits on parameters. */
-const ROWS_PER_STATEMENT = 500;
+export const ROWS_PER_STATEMENT = 500;
 
 const KEYS = { records: ['providerId', 'kind', 'id'], proposals: ['providerId', 'id'] } as const;
 

@@ -63,7 +63,3 @@ export function usedColumns(rows: SheetRow[]): number[] {
   }
   return [...used].sort((a, b) => a - b);
 }
-
-/** 0 is A, and 26 is AA. */
-export const columnLetters = (index: number): string =>
-  (index < 26 ? '' : columnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));

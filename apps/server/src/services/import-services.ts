@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import {
-  fold,
   type ImportedService,
   type ImportResult,
   LAST_SORT_ORDER,
+  matchServices,
   SERVICE_DEFAULTS,
+  serviceIdentity,
   SORT_ORDER_STEP,
   withFormat,
 } from '@sales-proposal/core';
-import { orderBy } from 'es-toolkit';
 import { refuseIfFull } from '../changes/account-limit';
+import { deletedIds } from '../changes/deletions';
 import { raiseCounter, type Write } from '../changes/write';
-import { refuseProblems } from '../http/refusal';
+import { Refusal, refuseProblems } from '../http/refusal';
 import { loadRecords, saveRecords } from '../records/store';
 
 /** Gives the sort order of the first, second or later service added at the end of the catalogue. */
@@ -20,27 +21,47 @@ export async function placesAtEnd(write: Write) {
   return (place: number) => Math.min((last?.sortOrder ?? 0) + SORT_ORDER_STEP * place, LAST_SORT_ORDER);
 }
 
-/** Adds the services, or updates those of the same name, in the write's one transaction. */
-export async function importServices(write: Write, imported: ImportedService[]): Promise<ImportResult> {
-  // Of two existing services with one name, the later entry wins the map: the active one, highest in the list.
-  const stored = orderBy(await loadRecords(write, 'service'), ['archived', 'sortOrder'], ['desc', 'desc']);
-  const existing = new Map(stored.map((service) => [fold(service.name), service]));
-  const sortOrderOf = await placesAtEnd(write);
+function refuseRepeats(imported: ImportedService[]): void {
   const seen = new Set<string>();
+  imported.forEach((input, index) => {
+    const key = input.id ?? serviceIdentity(input);
+    if (seen.has(key))
+      refuseProblems(
+        input.id
+          ? { [`services.${index}.id`]: 'id_repeated' }
+          : { [`services.${index}.name`]: 'name_repeated' },
+      );
+    seen.add(key);
+  });
+}
+
+/** Adds the services, or updates those of the same id or name, in the write's one transaction. */
+export async function importServices(write: Write, imported: ImportedService[]): Promise<ImportResult> {
+  refuseRepeats(imported);
+  const given = new Set(imported.map(({ id }) => id));
+  if ((await deletedIds(write, 'service')).some((id) => given.has(id))) throw new Refusal(409, 'deleted');
+
+  const stored = await loadRecords(write, 'service');
+  const byId = new Map(stored.map((service) => [service.id, service]));
+  const byName = matchServices(
+    imported.filter(({ id }) => !id),
+    stored.filter(({ id }) => !given.has(id)),
+  ).values();
+  const sortOrderOf = await placesAtEnd(write);
+  const blank = withFormat(SERVICE_DEFAULTS);
   let created = 0;
 
-  const services = imported.map((input, index) => {
-    const name = fold(input.name);
-    if (seen.has(name)) refuseProblems({ [`services.${index}.name`]: 'name_repeated' });
-    seen.add(name);
-    const base = existing.get(name) ?? {
-      ...withFormat(SERVICE_DEFAULTS),
-      id: randomUUID(),
+  const services = imported.map((input) => {
+    const existing = input.id ? byId.get(input.id) : byName.next().value;
+    // A service on today's price list is on offer again, unless the file says that it is archived.
+    if (existing) return { ...existing, archived: false, ...input, id: existing.id };
+    const place = {
+      id: input.id ?? randomUUID(),
       providerId: write.providerId,
       sortOrder: sortOrderOf(++created),
     };
-    // A service on today's price list is on offer again, unless the file says that it is archived.
-    return { ...base, archived: false, ...input };
+    // The bundle turns a spread into a slow loop, which thousands of rows would feel.
+    return Object.assign({}, blank, input, place);
   });
 
   await refuseIfFull(write, 'service', created);

@@ -1,14 +1,20 @@
 import {
   importResultSchema,
+  importUndoSchema,
   LIMITS,
   newServiceSchema,
   SERVICE_DEFAULTS,
   serviceImportSchema,
+  undoResultSchema,
 } from '@sales-proposal/core';
 import { writeOnce } from '../changes/write';
 import type { Routes } from '../http/routes';
 import { addRecordRoutes } from '../records/routes';
 import { importServices, placesAtEnd } from './import-services';
+import { undoImport } from './undo-import';
+
+// As JSON, each row of the largest price list also carries its id and its field names.
+const IMPORT_BYTES = 3 * LIMITS.priceListBytes;
 
 export const serviceRoutes: Routes = (server) => {
   addRecordRoutes(server, 'service', {
@@ -23,14 +29,26 @@ export const serviceRoutes: Routes = (server) => {
   server.post(
     '/services/import',
     {
-      // As JSON, each row of the largest price list also carries its field names.
-      bodyLimit: 2 * LIMITS.priceListBytes,
+      bodyLimit: IMPORT_BYTES,
       schema: {
-        summary: 'Add many services, or update those of the same name, all or nothing',
+        summary: 'Add many services, or update those of the same id or name, all or nothing',
         body: serviceImportSchema,
         response: { 200: importResultSchema },
       },
     },
     (request) => writeOnce(request, (write) => importServices(write, request.body.services)),
+  );
+
+  server.post(
+    '/services/import/undo',
+    {
+      bodyLimit: 2 * IMPORT_BYTES,
+      schema: {
+        summary: 'Take an import back, keeping any edit made since',
+        body: importUndoSchema,
+        response: { 200: undoResultSchema },
+      },
+    },
+    (request) => writeOnce(request, (write) => undoImport(write, request.body.changes)),
   );
 };

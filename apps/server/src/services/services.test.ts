@@ -63,6 +63,72 @@ describe('an import', () => {
     });
   });
 
+  it('tells one name apart by its category, or by its id', async () => {
+    const provider = await server.signUp();
+    const dj = (fields) => ({ name: 'DJ', unitPrice: '1', ...fields });
+    await provider.post('/services', dj({ category: 'XV' }));
+    await provider.post('/services', dj());
+    const last = await provider.post('/services', dj());
+    const services = [
+      dj({ category: 'Bodas', unitPrice: '2' }),
+      dj({ category: 'xv', unitPrice: '3' }),
+      dj({ id: last.id, unitPrice: '4' }),
+      dj({ category: 'Bautizos', unitPrice: '5' }),
+    ];
+    expect(await provider.post('/services/import', { services })).toEqual({ created: 1, updated: 3 });
+    expect(
+      (await provider.get('/services')).items.map(({ category, unitPrice }) => [category, unitPrice]),
+    ).toEqual([
+      ['xv', '3.00'],
+      ['Bodas', '2.00'],
+      [null, '4.00'],
+      ['Bautizos', '5.00'],
+    ]);
+
+    await provider.delete(`/services/${last.id}`);
+    expect(await provider.send('POST', '/services/import', { services })).toMatchObject({ status: 409 });
+  });
+
+  it('is undone whole, but for what was edited since', async () => {
+    const provider = await server.signUp();
+    const menu = await provider.post('/services', { name: 'Menú', unitPrice: '485', archived: true });
+    const bar = await provider.post('/services', { name: 'Bar', unitPrice: '260' });
+    const changes = [
+      {
+        id: menu.id,
+        before: { unitPrice: '485', archived: true },
+        after: { name: 'Menú', unitPrice: '500', archived: false },
+      },
+      { id: bar.id, before: { unitPrice: '260' }, after: { name: 'Bar', unitPrice: '280' } },
+      { id: crypto.randomUUID(), before: null, after: { name: 'DJ', unitPrice: '4500' } },
+      { id: crypto.randomUUID(), before: null, after: { name: 'Carpa', unitPrice: '900' } },
+    ];
+    await provider.post('/services/import', { services: changes.map(({ id, after }) => ({ id, ...after })) });
+    await provider.put(`/services/${bar.id}`, { unitPrice: '300' });
+    await provider.put(`/services/${changes[3].id}`, { description: 'Blanca' });
+    const { cursor } = await provider.get('/changes');
+
+    expect(await provider.post('/services/import/undo', { changes })).toEqual({
+      removed: 1,
+      restored: 1,
+      kept: 2,
+    });
+    expect((await provider.get('/services')).items).toMatchObject([
+      menu,
+      { unitPrice: '300.00' },
+      { name: 'Carpa' },
+    ]);
+    expect(await provider.get(`/changes?since=${cursor}`)).toMatchObject({
+      services: [menu],
+      deleted: [{ id: changes[2].id }],
+    });
+    expect(await provider.post('/services/import/undo', { changes })).toEqual({
+      removed: 0,
+      restored: 0,
+      kept: 2,
+    });
+  });
+
   it('stores nothing when a name repeats', async () => {
     const provider = await server.signUp();
     const { body } = await provider.send('POST', '/services/import', {

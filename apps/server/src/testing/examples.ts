@@ -52,6 +52,9 @@ export function exampleRequest(
     'GET /services': { query: { cursor: `0_${service.id}` } },
     'POST /services': { body: service },
     'POST /services/import': { body: { services: [service] } },
+    'POST /services/import/undo': {
+      body: { changes: [{ id: service.id, before: { unitPrice: '1.00' }, after: { unitPrice: '2.00' } }] },
+    },
     'GET /services/:id': { path: `/services/${service.id}` },
     'PUT /services/:id': { path: `/services/${service.id}`, body: service },
     'DELETE /services/:id': { path: `/services/${service.id}` },

@@ -29,9 +29,13 @@ export interface BrandTax {
   isIncluded: boolean;
 }
 
-export const brandTaxOf = ({ taxRate }: Provider): BrandTax | undefined =>
-  taxRate && !isZero(taxRate) ? { rate: taxRate, isIncluded: false } : undefined;
+export const brandTaxOf = ({ taxRate, pricesIncludeTax }: Provider): BrandTax | undefined =>
+  taxRate && !isZero(taxRate) ? { rate: taxRate, isIncluded: pricesIncludeTax } : undefined;
 
 /** Takes the tax out of a listed price, or puts it in for a brand whose prices include it. */
 export const toBrandTax = (price: Amount, { rate, isIncluded }: BrandTax, currency: string) =>
   (isIncluded ? changeByRate : removeTax)(price, rate, currency);
+
+/** A spreadsheet's name for a column: 0 is A, and 26 is AA. */
+export const columnLetters = (index: number): string =>
+  (index < 26 ? '' : columnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));

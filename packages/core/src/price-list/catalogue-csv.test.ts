@@ -4,10 +4,18 @@ import { catalogueCsv, keepAsText, removeTextMark, SERVICE_DEFAULTS } from '..';
 const service = (fields) => ({ ...SERVICE_DEFAULTS, name: 'DJ', unitPrice: '4500.00', ...fields });
 
 it("writes the headings and answers in the provider's language", () => {
-  const menu = service({ name: 'Menú, 3 tiempos', description: '=1+x', required: true, minQuantity: 50 });
+  const menu = service({
+    name: 'Menú, 3 tiempos',
+    description: '=1+x',
+    required: true,
+    minQuantity: 50,
+    category: 'Comida',
+    unitCost: '300.00',
+    perHeads: 1,
+  });
   expect(catalogueCsv([menu], 'es-MX', 'MXN').split('\r\n')).toEqual([
-    '\ufeffNombre,Precio,Moneda,Unidad,Descripción,Preseleccionado,Obligatorio,Cantidad fija,Cantidad mínima,Archivado',
-    `"Menú, 3 tiempos",4500.00,MXN,,"'=1+x",No,Sí,No,50,No`,
+    '\ufeffNombre,Precio,Moneda,Unidad,Descripción,Preseleccionado,Obligatorio,Cantidad fija,Cantidad mínima,Archivado,Categoría,Costo,Invitados por unidad',
+    `"Menú, 3 tiempos",4500.00,MXN,,"'=1+x",No,Sí,No,50,No,Comida,300.00,1`,
     '',
   ]);
 });

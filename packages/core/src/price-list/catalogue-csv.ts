@@ -1,36 +1,42 @@
-import type { Locale } from '../locale';
-import { roundAmount, sameAmount } from '../money/amount';
+import { inLanguage, type Locale, type Pair } from '../locale';
+import { type Amount, roundAmount, sameAmount } from '../money/amount';
 import type { Service } from '../records/kinds';
 import { toCsv } from '../text/csv';
 import type { PriceListField, PriceListSettings } from './schema';
 import { keepAsText } from './text-mark';
 
-type Column = Exclude<PriceListField, 'category' | 'unitCost'> | keyof PriceListSettings | 'currency';
+type Column = PriceListField | keyof PriceListSettings | 'currency';
 
 /** The export's columns in order. The reader knows an export by the same headings. */
 export const CATALOGUE_HEADINGS = {
-  name: { 'en-US': 'Name', 'es-MX': 'Nombre' },
-  unitPrice: { 'en-US': 'Price', 'es-MX': 'Precio' },
-  currency: { 'en-US': 'Currency', 'es-MX': 'Moneda' },
-  unitLabel: { 'en-US': 'Unit', 'es-MX': 'Unidad' },
-  description: { 'en-US': 'Description', 'es-MX': 'Descripción' },
-  defaultSelected: { 'en-US': 'Preselected', 'es-MX': 'Preseleccionado' },
-  required: { 'en-US': 'Required', 'es-MX': 'Obligatorio' },
-  quantityFixed: { 'en-US': 'Fixed quantity', 'es-MX': 'Cantidad fija' },
-  minQuantity: { 'en-US': 'Minimum quantity', 'es-MX': 'Cantidad mínima' },
-  archived: { 'en-US': 'Archived', 'es-MX': 'Archivado' },
-} satisfies Record<Column, Record<Locale, string>>;
+  name: ['Name', 'Nombre'],
+  unitPrice: ['Price', 'Precio'],
+  currency: ['Currency', 'Moneda'],
+  unitLabel: ['Unit', 'Unidad'],
+  description: ['Description', 'Descripción'],
+  defaultSelected: ['Preselected', 'Preseleccionado'],
+  required: ['Required', 'Obligatorio'],
+  quantityFixed: ['Fixed quantity', 'Cantidad fija'],
+  minQuantity: ['Minimum quantity', 'Cantidad mínima'],
+  archived: ['Archived', 'Archivado'],
+  category: ['Category', 'Categoría'],
+  unitCost: ['Cost', 'Costo'],
+  perHeads: ['Guests per unit', 'Invitados por unidad'],
+} satisfies Record<Column, Pair>;
 
 const COLUMNS = Object.keys(CATALOGUE_HEADINGS) as Column[];
-const YES: Record<Locale, string> = { 'en-US': 'Yes', 'es-MX': 'Sí' };
+const YES: Pair = ['Yes', 'Sí'];
 
 function cellsOf(service: Service, locale: Locale, currency: string): Record<Column, string> {
-  const answer = (yes: boolean) => (yes ? YES[locale] : 'No');
+  const answer = (yes: boolean) => (yes ? inLanguage(YES, locale) : 'No');
   // A price set before a change of currency may have cents that the new one lacks. It is never rounded here.
-  const rounded = roundAmount(service.unitPrice, currency);
+  const exactly = (amount: Amount) => {
+    const rounded = roundAmount(amount, currency);
+    return sameAmount(rounded, amount) ? rounded : amount;
+  };
   return {
     name: keepAsText(service.name),
-    unitPrice: sameAmount(rounded, service.unitPrice) ? rounded : service.unitPrice,
+    unitPrice: exactly(service.unitPrice),
     currency,
     unitLabel: keepAsText(service.unitLabel ?? ''),
     description: keepAsText(service.description ?? ''),
@@ -39,6 +45,9 @@ function cellsOf(service: Service, locale: Locale, currency: string): Record<Col
     quantityFixed: answer(service.quantityFixed),
     minQuantity: String(service.minQuantity ?? ''),
     archived: answer(service.archived),
+    category: keepAsText(service.category ?? ''),
+    unitCost: service.unitCost === null ? '' : exactly(service.unitCost),
+    perHeads: String(service.perHeads ?? ''),
   };
 }
 
@@ -46,7 +55,7 @@ function cellsOf(service: Service, locale: Locale, currency: string): Record<Col
 export function catalogueCsv(services: Service[], locale: Locale, currency: string): string {
   const rows = services.map((service) => cellsOf(service, locale, currency));
   return toCsv([
-    COLUMNS.map((column) => CATALOGUE_HEADINGS[column][locale]),
+    COLUMNS.map((column) => inLanguage(CATALOGUE_HEADINGS[column], locale)),
     ...rows.map((cells) => COLUMNS.map((column) => cells[column])),
   ]);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutDefaults } from '../records/fields';
 import * as field from '../schemas/fields';
 import { serviceContentSchema } from '../schemas/service';
 
@@ -43,13 +44,16 @@ export const priceListQuerySchema = z.object({
 });
 export type PriceListQuery = z.infer<typeof priceListQuerySchema>;
 
-const settingsSchema = serviceContentSchema.pick({
-  defaultSelected: true,
-  required: true,
-  quantityFixed: true,
-  minQuantity: true,
-  archived: true,
-});
+const settingsSchema = withoutDefaults(serviceContentSchema)
+  .pick({
+    defaultSelected: true,
+    required: true,
+    quantityFixed: true,
+    minQuantity: true,
+    perHeads: true,
+    archived: true,
+  })
+  .partial({ perHeads: true });
 export type PriceListSettings = z.infer<typeof settingsSchema>;
 
 const line = z.int().describe('The line or spreadsheet row, counted from 1.');

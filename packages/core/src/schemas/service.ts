@@ -43,14 +43,3 @@ export const newServiceSchema = inputForm(serviceContentSchema)
   .extend({ id: field.id.optional() })
   .required({ name: true, unitPrice: true });
 export type NewService = z.infer<typeof newServiceSchema>;
-
-export const serviceImportSchema = z.object({
-  services: z
-    .array(newServiceSchema.omit({ id: true, sortOrder: true }))
-    .min(1)
-    .max(LIMITS.priceListRows),
-});
-export type ImportedService = z.infer<typeof serviceImportSchema>['services'][number];
-
-export const importResultSchema = z.object({ created: z.int(), updated: z.int() });
-export type ImportResult = z.infer<typeof importResultSchema>;

@@ -1,4 +1,4 @@
-import { columnLetters } from '../sheet';
+import { columnLetters } from '@sales-proposal/core';
 import { Unreadable } from '../unreadable';
 import type { Parts } from './unpack';
 

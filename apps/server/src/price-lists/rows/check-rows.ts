@@ -1,10 +1,10 @@
 import {
   describeIssue,
-  fold,
   LIMITS,
   type Locale,
   type PriceListRow,
   serviceContentSchema,
+  serviceIdentity,
   truncate,
 } from '@sales-proposal/core';
 import { declaresForeignCurrency } from './currency-marks';
@@ -59,7 +59,7 @@ export const remarksOf = ({ drafts, skipped }: Reading) => [
 
 /** Categories that differ only by a year are one category at two dates. */
 const identity = ({ name, category = '', settings }: Draft) =>
-  `${fold(settings ? category : category.replace(/\b20\d\d\b/, ''))}\n${fold(name)}`;
+  serviceIdentity({ name, category: settings ? category : category.replace(/\b20\d\d\b/, '') });
 
 /** A second row of one name is left out. If its price differs, either could be the one in force. */
 function findRepeats(drafts: Draft[]): Draft[] {

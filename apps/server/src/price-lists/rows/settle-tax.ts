@@ -2,6 +2,7 @@ import {
   describeProblem,
   exceedsPriceLimit,
   formatMoney,
+  formatPriceChange,
   TAX_ANSWERS,
   toBrandTax,
 } from '@sales-proposal/core';
@@ -16,8 +17,8 @@ export function settleTax(reading: Reading, { tax, chosen, currency, locale }: R
   const isListOther = remarksOf(reading).some((remark) => statedTax(remark) === other);
   const differingPrice = ({ price, tax: stated, settings }: Draft) =>
     !settings && (stated ? stated === other : isListOther) ? price.amount : null;
-  const samples = reading.drafts.flatMap((draft) => differingPrice(draft) ?? []).slice(0, 3);
-  if (samples.length === 0) return reading;
+  const [sample] = reading.drafts.flatMap((draft) => differingPrice(draft) ?? []);
+  if (!sample) return reading;
 
   const drafts = reading.drafts.map((draft): Draft => {
     const listedPrice = differingPrice(draft);
@@ -29,7 +30,6 @@ export function settleTax(reading: Reading, { tax, chosen, currency, locale }: R
     return { ...draft, listedPrice, price: { ...draft.price, amount } };
   });
 
-  const money = (amount: string) => formatMoney(amount, currency);
   const way = tax.isIncluded ? 'in' : 'out';
   const question = {
     kind: 'tax' as const,
@@ -39,14 +39,12 @@ export function settleTax(reading: Reading, { tax, chosen, currency, locale }: R
       {
         value: TAX_ANSWERS.convert,
         label: describeProblem(`answer_tax_${way}`, locale),
-        samples: samples
-          .slice(0, 2)
-          .map((price) => `${money(price)} → ${money(toBrandTax(price, tax, currency))}`),
+        samples: [formatPriceChange(sample, toBrandTax(sample, tax, currency), currency)],
       },
       {
         value: TAX_ANSWERS.keep,
         label: describeProblem('answer_tax_keep', locale),
-        samples: samples.map(money),
+        samples: [formatMoney(sample, currency)],
       },
     ],
     answer: chosen.tax ?? null,

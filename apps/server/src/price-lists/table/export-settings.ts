@@ -1,41 +1,49 @@
-import { CATALOGUE_HEADINGS, field, fold, type PriceListSettings } from '@sales-proposal/core';
+import { CATALOGUE_HEADINGS, field, fold, PRICE_LIST_FIELDS } from '@sales-proposal/core';
 import type { Draft } from '../rows/draft';
 import { type Cell, cellText } from '../sheet';
+import type { Choices } from './mapping';
 
 const SWITCHES = ['defaultSelected', 'required', 'quantityFixed', 'archived'] as const;
-const SETTINGS = [...SWITCHES, 'minQuantity'] as const;
+const COUNTS = ['minQuantity', 'perHeads'] as const;
 
 export const isYes = (text: string) => /^(yes|si|true|verdadero|1|x)$/.test(fold(text));
 const isNo = (text: string) => /^(no|false|falso|0|)$/.test(fold(text));
 
-type SettingsReader = (cells: Cell[]) => Pick<Draft, 'settings' | 'problem'>;
+const columnOf = (headings: string[], name: keyof typeof CATALOGUE_HEADINGS) =>
+  headings.findIndex((heading) => CATALOGUE_HEADINGS[name].some((known) => fold(known) === fold(heading)));
 
-/** Gives a reader of the export's extra columns, if the header has them all. */
-export function settingsReader(headings: string[]): SettingsReader | null {
-  const folded = headings.map(fold);
-  const columns = SETTINGS.map((setting) => {
-    const known = Object.values(CATALOGUE_HEADINGS[setting]).map(fold);
-    return folded.findIndex((heading) => known.includes(heading));
-  });
-  if (columns.includes(-1)) return null;
+/** Whether a header is that of the catalogue's own export. The first exports had no category, cost or guests. */
+export const isExport = (headings: string[]) =>
+  [...SWITCHES, 'minQuantity' as const].every((name) => columnOf(headings, name) >= 0);
 
+/** An export's columns are known, so nothing about them is guessed or asked. */
+export const exportColumns = (headings: string[]): Choices =>
+  Object.fromEntries(
+    PRICE_LIST_FIELDS.map((name) => [name, columnOf(headings, name)] as const).filter(
+      ([, column]) => column >= 0,
+    ),
+  );
+
+const readCount = (text: string) =>
+  text ? field.quantity.safeParse(/^\d+$/.test(text) && Number(text)).data : null;
+
+/** Gives a reader of an export's extra columns. */
+export function settingsReader(headings: string[]): (cells: Cell[]) => Pick<Draft, 'settings' | 'problem'> {
+  const columns = new Map([...SWITCHES, ...COUNTS].map((name) => [name, columnOf(headings, name)]));
   return (cells) => {
-    const text = (setting: keyof PriceListSettings) =>
-      cellText(cells[columns[SETTINGS.indexOf(setting)] ?? -1]);
+    const text = (name: (typeof SWITCHES | typeof COUNTS)[number]) =>
+      cellText(cells[columns.get(name) ?? -1]);
     const unclear = SWITCHES.map(text).find((answer) => !isYes(answer) && !isNo(answer));
     if (unclear) return { problem: { code: 'row_not_yes_or_no', value: unclear } };
-
-    const minimum = text('minQuantity');
-    const minQuantity = minimum
-      ? field.quantity.safeParse(/^\d+$/.test(minimum) && Number(minimum)).data
-      : null;
-    if (minQuantity === undefined) return { problem: { code: 'quantity_outside_range', value: minimum } };
+    const uncounted = COUNTS.map(text).find((count) => readCount(count) === undefined);
+    if (uncounted) return { problem: { code: 'quantity_outside_range', value: uncounted } };
     return {
       settings: {
         defaultSelected: isYes(text('defaultSelected')),
         required: isYes(text('required')),
         quantityFixed: isYes(text('quantityFixed')),
-        minQuantity,
+        minQuantity: readCount(text('minQuantity')) ?? null,
+        ...(columns.get('perHeads') !== -1 && { perHeads: readCount(text('perHeads')) }),
         archived: isYes(text('archived')),
       },
     };

@@ -11,6 +11,7 @@ import {
   NAME_AND_PRICE,
   startsTable,
 } from './header';
+import { isExport } from './export-settings';
 import { headingWords } from './headings';
 import { Shape } from './shape';
 import { findSeam } from './side-by-side';
@@ -128,4 +129,10 @@ function turnUpright(rows: GridRow[]): GridRow[] | undefined {
 }
 
 /** Finds each table of a sheet, stacked or side by side. Every row ends up in one of them. */
-export const findTables = (rows: GridRow[]): Table[] => splitTables(turnUpright(rows) ?? rows);
+export function findTables(rows: GridRow[]): Table[] {
+  const [first, ...rest] = rows;
+  const headings = first?.cells.map(cellText) ?? [];
+  // Whatever its services are called, an export is one table.
+  if (first && isExport(headings)) return [{ lead: [], headerRows: [first], headings, rows: rest }];
+  return splitTables(turnUpright(rows) ?? rows);
+}

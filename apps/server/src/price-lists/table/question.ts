@@ -1,4 +1,5 @@
 import {
+  columnLetters,
   describeProblem,
   type Locale,
   NO_COLUMN,
@@ -6,16 +7,15 @@ import {
   type SheetPicture,
 } from '@sales-proposal/core';
 import { describeRemark, excerpt } from '../rows/draft';
-import { cellText, columnLetters, filledCells, PICTURE_ROWS } from '../sheet';
+import { cellText, filledCells, PICTURE_ROWS } from '../sheet';
 import { type Column, hasFigures, type Table } from './columns';
 
 const MAX_OPTIONS = 12;
-const PICTURE_COLUMNS = 6;
 const CELL_LENGTH = 40;
 
 /** The top of a table as it stands in the sheet. Of a wide one, only the columns that matter. */
 export function pictureOf({ rows }: Table, columns: Column[], wanted: (number | null)[]): SheetPicture {
-  const shown = columns.filter(({ index }) => columns.length <= PICTURE_COLUMNS || wanted.includes(index));
+  const shown = columns.filter(({ index }) => columns.length <= wanted.length + 1 || wanted.includes(index));
   return {
     columns: shown.map(({ index, heading }) => ({ index, heading: excerpt(heading) || null })),
     rows: rows

@@ -7,7 +7,7 @@ import { takeUnit } from '../rows/wording';
 import { type Cell, cellText, LEADING_BULLET, rowText } from '../sheet';
 import type { Column, GridRow, Table } from './columns';
 import { doubtFinder, findCutPrice } from './doubts';
-import { isYes, settingsReader } from './export-settings';
+import { isExport, isYes, settingsReader } from './export-settings';
 import { isCountHeading, isMinimumHeading, isSizeHeading } from './headings';
 import type { Mapping } from './mapping';
 import { areEqual } from './price-column';
@@ -81,7 +81,7 @@ export function rowReader(
   );
   const minimumColumn = columns.find((column) => isFree(column) && isMinimumHeading(column.words));
   const findDoubt = doubtFinder(headings, priceColumn, currency);
-  const readSettings = settingsReader(headings);
+  const readSettings = isExport(headings) ? settingsReader(headings) : undefined;
   const readTax = taxReader(table, columns, at(mapping.unitPrice));
   const problem = missingColumn(mapping);
 

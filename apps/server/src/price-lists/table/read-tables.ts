@@ -3,7 +3,7 @@ import type { Draft, Reading } from '../rows/draft';
 import { asTextLine, cellText, checkLineCount, type SheetRow } from '../sheet';
 import { findHeadings, tableTitle } from './categories';
 import { type Column, columnsOf, type Table, toGridRow } from './columns';
-import { settingsReader } from './export-settings';
+import { exportColumns, isExport } from './export-settings';
 import { findTables } from './find-tables';
 import { descriptionRank, isPriceKind } from './headings';
 import { mapColumns, type Mapping } from './mapping';
@@ -68,7 +68,7 @@ function readTable(
   options: TableOptions & { isAlone: boolean },
 ) {
   const readRow = rowReader(table, layout.columns, mapping, options);
-  if (settingsReader(table.headings)) return { drafts: table.rows.map(readRow), headings: [] };
+  if (isExport(table.headings)) return { drafts: table.rows.map(readRow), headings: [] };
 
   const headings = findHeadings(table, mapping);
   const hasCategories = [...headings.values()].some(Boolean);
@@ -121,9 +121,10 @@ export function readTables(rows: SheetRow[], options: TableOptions): Reading {
     const { columns, whole } = layout;
     const answer = prices.get(number);
     const doubt = (candidates: Candidates) => isOutweighed(candidates, layout, layouts);
-    const chosen = { ...(number === 0 && options.chosen), unitPrice: answer };
+    const known = isExport(whole.headings) ? exportColumns(whole.headings) : {};
+    const chosen = { ...known, ...(number === 0 && options.chosen), unitPrice: answer ?? known.unitPrice };
     const { mapping, candidates } = mapColumns(columns, chosen, { ...options, doubt });
-    if (!candidates.isCertain && candidates.columns.length > 0) {
+    if (known.unitPrice === undefined && !candidates.isCertain && candidates.columns.length > 0) {
       const about = { columns, candidates: candidates.columns, name: mapping.name };
       const question = priceQuestion(whole, about, {
         locale: options.locale,

@@ -23,6 +23,11 @@ export interface Source {
   list: PriceList;
 }
 
+const COUNTED_DIGITS = 6;
+
+/** One import's ids share a random start and then count, so that they compress and are stored side by side. */
+const freshIds = () => ({ stem: randomUUID().slice(0, -COUNTED_DIGITS), byRow: new Map<string, string>() });
+
 /** Has the server read a price list, and then imports the rows that the provider takes. Nothing is stored before that. */
 export function usePriceList() {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ export function usePriceList() {
   const [failure, setFailure] = useState<string | null>(null);
   const isBusy = useRef(false);
   // A second try after a lost reply sends the same ids, and so adds no twins.
-  const newIds = useRef(new Map<string, string>());
+  const newIds = useRef(freshIds());
 
   async function run<Result>(label: string, work: (report: (fraction: number) => void) => Promise<Result>) {
     if (isBusy.current) return undefined;
@@ -62,15 +67,16 @@ export function usePriceList() {
       const list = await workspace().api.readPriceList(bytes, query, report);
       if (source && source.bytes !== bytes) {
         setReview(carryOver(review, source.list, list));
-        newIds.current.clear();
+        newIds.current = freshIds();
       }
       setSource({ origin, bytes, query, list });
       setIsOpen(true);
     });
 
   function idFor({ key }: PlannedRow) {
-    const id = newIds.current.get(key) ?? randomUUID();
-    newIds.current.set(key, id);
+    const { stem, byRow } = newIds.current;
+    const id = byRow.get(key) ?? stem + byRow.size.toString(16).padStart(COUNTED_DIGITS, '0');
+    byRow.set(key, id);
     return id;
   }
 

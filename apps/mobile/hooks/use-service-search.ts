@@ -1,12 +1,14 @@
 import { foldAll, searchMatcher, type Service } from '@sales-proposal/core';
+import { memoize } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 
-/** Searches names and descriptions, which are folded once per catalogue. The field never waits for the list. */
+const searchTextOf = memoize(({ name, description }: Service) => foldAll(name, description), {
+  cache: new WeakMap() as Map<Service, string>,
+});
+
+/** Searches names and descriptions, which are folded once per service. The field never waits for the list. */
 export function useServiceSearch(services: Service[], search: string) {
-  const texts = useMemo(
-    () => services.map(({ name, description }) => foldAll(name, description)),
-    [services],
-  );
+  const texts = useMemo(() => services.map(searchTextOf), [services]);
   const query = useDeferredValue(search);
   return useMemo(() => {
     if (!query) return services;

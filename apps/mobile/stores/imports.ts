@@ -1,4 +1,4 @@
-import type { ImportChange, ImportedService } from '@sales-proposal/core';
+import { type ImportChange, type ImportedService, LIMITS } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { readSetting, removeSetting, writeSetting } from '@/lib/database/settings';
 import { needingConnection } from '@/lib/describe-error';
@@ -12,7 +12,9 @@ type Report = (fraction: number) => void;
 
 /** The change has happened by now. If the connection drops here, the next sync brings the rest. */
 const fetchResult = (report: Report = () => {}) =>
-  pull(workspace(), ({ done, total }) => report(done / total)).catch(logged('Reading imported services'));
+  pull(workspace(), ({ done, total }) => report(done / total), LIMITS.feedPage).catch(
+    logged('Reading imported services'),
+  );
 
 export async function importServices(changes: ImportChange[], report: Report) {
   // Services added offline go first, so that the server has those that the import updates.

@@ -46,6 +46,7 @@ export const LIMITS = {
   priceListBytes: 5 * MEGABYTE,
   priceListUnpackedBytes: 30 * MEGABYTE,
   priceListRows: 20_000,
+  feedPage: 2500,
   strokes: 100,
   signaturePoints: 5000,
   dealNumber: 999_999_999,

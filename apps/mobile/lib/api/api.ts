@@ -19,6 +19,7 @@ import {
   type UndoResult,
 } from '@sales-proposal/core';
 import type { AxiosProgressEvent } from 'axios';
+import { gzipSync } from 'fflate';
 import type { ImageCopy, ImageFile } from '@/lib/images/copies';
 import type { Change, Entry } from '@/lib/sync/change';
 import { KINDS } from '@/lib/sync/kinds';
@@ -47,6 +48,19 @@ const fileUpload = (bytes: Uint8Array, onProgress: OnProgress) => ({
   headers: { 'Content-Type': 'application/octet-stream' },
 });
 
+/** A long list shrinks to a tenth, and a phone's upload is its slowest link. */
+const gzippedUpload = (bytes: Uint8Array, type: string, onProgress?: OnProgress) => ({
+  ...largeUpload(onProgress),
+  data: gzipSync(bytes, { level: 1 }).buffer,
+  headers: { 'Content-Type': type, 'Content-Encoding': 'gzip' },
+});
+
+const jsonUpload = (body: object, onProgress?: OnProgress) =>
+  gzippedUpload(new TextEncoder().encode(JSON.stringify(body)), 'application/json', onProgress);
+
+/** A workbook is a zip already. */
+const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b;
+
 const isRecord = hasField('id');
 
 const pathOf = (change: Change) => KINDS[change.kind].path(change.id);
@@ -60,7 +74,8 @@ export function createApi(connection: Connection) {
     signOut: () => call<void>('POST', '/auth/signout', isEmpty, { data: {} }),
     deleteAccount: () => call<void>('DELETE', '/account', isEmpty),
 
-    changes: (since: string) => call<FeedPage>('GET', '/changes', hasField('cursor'), { params: { since } }),
+    changes: (since: string, limit?: number) =>
+      call<FeedPage>('GET', '/changes', hasField('cursor'), { params: { since, limit } }),
     events: (id: string, cursor: number) =>
       call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
     move: (id: string, move: 'share' | 'cancel') =>
@@ -70,19 +85,20 @@ export function createApi(connection: Connection) {
 
     readPriceList: (bytes: Uint8Array, params: PriceListQuery, onProgress: OnProgress) =>
       call<PriceList>('POST', '/price-lists/read', hasField('rows'), {
-        ...fileUpload(bytes, onProgress),
+        ...(isZip(bytes)
+          ? fileUpload(bytes, onProgress)
+          : gzippedUpload(bytes, 'application/octet-stream', onProgress)),
         params,
       }),
     importServices: (services: ImportedService[], onProgress: OnProgress) =>
-      call<ImportResult>('POST', '/services/import', hasField('created'), {
-        ...largeUpload(onProgress),
-        data: { services },
-      }),
+      call<ImportResult>(
+        'POST',
+        '/services/import',
+        hasField('created'),
+        jsonUpload({ services }, onProgress),
+      ),
     undoImport: (changes: ImportChange[]) =>
-      call<UndoResult>('POST', '/services/import/undo', hasField('removed'), {
-        ...largeUpload(() => {}),
-        data: { changes },
-      }),
+      call<UndoResult>('POST', '/services/import/undo', hasField('removed'), jsonUpload({ changes })),
 
     uploadImage: ({ id, purpose, bytes }: ImageCopy, onProgress: OnProgress) =>
       call<ImageRecord>('PUT', KINDS.image.path(id), isRecord, {

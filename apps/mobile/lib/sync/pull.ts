@@ -66,9 +66,9 @@ async function applyPage(transaction: Transaction, page: FeedPage, before: FeedS
   });
 }
 
-async function pullPage(workspace: Workspace) {
+async function pullPage(workspace: Workspace, pageSize?: number) {
   const before = await workspace.read(readFeedState);
-  const page = await workspace.api.changes(before.known === KNOWN ? before.cursor : '');
+  const page = await workspace.api.changes(before.known === KNOWN ? before.cursor : '', pageSize);
   const clockOffset = Date.parse(page.now) - Date.now();
   workspace.clock.offset = clockOffset;
 
@@ -82,9 +82,13 @@ async function pullPage(workspace: Workspace) {
 }
 
 /** Reads the change feed to its end. Each page is stored with its cursor, so an interrupted sync carries on from there. */
-export async function pull(workspace: Workspace, onProgress?: (progress: Progress) => void) {
+export async function pull(
+  workspace: Workspace,
+  onProgress?: (progress: Progress) => void,
+  pageSize?: number,
+) {
   for (let done = 0; ;) {
-    const page = await workspace.exchange.runExclusive(() => pullPage(workspace));
+    const page = await workspace.exchange.runExclusive(() => pullPage(workspace, pageSize));
     if (page.remaining === 0) return;
     done += sumBy(RECORD_KIND_NAMES, (kind) => listIn(page, kind).length) + page.deleted.length;
     onProgress?.({ done, total: done + page.remaining });

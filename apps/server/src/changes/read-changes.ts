@@ -9,8 +9,8 @@ const PAGE_SIZE = 250;
 const NO_CHANGES = { ...EMPTY_LISTS, reset: false, remaining: 0, provider: null, deleted: [] };
 
 /** Where the page that starts after `after` ends, and how many changes lie beyond it. */
-async function pageEnd({ db, providerId }: ProviderContext, after: number, head: number) {
-  if (head - after <= PAGE_SIZE) return { upTo: head, remaining: 0 };
+async function pageEnd({ db, providerId }: ProviderContext, after: number, head: number, limit: number) {
+  if (head - after <= limit) return { upTo: head, remaining: 0 };
   const placesAfter = (start: number) =>
     FEED_TABLES.map((table) =>
       db
@@ -21,7 +21,7 @@ async function pageEnd({ db, providerId }: ProviderContext, after: number, head:
   const last = await placesAfter(after)
     .orderBy('seq')
     .limit(1)
-    .offset(PAGE_SIZE - 1)
+    .offset(limit - 1)
     .executeTakeFirst();
   if (!last) return { upTo: head, remaining: 0 };
   const { remaining } = await db
@@ -47,10 +47,10 @@ async function locate({ db, providerId }: ProviderContext, since: string) {
   return { reset, after: reset ? 0 : Number(counter), head, brandSeq, feedEpoch };
 }
 
-async function readPage(context: ProviderContext, since: string): Promise<FeedPage> {
+async function readPage(context: ProviderContext, since: string, limit: number): Promise<FeedPage> {
   const { db, providerId } = context;
   const { reset, after, head, brandSeq, feedEpoch } = await locate(context, since);
-  const { upTo, remaining } = await pageEnd(context, after, head);
+  const { upTo, remaining } = await pageEnd(context, after, head, limit);
   const inPage = between(providerId, after, upTo);
   return {
     reset,
@@ -64,12 +64,16 @@ async function readPage(context: ProviderContext, since: string): Promise<FeedPa
   };
 }
 
-export async function readChanges(context: ProviderContext, since = ''): Promise<FeedPage> {
+export async function readChanges(
+  context: ProviderContext,
+  since = '',
+  limit = PAGE_SIZE,
+): Promise<FeedPage> {
   const { after, head } = await locate(context, since);
   if (after === head) return { ...NO_CHANGES, cursor: since, now: context.now() };
   // One snapshot: a row that changed between two of these reads would be missing from a feed that claims to be whole.
   return context.db
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute((db) => readPage({ ...context, db }, since));
+    .execute((db) => readPage({ ...context, db }, since, limit));
 }

@@ -1,4 +1,4 @@
-import { feedPageSchema } from '@sales-proposal/core';
+import { feedPageSchema, LIMITS } from '@sales-proposal/core';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { readChanges } from './read-changes';
@@ -9,6 +9,13 @@ const querystring = z.object({
     .regex(/^([\w-]+\.\d{1,15}|0|)$/)
     .optional()
     .describe('The cursor of the last reply. Leave it out to start from the beginning.'),
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(LIMITS.feedPage)
+    .optional()
+    .describe('Changes to a page. 250 when left out.'),
 });
 
 export const changeRoutes: Routes = (server) => {
@@ -21,6 +28,6 @@ export const changeRoutes: Routes = (server) => {
         response: { 200: feedPageSchema },
       },
     },
-    (request) => readChanges(request.account, request.query.since),
+    (request) => readChanges(request.account, request.query.since, request.query.limit),
   );
 };

@@ -18,3 +18,6 @@ export const fileBody = {
 
 export const localeOf = (request: FastifyRequest): Locale =>
   preferredLocale(request.headers['accept-language']?.split(',') ?? []);
+
+/** For a route whose large body is mostly text. Its `bodyLimit` counts the bytes as they are unpacked. */
+export const mayBeGzipped = { decompress: { requestEncodings: ['gzip' as const] } };

@@ -69,7 +69,8 @@ export async function readPriceList(file: Buffer, options: ReadOptions): Promise
   if (isFirstLook && !isWorthShowing(found))
     throw new Unreadable(drafts.length + skipped.length === 0 ? 'price_list_empty' : 'price_list_no_prices');
 
-  const reading = settleTax({ ...found, drafts: drafts.map(tidy) }, options);
+  drafts.forEach(tidy);
+  const reading = settleTax(found, options);
   return {
     rows: checkRows(reading, options),
     questions: unlessEmpty(reading.questions),

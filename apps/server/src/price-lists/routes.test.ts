@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { gzipSync } from 'node:zlib';
 import { LIMITS, priceListSchema, serviceImportSchema } from '@sales-proposal/core';
 import { SEEDED } from '@sales-proposal/core/testing';
 import fc from 'fast-check';
@@ -81,6 +82,13 @@ it.each(['keep-alive', 'close'])(
     expect(String(reply)).toMatch(/^HTTP\/1.1 413 .*price_list_too_large/s);
   },
 );
+
+it('takes a gzipped file, up to the same size unpacked', async () => {
+  const gzipped = (text) => upload(gzipSync(text), '', { 'content-encoding': 'gzip' });
+  expect((await gzipped('DJ - $4,500')).body.rows).toMatchObject([{ unitPrice: '4500.00' }]);
+  expect((await gzipped('a'.repeat(LIMITS.priceListBytes + 1))).body.code).toBe('price_list_too_large');
+  expect((await upload('DJ - $4,500', '', { 'content-encoding': 'gzip' })).status).toBe(400);
+});
 
 it("names the line of a stray quote, in the request's language", async () => {
   const { body } = await upload('nombre,precio\nDJ,1\n"Mesa,2\nSilla,3', '', { 'accept-language': 'es-MX' });

@@ -8,7 +8,7 @@ import {
 } from '@sales-proposal/core';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
-import { fileBody, localeOf, type Routes } from '../http/routes';
+import { fileBody, localeOf, mayBeGzipped, type Routes } from '../http/routes';
 import { loadProvider } from '../provider/store';
 
 const STATUSES: Partial<Record<ProblemCode, number>> = {
@@ -29,6 +29,7 @@ export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
     '/price-lists/read',
     {
       bodyLimit: LIMITS.priceListBytes,
+      ...mayBeGzipped,
       config: { ...RATE_LIMITS.upload, tooLarge: 'price_list_too_large' },
       schema: {
         summary: 'Read an XLSX, ODS or CSV file, pasted cells or chat lines, storing nothing',

@@ -8,7 +8,7 @@ import {
   undoResultSchema,
 } from '@sales-proposal/core';
 import { writeOnce } from '../changes/write';
-import type { Routes } from '../http/routes';
+import { mayBeGzipped, type Routes } from '../http/routes';
 import { addRecordRoutes } from '../records/routes';
 import { importServices, placesAtEnd } from './import-services';
 import { undoImport } from './undo-import';
@@ -30,6 +30,7 @@ export const serviceRoutes: Routes = (server) => {
     '/services/import',
     {
       bodyLimit: IMPORT_BYTES,
+      ...mayBeGzipped,
       schema: {
         summary: 'Add many services, or update those of the same id or name, all or nothing',
         body: serviceImportSchema,
@@ -43,6 +44,7 @@ export const serviceRoutes: Routes = (server) => {
     '/services/import/undo',
     {
       bodyLimit: 2 * IMPORT_BYTES,
+      ...mayBeGzipped,
       schema: {
         summary: 'Take an import back, keeping any edit made since',
         body: importUndoSchema,

@@ -155,6 +155,7 @@ describe('an import', () => {
     while (pages.at(-1).remaining > 0)
       pages.push(await provider.get(`/changes?since=${pages.at(-1).cursor}`));
     expect(pages.map((page) => page.remaining)).toEqual([370, 120, 0]);
+    expect((await provider.get('/changes?limit=600')).remaining).toBe(20);
     expect(new Set(pages.flatMap((page) => page.services.map((service) => service.name)))).toEqual(
       new Set(names),
     );

@@ -1,5 +1,9 @@
+/** Printable ASCII but for the backtick, with single spaces between its words. */
+const PLAIN_WORDS = /^(?:[!-_a-~]+(?: [!-_a-~]+)*)?$/;
+
 /** The form in which texts are compared: no case, accents, curly quotes or stray spaces. */
 export function fold(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

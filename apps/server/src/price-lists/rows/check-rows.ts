@@ -12,7 +12,8 @@ import { aboutValue, describeRemark, type Draft, type Reading, type ReadOptions,
 import { whyNoService } from './labels';
 import { cutName } from './tidy';
 
-const TEXT_FIELDS = ['name', 'unitLabel', 'description'] as const;
+const TEXT_FIELDS = ['name', 'unitLabel', 'description', 'category'] as const;
+const UNUSUAL_CHARACTER = /[^ -~\u00a1-\u024f]/;
 
 function rowProblem({ name, source, price, problem, settings }: Draft): Remark | undefined {
   // Every row of an export is a service, whatever its name.
@@ -26,8 +27,10 @@ function rowProblem({ name, source, price, problem, settings }: Draft): Remark |
 /** Applies the catalogue's own rules, so that no row that passes here can fail the import. */
 function textProblem(draft: Draft, locale: Locale): string | undefined {
   for (const field of TEXT_FIELDS) {
-    const issue = serviceContentSchema.shape[field].safeParse(draft[field]).error?.issues[0];
-    if (issue) return aboutValue(draft[field], describeIssue(issue, locale));
+    const text = draft[field] ?? '';
+    const mayFail = UNUSUAL_CHARACTER.test(text) || (field === 'unitLabel' && text.length > LIMITS.unitLabel);
+    const issue = mayFail && serviceContentSchema.shape[field].safeParse(text).error?.issues[0];
+    if (issue) return aboutValue(text, describeIssue(issue, locale));
   }
   return undefined;
 }
@@ -62,11 +65,9 @@ const identity = ({ name, category = '', settings }: Draft) =>
   serviceIdentity({ name, category: settings ? category : category.replace(/\b20\d\d\b/, '') });
 
 /** A second row of one name is left out. If its price differs, either could be the one in force. */
-function findRepeats(drafts: Draft[]): Draft[] {
+function markRepeats(drafts: Draft[]): void {
   const firsts = new Map<string, Draft>();
-  return drafts.map((given) => {
-    const draft = { ...given, problem: rowProblem(given) };
-    if (draft.problem) return draft;
+  for (const draft of drafts.filter(({ problem }) => !problem)) {
     const key = identity(draft);
     const first = firsts.get(key);
     if (!first) firsts.set(key, draft);
@@ -75,14 +76,13 @@ function findRepeats(drafts: Draft[]): Draft[] {
       if (first.price.amount !== draft.price.amount)
         first.note ??= { code: 'row_other_price', value: first.name, line: draft.line };
     }
-    return draft;
-  });
+  }
 }
 
 /** A long name continues in the description. Names that differ only past the cut are numbered. */
-function textFitter() {
+function fitTexts(drafts: Draft[]): void {
   const cuts = new Map<string, number>();
-  return (draft: Draft): Draft => {
+  for (const draft of drafts) {
     let [name, rest] = cutName(draft.name);
     if (rest) {
       const key = identity({ ...draft, name });
@@ -92,12 +92,15 @@ function textFitter() {
         [name, rest] = cutName(draft.name, LIMITS.name - ` (${number})`.length);
         name += ` (${number})`;
       }
+      draft.name = name;
+      draft.description = `${rest}\n${draft.description}`.trim();
     }
-    const whole = [rest, draft.description].filter(Boolean).join('\n');
-    const description = whole.length > LIMITS.description ? truncate(whole, LIMITS.description) : whole;
-    const cut: Remark = { code: 'row_description_cut', value: '', line: LIMITS.description };
-    return { ...draft, name, description, note: draft.note ?? (description === whole ? undefined : cut) };
-  };
+    draft.category &&= cutName(draft.category)[0];
+    const whole = draft.description;
+    if (whole.length > LIMITS.description) draft.description = truncate(whole, LIMITS.description);
+    if (draft.description !== whole)
+      draft.note ??= { code: 'row_description_cut', value: '', line: LIMITS.description };
+  }
 }
 
 /** Gives each draft its verdict: a problem, a note or neither. */
@@ -105,25 +108,27 @@ export function checkRows(reading: Reading, { currency, locale }: ReadOptions): 
   const listNote = currencyNote(remarksOf(reading), currency);
   const decimalMarks = new Set(reading.drafts.map(({ price }) => decimalMark(price.typed)));
 
-  return findRepeats(reading.drafts)
-    .map(textFitter())
-    .map((draft) => {
-      const problem = draft.problem ? describeRemark(draft.problem, locale) : textProblem(draft, locale);
-      const note = draft.price.note ?? draft.note ?? listNote ?? thousandsNote(draft, decimalMarks);
-      return {
-        line: draft.line,
-        table: draft.table || undefined,
-        name: draft.name,
-        unitPrice: draft.price.amount,
-        unitLabel: draft.unitLabel || null,
-        description: draft.description || null,
-        category: draft.category ? cutName(draft.category)[0] : undefined,
-        unitCost: draft.unitCost,
-        minQuantity: draft.minQuantity,
-        listedPrice: draft.listedPrice,
-        problem,
-        note: note && !problem ? describeRemark(note, locale) : undefined,
-        settings: draft.settings,
-      };
-    });
+  for (const draft of reading.drafts) draft.problem = rowProblem(draft);
+  markRepeats(reading.drafts);
+  fitTexts(reading.drafts);
+
+  return reading.drafts.map((draft) => {
+    const problem = draft.problem ? describeRemark(draft.problem, locale) : textProblem(draft, locale);
+    const note = draft.price.note ?? draft.note ?? listNote ?? thousandsNote(draft, decimalMarks);
+    return {
+      line: draft.line,
+      table: draft.table || undefined,
+      name: draft.name,
+      unitPrice: draft.price.amount,
+      unitLabel: draft.unitLabel || null,
+      description: draft.description || null,
+      category: draft.category || undefined,
+      unitCost: draft.unitCost,
+      minQuantity: draft.minQuantity,
+      listedPrice: draft.listedPrice,
+      problem,
+      note: note && !problem ? describeRemark(note, locale) : undefined,
+      settings: draft.settings,
+    };
+  });
 }

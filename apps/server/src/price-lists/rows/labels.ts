@@ -10,7 +10,7 @@ const PAYMENT =
 const DETAIL =
   /^(tel(efono)?\.?|cel(ular)?|phone|whatsapp|fax|c\.? ?p\.?|zip|rfc|cuenta|clabe|folio|fecha|date|vigencia|actualizado|updated|pagina|page|ano|year|tipo de cambio|t\.? ?c\.?|exchange rate|dolar|margen|margin|utilidad|ganancia|factor|capacidad|capacity|duracion|duration|horas|hours|(no\.? de |numero de )?(invitados|personas)|guests|cantidad|quantity|precios?|prices?|costos?|costs?)$/;
 
-const label = (text: string) => fold(text).replace(/ ?(:$|:? · .*)/, '');
+const label = (text: string) => fold(text).replace(/ ?:$|(?: ?:)? · .*/, '');
 
 /** Why a name is no service's: it sums others up, or gives a term of payment or a fact about the list. */
 export function whyNoService(name: string): 'row_total' | 'row_terms' | undefined {

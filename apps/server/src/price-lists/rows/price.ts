@@ -1,4 +1,4 @@
-import { parsePrice, roundAmount, sameAmount } from '@sales-proposal/core';
+import { currencyDigits, parsePrice, roundAmount, sameAmount } from '@sales-proposal/core';
 import { type Cell, cellText } from '../sheet';
 import { isForeignMark } from './currency-marks';
 import type { PriceReading } from './draft';
@@ -9,7 +9,9 @@ import { RANGE_JOINER, STARTING_FROM, takeUnit, takeUnitAfterPrice } from './wor
 const MEANINGFUL_DECIMALS = 6;
 const ANY_CURRENCY_WITH_CENTS = 'USD';
 const MAX_PRICE_LENGTH = 80;
-const PLAIN_PRICE = /^\$?\d{1,9}(\.\d\d?)?$/;
+const BARE_PRICE = /^(0|[1-9]\d{0,8})(?:\.(\d\d?))?$/;
+// No currency is written with this many letters.
+const STARTS_WITH_WORDS = /^(?!desde|a partir|from|starting)(?:[ .]?\p{L}){6}/iu;
 
 function readNumber(value: number, currency: string): PriceReading {
   const exact = value.toFixed(MEANINGFUL_DECIMALS);
@@ -43,6 +45,10 @@ function isRange(figure: string): boolean {
 
 /** Reads a price cell, or the price of a chat line. An empty one has no amount and no problem of its own. */
 export function readPrice(cell: Cell, currency: string): PriceReading {
+  // Most prices of a long list are plain, and need no arithmetic.
+  const [, whole, cents = ''] = (currencyDigits(currency) === 2 && BARE_PRICE.exec(String(cell))) || [];
+  if (whole)
+    return { amount: `${whole}.${cents.padEnd(2, '0')}`, typed: typeof cell === 'number' ? undefined : cell };
   if (typeof cell === 'number') return readNumber(cell, currency);
   const { figure, unit, isStarting } = splitWording(cell);
   if (!figure) return { amount: null };
@@ -61,8 +67,8 @@ export function readPrice(cell: Cell, currency: string): PriceReading {
 }
 
 export function looksLikePrice(cell: Cell = ''): boolean {
-  if (typeof cell === 'number' || PLAIN_PRICE.test(cell)) return true;
-  if (!/\d/.test(cell)) return false;
+  if (typeof cell === 'number' || BARE_PRICE.test(cell)) return true;
+  if (STARTS_WITH_WORDS.test(cell) || !/\d/.test(cell)) return false;
   // "$35 pza" is a price anywhere, but "1 kg" and "10501PP" only where a price is expected.
   const hasSign = /\p{Sc}/u.test(cell);
   if (!hasSign && /^\d+\p{L}{1,2}$/u.test(cell)) return false;

@@ -34,18 +34,15 @@ export function cutName(name: string, limit: number = LIMITS.name): [string, str
 }
 
 /** Moves what a row's texts say of its tax and its minimum into fields of their own. */
-export function tidy(draft: Draft): Draft {
+export function tidy(draft: Draft): void {
   // An export comes back exactly as it left.
-  if (draft.settings || draft.price.amount === null) return draft;
-  const tidied = { ...draft, tax: statedTax(draft.source) ?? draft.tax };
+  if (draft.settings || draft.price.amount === null) return;
+  draft.tax = statedTax(draft.source) ?? draft.tax;
+  const { unitLabel } = draft;
   for (const field of ['name', 'unitLabel', 'description'] as const) {
     const untaxed = withoutTaxWords(draft[field]);
-    const { minimum, rest } = takeMinimum(
-      untaxed === draft[field] ? untaxed : trimEdges(untaxed),
-      draft.unitLabel,
-    );
-    tidied[field] = rest;
-    tidied.minQuantity ??= minimum;
+    const { minimum, rest } = takeMinimum(untaxed === draft[field] ? untaxed : trimEdges(untaxed), unitLabel);
+    draft[field] = rest;
+    draft.minQuantity ??= minimum;
   }
-  return tidied;
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '@sales-proposal/core';
 import { plainLine } from '../chat/plain-line';
 import { isCapitals, speaksOfList, whyNoService } from '../rows/labels';
 import { cellText, SAMPLE_ROWS } from '../sheet';
-import { filledColumns, type GridRow, hasFigures, isWording, type Table, valueOf } from './columns';
+import { filledColumns, type GridRow, hasFigures, isWording, type Table } from './columns';
 import { headingWords, isCountHeading, nameRank } from './headings';
 import type { Mapping } from './mapping';
 
@@ -15,7 +15,12 @@ interface Label {
 
 /** A row's only words, with nothing beside them but a number before them or the zeros of copied formulas. */
 function labelOf(row: GridRow, priceColumn: number | null): Label | undefined {
-  if (row.cells[priceColumn ?? -1] && valueOf(row.cells[priceColumn ?? -1]) > 0) return undefined;
+  if (
+    priceColumn !== null &&
+    /[1-9]/.test(cellText(row.cells[priceColumn])) &&
+    row.figures.includes(priceColumn)
+  )
+    return undefined;
   const said = filledColumns(row).filter(
     (column) => !/^\D{0,4}0([.,]0+)?\D{0,4}$/.test(cellText(row.cells[column])),
   );

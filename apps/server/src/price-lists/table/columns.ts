@@ -44,9 +44,9 @@ export function toGridRow(row: SheetRow): GridRow {
 export const hasFigures = ({ figures }: GridRow) => figures.length > 0;
 
 export const filledColumns = ({ cells }: SheetRow) =>
-  cells.flatMap((cell, column) => (cell === '' ? [] : column));
+  cells.map((_cell, column) => column).filter((column) => cells[column] !== '');
 
-export const valueOf = (cell: Cell = '') =>
+const valueOf = (cell: Cell = '') =>
   typeof cell === 'number' ? cell : Number(looksLikePrice(cell) && readPrice(cell, 'USD').amount);
 
 export function columnsOf({ headings, rows }: Table): Column[] {

@@ -19,10 +19,10 @@ export function doubtFinder(
   const end = headings.findLastIndex(Boolean) + 1;
 
   return (cells) => {
-    const mark = markIn(cellText(cells[currencyColumn])) || headingMark;
-    if (isForeignMark(mark, currency))
+    const mark = (currencyColumn >= 0 && markIn(cellText(cells[currencyColumn]))) || headingMark;
+    if (mark && isForeignMark(mark, currency))
       return { code: 'row_other_currency', value: `${cellText(cells[priceColumn])} ${mark}` };
-    const quantity = cellText(cells[quantityColumn]);
+    const quantity = quantityColumn >= 0 && cellText(cells[quantityColumn]);
     if (quantity && !/^1([.,]0{1,2})?$/.test(quantity)) return { code: 'row_line_total', value: quantity };
     const extra =
       end > priceColumn && end > 0 && /\d/.test(cellText(cells[end])) && rowText(cells.slice(end));
@@ -45,6 +45,7 @@ export function findCutPrice(cells: Cell[], mapping: Mapping, width: number): Cu
   if (mapping.unitPrice === null) return undefined;
   const textColumns = [mapping.name, mapping.unitLabel, mapping.description];
   for (const column of [mapping.unitPrice, mapping.unitPrice - 1]) {
+    if (!/^\d/.test(cellText(cells[column + 1])) || !/\d$/.test(cellText(cells[column]))) continue;
     const value = `${cellText(cells[column]).replaceAll(',', '.')},${cellText(cells[column + 1])}`;
     const isShifted = cells.length > width || textColumns.includes(column + 1);
     if (SIGNED_THOUSANDS.test(value) || (isShifted && NUMBER_WITH_COMMA.test(value)))

@@ -45,7 +45,7 @@ function taxReader(
     ({ heading, figureCount }) => figureCount === 0 && statedTax(heading) === 'included',
   );
   return (cells) => {
-    const answer = cellText(cells[asked?.index ?? -1]);
+    const answer = asked && cellText(cells[asked.index]);
     if (!answer) return stated;
     return isYes(answer) ? 'included' : 'excluded';
   };
@@ -101,7 +101,7 @@ export function rowReader(
     // A formula gives zero where it has nothing to work on.
     const isZero = !readSettings && price.amount !== null && Number(price.amount) === 0;
     const isBelowCost = !readSettings && Number(price.amount) < Number(cost?.amount);
-    return {
+    const draft: Draft = {
       line,
       source: rowText(cells),
       name,
@@ -121,7 +121,8 @@ export function rowReader(
         findDoubt(cells) ??
         (cut && { code: 'row_price_unsure', value: cut.value }) ??
         (isZero || isBelowCost ? { code: isZero ? 'row_zero' : 'row_below_cost', value: name } : undefined),
-      ...readSettings?.(cells),
+      table: 0,
     };
+    return Object.assign(draft, readSettings?.(cells));
   };
 }

@@ -6,9 +6,13 @@ export class Shape {
   readonly figures = new Set<number>();
   private readonly texts = new Set<number>();
   private readonly names = new Set<number>();
+  private lastPattern = '';
 
   add(row: GridRow): void {
-    if (!hasFigures(row)) return;
+    // Later rows like the last one would add nothing.
+    const pattern = `${row.figures.join()}/${row.cells.map((cell) => +(cell === '')).join('')}`;
+    if (!hasFigures(row) || pattern === this.lastPattern) return;
+    this.lastPattern = pattern;
     for (const column of filledColumns(row))
       (row.figures.includes(column) ? this.figures : this.texts).add(column);
     this.names.add(row.cells.findIndex(isWording));

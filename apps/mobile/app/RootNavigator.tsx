@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import { closeSheetInstead } from '@/components/sheets/confirm';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccount } from '@/stores/account';
+import { noteInView } from '@/stores/notifications';
 import { useSession } from '@/stores/session';
 import { ConnectingScreen } from './auth/ConnectingScreen';
 import { CredentialsScreen } from './auth/CredentialsScreen';
@@ -18,7 +19,7 @@ import { BrandScreen } from './onboarding/BrandScreen';
 import { StartersScreen } from './onboarding/StartersScreen';
 import { DetailScreen } from './proposal/DetailScreen';
 import { WizardScreen } from './proposal/WizardScreen';
-import { LINKING, type Routes } from './routes';
+import { LINKING, type Routes, type TabRoutes } from './routes';
 import { InsightsScreen } from './tabs/InsightsScreen';
 import { TabNavigator } from './tabs/TabNavigator';
 
@@ -47,9 +48,21 @@ export function RootNavigator() {
   const palette = usePalette();
   const { stage, previous } = useStage();
   const still = useReducedMotion() || Platform.OS === 'web';
+  const container = useNavigationContainerRef<Routes & TabRoutes>();
+
+  function followScreen() {
+    const route = container.getCurrentRoute();
+    noteInView({
+      listsNews: route?.name === 'Dashboard',
+      proposalId: route?.name === 'Detail' ? route.params.id : undefined,
+    });
+  }
 
   return (
     <NavigationContainer
+      ref={container}
+      onReady={followScreen}
+      onStateChange={followScreen}
       linking={Platform.OS === 'web' ? LINKING : undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{

@@ -23,10 +23,41 @@ export const ACCOUNT_TEXTS = {
     reveal: ['Show password', 'Mostrar contraseña'],
     hide: ['Hide password', 'Ocultar contraseña'],
     notLoaded: ['Your account has not loaded yet', 'Tu cuenta aún no se carga'],
-    sessionEnded: [
-      'Your session ended. Sign in again to carry on.',
-      'Tu sesión terminó. Inicia sesión de nuevo para continuar.',
+  },
+  kept: {
+    exists: [
+      'The session of {{email}} ended. Its data is still on this phone: sign in again to carry on.',
+      'La sesión de {{email}} terminó. Sus datos siguen en este teléfono: inicia sesión de nuevo para continuar.',
     ],
+    unsent: [
+      'This phone holds changes of {{email}} that have not been sent. Sign in again to send them.',
+      'Este teléfono guarda cambios de {{email}} que no se han enviado. Inicia sesión de nuevo para enviarlos.',
+    ],
+    unknown: [
+      '{{server}} does not know the account {{email}}: it is another installation, or has lost its data. Everything is still on this phone. Tell whoever runs your server, and sign in once it is back.',
+      '{{server}} no conoce la cuenta {{email}}: es otra instalación o perdió sus datos. Todo sigue en este teléfono. Avisa a quien administra tu servidor e inicia sesión cuando lo restablezca.',
+    ],
+    deleted: [
+      'The account {{email}} was deleted. Its data is still on this phone, because some changes here were never sent.',
+      'La cuenta {{email}} se eliminó. Sus datos siguen en este teléfono porque hay cambios que nunca se enviaron.',
+    ],
+    erased: [
+      'The account {{email}} was deleted, so its data was erased from this phone.',
+      'La cuenta {{email}} se eliminó, así que sus datos se borraron de este teléfono.',
+    ],
+    remove: ['Remove from this phone', 'Quitar de este teléfono'],
+    removeTitle: ['Remove this data?', '¿Quitar estos datos?'],
+    removeText: [
+      'All that this phone holds of {{email}} will be erased.',
+      'Se borrará todo lo que este teléfono guarda de {{email}}.',
+    ],
+    unsentIsLost: [
+      'The changes that were never sent will be lost.',
+      'Se perderán los cambios que nunca se enviaron.',
+    ],
+    mayBeLastCopy: ['This may be the last copy.', 'Esta puede ser la última copia.'],
+    removeYes: ['Erase it', 'Borrar'],
+    removed: ['Removed from this phone', 'Se quitó de este teléfono'],
   },
   settings: {
     title: ['Settings', 'Ajustes'],
@@ -53,11 +84,29 @@ export const ACCOUNT_TEXTS = {
     ],
     deleteYes: ['Delete everything', 'Eliminar todo'],
     connectToDelete: ['Connect to delete your account', 'Conéctate para eliminar tu cuenta'],
+    deleting: ['Deleting your account…', 'Eliminando tu cuenta…'],
+    didDelete: ['Your account was deleted', 'Tu cuenta se eliminó'],
+    notDeleted: ['Your account was not deleted. Try again.', 'Tu cuenta no se eliminó. Inténtalo de nuevo.'],
+    maybeDeleted: [
+      'The connection broke, so your account may or may not be deleted. If it is, the app will say so once it connects.',
+      'Se cortó la conexión y no sabemos si tu cuenta se eliminó. Si fue así, la app te avisará al conectarse.',
+    ],
   },
   notifications: {
     channel: ['Client activity', 'Actividad de clientes'],
     opened: ['{{client}} opened your proposal', '{{client}} abrió tu propuesta'],
-    signed: ['{{client}} authorised your proposal', '{{client}} autorizó tu propuesta'],
+    authorised: ['{{client}} authorised your proposal', '{{client}} autorizó tu propuesta'],
+    authorisedCount_one: ['{{count}} signature', '{{count}} firma'],
+    authorisedCount_other: ['{{count}} signatures', '{{count}} firmas'],
+    openedCount_one: ['{{count}} opened', '{{count}} abierta'],
+    openedCount_other: ['{{count}} opened', '{{count}} abiertas'],
+    showMore: ['Show {{count}} more', 'Ver {{count}} más'],
+    seen: ['Seen', 'Visto'],
+    notAsked: [
+      'This device cannot notify you of opens and signatures yet.',
+      'Este dispositivo aún no puede avisarte de visitas y firmas.',
+    ],
+    allow: ['Allow', 'Permitir'],
     denied: [
       'Notifications are off. Opens and signatures still show here.',
       'Las notificaciones están desactivadas. Las visitas y firmas siguen apareciendo aquí.',

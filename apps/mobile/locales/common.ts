@@ -122,6 +122,14 @@ export const COMMON_TEXTS = {
       '{{count}} cambios están guardados aquí y se enviarán cuando haya conexión.',
     ],
     tryNow: ['Try now', 'Intentar ahora'],
+    stillOffline: [
+      'Still no connection. Your changes are safe here.',
+      'Aún no hay conexión. Tus cambios están a salvo aquí.',
+    ],
+    stillFailing: [
+      'The server is still having trouble. Your changes are safe here.',
+      'El servidor sigue con problemas. Tus cambios están a salvo aquí.',
+    ],
     fix: ['Fix it', 'Corregir'],
     keepAsDraft: ['Keep as a new draft', 'Guardar como borrador nuevo'],
     keptAsCopy: [

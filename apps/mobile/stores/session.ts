@@ -2,8 +2,13 @@ import type { Credentials, Session } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { createApi } from '@/lib/api/api';
+import { ApiError } from '@/lib/api/api-error';
+import { readHeardUntil } from '@/lib/database/news';
+import { writeSetting } from '@/lib/database/settings';
+import type { Sql } from '@/lib/database/sql';
+import { needingConnection, UserFacingError } from '@/lib/describe-error';
 import { dismissSheets } from '@/lib/feedback/sheets';
-import { toast } from '@/lib/feedback/toasts';
+import { dismissToast, toast, whileWaiting } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
 import { logged } from '@/lib/log';
 import { createLocalNotifier } from '@/lib/notifier/local-notifier';
@@ -13,24 +18,35 @@ import { hasUnsentWork } from '@/lib/proposals/editing';
 import { queryClient } from '@/lib/query-client';
 import { openWorkspace, type Workspace } from '@/lib/workspace';
 import { loadAccount, reloadTouched, workspace } from './account';
+import { dismissErased, endLater, forgetKept, noteKept, settleDepartures } from './departures';
 import { startImages } from './images';
-import { connectNotifier } from './notifications';
+import { connectNotifier, recallUnseenNews } from './notifications';
 import { startSync } from './sync';
 
 type StoredSession = Session & { email: string };
 
+/** Signing out erases the phone's copy unless it holds unsent work. A session that the server ended erases nothing. */
+type Departure = 'signedOut' | 'sessionEnded' | 'deleted';
+
 const KEY = 'session';
+/** Outlives the database, so that the next sign-in can announce what happened in between. */
+const heardKey = (providerId: string) => `heardUntil.${providerId}`;
 
 /** `email` is the signed-in account's, or null on Welcome. */
 export const useSession = create<{ email: string | null }>(() => ({ email: null }));
 
-let running: (() => void)[] = [];
+let current: { session: StoredSession; opened: Workspace; stops: (() => void)[] } | undefined;
 
-async function enter({ token, providerId, email }: StoredSession) {
-  const onUnauthorised = () => {
-    if (running.length === 0 || workspace() !== opened) return;
-    void leave().then(() => toast(t('auth.sessionEnded'), { kind: 'info' }));
-  };
+async function recallHeardUntil({ providerId, write }: Workspace) {
+  const heardUntil = await readStored(heardKey(providerId));
+  if (!heardUntil) return;
+  await write((transaction) => writeSetting(transaction, 'heardUntil', heardUntil));
+  await removeStored(heardKey(providerId));
+}
+
+async function enter(session: StoredSession) {
+  const { token, providerId, email } = session;
+  const onUnauthorised = () => void leave(opened, 'sessionEnded').then(settleDepartures, logged('Leaving'));
   const opened: Workspace = await openWorkspace({
     providerId,
     api: createApi({ baseUrl: apiUrl(), token, locale: currentLocale, onUnauthorised }),
@@ -42,22 +58,45 @@ async function enter({ token, providerId, email }: StoredSession) {
   keepStorage();
   queryClient.clear();
   await loadAccount(opened);
+  await recallHeardUntil(opened);
 
   const notifier = createLocalNotifier(opened);
-  running = [connectNotifier(notifier), await startSync(opened, () => notifier.check()), startImages(opened)];
+  const stops = [
+    connectNotifier(notifier),
+    recallUnseenNews(opened),
+    await startSync(opened, () => notifier.check()),
+    startImages(opened),
+  ];
+  current = { session, opened, stops };
   useSession.setState({ email });
 }
 
-/** Returns to Welcome. The account's database stays on the phone only while it holds work that the server lacks. */
-async function leave({ keepUnsent } = { keepUnsent: true }) {
-  if (running.length === 0) return;
-  running.splice(0).forEach((stop) => stop());
-  const opened = workspace();
+/** Notes what stays of the account on this phone, and says whether its database is to be erased. */
+async function noteDeparture(sql: Sql, { providerId, email }: StoredSession, how: Departure) {
+  if (how === 'deleted') return true;
+  const account = { providerId, email, hasUnsentWork: await hasUnsentWork(sql) };
+  if (how === 'sessionEnded' || account.hasUnsentWork) {
+    await noteKept(account);
+    return false;
+  }
+  const heardUntil = await readHeardUntil(sql);
+  if (heardUntil) await writeStored(heardKey(providerId), heardUntil);
+  return true;
+}
+
+/** Returns to Welcome, unless that workspace has been left already. */
+async function leave(opened: Workspace, how: Departure) {
+  if (current?.opened !== opened) return;
+  const { session, stops } = current;
+  current = undefined;
+  stops.forEach((stop) => stop());
   try {
+    if (how === 'signedOut') await endLater(session.token);
     await removeStored(KEY);
-    await opened.close({ erase: async (sql) => !(keepUnsent && (await hasUnsentWork(sql))) });
+    await opened.close({ erase: (sql) => noteDeparture(sql, session, how) });
   } finally {
     dismissSheets();
+    dismissToast();
     useSession.setState({ email: null });
   }
 }
@@ -73,23 +112,38 @@ export async function authenticate(how: 'signUp' | 'signIn', credentials: Creden
     email: credentials.email,
   };
   await writeStored(KEY, JSON.stringify(session));
+  await forgetKept(session.providerId);
+  dismissErased();
+  dismissToast();
   await enter(session);
+  void settleDepartures();
 }
 
 export const holdsUnsentWork = () => workspace().read(hasUnsentWork);
 
 export async function signOut() {
-  const { api } = workspace();
-  await leave();
-  // Offline, the token is still gone from this phone, and it lapses on the server by itself.
-  await api.signOut().catch(logged('Ending the session'));
+  await leave(workspace(), 'signedOut');
+  await settleDepartures();
 }
 
-export function deleteAccount() {
-  const { api, exchange } = workspace();
-  // Holding the exchange keeps a poll from meeting a 401 first, which would keep the waiting changes.
-  return exchange.runExclusive(async () => {
-    await api.deleteAccount();
-    await leave({ keepUnsent: false });
+async function deleteOnServer({ api, providerId }: Workspace) {
+  // Asking first tells a missing connection, which deletes nothing, from a lost reply, which may have.
+  await needingConnection(t('settings.connectToDelete'), api.standing(providerId));
+  await api.deleteAccount().catch(async (cause: unknown) => {
+    if (cause instanceof ApiError && cause.refusal) throw cause;
+    const standing = await api.standing(providerId).catch(logged('Asking about an account'));
+    if (standing === 'deleted') return;
+    throw new UserFacingError(t(standing ? 'settings.notDeleted' : 'settings.maybeDeleted'), { cause });
   });
+}
+
+export async function deleteAccount() {
+  const opened = workspace();
+  // Holding the exchange keeps a poll from meeting a 401 first, which would keep the waiting changes.
+  const deleting = opened.exchange.runExclusive(async () => {
+    await deleteOnServer(opened);
+    await leave(opened, 'deleted');
+  });
+  await whileWaiting(t('settings.deleting'), deleting);
+  toast(t('settings.didDelete'));
 }

@@ -8,6 +8,7 @@ import { NewerDatabaseError } from '@/lib/database/database';
 import { toast } from '@/lib/feedback/toasts';
 import { logFailure } from '@/lib/log';
 import { claimStorage, type StorageObstacle, watchForNewBuild } from '@/lib/platform/host';
+import { keepSettlingDepartures } from './departures';
 import { restoreLanguage } from './language';
 import { listenForNotificationTaps } from './notifications';
 import { restoreSession } from './session';
@@ -27,6 +28,7 @@ export async function startApp() {
   try {
     await Promise.all([loadAsync({ ...FONT_FILES, ...Feather.font }), openStorage()]);
     useStartup.setState({ phase: 'ready' });
+    keepSettlingDepartures();
   } catch (error) {
     logFailure('Starting', error);
     useStartup.setState({ phase: error instanceof NewerDatabaseError ? 'newerData' : 'failed' });
@@ -34,7 +36,7 @@ export async function startApp() {
   void listenForNotificationTaps();
   watchForNewBuild(() =>
     toast(t('startup.newBuild'), {
-      kind: 'info',
+      kind: 'standing',
       action: { label: t('startup.reload'), onPress: reloadAppAsync },
     }),
   );

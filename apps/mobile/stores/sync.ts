@@ -1,7 +1,9 @@
 import type { Instant } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { create } from 'zustand';
 import { isUnreachable } from '@/lib/api/api-error';
 import { readFeedState } from '@/lib/database/settings';
+import { toast } from '@/lib/feedback/toasts';
 import { logFailure, logged } from '@/lib/log';
 import { onConnectivityChange } from '@/lib/platform/connectivity';
 import { onForeground } from '@/lib/platform/foreground';
@@ -57,11 +59,18 @@ export async function startSync(opened: Workspace, afterPull: () => Promise<void
     useAccount.subscribe(({ waiting }) => waiting > 0 && started.changeWasMade()),
     onForeground(() => void started.retryNow()),
     () => started.stop(),
+    () => (scheduler = undefined),
   ];
   return () => stops.forEach((stop) => stop());
 }
 
-export const syncNow = async () => scheduler?.retryNow();
+/** For when the provider asks. Success shows by itself, as the notice goes. */
+export async function syncNow() {
+  await scheduler?.retryNow();
+  const { trouble } = useSync.getState();
+  if (trouble && scheduler)
+    toast(t(trouble === 'offline' ? 'sync.stillOffline' : 'sync.stillFailing'), { kind: 'error' });
+}
 
 export const discardChange = (entry: Entry) =>
   workspace().write((transaction) => discardRefused(transaction, entry));

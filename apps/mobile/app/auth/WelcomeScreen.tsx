@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { DARK } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
+import { KeptAccounts } from './KeptAccounts';
 
 const STEPS = ['brandStep', 'pricesStep', 'signatureStep'] as const;
 
@@ -22,6 +23,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <ScreenScroll centred>
           <Column gap={20} style={styles.page}>
             <Text variant="label">{t('common.appName')}</Text>
+            <KeptAccounts />
             <Column gap={18} style={styles.pitch}>
               <Text variant="display" role="heading" style={styles.headline}>
                 {t('auth.headline')}

@@ -12,7 +12,6 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { LANGUAGES } from '@/constants/languages';
 import { useStack } from '@/hooks/use-stack';
-import { needingConnection } from '@/lib/describe-error';
 import { useProvider } from '@/stores/account';
 import { saveBrand } from '@/stores/brand';
 import { chooseLanguage, type LanguageChoice, useLanguage } from '@/stores/language';
@@ -47,7 +46,7 @@ export function SettingsScreen() {
       yes: t('settings.deleteYes'),
       destructive: true,
     };
-    if (await confirm(question)) await needingConnection(t('settings.connectToDelete'), deleteAccount());
+    if (await confirm(question)) await deleteAccount();
   }
 
   return (
@@ -69,7 +68,7 @@ export function SettingsScreen() {
             onChange={setNotifications}
           />
         </RowsCard>
-        <NotificationsBanner />
+        <NotificationsBanner mayAsk />
         <ChoiceChips<LanguageChoice>
           label={t('settings.language')}
           options={[{ value: 'device', label: t('settings.automatic') }, ...LANGUAGES]}

@@ -12,6 +12,7 @@ import { PeriodChip } from '@/components/dashboard/PeriodChip';
 import { ProposalRow } from '@/components/dashboard/ProposalRow';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
 import { StatusCards } from '@/components/dashboard/StatusCards';
+import { NewsCard } from '@/components/feedback/NewsCard';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -60,7 +61,8 @@ export function DashboardScreen() {
   const header = (
     <Column gap={12} style={styles.header}>
       <SyncNotice />
-      <NotificationsBanner />
+      <NotificationsBanner mayAsk={Boolean(figures?.sentCount)} />
+      <NewsCard />
       {!figures && <Pending query={figuresQuery} heights={[180, 140, 220]} />}
       {figures?.hasProposals === false && <SetupChecklist onNewProposal={startProposal} />}
       {figures?.hasProposals && search === null && (

@@ -44,6 +44,7 @@ export function TabNavigator({ firstTab }: { firstTab: keyof TabRoutes }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const hasNews = useNotifications(({ unseen }) => unseen.length > 0);
   useOpenTappedNotification();
 
   return (
@@ -61,7 +62,15 @@ export function TabNavigator({ firstTab }: { firstTab: keyof TabRoutes }) {
         tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} size={22} color={color} />,
       })}
     >
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} options={{ title: t('dashboard.title') }} />
+      <Tabs.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={{
+          title: t('dashboard.title'),
+          tabBarBadge: hasNews ? '' : undefined,
+          tabBarBadgeStyle: [styles.dot, { backgroundColor: palette.authorised }],
+        }}
+      />
       <Tabs.Screen name="Catalogue" component={CatalogueScreen} options={{ title: t('catalogue.title') }} />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
     </Tabs.Navigator>
@@ -70,5 +79,6 @@ export function TabNavigator({ firstTab }: { firstTab: keyof TabRoutes }) {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', borderTopWidth: 1, paddingTop: 4, elevation: 0 },
+  dot: { minWidth: 10, height: 10, top: 0, end: 0 },
   label: { fontFamily: TYPEFACES.emphasis, fontWeight: 'normal', fontSize: 11 },
 });

@@ -1,17 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { useProvider } from '@/stores/account';
-import { useNotifications } from '@/stores/notifications';
+import { askToNotify, useNotifications } from '@/stores/notifications';
 
-/** Shows while the provider wants notifications and the device refuses them. Closed, it returns at the next start. */
-export function NotificationsBanner() {
+/**
+ * Shows while the provider wants notifications and the device refuses them or, with `mayAsk`, has never been asked.
+ * Closed, it returns at the next start.
+ */
+export function NotificationsBanner({ mayAsk }: { mayAsk: boolean }) {
   const { t } = useTranslation();
   const { notifyOnEvents } = useProvider();
-  const denied = useNotifications((state) => state.permission === 'denied');
+  const permission = useNotifications((state) => state.permission);
   const [closed, setClosed] = useState(false);
-  if (!denied || !notifyOnEvents || closed) return null;
+  const close = () => setClosed(true);
+  if (!notifyOnEvents || closed) return null;
+  if (permission === 'denied')
+    return <PermissionNotice icon="bell-off" message={t('notifications.denied')} onClose={close} />;
+  if (permission !== 'undetermined' || !mayAsk) return null;
   return (
-    <PermissionNotice icon="bell-off" message={t('notifications.denied')} onClose={() => setClosed(true)} />
+    <Notice icon="bell" message={t('notifications.notAsked')}>
+      <Chip label={t('notifications.allow')} onPress={askToNotify} />
+      <IconButton kind="bare" icon="x" label={t('common.close')} onPress={close} />
+    </Notice>
   );
 }

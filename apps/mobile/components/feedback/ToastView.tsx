@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, HERO_GRADIENT, MOTION_MS, ON_HERO, RADIUS, RAISED_SHADOW } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
-import { useSpoken } from '@/hooks/use-spoken';
-import { dismissToast, type ToastContent } from '@/lib/feedback/toasts';
-import { KeyboardStickyView } from '@/lib/platform/keyboard';
+import { closeToast, type Toast } from '@/lib/feedback/toasts';
 import { Confetti } from './Confetti';
 
 const LOOKS = {
@@ -19,52 +17,45 @@ const LOOKS = {
   error: { name: 'alert-circle', tone: 'error' },
   waiting: { name: 'clock', tone: 'expired' },
   info: { name: 'info', tone: 'viewed' },
+  standing: { name: 'info', tone: 'viewed' },
 } as const;
 
 const PALETTE = { ...ON_HERO, control: '#4A4946' };
-/** Clears a tab bar with its floating button, and any pinned button. */
-const ABOVE_BUTTONS = 144;
 
-export function ToastView({ message, kind = 'success', action }: ToastContent) {
-  const { bottom } = useSafeAreaInsets();
-  const duration = kind === 'success' && !action ? 3000 : 7000;
-  useSpoken(message);
-  useEffect(() => {
-    if (kind === 'waiting') return;
-    const timer = setTimeout(dismissToast, duration);
-    return () => clearTimeout(timer);
-  }, [kind, duration]);
-
+export function ToastView({ id, message, kind, action }: Toast) {
+  const { t } = useTranslation();
   return (
-    <KeyboardStickyView
-      offset={{ opened: bottom + 56 }}
-      style={[styles.place, { bottom: bottom + ABOVE_BUTTONS }]}
-    >
+    <View style={styles.place}>
       <PaletteContext value={PALETTE}>
         {kind === 'celebration' && <Confetti />}
-        <Animated.View entering={FadeInDown.duration(MOTION_MS)} style={styles.toast}>
+        <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.toast}>
           <Row grow gap={10} role="alert" style={styles.message}>
             <Icon {...LOOKS[kind]} />
-            <Text variant="control">{message}</Text>
+            <Text variant="control" numberOfLines={6}>
+              {message}
+            </Text>
           </Row>
           {action && (
             <Chip
               label={action.label}
               onPress={() => {
-                dismissToast();
+                closeToast(id);
                 return action.onPress();
               }}
             />
           )}
+          {kind === 'standing' && (
+            <IconButton kind="bare" icon="x" label={t('common.close')} onPress={() => closeToast(id)} />
+          )}
         </Animated.View>
       </PaletteContext>
-    </KeyboardStickyView>
+    </View>
   );
 }
 
-// Taps pass through all but the action, so a toast never stands in the provider's way.
+// Over a sheet, taps pass through all but the buttons.
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  place: { marginHorizontal: GUTTER, marginVertical: 8, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

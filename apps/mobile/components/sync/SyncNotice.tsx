@@ -20,23 +20,14 @@ export function ReviewChanges() {
   return <Chip label={t('sync.review')} onPress={open} />;
 }
 
-/** Says nothing while all is well. Otherwise: what was refused, what waits, and how old the phone's copy is. */
-export function SyncNotice() {
+function ConnectionNotice({ offersReview }: { offersReview: boolean }) {
   const { t } = useTranslation();
   const { timeZone } = useProvider();
   const trouble = useSync((sync) => sync.trouble);
   const progress = useSync((sync) => sync.progress);
   const syncedAt = useSync((sync) => sync.trouble && sync.syncedAt);
   const waiting = useAccount((account) => account.waiting);
-  const refused = useAccount((account) => account.refused);
 
-  if (refused > 0) {
-    return (
-      <Notice kind="error" message={t('sync.refused', { count: refused })}>
-        <ReviewChanges />
-      </Notice>
-    );
-  }
   if (!trouble)
     return (
       progress && (
@@ -52,7 +43,23 @@ export function SyncNotice() {
     : '';
   return (
     <Notice icon="cloud-off" message={state + since}>
-      {waiting > 0 && <ReviewChanges />}
+      {waiting > 0 && offersReview && <ReviewChanges />}
     </Notice>
+  );
+}
+
+/** Says nothing while all is well. Otherwise: what was refused, what waits, and how old the phone's copy is. */
+export function SyncNotice() {
+  const { t } = useTranslation();
+  const refused = useAccount((account) => account.refused);
+  return (
+    <>
+      {refused > 0 && (
+        <Notice kind="error" message={t('sync.refused', { count: refused })}>
+          <ReviewChanges />
+        </Notice>
+      )}
+      <ConnectionNotice offersReview={refused === 0} />
+    </>
   );
 }

@@ -10,7 +10,9 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastView } from '@/components/feedback/ToastView';
 import { GUTTER } from '@/constants/theme';
+import { useDockedToast } from '@/hooks/use-docked-toast';
 import { usePalette } from '@/hooks/use-palette';
 import { raiseShield } from '@/lib/feedback/shield';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/platform/keyboard';
@@ -26,10 +28,12 @@ interface Props {
   floating?: ReactNode;
 }
 
+/** A toast takes room of its own between the content and the buttons, so it covers neither. */
 export function Screen({ footer, floating, children }: PropsWithChildren<Props>) {
   const { page: backgroundColor, hairline: borderColor } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const tabBar = use(BottomTabBarHeightContext) ?? 0;
+  const toast = useDockedToast();
   const hasFooter = Boolean(footer);
   useLayoutEffect(() => {
     if (!hasFooter) return;
@@ -38,16 +42,19 @@ export function Screen({ footer, floating, children }: PropsWithChildren<Props>)
   }, [hasFooter]);
   return (
     <View role="main" style={[styles.screen, { backgroundColor, paddingTop: top }]}>
-      {children}
-      {footer && (
+      <View style={styles.screen}>
+        {children}
+        {floating && <View style={[styles.floating, { bottom: (toast ? 0 : tabBar) + 14 }]}>{floating}</View>}
+      </View>
+      {(hasFooter || toast) && (
         <KeyboardStickyView
-          offset={{ opened: bottom }}
-          style={[styles.footer, { backgroundColor, borderColor, paddingBottom: bottom + GUTTER }]}
+          offset={{ opened: tabBar || bottom }}
+          style={{ backgroundColor, paddingBottom: tabBar || bottom }}
         >
-          {footer}
+          {toast && <ToastView key={toast.id} {...toast} />}
+          {footer && <View style={[styles.footer, { borderColor }]}>{footer}</View>}
         </KeyboardStickyView>
       )}
-      {floating && <View style={[styles.floating, { bottom: tabBar + 14 }]}>{floating}</View>}
     </View>
   );
 }
@@ -124,6 +131,6 @@ const styles = StyleSheet.create({
   head: { paddingHorizontal: GUTTER, paddingBottom: 6, gap: 6 },
   centred: { flexGrow: 1, justifyContent: 'center' },
   spaced: { gap: 18 },
-  footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: 12, gap: 8 },
+  footer: { borderTopWidth: 1, padding: GUTTER, paddingTop: 12, gap: 8 },
   floating: { position: 'absolute', right: GUTTER },
 });

@@ -10,6 +10,11 @@ export class ApiError extends Error {
     super(body?.message ?? `Request failed: ${status ?? 'no answer'}`);
   }
 
+  /** Our server's own 401. A proxy's says nothing about the session. */
+  get endsSession() {
+    return this.status === 401 && this.body?.code === 'unauthorised';
+  }
+
   /** Set when our server said no, and would say so again. A proxy's or a Wi-Fi portal's answer does not count. */
   get refusal() {
     const { body, status } = this;

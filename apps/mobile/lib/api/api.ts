@@ -16,14 +16,16 @@ import {
   type RecordKind,
   type RecordOf,
   type Session,
+  type Standing,
   type UndoResult,
 } from '@sales-proposal/core';
 import type { AxiosProgressEvent } from 'axios';
 import { gzipSync } from 'fflate';
 import type { ImageCopy, ImageFile } from '@/lib/images/copies';
+import { logged } from '@/lib/log';
 import type { Change, Entry } from '@/lib/sync/change';
 import { KINDS } from '@/lib/sync/kinds';
-import { refusalOf } from './api-error';
+import { ApiError, refusalOf } from './api-error';
 import {
   type Connection,
   createTransport,
@@ -63,6 +65,8 @@ const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b;
 
 const isRecord = hasField('id');
 
+const AFTER_MOVE = { share: ['sent', 'viewed', 'authorised'], cancel: ['cancelled'] };
+
 const pathOf = (change: Change) => KINDS[change.kind].path(change.id);
 
 export function createApi(connection: Connection) {
@@ -72,14 +76,28 @@ export function createApi(connection: Connection) {
     signUp: (data: Credentials) => call<Session>('POST', '/auth/signup', hasField('token'), { data }),
     signIn: (data: Credentials) => call<Session>('POST', '/auth/signin', hasField('token'), { data }),
     signOut: () => call<void>('POST', '/auth/signout', isEmpty, { data: {} }),
+    standing: (providerId: string) =>
+      call<{ standing: Standing }>('POST', '/auth/standing', hasField('standing'), {
+        data: { providerId },
+      }).then(({ standing }) => standing),
     deleteAccount: () => call<void>('DELETE', '/account', isEmpty),
 
     changes: (since: string, limit?: number) =>
       call<FeedPage>('GET', '/changes', hasField('cursor'), { params: { since, limit } }),
     events: (id: string, cursor: number) =>
       call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
-    move: (id: string, move: 'share' | 'cancel') =>
-      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, { data: {} }),
+    /** If only the reply is lost, the move was still made. So after a failure the proposal is read to find out. */
+    move: (id: string, move: keyof typeof AFTER_MOVE) =>
+      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, { data: {} }).catch(
+        async (error: unknown) => {
+          if (!(error instanceof ApiError) || error.refusal || error.endsSession) throw error;
+          const proposal = await call<FlatProposal>('GET', `/proposals/${id}`, isRecord).catch(
+            logged('Reading a proposal'),
+          );
+          if (proposal && AFTER_MOVE[move].includes(proposal.status)) return proposal;
+          throw error;
+        },
+      ),
     ownerLink: (id: string) =>
       call<{ url: string }>('POST', `/proposals/${id}/owner-link`, hasField('url'), { data: {} }),
 

@@ -62,12 +62,13 @@ export function createTransport({ baseUrl, token, locale, onUnauthorised }: Conn
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const status = error.response && error.response.status >= 400 ? error.response.status : null;
-      if (status === 401) onUnauthorised?.();
-      throw new ApiError(
+      const failure = new ApiError(
         status,
         errorSchema.safeParse(error.response?.data).data ?? null,
         silence.signal.aborted || error.code === 'ETIMEDOUT',
       );
+      if (failure.endsSession) onUnauthorised?.();
+      throw failure;
     } finally {
       clearTimeout(timer);
     }

@@ -58,5 +58,8 @@ const countDeals: Migration = (sqlite) =>
     CREATE INDEX summariesBySending ON summaries (dealSentAt, stage) WHERE dealSentAt IS NOT NULL;
   `);
 
+const keepNewsUntilSeen: Migration = (sqlite) =>
+  sqlite.execAsync('ALTER TABLE news ADD COLUMN seen INTEGER NOT NULL DEFAULT 1');
+
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
-export const MIGRATIONS = [createTables, countDeals, keepImagesApart];
+export const MIGRATIONS = [createTables, countDeals, keepImagesApart, keepNewsUntilSeen];

@@ -1,28 +1,56 @@
-import type { FlatProposal } from '@sales-proposal/core';
-import { insertRows, type Sql } from './sql';
+import { type FlatProposal, type Instant, later } from '@sales-proposal/core';
+import { readFeedState, readSetting } from './settings';
+import { inList, insertRows, type Sql } from './sql';
 
-interface NewsItem {
+/** The most important first. A further kind needs its line in `newsOf`, and its texts under `notifications`. */
+export const NEWS_TYPES = ['authorised', 'opened'] as const;
+
+export type NewsType = (typeof NEWS_TYPES)[number];
+
+export interface NewsItem {
   proposalId: string;
-  type: 'opened' | 'authorised';
+  type: NewsType;
+  /** Part of what tells items apart, so a signature given again after a restore is news again. */
+  occurredAt: Instant;
 }
 
-/** Notes each first open and signature once, however often the feed brings its proposal. */
-export function noteNews(sql: Sql, proposals: FlatProposal[], { announced }: { announced: boolean }) {
-  const items = proposals
-    .filter((proposal) => proposal.firstViewedAt ?? proposal.authorisedAt)
-    .map((proposal) => ({
-      proposalId: proposal.id,
-      type: proposal.authorisedAt ? 'authorised' : 'opened',
-      // After a backup is restored, a client may sign again what the server has forgotten. That is news again.
-      occurredAt: proposal.authorisedAt ?? proposal.firstViewedAt,
-      announced,
-    }));
-  return insertRows(sql, 'news', items, 'IGNORE');
+function newsOf({ id: proposalId, authorisedAt, firstViewedAt }: FlatProposal): NewsItem[] {
+  const times = { authorised: authorisedAt, opened: authorisedAt ? null : firstViewedAt };
+  return NEWS_TYPES.flatMap((type) => (times[type] ? { proposalId, type, occurredAt: times[type] } : []));
 }
 
-/** One item a proposal: once it is signed, its opening is no longer news. */
+/** Notes each item once, however often the feed brings its proposal. A first sync's are history, unless they followed a sign-out. */
+export async function noteNews(
+  sql: Sql,
+  proposals: FlatProposal[],
+  { isFirstSync }: { isFirstSync: boolean },
+) {
+  const heardUntil = isFirstSync ? await readSetting(sql, 'heardUntil') : undefined;
+  const rows = proposals.flatMap(newsOf).map((item) => {
+    const isHistory = isFirstSync && !(heardUntil && item.occurredAt > heardUntil);
+    return { ...item, announced: isHistory, seen: isHistory };
+  });
+  await insertRows(sql, 'news', rows, 'IGNORE');
+}
+
+/** The time up to which this phone has announced everything, if it has ever synced. */
+export async function readHeardUntil(sql: Sql) {
+  const [earliest] = await readUnannounced(sql);
+  if (earliest) return later(earliest.occurredAt, -1);
+  return (await readFeedState(sql)).syncedAt ?? readSetting(sql, 'heardUntil');
+}
+
 export const readUnannounced = (sql: Sql) =>
-  sql.all<NewsItem>`SELECT proposalId, min(type) AS type FROM news WHERE announced = 0 GROUP BY proposalId`;
+  sql.all<NewsItem>`SELECT proposalId, type, occurredAt FROM news WHERE announced = 0 ORDER BY occurredAt`;
 
-export const markAnnounced = (sql: Sql, { proposalId, type }: NewsItem) =>
-  sql.run`UPDATE news SET announced = 1 WHERE proposalId = ${proposalId} AND type IN (${type}, 'opened')`;
+/** Gives the items that no other run has claimed, so that each is announced once whichever run finds it. */
+export const claimNews = (sql: Sql, proposalIds: string[], { seen }: { seen: boolean }) =>
+  sql.all<NewsItem>`
+    UPDATE news SET announced = 1, seen = ${Number(seen)} WHERE announced = 0 AND proposalId ${inList(proposalIds)}
+    RETURNING proposalId, type, occurredAt`;
+
+export const readUnseen = (sql: Sql) =>
+  sql.all<NewsItem>`SELECT proposalId, type, occurredAt FROM news WHERE seen = 0 AND announced = 1`;
+
+export const markSeen = (sql: Sql, proposalIds: string[]) =>
+  sql.run`UPDATE news SET seen = 1 WHERE announced = 1 AND proposalId ${inList(proposalIds)}`;

@@ -14,6 +14,8 @@ export interface FeedState {
 
 interface Settings {
   feed: FeedState;
+  /** When the account last signed out on this phone. What came later is news, even in a first sync. */
+  heardUntil: Instant;
   /** A first Brand Setup that is yet to be saved: its fields as they were typed. */
   unfinishedBrand: object;
   /** What it takes to undo the last import from this phone. */

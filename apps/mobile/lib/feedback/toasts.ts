@@ -2,14 +2,17 @@ import { create } from 'zustand';
 import { describeError } from '@/lib/describe-error';
 import { buzz } from './haptics';
 
-export interface ToastContent {
+export interface Toast {
+  id: number;
   message: string;
-  kind?: 'success' | 'error' | 'info' | 'waiting' | 'celebration';
+  /** A `standing` toast stays until it is closed, and gives way to the others meanwhile. */
+  kind: 'success' | 'error' | 'info' | 'waiting' | 'celebration' | 'standing';
   action?: { label: string; onPress: () => unknown };
 }
 
-export const useToast = create<{ current: (ToastContent & { id: number }) | null }>(() => ({
+export const useToast = create<Record<'current' | 'standing', Toast | null>>(() => ({
   current: null,
+  standing: null,
 }));
 
 const NOTICEABLE_MS = 400;
@@ -18,9 +21,17 @@ let shown = 0;
 
 export const dismissToast = () => useToast.setState({ current: null });
 
-export function toast(message: string, { kind = 'success', action }: Omit<ToastContent, 'message'> = {}) {
-  if (kind !== 'info' && kind !== 'waiting') buzz(kind === 'error' ? 'error' : 'success');
-  useToast.setState({ current: { id: ++shown, message, kind, action } });
+export const closeToast = (id: number) =>
+  useToast.getState().standing?.id === id ? useToast.setState({ standing: null }) : dismissToast();
+
+export function toast(
+  message: string,
+  { kind = 'success', action }: Partial<Pick<Toast, 'kind' | 'action'>> = {},
+) {
+  if (kind === 'error') buzz('error');
+  if (kind === 'success' || kind === 'celebration') buzz('success');
+  const next = { id: ++shown, message, kind, action };
+  useToast.setState(kind === 'standing' ? { standing: next } : { current: next });
 }
 
 /** Says what is going on for as long as it takes, unless it is over too soon to notice. */

@@ -1,9 +1,28 @@
-import type { Proposal, ViewEvent } from '@sales-proposal/core';
+import type { Proposal } from '@sales-proposal/core';
+import { orderBy, uniqBy } from 'es-toolkit';
+import { NEWS_TYPES, type NewsItem } from '@/lib/database/news';
 
 /** A first open or an authorisation, with the proposal that it happened to. */
 export interface Announcement {
-  event: ViewEvent;
+  event: Pick<NewsItem, 'type' | 'occurredAt'>;
   proposal: Proposal;
+}
+
+export const keyOf = ({ event, proposal }: Announcement) =>
+  `${proposal.id} ${event.type} ${event.occurredAt}`;
+
+/** Each once, by kind and then the latest first. An opening is no news beside anything else that its client did. */
+export function inOrderOfImportance(news: Announcement[]) {
+  const wentFurther = new Set(
+    news.flatMap(({ event, proposal }) => (event.type === 'opened' ? [] : proposal.id)),
+  );
+  return orderBy(
+    uniqBy(news, keyOf).filter(
+      ({ event, proposal }) => event.type !== 'opened' || !wentFurther.has(proposal.id),
+    ),
+    [({ event }) => NEWS_TYPES.indexOf(event.type), ({ event }) => event.occurredAt],
+    ['asc', 'desc'],
+  );
 }
 
 type AnnouncementHandler = (announcement: Announcement) => void;
@@ -28,6 +47,7 @@ export function createAnnouncer() {
       handlers.add(handler);
       return () => void handlers.delete(handler);
     },
+    isEnabled: () => enabled,
     setEnabled: (value: boolean) => {
       enabled = value;
     },

@@ -1,4 +1,5 @@
 import { logged } from '@/lib/log';
+import { onForeground } from './foreground';
 import type * as Native from './host';
 
 export const apiUrl = () => location.origin;
@@ -19,13 +20,28 @@ export const claimStorage: typeof Native.claimStorage = (onObstacle) =>
 /** Unless asked, a browser may clear the database, with changes that were never sent, to make room. */
 export const keepStorage: typeof Native.keepStorage = () => void navigator.storage.persist();
 
+const LOOK_FOR_BUILD_MS = 60_000;
+
 /** Installs the service worker through which the app reopens offline, and tells when it has fetched a newer build. */
 export const watchForNewBuild: typeof Native.watchForNewBuild = (onReady) => {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const { serviceWorker } = navigator;
-  if (serviceWorker.controller) serviceWorker.addEventListener('controllerchange', onReady);
-  // Offline this fails, and the worker from before carries on.
-  serviceWorker.register('/app/sw.js', { scope: '/app' }).catch(logged('Installing the service worker'));
+  // On a first visit, the first worker to take over holds the build that is already running.
+  let hasWorker = serviceWorker.controller !== null;
+  serviceWorker.addEventListener('controllerchange', () => {
+    if (hasWorker) onReady();
+    hasWorker = true;
+  });
+
+  // By itself a browser looks for a newer worker only on a navigation. Offline this fails, and the one from before carries on.
+  const look = () =>
+    void serviceWorker
+      .register('/app/sw.js', { scope: '/app' })
+      .then((registration) => registration.update())
+      .catch(logged('Looking for a new build'));
+  look();
+  setInterval(look, LOOK_FOR_BUILD_MS);
+  onForeground(look);
 };
 
 export const declareLanguage: typeof Native.declareLanguage = (locale) => {

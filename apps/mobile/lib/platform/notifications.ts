@@ -46,6 +46,8 @@ export async function showNotification({ title, body, proposalId }: DeviceNotifi
   });
 }
 
+export const clearNotifications = async () => (await load()).dismissAllNotificationsAsync();
+
 /** Also reports the tap that started the app. */
 export async function listenForTaps(onTap: (proposalId: string) => void) {
   const notifications = await load();

@@ -155,7 +155,10 @@ export const keepUnfinishedEditAsDraft = (workspace: Workspace, id: string) =>
     return row?.content ? (await continueInNewDraft(transaction, row, row.content)).proposalId : undefined;
   });
 
-/** Whether the phone holds anything that the server does not. */
-export const hasUnsentWork = async (sql: Sql) =>
-  (await sql.all`SELECT 1 FROM queue UNION ALL SELECT 1 FROM wizards WHERE content IS NOT NULL LIMIT 1`)
-    .length > 0 || hasUnsentImages(sql);
+/** Whether the phone holds anything that the server does not: a change, an image, an unfinished edit or a wizard's loose text. */
+export async function hasUnsentWork(sql: Sql) {
+  const found = await sql.all`
+    SELECT 1 FROM queue UNION ALL
+    SELECT 1 FROM wizards WHERE content IS NOT NULL OR 'typing/' || session IN (SELECT name FROM settings) LIMIT 1`;
+  return found.length > 0 || hasUnsentImages(sql);
+}

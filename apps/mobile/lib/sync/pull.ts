@@ -56,8 +56,7 @@ async function applyPage(transaction: Transaction, page: FeedPage, before: FeedS
   const missing = page.remaining === 0 ? await readStale(transaction) : [];
   for (const kind of RECORD_KIND_NAMES)
     await forget(transaction, kind, { deleted: idsOf(kind, page.deleted), missing: idsOf(kind, missing) });
-  // What happened before this phone's first sync is history, not news.
-  await noteNews(transaction, page.proposals, { announced: before.syncedAt === null });
+  await noteNews(transaction, page.proposals, { isFirstSync: before.syncedAt === null });
   await writeSetting(transaction, 'feed', {
     cursor: page.cursor,
     syncedAt: page.remaining === 0 ? page.now : before.syncedAt,

@@ -3,7 +3,8 @@ import { logged } from '@/lib/log';
 const POLL_MS = 2500;
 /** Long enough for a burst of keystrokes to merge into one write. */
 const AFTER_CHANGE_MS = 800;
-const LONGEST_WAIT_MS = 30_000;
+/** A signature must be announced within 10 s, also when the server has only just recovered. */
+const LONGEST_WAIT_MS = 6000;
 
 /** Doubles from a second. The jitter keeps phones from all returning at once after an outage. */
 const backoff = (failures: number) =>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { cleanStoredEmails } from '../database/migrations/007-clean-emails';
 import { apiClient, PASSWORD } from '../testing';
 import { serverForFile } from '../testing/use-server';
 
@@ -102,4 +103,28 @@ it('tells a deleted account from a signed-out one, and from one that it never he
   expect(await standing(kept)).toBe('exists');
   expect(await standing(deleted)).toBe('deleted');
   expect(await standing({ providerId: randomUUID() })).toBe('unknown');
+});
+
+it('lets accounts that were stored with invisible marks sign in, also two that share a clean address', async () => {
+  const [alone, shared] = [`${randomUUID()}@example.com`, `${randomUUID()}@example.com`];
+  const accounts = [
+    { stored: `\u202a${alone}\u202c`, email: alone, password: 'the first password' },
+    { stored: shared, email: shared, password: 'the second password' },
+    { stored: `\u200b${shared}`, email: shared, password: 'the third password' },
+  ];
+  const ids = [];
+  for (const { stored, password } of accounts) {
+    const { providerId } = await server.post('/auth/signup', {
+      email: `${randomUUID()}@example.com`,
+      password,
+    });
+    await db.updateTable('accounts').set({ email: stored }).where('providerId', '=', providerId).execute();
+    ids.push(providerId);
+  }
+  await cleanStoredEmails(db);
+
+  for (const [index, { email, password }] of accounts.entries())
+    expect((await server.post('/auth/signin', { email, password })).providerId).toBe(ids[index]);
+  expect((await server.send('POST', '/auth/signin', { email: shared, password: PASSWORD })).status).toBe(401);
+  expect((await server.send('POST', '/auth/signup', { email: alone, password: PASSWORD })).status).toBe(409);
 });

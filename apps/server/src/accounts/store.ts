@@ -1,9 +1,17 @@
+import { sortBy } from 'es-toolkit';
 import type { Database, Tables } from '../database/tables';
 import { forgetGuesses } from './guesses';
 import { hashPassword } from './passwords';
 
-export const findAccount = (db: Database, email: string) =>
-  db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+/** The address's own account comes first. Others share it only if version 0.1.0 stored it again with invisible marks. */
+export async function findAccounts(db: Database, email: string) {
+  const accounts = await db
+    .selectFrom('accounts')
+    .selectAll()
+    .where((match) => match('email', '=', email).or('sharedEmail', '=', email))
+    .execute();
+  return sortBy(accounts, [(account) => Number(account.email !== email), 'id']);
+}
 
 /** Whoever knew the old password is signed out, and the owner may try again at once. */
 export async function replacePassword(

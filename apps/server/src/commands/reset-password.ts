@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { LIMITS, signUpSchema } from '@sales-proposal/core';
-import { findAccount, replacePassword } from '../accounts/store';
+import { findAccounts, replacePassword } from '../accounts/store';
 import { existingSqliteFile, openDatabase } from '../database/open';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
@@ -22,7 +22,7 @@ export async function resetPassword(settings: Settings, typedEmail: string) {
   const db = await openDatabase(settings);
   try {
     const email = signUpSchema.shape.email.safeParse(typedEmail).data;
-    const account = email && (await findAccount(db, email));
+    const [account] = email ? await findAccounts(db, email) : [];
     if (!account) throw new OperatorError('No account has that e-mail address. Check its spelling.');
 
     const password = signUpSchema.shape.password.safeParse(await askPassword()).data;

@@ -6,6 +6,7 @@ import { deals } from './migrations/003-deals';
 import { deletedAccounts } from './migrations/004-deleted-accounts';
 import { replyDifferences } from './migrations/005-reply-differences';
 import { images } from './migrations/006-images';
+import { cleanEmails } from './migrations/007-clean-emails';
 import type { Database } from './tables';
 
 /** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
@@ -17,6 +18,7 @@ export async function migrate(db: Database, binary: ColumnDataType) {
     '004-deleted-accounts': deletedAccounts,
     '005-reply-differences': replyDifferences,
     '006-images': images(binary),
+    '007-clean-emails': cleanEmails,
   };
   const result = await new Migrator({
     db,

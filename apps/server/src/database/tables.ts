@@ -26,7 +26,7 @@ export interface Tables {
       logoShape: string | null;
       changeCounter: number;
     };
-  accounts: Owned & { id: string; email: string; passwordHash: string };
+  accounts: Owned & { id: string; email: string; passwordHash: string; sharedEmail: string | null };
   sessions: Owned & { tokenHash: string; expiresAt: Instant };
   deletedAccounts: { mark: string };
   guesses: { account: string; address: string; tries: number; expiresAt: Instant };

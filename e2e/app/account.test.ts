@@ -67,6 +67,7 @@ test("a 401 returns to Welcome, and the waiting draft goes only with its own acc
   await draftOffline(app, provider);
   await server.context.db.deleteFrom('sessions').execute();
   await app.goOnline();
+  await app.sees(/^This phone holds changes of/);
 
   const other = await server.signUp();
   await app.authenticate('Sign in', other.email);
@@ -77,6 +78,26 @@ test("a 401 returns to Welcome, and the waiting draft goes only with its own acc
   await expect(app.button(/^Garden wedding.*Draft$/)).toBeVisible();
   const stored = await server.context.db.selectFrom('proposals').select(['providerId', 'title']).execute();
   expect(stored).toEqual([{ providerId: provider.providerId, title: 'Garden wedding' }]);
+});
+
+test('a server that never held the account is named, and the kept data can be removed from Welcome', async ({
+  app,
+  provider,
+  server,
+  page,
+}) => {
+  await app.openAs(provider);
+  await server.context.db.deleteFrom('providers').execute();
+  await app.sees(/does not know the account .* another installation/);
+  await app.reopen();
+  await app.sees(/does not know the account/);
+  expect(await storedBytes(page)).toBeGreaterThan(50_000);
+
+  await app.tap('Remove from this phone');
+  await app.sees(/This may be the last copy/);
+  await app.tap('Erase it');
+  await app.sees('Removed from this phone');
+  expect(await storedBytes(page)).toBeLessThanOrEqual(4096);
 });
 
 test('signing out with waiting changes asks first', async ({ app, provider }) => {
@@ -106,6 +127,7 @@ test('deleting the account empties the server and the phone, and closes its link
   await app.tap('Delete everything');
 
   await expect(app.button('Sign up')).toBeVisible();
+  await app.sees('Your account was deleted');
   // SQLite's pool of files keeps an empty 4 kB header in each.
   expect(await storedBytes(page)).toBeLessThanOrEqual(4096);
   expect((await client.goto(url)).status()).toBe(410);

@@ -40,6 +40,42 @@ test('a signature made while the app is closed is announced exactly once', async
   }
 });
 
+test('news waits on the Dashboard until seen, across a restart, and its toast covers nothing', async ({
+  app,
+  provider,
+  server,
+  page,
+}) => {
+  const [signed, opened] = [
+    await provider.shared(),
+    await provider.shared({ clientName: 'Ana', title: 'Gala' }),
+  ];
+  await app.openAs(provider);
+  await app.page.goto('about:blank');
+  await server.visit(signed).sign();
+  await server.visit(opened).open();
+  for (let start = 0; start < 2; start++) {
+    await app.reopen();
+    await app.sees('1 signature · 1 opened');
+  }
+
+  await app.tap(/Ana opened your proposal/);
+  await server.visit(opened).sign();
+  const toast = page.getByRole('alert').filter({ hasText: '2 signatures' });
+  const { y, height } = await toast.boundingBox();
+  const contentEnd = await app.heading('Gala').evaluate((element) => {
+    while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
+    return element.getBoundingClientRect().bottom;
+  });
+  expect(contentEnd).toBeLessThanOrEqual(y);
+  expect((await page.getByRole('button').last().boundingBox()).y).toBeGreaterThan(y + height);
+
+  await app.tap('Back');
+  await app.sees('1 signature');
+  await app.tap('Seen');
+  await expect(app.text('1 signature')).toBeHidden();
+});
+
 test('the switch in Settings silences them', async ({ app, provider, server }) => {
   const sent = await provider.shared();
   await app.openAs(provider);

@@ -84,7 +84,7 @@ test('plain http away from localhost gets a clear screen', async ({ app, context
   await context.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('the browser app picks up a new build, and its service worker leaves public pages alone', async ({
+test('an open tab picks up a new build with its work kept, and its service worker leaves public pages alone', async ({
   page,
 }, { outputDir }) => {
   cpSync('dist/app', outputDir, { recursive: true, filter: (file) => !/sw\.js\.\w+$/.test(file) });
@@ -94,9 +94,12 @@ test('the browser app picks up a new build, and its service worker leaves public
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   appendFileSync(`${outputDir}/sw.js`, '\n// A newer build.');
-  await app.reopen();
+  await app.tap('New proposal');
+  await app.fill({ 'Client name': 'Hacienda Norte' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await app.sees('A new version is ready');
   await Promise.all([page.waitForEvent('load'), app.tap('Reload')]);
+  await expect(app.field('Client name')).toHaveValue('Hacienda Norte');
 
   await page.goto((await provider.shared()).url);
   expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();

@@ -72,3 +72,16 @@ test('a database is not erased under a save that began just before signing out',
   await saving;
   expect(await phone.provider()).toMatchObject({ businessName: 'Sol' });
 });
+
+test("text in a draft's open sheet is unsent work, until the sheet is closed", async () => {
+  const { phone } = await server.provider();
+  const id = await phone.draft({ title: 'Garden wedding' });
+  await phone.sync();
+  const wizard = await phone.openWizard(id);
+  const keep = (sheet) => wizard.save({ ...wizard, typing: { mistyped: {}, sheet } });
+
+  await keep({ kind: 'group', lineId: 'one', name: 'Drinks' });
+  expect([await phone.entries(), await phone.read(hasUnsentWork)]).toEqual([[], true]);
+  await keep(null);
+  expect(await phone.read(hasUnsentWork)).toBe(false);
+});

@@ -56,7 +56,18 @@ test.each([
   const { outcome, response, onUnauthorised } = await callInFlight();
   response.writeHead(status).end('{"code":"no","message":"No"}');
   expect((await outcome).refusal).toEqual(isRefusal ? { status, code: 'no', message: 'No' } : null);
-  expect(onUnauthorised).toHaveBeenCalledTimes(status === 401 ? 1 : 0);
+  expect(onUnauthorised).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['{"code":"unauthorised","message":"Sign in to continue"}', 1],
+  ['{"code":"gateway_key","message":"No"}', 0],
+  ['<h1>Authorization Required</h1>', 0],
+])("only our server's own 401 ends the session: %s", async (body, times) => {
+  const { outcome, response, onUnauthorised } = await callInFlight();
+  response.writeHead(401).end(body);
+  await outcome;
+  expect(onUnauthorised).toHaveBeenCalledTimes(times);
 });
 
 test("a proxy's 404 is no refusal", async () => {

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { createLocalNotifier } from '@/lib/notifier/local-notifier';
 import { WAYS } from '@/testing/sync/network';
 import { serverWithPhones } from '@/testing/sync/setup';
+import { readUnseen } from './news';
 
 vi.mock('@/lib/platform/notifications', () => ({ showNotification: async () => {} }));
 vi.mock('@/lib/notifier/wording', () => ({ describeAnnouncement: () => ({}) }));
@@ -71,4 +72,27 @@ test('a restored backup repeats no news, but a signature given again is announce
   server.clock.advanceDays(1);
   await server.visit(proposal).sign();
   expect(await openApp(phone)).toEqual(['authorised']);
+});
+
+test('news comes signatures first, and two runs at once announce each item once', async () => {
+  const { account, phone, proposal } = await sharedProposal();
+  await server.visit(await account.shared()).sign();
+  await server.visit(proposal).open();
+  await phone.sync();
+  const heard = [];
+  const notifiers = [createLocalNotifier(phone), createLocalNotifier(phone)];
+  for (const notifier of notifiers) notifier.onEvent(({ event }) => heard.push(event.type));
+  await Promise.all(notifiers.map((notifier) => notifier.check()));
+  expect(heard).toEqual(['authorised', 'opened']);
+  expect(await phone.read(readUnseen)).toHaveLength(2);
+});
+
+test('what happens while the switch is off does not wait to be seen', async () => {
+  const { phone, proposal } = await sharedProposal();
+  await server.visit(proposal).sign();
+  await phone.sync();
+  const notifier = createLocalNotifier(phone);
+  notifier.setEnabled(false);
+  await notifier.check();
+  expect([await phone.read(readUnseen), await openApp(phone)]).toEqual([[], []]);
 });

@@ -113,3 +113,22 @@ test('renewing replaces a draft with a fresh one', async () => {
   await phone.sync();
   expect((await account.get('/proposals')).items).toMatchObject([{ id, title: draft.title }]);
 });
+
+test('a share or a cancellation whose reply is lost is found to have been made', async () => {
+  const { account, phone } = await server.provider();
+  const { id } = await account.draft();
+  await phone.sync();
+  const forPosts =
+    (way) =>
+    (deliver, { method }) =>
+      method === 'POST' ? way(deliver) : deliver();
+  const share = () => shareProposal(phone, id);
+
+  expect(await phone.over(forPosts(WAYS.offline), share)).toMatchObject({ status: null });
+  expect(await phone.over(forPosts(WAYS.replyLost), share)).toMatchObject({
+    status: 'sent',
+    url: expect.any(String),
+  });
+  expect(await phone.over(forPosts(WAYS.replyReplaced), () => cancelProposal(phone, id))).toBeUndefined();
+  expect(await phone.proposal(id)).toMatchObject({ status: 'cancelled' });
+});

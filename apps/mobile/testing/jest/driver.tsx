@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { create } from 'axios';
 import { getItemAsync } from 'expo-secure-store';
 import { App } from '@/app/App';
 import { queryClient } from '@/lib/query-client';
 import { signOut, useSession } from '@/stores/session';
+import { httpAs, PASSWORD, sign } from './elsewhere';
 
 export const tap = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
@@ -15,7 +15,7 @@ export async function launchAndSignUp() {
   render(<App />);
   await tap('Sign up');
   await type('E-mail', `${randomUUID()}@example.com`);
-  await type('Password', 'a long enough password');
+  await type('Password', PASSWORD);
   await tap('Sign up');
   await type('Business name', 'Estudio Cinco');
 }
@@ -44,23 +44,9 @@ export async function reachReview() {
 
 /** Signs the provider's one proposal as its client would, and gives that proposal. */
 export async function signAsClient() {
-  const http = create({ baseURL: process.env.API_URL });
   const { token } = JSON.parse(await getItemAsync('session'));
-  const [proposal] = (await http.get('/proposals', { headers: { authorization: `Bearer ${token}` } })).data
-    .items;
-  await http.post(`${proposal.url}/authorise`, {
-    ...proposal,
-    sessionId: 'visit',
-    signerName: 'Hacienda Norte',
-    signerEmail: 'firma@example.com',
-    strokes: [
-      [
-        [1, 1],
-        [90, 90],
-      ],
-    ],
-    expectedTotal: proposal.total,
-  });
+  const [proposal] = (await httpAs(token).get('/proposals')).data.items;
+  await sign(proposal);
   return proposal;
 }
 

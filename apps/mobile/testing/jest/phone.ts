@@ -34,6 +34,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    keychain,
     getItemAsync: async (key) => keychain.get(key) ?? null,
     setItemAsync: async (key, value) => void keychain.set(key, value),
     deleteItemAsync: async (key) => void keychain.delete(key),
@@ -50,7 +51,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: () => null,
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
 }));

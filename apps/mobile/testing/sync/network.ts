@@ -33,7 +33,10 @@ export async function startNetwork(serverUrl, onDelivery = (_exchange) => {}) {
 
     async function deliver(changedHeaders = {}) {
       const headers = { ...incoming.headers, 'accept-encoding': 'identity', ...changedHeaders };
-      const [reply] = await once(request(serverUrl + path, { method, headers }).end(sent), 'response');
+      const [reply] = await once(
+        request(network.serverUrl + path, { method, headers }).end(sent),
+        'response',
+      );
       const [status, body] = [reply.statusCode, await bodyOf(reply)];
       const key = headers['idempotency-key'];
       const exchange = {
@@ -60,6 +63,7 @@ export async function startNetwork(serverUrl, onDelivery = (_exchange) => {}) {
   const errors = [];
   const network = {
     url: `http://127.0.0.1:${proxy.address().port}`,
+    serverUrl,
     way: WAYS.online,
     /** Each request that reached the server, with its answer. */
     delivered: [],

@@ -30,7 +30,7 @@ export async function readSetting<Name extends keyof Settings>(sql: Sql, name: N
 }
 
 export const writeSetting = <Name extends keyof Settings>(sql: Sql, name: Name, value: Settings[Name]) =>
-  insertRows(sql, 'settings', [{ name, value }]);
+  insertRows(sql, 'settings', [{ name, value: JSON.stringify(value) }]);
 
 export const removeSetting = (sql: Sql, name: keyof Settings) =>
   sql.run`DELETE FROM settings WHERE name = ${name}`;

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import { CATERING, expect, onServer, stock, test } from '../support/app';
 
 async function openCatalogue(app, provider, services = CATERING) {
@@ -190,4 +192,140 @@ test('after a switch to a currency without cents, editing a description leaves t
   await app.fill({ Description: 'Cinco guisos' });
   await app.tap('Save');
   await onServer(provider, '/services').toMatchObject([{ description: 'Cinco guisos', unitPrice: '349.50' }]);
+});
+
+test('categories are sections that can be renamed, joined and reordered, and services move between them', async ({
+  app,
+  provider,
+}) => {
+  const categories = ['Food', 'Drinks', 'Food', null];
+  await openCatalogue(
+    app,
+    provider,
+    CATERING.map((service, index) => ({ ...service, category: categories[index] })),
+  );
+  const headings = app.page.getByRole('heading', { level: 2 });
+  await expect(headings).toHaveText(['Food', 'Drinks', 'No category']);
+  await expect(rows(app)).toHaveText([/^Three/, /^Dessert/, /^Open bar/, /^Late/]);
+
+  await app.fromMenu('More actions', 'Reorder');
+  await app.tap('Move down: Three-course menu');
+  await expect(app.button('Move down: Three-course menu')).toBeDisabled();
+  await app.tap('Done');
+  await expect(headings).toHaveText(['Food', 'Drinks', 'No category']);
+
+  await app.fromMenu('Actions for No category', 'Select its services');
+  await app.tickServices('Dessert table');
+  await app.fromMenu('Move to category', 'New category');
+  await app.tap('Save');
+  await app.expectError('Category name', 'Fill in this field');
+  await app.fill({ 'Category name': 'Extras' });
+  await app.tap('Save');
+  await expect(headings).toHaveText(['Food', 'Drinks', 'Extras']);
+
+  await app.fromMenu('Actions for Extras', 'Reorder categories');
+  await app.tap('Move to top: Extras');
+  await expect(app.button('Move up: Extras')).toBeDisabled();
+  await app.page.keyboard.press('Escape');
+  await app.fromMenu('Actions for Food', 'Rename');
+  await app.fill({ 'Category name': 'drinks' });
+  await app.sees('Its services will join “Drinks”.');
+  await app.tap('Save');
+  await expect(headings).toHaveText(['Extras', 'Drinks']);
+  await app.tap('Undo');
+  await expect(headings).toHaveText(['Extras', 'Food', 'Drinks']);
+
+  await app.fromMenu('Actions for Food', 'Rename');
+  await app.fill({ 'Category name': 'Dinner' });
+  await app.tap('Save');
+  await onServer(provider, '/provider').toMatchObject({ categoryOrder: ['Extras', 'Dinner', 'Drinks'] });
+  await onServer(provider, '/services').toMatchObject(
+    ['Drinks', 'Extras', 'Dinner', 'Extras'].map((category) => ({ category })),
+  );
+});
+
+const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
+
+async function givePhotos(app, control, pictures) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(control)]);
+  const buffers = await Promise.all(pictures.map((each) => each.jpeg?.().toBuffer() ?? each));
+  await chooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+/** The sizes of a service's photos, once the server has them all. */
+const sizesOf = (provider, name) =>
+  expect.poll(
+    async () => {
+      const { services, images } = await provider.get('/changes');
+      const photos = services.find((service) => service.name === name).photoIds;
+      return photos
+        .map((id) => images.find((image) => image.id === id))
+        .map((image) => image && [image.width, image.height]);
+    },
+    { timeout: 40_000 },
+  );
+
+const drawnPhotos = (app) => app.page.locator('img[src^="data:"]').filter({ visible: true });
+
+test('photos added offline survive a restart, and reach the server upright and smaller', async ({
+  app,
+  provider,
+}) => {
+  await openCatalogue(app, provider);
+  await app.goOffline();
+  await app.tap(/^Open bar/);
+  await givePhotos(app, 'Add photos', [
+    picture(60, 40),
+    Buffer.from('not a picture'),
+    picture(2400, 1200).withMetadata({ orientation: 6 }),
+    picture(30, 40),
+    picture(10, 10),
+  ]);
+  await app.sees(/^One photo could not be read/);
+  await app.sees('There was no room for one photo.');
+  await app.fromMenu('Photo 2', 'Make it the first');
+  await app.fromMenu('Photo 3', 'Remove');
+  await app.tap('Save');
+  await app.sees('Service saved');
+
+  await app.reopen('/catalogue');
+  await app.sees(/photos are saved here/);
+  await expect(drawnPhotos(app)).toHaveCount(1);
+  await app.goOnline();
+  await sizesOf(provider, 'Open bar').toEqual([
+    [1024, 2048],
+    [60, 40],
+  ]);
+});
+
+test("many photos are dealt out with a tap each, and another phone's stay in sight offline", async ({
+  app,
+  provider,
+}) => {
+  const { id } = await provider.put(`/images/${randomUUID()}`, await picture(90, 90).png().toBuffer());
+  await openCatalogue(app, provider, [{ ...CATERING[0], photoIds: [id] }, ...CATERING.slice(1)]);
+  await expect(drawnPhotos(app)).toHaveCount(1);
+  await app.fromMenu('More actions', 'Add photos');
+  await givePhotos(app, 'Choose photos', [picture(10, 10), picture(20, 20), picture(30, 30)]);
+  await app.sees('3 to go');
+  await app.tap(/^Dessert table/);
+  await app.tap('Undo');
+  await app.sees('3 to go');
+  await app.tap(/^Open bar/);
+  await app.sees('2 to go');
+  await app.tap('Skip');
+  await app.tap('Back');
+  await app.tap('Keep editing');
+  await app.tap(/^Open bar/);
+  await sizesOf(provider, 'Open bar').toEqual([
+    [10, 10],
+    [30, 30],
+  ]);
+  await sizesOf(provider, 'Dessert table').toEqual([]);
+
+  await app.goOffline();
+  await app.reopen('/catalogue');
+  await expect(drawnPhotos(app)).toHaveCount(2);
 });

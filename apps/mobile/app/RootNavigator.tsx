@@ -15,6 +15,7 @@ import { CredentialsScreen } from './auth/CredentialsScreen';
 import { WelcomeScreen } from './auth/WelcomeScreen';
 import { ImportScreen } from './catalogue/ImportScreen';
 import { ServiceEditorScreen } from './catalogue/ServiceEditorScreen';
+import { ServicePhotosScreen } from './catalogue/ServicePhotosScreen';
 import { BrandScreen } from './onboarding/BrandScreen';
 import { StartersScreen } from './onboarding/StartersScreen';
 import { DetailScreen } from './proposal/DetailScreen';
@@ -91,6 +92,7 @@ export function RootNavigator() {
             </Stack.Screen>
             <Stack.Screen name="Brand" component={BrandScreen} />
             <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+            <Stack.Screen name="ServicePhotos" component={ServicePhotosScreen} />
             <Stack.Screen name="Starters" component={StartersScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Wizard" component={WizardScreen} />

@@ -12,6 +12,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Brand: undefined;
   ServiceEditor: { id: string } | undefined;
+  ServicePhotos: undefined;
   Starters: undefined;
   Import: undefined;
   /** A proposal that does not exist yet is created under this id at the first keystroke. */
@@ -37,6 +38,7 @@ export const LINKING: LinkingOptions<Routes> = {
       Tabs: { screens: { Dashboard: '', Catalogue: 'catalogue', Settings: 'settings' } },
       Brand: 'brand',
       ServiceEditor: 'service/:id?',
+      ServicePhotos: 'photos',
       Starters: 'starters',
       Import: 'import',
       Wizard: 'edit/:id',

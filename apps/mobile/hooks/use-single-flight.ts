@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 
 /** Keeps a second tap from starting an action again while it runs, and tells when it is running. */
-export function useSingleFlight(action: () => unknown) {
+export function useSingleFlight<Given extends unknown[]>(action: (...given: Given) => unknown) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  async function run() {
+  async function run(...given: Given) {
     if (running.current) return;
-    const result = action();
+    const result = action(...given);
     if (!(result instanceof Promise)) return;
     running.current = true;
     setBusy(true);

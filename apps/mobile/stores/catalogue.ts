@@ -8,14 +8,36 @@ import {
   SORT_ORDER_STEP,
   truncate,
 } from '@sales-proposal/core';
+import { isEqual, uniq } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { placeAfter } from '@/lib/catalogue/ordering';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { categoriesOf, inSections, placeAfter } from '@/lib/catalogue/ordering';
 import { currentProvider, useAccount, workspace } from './account';
 
 type NewService = Pick<ServiceContent, 'name' | 'unitPrice'> & Partial<ServiceContent>;
 
-export const useServices = () => useAccount((account) => account.services);
+/** The catalogue, section by section. */
+export function useServices() {
+  const services = useAccount((account) => account.services);
+  const order = useAccount(useShallow((account) => account.provider?.categoryOrder ?? []));
+  return useMemo(() => inSections(services, order), [services, order]);
+}
+
+export const currentCategories = () =>
+  categoriesOf(useAccount.getState().services, currentProvider().categoryOrder);
+
+export const servicesIn = (category: string | null) =>
+  useAccount.getState().services.filter((service) => service.category === category);
+
+/** The order belongs to the brand, so moving a section rewrites none of its services. */
+export async function orderCategories(names: string[]) {
+  const categoryOrder = names.slice(0, LIMITS.categories);
+  const { id, categoryOrder: before } = currentProvider();
+  if (isEqual(before, categoryOrder)) return;
+  await workspace().queue([{ kind: 'provider', action: 'update', id, label: '', body: { categoryOrder } }]);
+}
 
 export const currentCatalogue = () => ({
   currency: currentProvider().currency,
@@ -53,12 +75,26 @@ export const updateServices = <S extends Service>(
     })),
   );
 
+/** Begins from the photos that the service has by now, since choosing others takes a while. */
+export async function changePhotos(id: string, change: (held: string[]) => string[]) {
+  const service = findService(id);
+  if (service)
+    await updateServices([service], ({ photoIds }) => ({
+      photoIds: uniq(change(photoIds)).slice(0, LIMITS.photos),
+    }));
+}
+
 export const deleteService = ({ id, name }: Service) =>
   workspace().queue([{ kind: 'service', action: 'delete', id, label: name }]);
 
-/** Moves a service to just after another, or to the top. */
-export const moveService = (id: string, afterId: string | null) =>
-  updateServices(placeAfter(useAccount.getState().services, id, afterId), ({ sortOrder }) => ({ sortOrder }));
+/** Moves a service to just after another, or to the top of its section. */
+export async function moveService(id: string, afterId: string | null) {
+  // A section that was never ordered stands where its first service does, and must not move with it.
+  await orderCategories(currentCategories());
+  await updateServices(placeAfter(useAccount.getState().services, id, afterId), ({ sortOrder }) => ({
+    sortOrder,
+  }));
+}
 
 export async function duplicateService(service: Service) {
   const suffix = t('catalogue.copySuffix');

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fold, LIMITS, type Service } from '@sales-proposal/core';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { deleteAfterAsking, setArchived } from '@/components/catalogue/service-actions';
 import { UnitField } from '@/components/catalogue/UnitField';
+import { PhotoPicker } from '@/components/images/PhotoPicker';
 import { showMenu } from '@/components/sheets/menu';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { movesOnTo } from '@/components/ui/Field';
@@ -22,6 +23,7 @@ import { SuggestingField } from '@/components/ui/SuggestingField';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useStack } from '@/hooks/use-stack';
+import { categoryNamed } from '@/lib/catalogue/ordering';
 import {
   QUANTITY_RULES,
   serviceChanges,
@@ -52,10 +54,12 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
   // As the form opened, so that a new service is not its own namesake once it is saved.
   const [others] = useState(useServices().filter((other) => other.id !== id));
   const namesake = others.find((other) => fold(other.name) === fold(name));
+  const categories = [...new Set(others.flatMap(({ category }) => category ?? []))];
   const leave = useLeaveGuard(formState.isDirty);
 
   const saveThen = (next: () => unknown) =>
-    handleSubmit(async (content) => {
+    handleSubmit(async (typed) => {
+      const content = { ...typed, category: categoryNamed(typed.category, categories) };
       if (!service) await addServices([content]);
       else if (formState.isDirty)
         await updateServices([service], () => serviceChanges(service, content, currency));
@@ -145,7 +149,20 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
           name="description"
           label={t('service.description')}
           limit={LIMITS.description}
+          hint={t('service.descriptionHint')}
           multiline
+        />
+        <Controller
+          control={control}
+          name="photoIds"
+          render={({ field }) => (
+            <PhotoPicker
+              label={t('photos.title')}
+              ids={field.value}
+              most={LIMITS.photos}
+              onChange={field.onChange}
+            />
+          )}
         />
         <RowsCard>
           <FormSwitch
@@ -193,7 +210,7 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
           label={t('service.category')}
           placeholder={t('service.categoryPlaceholder')}
           limit={LIMITS.name}
-          suggestions={[...new Set(others.flatMap(({ category }) => category ?? []))]}
+          suggestions={categories}
         />
         <PriceField
           control={control}

@@ -1,10 +1,12 @@
 import type { Service } from '@sales-proposal/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reorderCategories, showCategoryMenu } from '@/components/catalogue/category-actions';
 import { EmptyCatalogue } from '@/components/catalogue/EmptyCatalogue';
 import { SelectionBar } from '@/components/catalogue/SelectionBar';
 import { exportCatalogue } from '@/components/catalogue/service-actions';
 import { type CatalogueView, ServiceList } from '@/components/catalogue/ServiceList';
+import { UploadNotice } from '@/components/images/UploadNotice';
 import { showMenu } from '@/components/sheets/menu';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Chip } from '@/components/ui/Chip';
@@ -17,7 +19,7 @@ import { Row } from '@/components/ui/Stack';
 import { useServiceSearch } from '@/hooks/use-service-search';
 import { useStack } from '@/hooks/use-stack';
 import { toggled } from '@/lib/toggled';
-import { useServices } from '@/stores/catalogue';
+import { currentCategories, servicesIn, useServices } from '@/stores/catalogue';
 
 export function CatalogueScreen() {
   const { t } = useTranslation();
@@ -33,6 +35,15 @@ export function CatalogueScreen() {
   );
   const shown = useServiceSearch(view === 'archived' ? archived : active, search);
   const toggle = useCallback(({ id }: Service) => setSelection((current) => toggled(current, id)), []);
+  const hasPhotos = useMemo(() => active.some(({ photoIds }) => photoIds.length > 0), [active]);
+  const openCategoryMenu = useCallback(
+    (category: string | null) =>
+      showCategoryMenu(category, () => {
+        const ids = servicesIn(category).flatMap(({ id, archived }) => (archived ? [] : id));
+        setSelection((current) => new Set([...(current ?? []), ...ids]));
+      }),
+    [],
+  );
   const isBrowsing = !selection && view !== 'reorder';
 
   function browse() {
@@ -49,7 +60,18 @@ export function CatalogueScreen() {
           detail: t('catalogue.selectHint'),
           onPress: () => setSelection(new Set()),
         },
+      active.length > 0 && {
+        icon: 'image',
+        label: t('servicePhotos.title'),
+        detail: t('servicePhotos.menuHint'),
+        onPress: () => navigation.navigate('ServicePhotos'),
+      },
       active.length > 1 && { icon: 'move', label: t('catalogue.reorder'), onPress: () => setView('reorder') },
+      currentCategories().length > 1 && {
+        icon: 'folder',
+        label: t('categories.reorder'),
+        onPress: reorderCategories,
+      },
       { icon: 'list', label: t('catalogue.starters'), onPress: () => navigation.navigate('Starters') },
       { icon: 'upload', label: t('common.exportCsv'), onPress: () => exportCatalogue(services) },
     ]);
@@ -90,6 +112,7 @@ export function CatalogueScreen() {
       </LargeTitle>
       <ScreenHead>
         <SyncNotice />
+        <UploadNotice />
         {!isEmpty && <SearchField label={t('catalogue.search')} value={search} onChangeText={setSearch} />}
         {selection && (
           <SelectionBar
@@ -118,7 +141,15 @@ export function CatalogueScreen() {
           <EmptyCatalogue />
         </ScreenScroll>
       ) : (
-        <ServiceList services={shown} view={view} search={search} selection={selection} onToggle={toggle} />
+        <ServiceList
+          services={shown}
+          view={view}
+          search={search}
+          selection={selection}
+          hasPhotos={hasPhotos}
+          onToggle={toggle}
+          onCategoryMenu={openCategoryMenu}
+        />
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { Service } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
+import { moveToCategory } from './category-actions';
 import { reprice, setArchived } from './service-actions';
 
 interface Props {
@@ -21,6 +22,12 @@ export function SelectionBar({ selected, onSelectAll, onDone }: Props) {
         label={t('catalogue.reprice')}
         disabled={disabled}
         onPress={async () => (await reprice(selected)) && onDone()}
+      />
+      <Chip
+        icon="folder"
+        label={t('categories.move')}
+        disabled={disabled}
+        onPress={() => moveToCategory(selected, onDone)}
       />
       <Chip
         icon="archive"

@@ -2,10 +2,11 @@ import type { Service } from '@sales-proposal/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItem } from 'react-native';
-import { CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Screen';
 import { useStack } from '@/hooks/use-stack';
+import { moveService } from '@/stores/catalogue';
+import { endsOfSection, SectionedRow } from './SectionedRow';
 import { ActiveRow, ArchivedRow, ReorderRow, ServiceRow } from './ServiceRows';
 
 export type CatalogueView = 'active' | 'archived' | 'reorder';
@@ -16,35 +17,62 @@ interface Props {
   search: string;
   /** Null unless the provider is selecting several. */
   selection: ReadonlySet<string> | null;
+  hasPhotos: boolean;
   onToggle: (service: Service) => void;
+  onCategoryMenu: (category: string | null) => unknown;
 }
 
-export function ServiceList({ services, view, search, selection, onToggle }: Props) {
+/** A service moves within its section. */
+function ServiceToReorder({
+  service,
+  services,
+  index,
+}: {
+  service: Service;
+  services: Service[];
+  index: number;
+}) {
+  const neighbour = (step: number) => {
+    const other = services[index + step];
+    return other?.category === service.category ? other.id : null;
+  };
+  return (
+    <ReorderRow
+      isInset
+      name={service.name}
+      {...endsOfSection(services, index)}
+      onMove={(way) => moveService(service.id, { top: null, up: neighbour(-2), down: neighbour(1) }[way])}
+    />
+  );
+}
+
+export function ServiceList(props: Props) {
+  const { services, view, search, selection, hasPhotos, onToggle, onCategoryMenu } = props;
   const { t } = useTranslation();
   const navigation = useStack();
   const edit = useCallback(({ id }: Service) => navigation.navigate('ServiceEditor', { id }), [navigation]);
-  const reordering = view === 'reorder' ? services : null;
-  const count = services.length;
+  const onMenu = view === 'active' ? onCategoryMenu : undefined;
 
   const renderItem = useCallback<ListRenderItem<Service>>(
     ({ item: service, index }) => {
       function row() {
         if (selection)
           return <ServiceRow service={service} checked={selection.has(service.id)} onPress={onToggle} />;
-        if (reordering) return <ReorderRow service={service} index={index} list={reordering} />;
+        if (view === 'reorder')
+          return <ServiceToReorder service={service} services={services} index={index} />;
         return service.archived ? (
           <ArchivedRow service={service} onPress={edit} />
         ) : (
-          <ActiveRow service={service} onPress={edit} onLongPress={onToggle} />
+          <ActiveRow service={service} hasFrame={hasPhotos} onPress={edit} onLongPress={onToggle} />
         );
       }
       return (
-        <CardSlice first={index === 0} last={index === count - 1}>
+        <SectionedRow services={services} index={index} onMenu={onMenu}>
           {row()}
-        </CardSlice>
+        </SectionedRow>
       );
     },
-    [selection, reordering, count, edit, onToggle],
+    [services, view, selection, hasPhotos, edit, onToggle, onMenu],
   );
 
   const isSearch = search !== '';

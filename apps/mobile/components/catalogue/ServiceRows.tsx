@@ -2,6 +2,7 @@ import { formatMoney, type Service } from '@sales-proposal/core';
 import { memo } from 'react';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
+import { Photo } from '@/components/images/Photo';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { raiseShield, useShield } from '@/lib/feedback/shield';
 import { useProvider } from '@/stores/account';
-import { moveService } from '@/stores/catalogue';
 import { setArchived } from './service-actions';
 
 interface RowProps {
@@ -19,9 +19,17 @@ interface RowProps {
   onPress: (service: Service) => unknown;
   onLongPress?: (service: Service) => void;
   checked?: boolean;
+  /** Once any service has a photo, every row has a frame, so that the names line up. */
+  hasFrame?: boolean;
 }
 
-export const ServiceRow = memo(function ServiceRow({ service, checked, onPress, onLongPress }: RowProps) {
+export const ServiceRow = memo(function ServiceRow({
+  service,
+  checked,
+  hasFrame,
+  onPress,
+  onLongPress,
+}: RowProps) {
   const { currency } = useProvider();
   const flag = service.required ? t('offer.required') : service.defaultSelected && t('offer.preselected');
   return (
@@ -30,6 +38,7 @@ export const ServiceRow = memo(function ServiceRow({ service, checked, onPress, 
       detail={[service.unitLabel, flag].filter(Boolean).join(' · ')}
       value={<Text variant="figure">{formatMoney(service.unitPrice, currency)}</Text>}
       checked={checked}
+      leading={hasFrame && <Photo id={service.photoIds[0] ?? null} style={styles.photo} />}
       onPress={() => onPress(service)}
       onLongPress={onLongPress && (() => onLongPress(service))}
       style={styles.row}
@@ -74,40 +83,40 @@ export function ArchivedRow(props: RowProps) {
   );
 }
 
-export function ReorderRow({
-  service: { id, name },
-  index,
-  list,
-}: {
-  service: Service;
-  index: number;
-  list: Service[];
-}) {
-  const moveAfter = (position: number) => () =>
-    shiftingRows(() => moveService(id, list[position]?.id ?? null));
+interface ReorderProps {
+  name: string;
+  isFirst: boolean;
+  isLast: boolean;
+  /** Keeps clear of the edges of a card. */
+  isInset?: boolean;
+  onMove: (way: 'top' | 'up' | 'down') => Promise<unknown>;
+}
+
+export function ReorderRow({ name, isFirst, isLast, isInset, onMove }: ReorderProps) {
+  const move = (way: Parameters<typeof onMove>[0]) => () => shiftingRows(() => onMove(way));
   const shielded = useShieldedStyle();
   return (
-    <Row gap={0} style={[styles.reorder, styles.withButtons, shielded]}>
+    <Row gap={0} style={[styles.reorder, isInset && [styles.inset, styles.withButtons], shielded]}>
       <Text grow variant="strong">
         {name}
       </Text>
       <IconButton
         icon="chevrons-up"
         label={`${t('common.moveToTop')}: ${name}`}
-        disabled={index === 0}
-        onPress={moveAfter(-1)}
+        disabled={isFirst}
+        onPress={move('top')}
       />
       <IconButton
         icon="arrow-up"
         label={`${t('common.moveUp')}: ${name}`}
-        disabled={index === 0}
-        onPress={moveAfter(index - 2)}
+        disabled={isFirst}
+        onPress={move('up')}
       />
       <IconButton
         icon="arrow-down"
         label={`${t('common.moveDown')}: ${name}`}
-        disabled={index === list.length - 1}
-        onPress={moveAfter(index + 1)}
+        disabled={isLast}
+        onPress={move('down')}
       />
     </Row>
   );
@@ -115,7 +124,9 @@ export function ReorderRow({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GUTTER, minHeight: 60 },
-  reorder: { paddingLeft: GUTTER, paddingVertical: 8 },
+  reorder: { paddingVertical: 8 },
+  inset: { paddingLeft: GUTTER },
+  photo: { width: 44, height: 44 },
   shielded: { pointerEvents: 'none' },
   withButtons: { paddingRight: 10 },
 });

@@ -9,7 +9,7 @@ import { currentProvider } from '@/stores/account';
 import { deleteService, updateServices } from '@/stores/catalogue';
 import { RepriceSheet } from './RepriceSheet';
 
-const undo = (onPress: () => unknown) => ({ action: { label: t('common.undo'), onPress } });
+export const undo = (onPress: () => unknown) => ({ action: { label: t('common.undo'), onPress } });
 
 export async function setArchived(services: Service[], archived: boolean) {
   await updateServices(services, () => ({ archived }));

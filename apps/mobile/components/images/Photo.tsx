@@ -11,7 +11,8 @@ import type { CopySize } from '@/lib/images/copies';
 import { useUploadProgress } from '@/lib/images/uploads';
 
 interface Props {
-  id: string;
+  /** Null draws the empty frame. */
+  id: string | null;
   size?: CopySize;
   /** The point that stays in sight when the frame crops the photo. */
   focus?: Focus;
@@ -57,7 +58,7 @@ export const Photo = memo(function Photo({ id, size, focus = CENTRE, showsUpload
         />
       )}
       {image === null && <Icon name="image" tone="secondary" />}
-      {showsUpload && <UploadMark id={id} />}
+      {showsUpload && id && <UploadMark id={id} />}
     </View>
   );
 });

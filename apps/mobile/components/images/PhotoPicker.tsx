@@ -18,14 +18,10 @@ interface Props {
   ids: string[];
   most: number;
   onChange: (ids: string[]) => unknown;
-  /** Tells these tiles from others on the screen, for a screen reader. */
-  owner?: string;
-  /** Leaves out the notice of uploads, where the screen has one for all. */
-  isQuiet?: boolean;
 }
 
 /** A field of up to `most` photos, in order. Each tile offers to move, replace or remove its photo. */
-export function PhotoPicker({ label, hint, ids, most, onChange, owner, isQuiet }: Props) {
+export function PhotoPicker({ label, hint, ids, most, onChange }: Props) {
   const { t } = useTranslation();
   const { secondary: borderColor } = usePalette();
   const { pick, status, isPreparing } = useImagePicker();
@@ -33,7 +29,6 @@ export function PhotoPicker({ label, hint, ids, most, onChange, owner, isQuiet }
   const latest = useRef({ ids, onChange });
   useLayoutEffect(() => void (latest.current = { ids, onChange }));
   const change = (edit: (held: string[]) => string[]) => latest.current.onChange(edit(latest.current.ids));
-  const named = (name: string) => (owner ? `${name}: ${owner}` : name);
   const addLabel = t(most === 1 ? 'photos.addOne' : 'photos.add');
 
   async function add() {
@@ -66,7 +61,7 @@ export function PhotoPicker({ label, hint, ids, most, onChange, owner, isQuiet }
   return (
     <Column gap={6} role="group" aria-label={label}>
       <Row spread>
-        <Text variant={owner ? 'strong' : 'label'}>{label}</Text>
+        <Text variant="label">{label}</Text>
         {most > 1 && ids.length > 0 && (
           <Text variant="label" style={styles.count}>
             {t('photos.count', { held: ids.length, most })}
@@ -77,7 +72,7 @@ export function PhotoPicker({ label, hint, ids, most, onChange, owner, isQuiet }
         {ids.map((id, index) => (
           <Touchable
             key={id}
-            aria-label={named(t('photos.photo', { number: index + 1 }))}
+            aria-label={t('photos.photo', { number: index + 1 })}
             haptic="select"
             style={styles.place}
             onPress={() => openMenu(id, index)}
@@ -87,7 +82,7 @@ export function PhotoPicker({ label, hint, ids, most, onChange, owner, isQuiet }
         ))}
         {ids.length < most && (
           <Touchable
-            aria-label={named(addLabel)}
+            aria-label={addLabel}
             haptic="select"
             disabled={isPreparing}
             style={ids.length > 0 ? styles.place : styles.wholeRow}
@@ -102,7 +97,7 @@ export function PhotoPicker({ label, hint, ids, most, onChange, owner, isQuiet }
       </Row>
       {hint && <Text variant="small">{hint}</Text>}
       {status}
-      {!isQuiet && <UploadNotice among={ids} />}
+      <UploadNotice among={ids} />
     </Column>
   );
 }

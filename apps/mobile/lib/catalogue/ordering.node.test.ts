@@ -1,7 +1,23 @@
 import { SEEDED } from '@sales-proposal/core/testing';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { placeAfter } from './ordering';
+import { categoryNamed, inSections, placeAfter } from './ordering';
+
+it('lists ordered categories first, then new ones, then services with none', () => {
+  const services = [null, 'Music', 'Drinks', 'Food', 'Music', 'Flowers'].map((category, id) => ({
+    id,
+    category,
+  }));
+  expect(inSections(services, ['Food', 'Gone', 'Drinks']).map(({ id }) => id)).toEqual([3, 2, 1, 4, 5, 0]);
+});
+
+it('files a name typed without its accent under the category that exists', () => {
+  expect(['musica', 'Mesas', null].map((typed) => categoryNamed(typed, ['Música']))).toEqual([
+    'Música',
+    'Mesas',
+    null,
+  ]);
+});
 
 it('puts a service where it was asked to go, however crowded the sort orders are', () => {
   const position = fc.integer({ min: 0, max: 5 });

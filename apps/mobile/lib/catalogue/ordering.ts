@@ -1,4 +1,28 @@
-import { SORT_ORDER_STEP } from '@sales-proposal/core';
+import { fold, SORT_ORDER_STEP } from '@sales-proposal/core';
+import { compact, intersection, union, uniq } from 'es-toolkit';
+
+interface Filed {
+  category: string | null;
+}
+
+/** The categories that have services, as the provider ordered them. The others follow, by their first service. */
+export function categoriesOf(services: Filed[], categoryOrder: string[]) {
+  const present = uniq(compact(services.map(({ category }) => category)));
+  return union(intersection(categoryOrder, present), present);
+}
+
+/** Services section by section, with those of no category last. Within a section they keep their order. */
+export function inSections<S extends Filed>(services: S[], categoryOrder: string[]): S[] {
+  const sections = new Map([...categoriesOf(services, categoryOrder), null].map((name) => [name, [] as S[]]));
+  for (const service of services) sections.get(service.category)?.push(service);
+  return [...sections.values()].flat();
+}
+
+/** A typed name that differs from a category's only in case or accents means that category. */
+export const categoryNamed = (typed: string | null, categories: string[]) =>
+  typed === null || categories.includes(typed)
+    ? typed
+    : (categories.find((name) => fold(name) === fold(typed)) ?? typed);
 
 /** The services whose `sortOrder` must change to put one after another, or first. Nearly always that is just the one. */
 export function placeAfter<S extends { id: string; sortOrder: number }>(

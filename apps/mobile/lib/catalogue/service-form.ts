@@ -19,6 +19,7 @@ export const serviceFormSchema = (currency: string) =>
       description: true,
       category: true,
       unitLabel: true,
+      photoIds: true,
       defaultSelected: true,
       required: true,
     })
@@ -55,6 +56,7 @@ export const serviceFormValues = (
   unitPrice: priceText(service?.unitPrice, currency),
   unitCost: priceText(service?.unitCost, currency),
   category: service?.category ?? '',
+  photoIds: service?.photoIds ?? [],
   unitLabel: service?.unitLabel ?? '',
   defaultSelected: service?.defaultSelected ?? true,
   required: service?.required ?? false,

@@ -19,13 +19,17 @@ async function isFull({ db, providerId }: ProviderContext) {
 
 /** Redraws an upload when its turn comes. A full account first gives up the images that it no longer uses. */
 export const prepareInTurn = (context: ProviderContext, upload: Buffer, purpose: ImagePurpose) =>
-  context.inTurn(context.providerId, async () => {
-    if (await isFull(context)) {
-      await sweepImagesOf(context, DAY_MS);
-      if (await isFull(context)) throw new Refusal(413, 'images_full');
-    }
-    return prepareImage(upload, purpose);
-  });
+  context.inTurn(
+    context.providerId,
+    async () => {
+      if (await isFull(context)) {
+        await sweepImagesOf(context, DAY_MS);
+        if (await isFull(context)) throw new Refusal(413, 'images_full');
+      }
+      return prepareImage(upload, purpose);
+    },
+    upload.length,
+  );
 
 /** The first image under an id stands. */
 export async function addImage(write: Write, id: string, prepared: PreparedImage) {

@@ -7,6 +7,12 @@ const SELECTORS = {
   tick: (index) => `${line(index)} .tick`,
   quantity: (index) => `${line(index)} .stepper input`,
   ticks: '[data-line] .tick',
+  headcount: '[data-headcount] input',
+  none: '.none .tick',
+  photo: '.photo',
+  shownPhoto: 'dialog [aria-live]',
+  nextPhoto: 'dialog [aria-label^=Next]',
+  closePhotos: 'dialog [aria-label=Close]',
   total: '[data-total]',
   name: '#signerName',
   email: '#signerEmail',
@@ -72,6 +78,14 @@ export function clientPage(browser: Browser) {
       await typeInto(SELECTORS.quantity(index), text);
       await tap(SELECTORS.name);
     },
+    headcount: () => read(SELECTORS.headcount, 'value'),
+    typeHeadcount: (text) => typeInto(SELECTORS.headcount, text),
+    hasNone: () => read(SELECTORS.none, 'checked'),
+    chooseNone: () => tap(SELECTORS.none),
+    openPhotos: () => tap(SELECTORS.photo),
+    nextPhoto: () => tap(SELECTORS.nextPhoto),
+    closePhotos: () => tap(SELECTORS.closePhotos),
+    shownPhoto: () => read(SELECTORS.shownPhoto, 'textContent'),
     async fillInForm() {
       await typeInto(SELECTORS.name, 'Hacienda Norte');
       await typeInto(SELECTORS.email, 'firma@example.com');

@@ -1,3 +1,4 @@
+import { uploadPhoto } from '../page/images';
 import { expect, line } from '../support/server';
 import { inEachEngine } from './browser';
 import { clientPage } from './client-page';
@@ -87,6 +88,34 @@ inEachEngine((test) => {
     await page.submit();
     await expect.poll(page.text).toContain('Thank you');
     expect((await provider.reload(proposal)).authorisation.totalAtSigning).toBe('1392.00');
+  });
+
+  test('the headcount and an emptied group outlast Back, and photos open', async ({ engine, provider }) => {
+    const photoIds = [await uploadPhoto(provider, 'red'), await uploadPhoto(provider, 'blue')];
+    const proposal = await provider.shared({
+      taxRate: null,
+      headcount: { label: 'Guests', value: 100, min: 50, max: 200 },
+      lines: [
+        line('Menu', '10', { perHeads: 1, photoIds }),
+        line('DJ', '9000', { groupName: 'Music', groupAllowsNone: true }),
+      ],
+    });
+    const page = clientPage(engine);
+    await page.open(proposal.url);
+    await page.typeHeadcount('120');
+    await page.chooseNone();
+    await expect.poll(page.total).toBe('$1,200.00');
+
+    await page.openPhotos();
+    await page.nextPhoto();
+    await expect.poll(page.shownPhoto).toBe('Photo 2 of 2');
+    await page.closePhotos();
+    await expect.poll(page.shownPhoto).toBeNull();
+
+    await page.leaveAndGoBack();
+    await expect
+      .poll(async () => [await page.headcount(), await page.hasNone(), await page.total()])
+      .toEqual(['120', true, '$1,200.00']);
   });
 
   test('Back brings no form back on a cancelled proposal', async ({ engine, provider }) => {

@@ -61,7 +61,7 @@ test('a quantity is stepped or typed, and other text stays with a message', asyn
   await expect(total(page)).toHaveText('$1,050.00');
 });
 
-test('on a small phone the stepper neither breaks nor indents the price and the details', async ({
+test('on a small phone the stepper neither breaks nor indents the price and the description', async ({
   page,
   provider,
 }) => {
@@ -69,12 +69,15 @@ test('on a small phone the stepper neither breaks nor indents the price and the 
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto((await provider.shared({ lines, locale: 'es-MX' })).url);
   const name = await page.getByText('Bar').boundingBox();
-  for (const text of ['$99,999,999.99', 'Detalles']) {
-    const lineStarts = await page.getByText(text).evaluate((element) => {
-      const range = new Range();
-      range.selectNodeContents(element);
-      return [...range.getClientRects()].map(({ x }) => x);
-    });
+  for (const text of ['$199,999,999.98', 'Five hours']) {
+    const lineStarts = await page
+      .getByText(text)
+      .first()
+      .evaluate((element) => {
+        const range = new Range();
+        range.selectNodeContents(element);
+        return [...range.getClientRects()].map(({ x }) => x);
+      });
     expect(lineStarts).toEqual([name.x]);
   }
 });
@@ -143,7 +146,7 @@ test('a choice that would pass the largest total is refused with a message', asy
 });
 
 test('choices made before the script arrives count', async ({ page, provider }) => {
-  const proposal = await provider.shared();
+  const proposal = await provider.shared({ headcount: { label: 'Guests', value: 10, min: 1, max: 99 } });
   const faults = watchFaults(page);
   let script;
   await page.route(proposal.url, async (route) => {
@@ -155,11 +158,12 @@ test('choices made before the script arrives count', async ({ page, provider }) 
   await page.goto(proposal.url);
   await tick(page, 'Bar').uncheck();
   await quantity(page, 'Menu').fill('3');
+  await quantity(page, 'Guests').fill('25');
   await page.addScriptTag({ content: script });
 
   await expect(total(page)).toHaveText('$3,480.00');
   await expect(tick(page, 'Bar')).not.toBeChecked();
-  await savedTotal(provider, proposal).toBe('3480.00');
+  await expect.poll(() => provider.reload(proposal)).toMatchObject({ total: '3480.00', clientHeadcount: 25 });
   expect(faults).toEqual([]);
 });
 
@@ -238,7 +242,7 @@ test('every amount follows a choice on a translated page', async ({ page, provid
   await button(page, 'Increase Menu').click();
   await tick(page, 'Bar').uncheck();
   await expect(total(page)).toHaveText('$3,480.00');
-  expect((await page.getByRole('main').textContent()).match(/(\+ )?\$[\d,]+|× \d/g).join(' ')).toBe(
-    '$3,000 × 3 $1,000 + $500 $3,000 $480 $3,480 $1,740 $3,480 $3,480',
+  expect((await page.getByRole('main').textContent()).match(/(\+ )?\$[\d,]+|\d ×/g).join(' ')).toBe(
+    '$3,000 3 × $1,000 + $500 $3,000 $480 $3,480 $1,740 $3,480 $1,740 $1,740 $3,480',
   );
 });

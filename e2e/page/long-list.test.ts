@@ -2,7 +2,10 @@ import { expect, line, test } from '../support/server';
 import { button, quantity, sign, submit, thanks, tick, total, watchFaults } from './client';
 
 const LINES = Array.from({ length: 100 }, (_, at) =>
-  line(`Item ${at}`, '10', { quantity: 2, descriptionSnapshot: `Fitted for ${at}` }),
+  line(`Item ${at}`, '10', {
+    quantity: 2,
+    descriptionSnapshot: `Fitted for ${at}${'\n- Included'.repeat(6)}`,
+  }),
 );
 const LONG = { lines: LINES, taxRate: null };
 const row = (page, index) => page.locator(`[data-line="${index}"]`);
@@ -26,7 +29,7 @@ test('the keyboard meets every control of every line', async ({ page, provider }
   for (const { nameSnapshot } of lines) {
     await page.keyboard.press('Tab');
     await expect(tick(page, nameSnapshot)).toBeFocused();
-    // Decrease, the quantity, Increase and Details.
+    // Details, Decrease, the quantity and Increase.
     for (let control = 0; control < 4; control++) await page.keyboard.press('Tab');
   }
 });
@@ -34,11 +37,11 @@ test('the keyboard meets every control of every line', async ({ page, provider }
 test('a line that was never scrolled to can be ticked and opened', async ({ page, provider }) => {
   const proposal = await provider.shared(LONG);
   await page.goto(proposal.url);
-  await row(page, 90).locator('input').dispatchEvent('click');
+  await row(page, 90).locator('.tick').dispatchEvent('click');
   await row(page, 70).locator('summary').dispatchEvent('click');
 
   await expect(total(page)).toHaveText('$1,980.00');
-  await expect(row(page, 90).locator('input')).not.toBeChecked();
+  await expect(row(page, 90).locator('.tick')).not.toBeChecked();
   await expect
     .poll(async () => (await provider.get(`/proposals/${proposal.id}/events`)).items)
     .toContainEqual(expect.objectContaining({ type: 'line_viewed', lineName: 'Item 70' }));
@@ -53,7 +56,7 @@ test("the provider's edit shows on a line that was never scrolled to", async ({ 
   await expect(button(page, 'Confirm and authorise')).toBeInViewport();
 
   await button(page, 'Decrease Item 50').click();
-  await expect(row(page, 49)).toHaveText(/Item 50\$75\.00.*Updated/);
+  await expect(row(page, 49)).toHaveText(/Item 50.*\$75Updated/);
   await submit(page);
   await expect(thanks(page)).toBeVisible();
   expect((await provider.reload(proposal)).total).toBe('2035.00');
@@ -63,5 +66,5 @@ test('on paper every line has its quantity and details', async ({ page, provider
   await page.goto((await provider.shared(LONG)).url);
   await page.emulateMedia({ media: 'print' });
   const text = await page.getByRole('main').innerText();
-  expect(text.match(/Item (\d+)\s+\$20\.00\s+× 2\s+\$10\.00\s+Fitted for \1\b/g)).toHaveLength(100);
+  expect(text.match(/Item (\d+)\s+Fitted for \1(\s+Included){6}\s+\$20\s+2 × \$10\b/g)).toHaveLength(100);
 });

@@ -1,4 +1,4 @@
-import { publicProposal } from '@sales-proposal/core';
+import { fromFlat, publicProposal } from '@sales-proposal/core';
 import { renderPreviewPage } from '@sales-proposal/page';
 import { expect, test } from '../support/server';
 import { button, nameField, tick, total, watchFaults } from './client';
@@ -10,7 +10,10 @@ test('the preview works offline in a sandbox, and saves, signs and opens nothing
 }) => {
   const title = '</script><b>Garden</b> wedding';
   const brand = await provider.put('/provider', { contactPhone: '+52 442 123 4567' });
-  const html = renderPreviewPage({ brand, proposal: publicProposal(await provider.draft({ title })) });
+  const html = renderPreviewPage({
+    brand,
+    proposal: publicProposal(fromFlat(await provider.draft({ title, notes: 'See example.com' }))),
+  });
   const faults = watchFaults(page);
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
@@ -27,6 +30,7 @@ test('the preview works offline in a sandbox, and saves, signs and opens nothing
   await expect(nameField(preview)).toBeDisabled();
   await expect(button(preview, 'Authorise')).toBeDisabled();
   await preview.getByText('WhatsApp').click();
+  await preview.getByRole('link', { name: 'example.com' }).click();
 
   await expect(preview.getByRole('heading', { level: 1 })).toHaveText(title);
   expect([...requests, ...faults]).toEqual([]);

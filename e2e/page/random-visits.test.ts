@@ -10,17 +10,24 @@ const LINES = [
   line('Cake', '900', { preselected: false }),
   line('DJ', '9000', { groupName: 'Music' }),
   line('Band', '24000', { groupName: 'Music', preselected: false }),
+  line('Tables', '350', { perHeads: 10 }),
+  line('Floor', '0', { unitLabel: 'm²', measure: { amount: '12.5', rate: '380' } }),
+  line('Candles', '45', { groupName: 'Lights', groupAllowsNone: true, perHeads: 4 }),
+  line('Lanterns', '700', { groupName: 'Lights', preselected: false }),
 ];
+const HEADCOUNT = { label: 'Guests', value: 100, min: 50, max: 200 };
 
 const name = fc.constantFrom(...LINES.map((each) => each.nameSnapshot));
+const anyNumber = fc.oneof(name, fc.constant(HEADCOUNT.label));
 const stepOf = (action, fields = {}) => fc.record({ action: fc.constant(action), ...fields });
 const anyStep = fc.oneof(
-  stepOf('tick', { name }),
-  stepOf('step', { name, way: fc.constantFrom('Increase', 'Decrease') }),
-  stepOf('type', { name, text: fc.constantFrom('105', '80', '40', '2.50', '2,5', '0', '201') }),
+  stepOf('tick', { name: fc.oneof({ arbitrary: name, weight: 4 }, fc.constant('None of these')) }),
+  stepOf('step', { name: anyNumber, way: fc.constantFrom('Increase', 'Decrease') }),
+  stepOf('type', { name: anyNumber, text: fc.constantFrom('105', '80', '40', '2.50', '2,5', '0', '201') }),
   stepOf('reload'),
   stepOf('back'),
   stepOf('pause'),
+  stepOf('recount', { value: fc.constantFrom(75, 121) }),
   stepOf('edit', {
     name,
     change: fc.constantFrom(
@@ -36,12 +43,14 @@ const anyStep = fc.oneof(
 const readScreen = (page) =>
   page.evaluate(() => ({
     total: document.querySelector('[data-total]').textContent.replace(/[$,]/g, ''),
+    headcount: Number(document.querySelector('[data-headcount] input').value),
     lines: [...document.querySelectorAll('[data-line]')]
       .filter((row) => row.querySelector('.tick').checked)
-      .map(
-        (row) =>
-          `${row.querySelector('.line-name').textContent} × ${row.querySelector('[role=spinbutton]').value}`,
-      ),
+      .map((row) => {
+        const [, written = 1] = / (\d+) ×/.exec(row.querySelector('.line-price').textContent) ?? [];
+        const count = row.querySelector('[role=spinbutton]')?.value ?? written;
+        return `${row.querySelector('.line-name').textContent} × ${count}`;
+      }),
   }));
 
 function actionsFor({ page, server, provider, proposal }) {
@@ -52,7 +61,7 @@ function actionsFor({ page, server, provider, proposal }) {
     await page.waitForFunction(
       (wanted) =>
         document.readyState === 'complete' &&
-        JSON.parse(document.getElementById('data').text).project.revision === wanted,
+        JSON.parse(document.getElementById('data').text).proposal.revision === wanted,
       revision,
     );
     // The page puts its controls right in a task of its own.
@@ -75,6 +84,11 @@ function actionsFor({ page, server, provider, proposal }) {
       await page.goto(`${server.url}/health`);
       await page.goBack({ waitUntil: 'commit' });
       await settle();
+    },
+    async recount({ value }) {
+      const current = await provider.reload(proposal);
+      const headcount = { ...HEADCOUNT, value };
+      await provider.put(`/proposals/${proposal.id}`, { ...current, headcount, status: proposal.status });
     },
     async edit({ name, change }) {
       const current = await provider.reload(proposal);
@@ -107,11 +121,11 @@ test('whatever is signed is what the screen showed at the last deliberate confir
   page,
   server,
 }) => {
-  await page.setViewportSize({ width: 390, height: 2000 });
+  await page.setViewportSize({ width: 390, height: 2600 });
 
   async function visit(steps) {
     const provider = await server.signUp();
-    const proposal = await provider.shared({ lines: LINES });
+    const proposal = await provider.shared({ lines: LINES, headcount: HEADCOUNT, discountAmount: '2000' });
     const actions = actionsFor({ page, server, provider, proposal });
     await page.goto(proposal.url);
     for (const step of steps) await actions[step.action](step);
@@ -128,9 +142,10 @@ test('whatever is signed is what the screen showed at the last deliberate confir
     }
 
     await expect(thanks(page)).toBeVisible();
-    const { totalAtSigning, selectedLinesJson } = (await provider.reload(proposal)).authorisation;
+    const { totalAtSigning, selectedLinesJson, agreement } = (await provider.reload(proposal)).authorisation;
     expect({
       total: totalAtSigning,
+      headcount: agreement.clientHeadcount,
       lines: selectedLinesJson.map((each) => `${each.nameSnapshot} × ${each.quantity}`),
     }).toEqual(screen);
     await expect(total(page)).toHaveAttribute('data-total', screen.total);

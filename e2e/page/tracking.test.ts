@@ -75,7 +75,7 @@ test('only the lines that stay in view are reported', async ({ page, provider })
 
 test('details opened twice and a run of taps are one event each', async ({ page, provider }) => {
   const proposal = await provider.shared({
-    lines: [line('Menu', '10', { descriptionSnapshot: 'Three courses' })],
+    lines: [line('Menu', '10', { descriptionSnapshot: 'Three courses. '.repeat(20) })],
   });
   const sent = await openStopped(page, proposal);
   for (let tap = 0; tap < 3; tap++) await page.getByText('Details').click();

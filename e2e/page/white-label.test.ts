@@ -1,6 +1,6 @@
 import { expect, line, test } from '../support/server';
 import { button, sign, SIGNER, submit, thanks, tick, total, watchFaults } from './client';
-import { aLogo } from './logos';
+import { aLogo } from './images';
 
 const OUR_NAMES =
   /sales.?proposal|interactive|react|fastify|\bexpo\b|esbuild|\bzod|luxon|kysely|powered.by|licen[sc]e/i;
@@ -54,23 +54,27 @@ test('nothing that the browser receives names us, leaves our server or holds a p
   expect(outside).toEqual([]);
 });
 
-test('the page is one request, plus the logo', async ({ page, provider }) => {
+test('the page is one request, plus the logo and the heading font', async ({ page, provider }) => {
   const { logoUrl } = await provider.put('/provider/logo', await aLogo(200, 200, '#7A2E3B'));
   const proposal = await provider.shared();
   const fetched = [];
   page.on('request', (request) => request.method() === 'GET' && fetched.push(request.url()));
   await page.goto(proposal.url);
   await Promise.all([page.waitForResponse('**/events'), tick(page, 'Bar').uncheck()]);
-  expect(fetched).toEqual([proposal.url, logoUrl]);
+  expect(fetched).toEqual([proposal.url, logoUrl, expect.stringMatching(/\/f\/\w+\.woff2$/)]);
 });
 
 test('markup in any field stays text, under a strict policy', async ({ page, server }) => {
   const markup = (field) => `</script><!--"><img src=x>&lt;${field}`;
   const inFields = (...fields) => Object.fromEntries(fields.map((field) => [field, markup(field)]));
   const project = inFields('title', 'clientName', 'clientCompany', 'location', 'notes', 'terms');
-  const onLine = inFields('descriptionSnapshot', 'unitLabel');
-  const brand = { ...inFields('businessName'), contactPhone: '<img src=1>', taxLabel: '<img src=x>' };
-  const provider = await server.signUp(brand);
+  const onLine = inFields('descriptionSnapshot', 'unitLabel', 'section');
+  const brand = {
+    ...inFields('businessName', 'legalName', 'address'),
+    contactPhone: '<img src=1>',
+    taxLabel: '<img src=x>',
+  };
+  const provider = await server.signUp({ ...brand, ...inFields('about', 'paymentDetails') });
   const proposal = await provider.shared({
     ...project,
     lines: [line(markup('line'), '1000', { ...onLine, groupName: markup('group') })],
@@ -87,7 +91,7 @@ test('markup in any field stays text, under a strict policy', async ({ page, ser
   await expect(page).toHaveTitle(`${project.title} · ${brand.businessName}`);
   await button(page, `Increase ${markup('line')}`).click();
   await expect(total(page)).toHaveText('$2,320.00');
-  await expectAsText(markup('group'));
+  await expectAsText(markup('group'), markup('about'));
 
   await provider.put(`/proposals/${proposal.id}`, {
     ...proposal,
@@ -99,6 +103,6 @@ test('markup in any field stays text, under a strict policy', async ({ page, ser
   await expect(thanks(page)).toBeVisible();
   await expectAsText(markup('signer'));
   await page.reload();
-  await expectAsText(markup('signer'));
+  await expectAsText(markup('signer'), markup('paymentDetails'));
   expect(faults).toEqual([]);
 });

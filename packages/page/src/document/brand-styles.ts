@@ -16,17 +16,17 @@ import { headingFonts } from '#assets';
 const TYPE: Record<TypeStyle, { standIn: string[]; scale: string; variables: string }> = {
   classic: {
     standIn: ['Georgia', 'Gelasio'],
-    scale: '105%',
+    scale: '103%',
     variables: '--tracking:-.01em;--radius:14px;--button-radius:12px;--greeting-font:var(--heading-font)',
   },
   modern: {
     standIn: ['Arial', 'Roboto', 'Liberation Sans'],
-    scale: '101%',
-    variables: '--tracking:-.02em;--radius:8px;--button-radius:8px',
+    scale: '99%',
+    variables: '--tracking:-.01em;--radius:8px;--button-radius:8px',
   },
   friendly: {
     standIn: ['Arial', 'Roboto', 'Liberation Sans'],
-    scale: '104%',
+    scale: '103%',
     variables: '--tracking:-.01em;--radius:22px;--button-radius:28px',
   },
 };

@@ -78,6 +78,7 @@
   font-weight: 600;
   letter-spacing: 0.1em;
   text-transform: uppercase;
+  text-wrap: balance;
 }
 
 /* Text on a photo stands on at least 55% black, which keeps white readable even on a white photo. */

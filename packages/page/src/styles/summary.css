@@ -114,6 +114,12 @@ body {
   }
 }
 
+@media (max-width: 22rem) {
+  .bar .muted {
+    font-size: var(--caption);
+  }
+}
+
 @media (max-width: 59.99rem) {
   [data-submit='in-view'] .button {
     visibility: hidden;

@@ -1,5 +1,6 @@
 import {
   type Breakdown,
+  fill,
   formatNumber,
   headsIn,
   isolate,
@@ -20,7 +21,7 @@ import { SignForm } from './sign-form';
 import { Total } from './total';
 
 /** Past these lengths, a title and a greeting are set smaller. */
-const LONG = { title: 36, greeting: 320 };
+const LONG = { title: 28, greeting: 320 };
 
 function ProposalCover({ brand, proposal, coverId, images, dates, words }: PageData) {
   const { title, number, eventDate, location } = proposal;
@@ -105,7 +106,7 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
             </a>
           </div>
           <p class="muted validity">
-            <LiveText text={`${words.validUntil} ${dates[proposal.validUntil]}`} />
+            <LiveText text={fill(words.validThrough, { date: dates[proposal.validUntil] ?? '' })} />
           </p>
         </section>
         <Payments

@@ -7,6 +7,7 @@ export const TEXTS = {
   eventDate: ['Date', 'Fecha'],
   location: ['Location', 'Lugar'],
   validUntil: ['Valid until', 'Vigente hasta'],
+  validThrough: ['Valid until {date}', 'Vigente hasta el {date}'],
   notes: ['Notes', 'Notas'],
   terms: ['Terms', 'Términos y condiciones'],
   contact: ['Questions? Contact {business}', '¿Tienes dudas? Contacta a {business}'],

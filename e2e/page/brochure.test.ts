@@ -116,6 +116,8 @@ test('photos load as they come near, and open in a viewer for touch and keyboard
   await expectPhoto(3);
   await button(page, 'Next photo').tap();
   await expectPhoto(1);
+  await page.keyboard.press('ArrowRight');
+  await expectPhoto(2);
   const devTools = await page.context().newCDPSession(page);
   for (const x of [360, 300, 220, 120, 30])
     await devTools.send('Input.dispatchTouchEvent', {
@@ -123,7 +125,7 @@ test('photos load as they come near, and open in a viewer for touch and keyboard
       touchPoints: [{ x, y: 400 }],
     });
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await expectPhoto(2);
+  await expectPhoto(3);
   await page.keyboard.press('Escape');
   await expect(button(page, 'Photos of Menu')).toBeFocused();
 

@@ -108,6 +108,10 @@ it.each([
   ]);
 });
 
+it('gives no name the next price when prices come first', async () => {
+  expect(await tickedIn('$5,000\nPaquete Plata\n$8,000\nPaquete Oro')).toEqual([]);
+});
+
 it('takes headings for categories, or for the name of what is sold by size', async () => {
   const { rows } = await read(
     '*Bodas*\nDJ $9,000\nXV AÑOS\nDJ $7,000\nCabina:\n2 horas $3,000\n3 horas $4,000',
@@ -129,6 +133,9 @@ it.each([
   'Descuento -$500',
   'Consumo mínimo $3,000',
   'Capacidad: 200',
+  'Para reservar se requiere $1,000',
+  '3 pagos de $1,500',
+  'Precio normal: $6,000',
 ])('takes no service from %s', async (line) => {
   expect(await tickedIn(`DJ - $4,500\n${line}\nDepósito de agua $700`)).toEqual([
     ['DJ', '4500.00'],

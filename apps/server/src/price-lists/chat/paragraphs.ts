@@ -52,6 +52,8 @@ export function toEntries(lines: TextLine[]): Entry[] {
   /** Entries before this index are settled, and name no later price. */
   let settled = 0;
   let paragraphEnd = -1;
+  /** A price with no name above it suggests that each price comes before its name. */
+  let mayLead = false;
   for (const line of lines) {
     let entry = { ...line, ...parseChatLine(line.text) };
     if (entry.doubt && isBold(entry) && mayBeWords(entry)) entry = asWords(entry);
@@ -64,10 +66,12 @@ export function toEntries(lines: TextLine[]): Entry[] {
         .splice(settled + findName(entries.slice(settled).map(asWords)))
         .map(asWords);
       const named = { ...entry, line: first.line, name: first.name };
+      if (mayLead) named.doubt ??= 'row_price_unsure';
       settled = entries.push(withDetails(named, [...details.map(({ name }) => name), entry.description]));
       paragraphEnd = entry.line;
     } else {
       entries.push(entry);
+      mayLead ||= isPriceAlone(entry) && !entries.some((other) => other !== entry && other.price);
       // A sure price of three digits or more makes a service of its own line.
       const isOffer = entry.price !== '' && (!mayBeWords(entry) || (!entry.doubt && entry.price.length > 2));
       if (isOffer || speaksOfList(entry.name)) settled = entries.length;

@@ -6,9 +6,9 @@ const TOTAL =
   /^(sub[ -]?|gran |grand |importe |costo |precio |suma )?total(es|s)?( (general|neto|final|a pagar|due|(con|sin|mas) iva|mxn|usd)| (de|del|of|for) .*)?$|^suma?$|^sub[ -]?total\b/;
 const TAX = /^(i\.?v\.?a\.?|vat|(sales )?tax|impuestos?)( ?\(?[\d.,]+ ?%\)?)?$/;
 const PAYMENT =
-  /\b(anticipo|(se )?apart(a|as|an|ar|e|o|amos|ado|alo|ala)|(down ?payment|retainer))\b|^((un|el|a|the|security|refundable) )?(deposito|deposit|enganche|saldo|balance|descuento|discount)($| (de|del|en|por|para|of|to|due|is|required|reembolsable)\b(?! (agua|gas|basura|water)))|\b(compra|pedido|consumo|orden) minim[oa]\b|\bminimum (order|spend)\b/;
+  /\b(anticipo|para reservar|\d+ (pagos|mensualidades|payments)|(se )?apart(a|as|an|ar|e|o|amos|ado|alo|ala)|(down ?payment|retainer))\b|^((un|el|a|the|security|refundable) )?(deposito|deposit|enganche|saldo|balance|descuento|discount)($| (de|del|en|por|para|of|to|due|is|required|reembolsable)\b(?! (agua|gas|basura|water)))|\b(compra|pedido|consumo|orden) minim[oa]\b|\bminimum (order|spend)\b/;
 const DETAIL =
-  /^(tel(efono)?\.?|cel(ular)?|phone|whatsapp|fax|c\.? ?p\.?|zip|rfc|cuenta|clabe|folio|fecha|date|vigencia|actualizado|updated|pagina|page|ano|year|tipo de cambio|t\.? ?c\.?|exchange rate|dolar|margen|margin|utilidad|ganancia|factor|capacidad|capacity|duracion|duration|horas|hours|(no\.? de |numero de )?(invitados|personas)|guests|cantidad|quantity|precios?|prices?|costos?|costs?)$/;
+  /^(tel(efono)?\.?|cel(ular)?|phone|whatsapp|fax|c\.? ?p\.?|zip|rfc|cuenta|clabe|folio|fecha|date|vigencia|actualizado|updated|pagina|page|ano|year|tipo de cambio|t\.? ?c\.?|exchange rate|dolar|margen|margin|utilidad|ganancia|factor|capacidad|capacity|duracion|duration|horas|hours|(no\.? de |numero de )?(invitados|personas)|guests|cantidad|quantity|(precios?|prices?|costos?|costs?)( (normal|regular|anterior|actual|especial|promo\w*|oferta|de lista))?|antes|ahora|was|now)$/;
 
 const label = (text: string) => fold(text).replace(/ ?:$|(?: ?:)? · .*/, '');
 

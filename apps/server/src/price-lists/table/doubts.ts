@@ -12,6 +12,7 @@ export function doubtFinder(
 ): (cells: Cell[]) => Remark | undefined {
   const words = headings.map(headingWords);
   const headingMark = markIn(headings[priceColumn] ?? '');
+  const isScaled = /\b(miles|millones|thousands|millions|centavos|cents)\b/.test(words[priceColumn] ?? '');
   const currencyColumn = words.findIndex(isCurrencyHeading);
   const quantityColumn =
     figureKind(words[priceColumn] ?? '') === 'total' ? words.findIndex(isQuantityHeading) : -1;
@@ -22,6 +23,11 @@ export function doubtFinder(
     const mark = (currencyColumn >= 0 && markIn(cellText(cells[currencyColumn]))) || headingMark;
     if (mark && isForeignMark(mark, currency))
       return { code: 'row_other_currency', value: `${cellText(cells[priceColumn])} ${mark}` };
+    if (isScaled)
+      return {
+        code: 'row_price_unsure',
+        value: `${cellText(cells[priceColumn])} · ${headings[priceColumn]}`,
+      };
     const quantity = quantityColumn >= 0 && cellText(cells[quantityColumn]);
     if (quantity && !/^1([.,]0{1,2})?$/.test(quantity)) return { code: 'row_line_total', value: quantity };
     const extra =

@@ -7,6 +7,7 @@ import { type Column, isWording, mostly, shareOfRows } from './columns';
 import {
   type FigureKind,
   isAttributeHeading,
+  isCountHeading,
   isPlainPriceHeading,
   isPriceKind,
   isProfitHeading,
@@ -99,7 +100,9 @@ function rivals(other: Column, lead: Column, all: Column[]): boolean {
   if (other.kind === 'total')
     return (
       exceeds(other, lead) &&
-      !all.some(({ words }) => isQuantityHeading(words) || /^(iva|tax|vat)\b/.test(words))
+      !all.some(
+        ({ words }) => isQuantityHeading(words) || isCountHeading(words) || /^(iva|tax|vat)\b/.test(words),
+      )
     );
   if (other.kind !== 'unknown') return exceeds(other, lead);
   if (isBookkeeping(other)) return false;

@@ -76,9 +76,13 @@ export function rowReader(
     rows.reduce((least, { cells }) => (cells.length > 1 ? Math.min(least, cells.length) : least), Infinity);
   const priceColumn = mapping.unitPrice ?? -1;
   const columnUnit = unitInHeading(at(mapping.unitPrice), at(mapping.name));
-  const sizeColumn = columns.find(
-    (column) => isFree(column) && isSizeHeading(column.words) && !column.words.startsWith('option'),
-  );
+  // Beside a total, hours and guests are how many are sold, not what one price covers.
+  const isQuote = columns.some(({ kind, index }) => kind === 'total' && index !== priceColumn);
+  const sizeColumn = isQuote
+    ? undefined
+    : columns.find(
+        (column) => isFree(column) && isSizeHeading(column.words) && !column.words.startsWith('option'),
+      );
   const minimumColumn = columns.find((column) => isFree(column) && isMinimumHeading(column.words));
   const findDoubt = doubtFinder(headings, priceColumn, currency);
   const readSettings = isExport(headings) ? settingsReader(headings) : undefined;

@@ -1,7 +1,7 @@
 import { chosenPrices, fold, NO_COLUMN, type PriceListColumn } from '@sales-proposal/core';
 import type { Draft, Reading } from '../rows/draft';
-import { asTextLine, cellText, checkLineCount, type SheetRow } from '../sheet';
-import { findHeadings, tableTitle } from './categories';
+import { asTextLine, cellText, checkLineCount, rowText, type SheetRow } from '../sheet';
+import { doubtSums, findHeadings, tableTitle } from './categories';
 import { type Column, columnsOf, type Table, toGridRow } from './columns';
 import { exportColumns, isExport } from './export-settings';
 import { findTables } from './find-tables';
@@ -36,7 +36,10 @@ function groupByLayout(tables: Table[]): Layout[] {
   });
 }
 
-/** What the other tables of a sheet say against a column that looks certain by itself. */
+const OWN_COSTS =
+  /\b(intern[oa]s?|internal|insumos?|ingredient\w*|materia prima|gastos?|expenses?|compras)\b/;
+
+/** What its titles and the other tables of a sheet say against a column that looks certain by itself. */
 function isOutweighed({ columns: [price] }: Candidates, layout: Layout, layouts: Layout[]): boolean {
   const others = layouts.filter(
     (other) => other !== layout && other.columns.some(({ kind }) => isPriceKind(kind)),
@@ -44,6 +47,8 @@ function isOutweighed({ columns: [price] }: Candidates, layout: Layout, layouts:
   // Bare figures beside a proper list may be a rate of exchange or a sum.
   if (!price?.heading) return others.length > 0;
   if (price.kind !== 'cost') return false;
+  const titles = [...layout.whole.lead, ...layout.whole.headerRows].map(({ cells }) => fold(rowText(cells)));
+  if (titles.some((title) => OWN_COSTS.test(title))) return true;
   // Past an empty column, "Descripción, Precio" may be the rest of this table and not a list of its own.
   const continues = ({ columns: [first], whole }: Layout) =>
     whole.headerRows[0]?.line === layout.whole.headerRows[0]?.line &&
@@ -89,6 +94,7 @@ function readTable(
     draft.category ||= category;
     drafts.push(draft);
   }
+  doubtSums(drafts);
   const rows = table.rows.filter((row) => !headings.has(row));
   return { drafts: nameVariants(drafts, rows, layout.columns, mapping), headings: [...headings.keys()] };
 }

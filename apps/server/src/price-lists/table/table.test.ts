@@ -183,6 +183,7 @@ describe('a question', () => {
     'Servicio;Precio de compra\nDJ;900',
     'Servicio;Costo;Precio\nDJ;900;',
     'Servicio;Costo;Margen\nDJ;900;30%',
+    'Insumo;Costo\nHarina;30',
   ])('is asked before costs pass for prices in %j', async (text) => {
     expect(await read(text)).toMatchObject({ questions: [{ kind: 'price' }], rows: [{ unitPrice: null }] });
   });
@@ -217,6 +218,13 @@ describe('what tells services apart', () => {
     'Categoría;Servicio;Precio\nBODAS;DJ;900\nXV;DJ;700',
   ])('is the category in %j', async (text) => {
     expect(await named(text)).toEqual(['BODAS > DJ', 'XV > DJ']);
+  });
+
+  it('is not a word in place of a price', async () => {
+    expect(await named('Servicio;Costo;Precio\nFoto;35;varía\nVideo;80;90')).toEqual([
+      expect.stringContaining('Foto > “varía”'),
+      'Video',
+    ]);
   });
 
   it('is the size, also where the name is written once', async () => {

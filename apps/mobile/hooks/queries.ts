@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { dayOf, type Period, periodSpan, RECORD_KIND_NAMES } from '@sales-proposal/core';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Sql } from '@/lib/database/sql';
 import { readLatestEvents } from '@/lib/database/events';
 import {
@@ -10,7 +9,7 @@ import {
   readServiceOutcomes,
   readTally,
 } from '@/lib/database/figures';
-import { readFollowUps } from '@/lib/database/follow-ups';
+import { readNeeds } from '@/lib/database/needs-you';
 import { hasProposals, latestPerClient, readListed, someProposalsIn } from '@/lib/database/proposal-list';
 import { readQueue } from '@/lib/database/queue';
 import { findProposals, withoutEmptyDrafts } from '@/lib/proposals/moves';
@@ -18,20 +17,11 @@ import type { Reads } from '@/lib/query-client';
 import { currentProvider, workspace } from '@/stores/account';
 import { filteredProposals, type ProposalFilter } from '@/stores/dashboard';
 import type { Wizard } from '@/stores/wizard';
+import { useLive } from './use-live';
 
 const RECENT_CLIENTS = 4;
 const EARLIER_SHOWN = 40;
 const QUEUE_SHOWN = 50;
-
-/** A read of the phone's database that reruns when what it reads changes. The last result stays on screen meanwhile. */
-function useLive<Result>(
-  queryKey: unknown[],
-  reads: Reads,
-  queryFn: () => Promise<Result>,
-  subscribed = true,
-) {
-  return useQuery({ queryKey, queryFn, subscribed, meta: { reads }, placeholderData: keepPreviousData });
-}
 
 const PROPOSALS: Reads = { proposal: 'all' };
 /** Periods and totals also follow the brand's time zone and currency. */
@@ -60,7 +50,9 @@ const readFigures = (period: Period) =>
       hasProposals: await hasProposals(sql),
       medianMsToSign: await readMedianMsToSign(sql, span, tally.statuses.authorised.count),
       months: await readMonthlyAuthorised(sql, 6, now, provider),
-      followUps: await readFollowUps(sql, now),
+      followUps: (await readNeeds(sql, now, 3)).rows.filter(
+        (row) => !row.restsUntil && row.reason !== 'reply' && row.reason !== 'returned',
+      ),
     };
   });
 
@@ -68,7 +60,7 @@ export type Figures = Awaited<ReturnType<typeof readFigures>>;
 
 // A screen under another one stops following, so that typing in the wizard does not recount the dashboard.
 export const useFigures = (period: Period) =>
-  useLive(['figures', period], FIGURES, () => readFigures(period), useIsFocused());
+  useLive(['figures', period], { ...FIGURES, mark: 'all' }, () => readFigures(period), useIsFocused());
 
 export const useInsights = (period: Period) =>
   useLive(['insights', period], FIGURES, () =>

@@ -4,6 +4,7 @@ import { union } from 'es-toolkit';
 import type { Api } from '@/lib/api/api';
 import { openDatabase } from '@/lib/database/database';
 import { rebuildDerived, refreshDerived } from '@/lib/database/derived';
+import { refreshMarks } from '@/lib/database/marks';
 import { enqueue } from '@/lib/database/queue';
 import { readFeedState } from '@/lib/database/settings';
 import type { Sql } from '@/lib/database/sql';
@@ -59,6 +60,7 @@ export async function openWorkspace({
       };
       const outcome = await work({ ...sql, touch, queue });
       await refreshDerived(sql, providerId, touched.proposal);
+      await refreshMarks(sql, providerId, touched.mark);
       return outcome;
     });
     await onCommit(touched);

@@ -144,6 +144,7 @@ export const COMMON_TEXTS = {
     provider: ['Brand', 'Marca'],
     service: ['Service', 'Servicio'],
     template: ['Template', 'Plantilla'],
+    mark: ['Follow-up', 'Seguimiento'],
     proposal: ['Proposal', 'Propuesta'],
     create: ['New', 'Alta'],
     update: ['Edit', 'Edición'],

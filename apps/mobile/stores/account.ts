@@ -1,10 +1,4 @@
-import {
-  PLAIN_KIND_NAMES,
-  PLAIN_KINDS,
-  type PlainKind,
-  type Provider,
-  type RecordOf,
-} from '@sales-proposal/core';
+import { PLAIN_KIND_NAMES, PLAIN_KINDS, type Provider, type RecordOf } from '@sales-proposal/core';
 import { sortBy } from 'es-toolkit';
 import { create } from 'zustand';
 import { countEntries } from '@/lib/database/queue';
@@ -12,7 +6,12 @@ import { readProvider, readRecords } from '@/lib/database/records';
 import { rerunQueries } from '@/lib/query-client';
 import type { Touched, Workspace } from '@/lib/workspace';
 
-type Lists = { [Kind in PlainKind as (typeof PLAIN_KINDS)[Kind]['plural']]: RecordOf<Kind>[] };
+/** Marks grow with the history, as proposals do. */
+const MIRRORED = PLAIN_KIND_NAMES.filter((kind) => kind !== 'mark');
+
+type Lists = {
+  [Kind in (typeof MIRRORED)[number] as (typeof PLAIN_KINDS)[Kind]['plural']]: RecordOf<Kind>[];
+};
 
 /** The part of the phone's database that is small enough to mirror in memory. Proposals are read by query. */
 interface AccountState extends Lists {
@@ -27,7 +26,7 @@ export const useAccount = create<AccountState>(() => ({
   workspace: null,
   provider: null,
   ...(Object.fromEntries(
-    PLAIN_KIND_NAMES.map((kind): [string, unknown[]] => [PLAIN_KINDS[kind].plural, []]),
+    MIRRORED.map((kind): [string, unknown[]] => [PLAIN_KINDS[kind].plural, []]),
   ) as Lists),
   waiting: 0,
   refused: 0,
@@ -48,7 +47,7 @@ const inOrder = <Item extends { id: string; sortOrder?: number }>(records: Item[
 export async function loadAccount(opened: Workspace) {
   const state = await opened.read(async (sql) => {
     const loaded = { provider: await readProvider(sql), ...(await countEntries(sql)) };
-    for (const kind of PLAIN_KIND_NAMES)
+    for (const kind of MIRRORED)
       Object.assign(loaded, {
         [PLAIN_KINDS[kind].plural]: inOrder(await readRecords(sql, kind, opened.providerId)),
       });
@@ -62,7 +61,7 @@ export async function reloadTouched(opened: Workspace, touched: Touched) {
   await opened.read(async (sql) => {
     const update: Partial<AccountState> = await countEntries(sql);
     if (touched.provider.length > 0) update.provider = await readProvider(sql);
-    for (const kind of PLAIN_KIND_NAMES.filter((name) => touched[name].length > 0)) {
+    for (const kind of MIRRORED.filter((name) => touched[name].length > 0)) {
       const [{ plural }, ids] = [PLAIN_KINDS[kind], new Set(touched[kind])];
       const changed = await readRecords(sql, kind, opened.providerId, touched[kind]);
       const others = useAccount.getState()[plural].filter(({ id }) => !ids.has(id));

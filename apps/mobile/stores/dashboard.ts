@@ -1,7 +1,6 @@
-import { DAY_MS, dayOf, later, type Period, periodSpan } from '@sales-proposal/core';
+import { dayOf, type Period, periodSpan } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { create } from 'zustand';
-import { snooze } from '@/lib/database/follow-ups';
 import { type ListFilter, listProposals } from '@/lib/database/proposal-list';
 import { exportCsv } from '@/lib/platform/files';
 import { findProposals } from '@/lib/proposals/moves';
@@ -31,9 +30,3 @@ export async function exportProposals(filter: ProposalFilter) {
     proposalsCsv(proposals, timeZone, currentLocale()),
   );
 }
-
-export const snoozeFollowUp = (id: string, days: number) =>
-  workspace().write(async (transaction) => {
-    await snooze(transaction, id, later(workspace().now(), days * DAY_MS));
-    transaction.touch('proposal', [id]);
-  });

@@ -31,6 +31,7 @@ import { providerRoutes } from './provider/routes';
 import { fontRoutes } from './public/fonts';
 import { publicRoutes } from './public/routes';
 import { serviceRoutes } from './services/routes';
+import { markRoutes } from './marks/routes';
 import { templateRoutes } from './templates/routes';
 import type { Settings } from './settings';
 import { serveWebApp } from './web-app/serve';
@@ -43,6 +44,7 @@ const PRIVATE_ROUTES = [
   templateRoutes,
   priceListRoutes,
   proposalRoutes,
+  markRoutes,
   changeRoutes,
   dashboardRoutes,
 ];

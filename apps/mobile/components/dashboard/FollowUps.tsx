@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { useStack } from '@/hooks/use-stack';
-import type { FollowUp } from '@/lib/database/follow-ups';
+import type { Need as FollowUp, ReminderReason } from '@/lib/database/needs-you';
 import { useProvider } from '@/stores/account';
-import { snoozeFollowUp } from '@/stores/dashboard';
+import { addMark } from '@/stores/marks';
 import { findProposal } from '@/stores/proposals';
 
 const SNOOZE_DAYS = [1, 3, 7];
@@ -20,7 +20,8 @@ function FollowUpRow({ entry, today }: { entry: FollowUp; today: CalendarDate })
   const { t } = useTranslation();
   const navigation = useStack();
   const { timeZone } = useProvider();
-  const { id, title, clientName: name, reason } = entry;
+  const { id, title, clientName: name } = entry;
+  const reason = entry.reason as ReminderReason;
   const daysLeft = daysBetween(today, entry.validUntil);
   const why =
     reason === 'expiring'
@@ -37,7 +38,7 @@ function FollowUpRow({ entry, today }: { entry: FollowUp; today: CalendarDate })
       { title: t('followUp.snoozeFor') },
       SNOOZE_DAYS.map((count) => ({
         label: t('time.days', { count }),
-        onPress: () => snoozeFollowUp(id, count),
+        onPress: () => findProposal(id).then((proposal) => proposal && addMark(proposal, 'snoozed', count)),
       })),
     );
 

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { confirm } from '@/components/sheets/confirm';
 import type { Stack } from '@/hooks/use-stack';
-import type { FollowUp } from '@/lib/database/follow-ups';
+import type { ReminderReason } from '@/lib/database/needs-you';
 import { UserFacingError } from '@/lib/describe-error';
 import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
@@ -14,7 +14,7 @@ import { askToNotify } from '@/stores/notifications';
 import { cancel, firstSharingProblem, share, stillOpenOriginal } from '@/stores/proposals';
 import { useSync } from '@/stores/sync';
 
-type Message = 'first' | 'record' | FollowUp['reason'];
+type Message = 'first' | 'record' | ReminderReason;
 
 /** In the proposal's language, which is the client's. */
 function messageFor({ offer, url }: Proposal, kind: Message) {

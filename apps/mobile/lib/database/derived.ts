@@ -1,4 +1,5 @@
 import { chunk, difference } from 'es-toolkit';
+import { refreshMarks } from './marks';
 import { readProposals } from './records';
 import { clause, inList, type Sql } from './sql';
 import { saveSummaries } from './summaries';
@@ -10,7 +11,6 @@ const DEPENDENT_ROWS = [
   clause`summaries WHERE id`,
   clause`events WHERE proposalId`,
   clause`news WHERE proposalId`,
-  clause`snoozes WHERE proposalId`,
   clause`wizards WHERE content IS NULL AND proposalId`,
 ];
 
@@ -30,6 +30,7 @@ export async function refreshDerived(sql: Sql, providerId: string, ids: string[]
 
 /** After any migration, so that one that changes what a summary holds has only its columns to alter. */
 export async function rebuildDerived(sql: Sql, providerId: string) {
+  await refreshMarks(sql, providerId);
   const rows = await sql.all<{ id: string }>`
     SELECT id FROM confirmed WHERE kind = 'proposal' UNION SELECT id FROM queue WHERE kind = 'proposal'`;
   for (const some of chunk(rows, REBUILT_AT_ONCE))

@@ -8,7 +8,7 @@ import { defaultDatabaseDirectory } from '@/testing/expo-sqlite';
 import { serverWithPhones } from '@/testing/sync/setup';
 import { NewerDatabaseError, openDatabase } from './database';
 import { readLatestEvents } from './events';
-import { readFollowUps } from './follow-ups';
+import { readNeeds } from './needs-you';
 import { MIGRATIONS } from './migrations';
 import { readUnannounced } from './news';
 import { listProposals } from './proposal-list';
@@ -57,6 +57,7 @@ test('a database of the first format opens whole', async () => {
     { sent: false, change: { kind: 'proposal', action: 'update' } },
     { sent: false, change: { kind: 'service' } },
     { sent: false, change: { kind: 'provider' } },
+    { sent: false, change: { kind: 'mark', body: { proposalId: sent.id, type: 'snoozed' } } },
   ]);
   expect(await phone.openWizard(sent.id)).toMatchObject({
     step: 1,
@@ -73,7 +74,10 @@ test('a database of the first format opens whole', async () => {
     { type: 'opened' },
   ]);
   expect(await phone.read(readUnannounced)).toMatchObject([{ proposalId: signed.id, type: 'authorised' }]);
-  const followUpsOn = (day) => phone.read((sql) => readFollowUps(sql, `${day}T18:00:00.000Z`));
+  const followUpsOn = async (day) =>
+    (await phone.read((sql) => readNeeds(sql, `${day}T18:00:00.000Z`, 9))).rows.filter(
+      (row) => !row.restsUntil,
+    );
   expect(await followUpsOn('2027-03-14'), 'snoozed').toEqual([]);
   expect(await followUpsOn('2027-03-15')).toMatchObject([{ id: sent.id }]);
 });
@@ -83,6 +87,7 @@ test("its waiting changes are still understood by today's server", async () => {
   await phone.sync();
   expect((await account.get('/proposals')).items).toMatchObject([{ title: 'Graduation' }]);
   expect(await account.get('/provider')).toMatchObject({ taxLabel: 'VAT' });
+  expect((await account.get('/marks')).items).toMatchObject([{ type: 'snoozed' }]);
 });
 
 test('once opened it has the tables and indexes of a new database', async () => {

@@ -1,5 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { keepImagesApart } from '@/lib/images/migration';
+import { followDeals } from './deals-migration';
 import type { Sql } from './sql';
 
 type Migration = (sqlite: SQLiteDatabase, sql: Sql) => Promise<void>;
@@ -62,4 +63,4 @@ const keepNewsUntilSeen: Migration = (sqlite) =>
   sqlite.execAsync('ALTER TABLE news ADD COLUMN seen INTEGER NOT NULL DEFAULT 1');
 
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
-export const MIGRATIONS = [createTables, countDeals, keepImagesApart, keepNewsUntilSeen];
+export const MIGRATIONS = [createTables, countDeals, keepImagesApart, keepNewsUntilSeen, followDeals];

@@ -31,7 +31,7 @@ test.each(Object.keys(QUERIES).filter((name) => !INSIGHTS.includes(name)))(
   },
 );
 
-test.each(['the list', 'a search that finds nothing', 'the status cards', 'the median', 'follow-ups'])(
+test.each(['the list', 'a search that finds nothing', 'the status cards', 'the median'])(
   'nothing is sorted for %s',
   async (name) => expect(await planOf(name)).not.toContain('TEMP B-TREE'),
 );

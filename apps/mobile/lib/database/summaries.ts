@@ -3,12 +3,14 @@ import {
   type EventType,
   fold,
   foldAll,
+  formatNumber,
   initialSelection,
   type Instant,
   type Proposal,
   tallyFacts,
 } from '@sales-proposal/core';
 import { pick } from 'es-toolkit';
+import { dealFacts } from './deal-facts';
 import { insertRows, type Sql } from './sql';
 
 export type Activity = EventType | 'edited' | 'sent' | 'cancelled';
@@ -42,19 +44,21 @@ function lineFacts({ offer, selection, reviewedLineIds, sentAt, authorisedAt }: 
 }
 
 function summarise(proposal: Proposal) {
-  const { offer, deal, authorisedAt } = proposal;
+  const { offer, deal, number, version, authorisedAt } = proposal;
+  const numbers = number === null ? null : `${formatNumber(number)} ${number} #${number} v${version}`;
   const counted = tallyFacts(proposal);
   return {
     ...pick(proposal, ['id', 'expiresAt', 'sentAt', 'firstViewedAt', 'openCount']),
     ...pick(offer, ['title', 'clientName', 'validUntil']),
     ...counted,
+    ...dealFacts(proposal),
     ...lastActivity(proposal),
     total: proposal.breakdown.total,
     msToSign:
       counted.dealSentAt && authorisedAt
         ? Date.parse(deal?.signedAt ?? authorisedAt) - Date.parse(counted.dealSentAt)
         : null,
-    searchText: foldAll(offer.clientName, offer.clientCompany, offer.title),
+    searchText: foldAll(offer.clientName, offer.clientCompany, offer.title, numbers),
     clientText: foldAll(offer.clientName, offer.clientCompany),
     lineFacts: lineFacts(proposal),
   };

@@ -2,7 +2,7 @@ import { DAY_MS, later, periodSpan, toFlat } from '@sales-proposal/core';
 import { aLine, aProposal, NOW, anOffer } from '@sales-proposal/core/testing';
 import { refreshDerived } from '@/lib/database/derived';
 import * as figures from '@/lib/database/figures';
-import { readFollowUps } from '@/lib/database/follow-ups';
+import { readNeeds } from '@/lib/database/needs-you';
 import { noteNews, readUnannounced } from '@/lib/database/news';
 import { latestPerClient, listProposals, readListed } from '@/lib/database/proposal-list';
 import { enqueue } from '@/lib/database/queue';
@@ -30,7 +30,7 @@ export const QUERIES = {
   'the status cards': (sql) => figures.readTally(sql, span, NOW, BRAND.currency),
   'the median': (sql) => figures.readMedianMsToSign(sql, span, 2500),
   'monthly totals': (sql) => figures.readMonthlyAuthorised(sql, 12, NOW, BRAND),
-  'follow-ups': (sql) => readFollowUps(sql, NOW),
+  'needs you': (sql) => readNeeds(sql, NOW, 3),
   'recent clients': (sql) => latestPerClient(sql, '', '0', 4),
   'the funnel': (sql) => figures.readFunnel(sql, span),
   'outcomes by service': (sql) => figures.readServiceOutcomes(sql, span),

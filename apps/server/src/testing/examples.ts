@@ -19,6 +19,12 @@ export async function furnishedProvider(server, brand?) {
       brand: await provider.put('/provider/logo', LOGO),
       service,
       template: await provider.post('/templates', { name: 'Wedding', lines: sent.lines }),
+      mark: await provider.post('/marks', {
+        proposalId: sent.id,
+        type: 'snoozed',
+        at: sent.sentAt,
+        until: sent.expiresAt,
+      }),
       draft: await provider.draft(),
       sent,
       ownerLink: await provider.post(`/proposals/${sent.id}/owner-link`),
@@ -29,7 +35,7 @@ export async function furnishedProvider(server, brand?) {
 /** One valid request for every route, about a furnished provider's records. A route that lacks one fails the guards. */
 export function exampleRequest(
   route,
-  { email, records: { brand, service, template, draft, sent, ownerLink } },
+  { email, records: { brand, service, template, mark, draft, sent, ownerLink } },
 ) {
   const page = `/p/${sent.publicToken}`;
   const lineId = sent.lines[0].id;
@@ -63,6 +69,11 @@ export function exampleRequest(
     'GET /templates/:id': { path: `/templates/${template.id}` },
     'PUT /templates/:id': { path: `/templates/${template.id}`, body: template },
     'DELETE /templates/:id': { path: `/templates/${template.id}` },
+    'GET /marks': { query: { cursor: `0_${mark.id}` } },
+    'POST /marks': { body: mark },
+    'GET /marks/:id': { path: `/marks/${mark.id}` },
+    'PUT /marks/:id': { path: `/marks/${mark.id}`, body: mark },
+    'DELETE /marks/:id': { path: `/marks/${mark.id}` },
     'POST /price-lists/read': {
       query: { name: '0', unitPrice: '1', sheet: '0' },
       body: Buffer.from('name,price\nMenu,485\n'),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { markContentSchema } from '../deal/marks';
 import { templateContentSchema } from '../offer/template';
 import { flatProposalSchema } from '../proposal/flat';
 import * as field from '../schemas/fields';
@@ -21,6 +22,7 @@ const plainKind = <Plural extends string, Shape extends z.ZodRawShape>(
 export const PLAIN_KINDS = {
   service: plainKind('services', serviceContentSchema),
   template: plainKind('templates', templateContentSchema),
+  mark: plainKind('marks', markContentSchema),
 };
 
 /** What a provider has many of. `plural` names a kind's routes and its list in the change feed. */
@@ -42,3 +44,4 @@ export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_KINDS)[Ki
 export const serviceSchema = PLAIN_KINDS.service.record;
 export type Service = RecordOf<'service'>;
 export type Template = RecordOf<'template'>;
+export type Mark = RecordOf<'mark'>;

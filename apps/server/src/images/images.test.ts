@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { LIMITS } from '@sales-proposal/core';
+import { catalogueCsv, LIMITS } from '@sales-proposal/core';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { line } from '../testing';
@@ -146,6 +146,15 @@ it("shows no other provider's image, even by its id", async () => {
   expect((await server.visit(await provider.shared()).page()).body).not.toContain(
     pathOf(theirs.url).slice(0, 20),
   );
+});
+
+it("reads an export's photos back in their own account, and in no other", async () => {
+  const provider = await server.signUp();
+  const photoIds = [(await upload(provider)).id, (await upload(provider)).id];
+  const service = await provider.post('/services', { name: 'Menu', unitPrice: '10', photoIds });
+  const file = Buffer.from(catalogueCsv([service], 'es-MX', 'MXN'));
+  const readBy = async (reader) => (await reader.post('/price-lists/read', file)).rows[0].settings.photoIds;
+  expect([await readBy(provider), await readBy(await server.signUp())]).toEqual([photoIds, undefined]);
 });
 
 it('sweeps only what nothing has used for 30 days, and takes it back if a phone sends it again', async () => {

@@ -46,6 +46,9 @@ const service = fc.record({
   minQuantity: fc.option(fc.integer({ min: 1, max: LIMITS.quantity })),
   archived: fc.boolean(),
   category: fc.option(text(LIMITS.name), { nil: undefined }),
+  photoIds: fc.option(fc.uniqueArray(fc.uuid(), { minLength: 1, maxLength: LIMITS.photos }), {
+    nil: undefined,
+  }),
   costCents: fc.option(fc.bigInt(0n, 99_999_999_900n)),
   perHeads: fc.option(fc.integer({ min: 1, max: LIMITS.quantity })),
 });
@@ -61,7 +64,11 @@ it.each(LOCALES)('imports any %s export unchanged', async (locale) => {
       }));
       const { rows } = await read(
         catalogueCsv(
-          services.map((each) => ({ ...each, unitCost: each.unitCost ?? null })),
+          services.map((each) => ({
+            ...each,
+            unitCost: each.unitCost ?? null,
+            photoIds: each.photoIds ?? [],
+          })),
           locale,
           currency,
         ),

@@ -3,9 +3,12 @@ import {
   describeProblem,
   LIMITS,
   priceListQuerySchema,
+  type PriceListRow,
   priceListSchema,
   type ProblemCode,
 } from '@sales-proposal/core';
+import { omit } from 'es-toolkit';
+import type { ProviderContext } from '../context';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { fileBody, localeOf, mayBeGzipped, type Routes } from '../http/routes';
@@ -23,6 +26,18 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_markup: 415,
   price_list_not_workbook: 415,
 };
+
+/** An export names photos by id, which means nothing in another account or once they have been swept. */
+async function withOwnPhotos({ db, providerId }: ProviderContext, rows: PriceListRow[]) {
+  if (!rows.some(({ settings }) => settings?.photoIds)) return rows;
+  const images = await db.selectFrom('images').select('id').where('providerId', '=', providerId).execute();
+  const held = new Set(images.map(({ id }) => id));
+  return rows.map((row) =>
+    row.settings?.photoIds?.some((id) => !held.has(id))
+      ? { ...row, settings: omit(row.settings, ['photoIds']) }
+      : row,
+  );
+}
 
 export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
   server.post(
@@ -50,7 +65,7 @@ export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
           chosen: request.query,
         }),
       );
-      if ('rows' in outcome) return outcome;
+      if ('rows' in outcome) return { ...outcome, rows: await withOwnPhotos(request.account, outcome.rows) };
       const message = describeProblem(outcome.code, locale, outcome.figure);
       throw new Refusal(STATUSES[outcome.code] ?? 400, outcome.code, { body: { message } });
     },

@@ -14,8 +14,8 @@ it("writes the headings and answers in the provider's language", () => {
     perHeads: 1,
   });
   expect(catalogueCsv([menu], 'es-MX', 'MXN').split('\r\n')).toEqual([
-    '\ufeffNombre,Precio,Moneda,Unidad,Descripción,Preseleccionado,Obligatorio,Cantidad fija,Cantidad mínima,Archivado,Categoría,Costo,Invitados por unidad',
-    `"Menú, 3 tiempos",4500.00,MXN,,"'=1+x",No,Sí,No,50,No,Comida,300.00,1`,
+    '\ufeffNombre,Precio,Moneda,Unidad,Descripción,Preseleccionado,Obligatorio,Cantidad fija,Cantidad mínima,Archivado,Categoría,Costo,Invitados por unidad,Fotos',
+    `"Menú, 3 tiempos",4500.00,MXN,,"'=1+x",No,Sí,No,50,No,Comida,300.00,1,`,
     '',
   ]);
 });

@@ -22,6 +22,7 @@ export const CATALOGUE_HEADINGS = {
   category: ['Category', 'Categoría'],
   unitCost: ['Cost', 'Costo'],
   perHeads: ['Guests per unit', 'Invitados por unidad'],
+  photoIds: ['Photos', 'Fotos'],
 } satisfies Record<Column, Pair>;
 
 const COLUMNS = Object.keys(CATALOGUE_HEADINGS) as Column[];
@@ -48,6 +49,7 @@ function cellsOf(service: Service, locale: Locale, currency: string): Record<Col
     category: keepAsText(service.category ?? ''),
     unitCost: service.unitCost === null ? '' : exactly(service.unitCost),
     perHeads: String(service.perHeads ?? ''),
+    photoIds: service.photoIds.join(' '),
   };
 }
 

@@ -52,8 +52,9 @@ const settingsSchema = withoutDefaults(serviceContentSchema)
     minQuantity: true,
     perHeads: true,
     archived: true,
+    photoIds: true,
   })
-  .partial({ perHeads: true });
+  .partial({ perHeads: true, photoIds: true });
 export type PriceListSettings = z.infer<typeof settingsSchema>;
 
 const line = z.int().describe('The line or spreadsheet row, counted from 1.');

@@ -1,4 +1,4 @@
-import { CATALOGUE_HEADINGS, field, fold, PRICE_LIST_FIELDS } from '@sales-proposal/core';
+import { CATALOGUE_HEADINGS, field, fold, idsIn, LIMITS, PRICE_LIST_FIELDS } from '@sales-proposal/core';
 import type { Draft } from '../rows/draft';
 import { type Cell, cellText } from '../sheet';
 import type { Choices } from './mapping';
@@ -30,6 +30,7 @@ const readCount = (text: string) =>
 /** Gives a reader of an export's extra columns. */
 export function settingsReader(headings: string[]): (cells: Cell[]) => Pick<Draft, 'settings' | 'problem'> {
   const columns = new Map([...SWITCHES, ...COUNTS].map((name) => [name, columnOf(headings, name)]));
+  const photosColumn = columnOf(headings, 'photoIds');
   return (cells) => {
     const text = (name: (typeof SWITCHES | typeof COUNTS)[number]) =>
       cellText(cells[columns.get(name) ?? -1]);
@@ -37,6 +38,8 @@ export function settingsReader(headings: string[]): (cells: Cell[]) => Pick<Draf
     if (unclear) return { problem: { code: 'row_not_yes_or_no', value: unclear } };
     const uncounted = COUNTS.map(text).find((count) => readCount(count) === undefined);
     if (uncounted) return { problem: { code: 'quantity_outside_range', value: uncounted } };
+    // An empty cell says nothing, so last month's export removes no photo that was added since.
+    const photoIds = idsIn(cellText(cells[photosColumn])).slice(0, LIMITS.photos);
     return {
       settings: {
         defaultSelected: isYes(text('defaultSelected')),
@@ -45,6 +48,7 @@ export function settingsReader(headings: string[]): (cells: Cell[]) => Pick<Draf
         minQuantity: readCount(text('minQuantity')) ?? null,
         ...(columns.get('perHeads') !== -1 && { perHeads: readCount(text('perHeads')) }),
         archived: isYes(text('archived')),
+        ...(photoIds.length > 0 && { photoIds }),
       },
     };
   };

@@ -298,6 +298,14 @@ test('photos added offline survive a restart, and reach the server upright and s
     [1024, 2048],
     [60, 40],
   ]);
+
+  await app.tap(/^Dessert table/);
+  await givePhotos(app, 'Add photos', [picture(2400, 1200), picture(1200, 2400)]);
+  await app.tap('Save');
+  await sizesOf(provider, 'Dessert table').toEqual([
+    [2048, 1024],
+    [1024, 2048],
+  ]);
 });
 
 test("many photos are dealt out with a tap each, and another phone's stay in sight offline", async ({

@@ -1,4 +1,5 @@
 import type { ImagePurpose } from '@sales-proposal/core';
+import { Mutex } from 'async-mutex';
 import { UserFacingError } from '@/lib/describe-error';
 import { dropOldLargeCopies, dropUnusedSmallCopies } from '@/lib/images/copies';
 import { chooseFromLibrary, prepareImage } from '@/lib/images/pick';
@@ -60,27 +61,43 @@ export interface Picked {
   extra: number;
 }
 
+const preparing = new Mutex();
+
+/** A form awaits this before it saves, so that photos which were just chosen are in it. */
+export const whenImagesAreReady = () => preparing.waitForUnlock();
+
+interface PickEvents {
+  onProgress: (done: number, total: number) => void;
+  /** Hears of each image as soon as it is ready. */
+  onAdded?: (id: string) => unknown;
+}
+
 /** Lets the provider choose images, and keeps them on this phone. One that cannot be read stops no other. */
 export async function pickImages(
   purpose: ImagePurpose,
   most: number,
-  onProgress?: (done: number, total: number) => void,
+  { onProgress, onAdded }: PickEvents,
 ): Promise<Picked> {
+  const opened = workspace();
   const chosen = await chooseFromLibrary(most);
   if (chosen === 'denied') return { ids: [], problems: [], extra: 0, denied: true };
 
   const assets = chosen.slice(0, most);
   const picked: Picked = { ids: [], problems: [], extra: chosen.length - assets.length };
-  for (const [index, asset] of assets.entries()) {
-    onProgress?.(index, assets.length);
-    try {
-      picked.ids.push(await addImage(workspace(), await prepareImage(asset, purpose)));
-      scheduler?.changeWasMade();
-    } catch (error) {
-      if (!(error instanceof UserFacingError)) throw error;
-      logFailure('Reading an image', error);
-      picked.problems.push(error.message);
+  await preparing.runExclusive(async () => {
+    for (const [index, asset] of assets.entries()) {
+      onProgress(index, assets.length);
+      try {
+        const id = await addImage(opened, await prepareImage(asset, purpose));
+        picked.ids.push(id);
+        scheduler?.changeWasMade();
+        await onAdded?.(id);
+      } catch (error) {
+        if (!(error instanceof UserFacingError)) throw error;
+        logFailure('Reading an image', error);
+        picked.problems.push(error.message);
+      }
     }
-  }
+  });
   return picked;
 }

@@ -33,6 +33,7 @@ import {
 import { toast } from '@/lib/feedback/toasts';
 import { useProvider } from '@/stores/account';
 import { addServices, duplicateService, findService, updateServices, useServices } from '@/stores/catalogue';
+import { whenImagesAreReady } from '@/stores/images';
 
 export function ServiceEditorScreen({ route }: ScreenProps<'ServiceEditor'>) {
   const [added, setAdded] = useState(0);
@@ -57,15 +58,18 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
   const categories = [...new Set(others.flatMap(({ category }) => category ?? []))];
   const leave = useLeaveGuard(formState.isDirty);
 
-  const saveThen = (next: () => unknown) =>
+  const submitThen = (next: () => unknown) =>
     handleSubmit(async (typed) => {
       const content = { ...typed, category: categoryNamed(typed.category, categories) };
       if (!service) await addServices([content]);
-      else if (formState.isDirty)
-        await updateServices([service], () => serviceChanges(service, content, currency));
+      else {
+        const changes = serviceChanges(service, content, currency);
+        if (Object.keys(changes).length > 0) await updateServices([service], () => changes);
+      }
       toast(t('service.saved'));
       await next();
     });
+  const saveThen = (next: () => unknown) => () => whenImagesAreReady().then(() => submitThen(next)());
 
   async function duplicate(original: Service) {
     const copyId = await duplicateService(findService(original.id) ?? original);

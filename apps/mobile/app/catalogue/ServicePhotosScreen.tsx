@@ -79,7 +79,7 @@ export function ServicePhotosScreen() {
   );
   const [inHand, setInHand] = useState<string[]>([]);
   const { pick, status, isPreparing } = useImagePicker();
-  useLeaveGuard(inHand.length > 0);
+  useLeaveGuard(inHand.length > 0 || isPreparing);
   const [next] = inHand;
   const putDown = (ids: string[]) => setInHand((held) => difference(held, ids));
 
@@ -98,10 +98,7 @@ export function ServicePhotosScreen() {
   }
   const { run: giveOnce } = useSingleFlight(give);
 
-  async function choose() {
-    const chosen = await pick(MOST_AT_ONCE);
-    setInHand((held) => [...held, ...chosen]);
-  }
+  const choose = () => pick(MOST_AT_ONCE, (id) => setInHand((held) => [...held, id]));
 
   return (
     <Screen

@@ -16,11 +16,6 @@ export function LogoCard({ id, onChange }: { id: string | null; onChange: (id: s
   const logo = useImage(id, 'large');
   const { pick, status } = useImagePicker('logo');
 
-  async function choose() {
-    const [picked] = await pick(1);
-    if (picked) onChange(picked);
-  }
-
   return (
     <Card style={styles.card}>
       <Row gap={12}>
@@ -38,7 +33,7 @@ export function LogoCard({ id, onChange }: { id: string | null; onChange: (id: s
             slow
             label={t(id ? 'common.change' : 'common.add')}
             aria-label={t(id ? 'brand.changeLogo' : 'brand.addLogo')}
-            onPress={choose}
+            onPress={() => pick(1, onChange)}
           />
           {id && (
             <IconButton

@@ -28,18 +28,15 @@ export function PhotoPicker({ label, hint, ids, most, onChange }: Props) {
   // Photos take a while to prepare, and the others may be changed meanwhile.
   const latest = useRef({ ids, onChange });
   useLayoutEffect(() => void (latest.current = { ids, onChange }));
-  const change = (edit: (held: string[]) => string[]) => latest.current.onChange(edit(latest.current.ids));
+  function change(edit: (held: string[]) => string[]) {
+    latest.current.ids = edit(latest.current.ids);
+    return latest.current.onChange(latest.current.ids);
+  }
   const addLabel = t(most === 1 ? 'photos.addOne' : 'photos.add');
 
-  async function add() {
-    const added = await pick(most - ids.length);
-    if (added.length > 0) await change((held) => [...held, ...added].slice(0, most));
-  }
-
-  async function replace(id: string) {
-    const [added] = await pick(1);
-    if (added) await change((held) => held.map((each) => (each === id ? added : each)));
-  }
+  const add = () => pick(most - ids.length, (added) => change((held) => [...held, added].slice(0, most)));
+  const replace = (id: string) =>
+    pick(1, (added) => change((held) => held.map((each) => (each === id ? added : each))));
 
   function openMenu(id: string, index: number) {
     const without = (held: string[]) => held.filter((each) => each !== id);

@@ -13,12 +13,15 @@ export function useImagePicker(purpose: ImagePurpose = 'photo') {
   const [last, setLast] = useState<Picked>();
   const isPicking = useRef(false);
 
-  async function pick(most: number) {
+  async function pick(most: number, onAdded?: (id: string) => unknown) {
     if (isPicking.current) return [];
     isPicking.current = true;
     setLast(undefined);
     try {
-      const picked = await pickImages(purpose, most, (done, total) => setProgress({ done, total }));
+      const picked = await pickImages(purpose, most, {
+        onAdded,
+        onProgress: (done, total) => setProgress({ done, total }),
+      });
       setLast(picked);
       return picked.ids;
     } finally {

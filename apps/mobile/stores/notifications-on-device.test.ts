@@ -47,6 +47,9 @@ it('on returning from the background, sums up the news, signatures first, and ke
     data: { proposalId: proposals[2].id },
   });
 
+  noteInView({ listsNews: true });
+  expect(useToast.getState().current).toBeNull();
+
   await syncNow();
   noteInView({ proposalId: proposals[1].id });
   noteInView({});

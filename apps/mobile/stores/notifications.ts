@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { create } from 'zustand';
 import { markSeen, readUnseen } from '@/lib/database/news';
 import { buzz } from '@/lib/feedback/haptics';
-import { toast } from '@/lib/feedback/toasts';
+import { closeToast, toast, useToast } from '@/lib/feedback/toasts';
 import { logged } from '@/lib/log';
 import { announcementsOf } from '@/lib/notifier/local-notifier';
 import { type Announcement, inOrderOfImportance, type Notifier } from '@/lib/notifier/notifier';
@@ -40,6 +40,7 @@ export const useNotifications = create<NotificationState>(() => ({
 
 let connected: Notifier | undefined;
 let inView: InView = {};
+let lastToastId: number | undefined;
 
 const open = (tapped: string) => useNotifications.setState({ tapped });
 
@@ -67,6 +68,7 @@ export async function seeNews(proposalId?: string) {
 
 export function noteInView(shown: InView) {
   inView = shown;
+  if (shown.listsNews) closeToast(lastToastId);
   if (shown.proposalId) void seeNews(shown.proposalId);
 }
 
@@ -85,6 +87,7 @@ function tellInApp(announcement: Announcement) {
         ? undefined
         : { label: t('common.view'), onPress: () => open(proposal.id) },
   });
+  lastToastId = useToast.getState().current?.id;
   if (inView.proposalId) void seeNews(inView.proposalId);
 }
 

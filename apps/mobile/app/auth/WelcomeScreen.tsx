@@ -10,12 +10,34 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { DARK } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
+import { useDepartures } from '@/stores/departures';
 import { KeptAccounts } from './KeptAccounts';
 
 const STEPS = ['brandStep', 'pricesStep', 'signatureStep'] as const;
 
+function Steps() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Hairline />
+      <Row spread wrap>
+        {STEPS.map((step, index) => (
+          <Column key={step} gap={4}>
+            <Text variant="label" tone="authorised">{`0${index + 1}`}</Text>
+            <Text variant="figure" style={styles.step}>
+              {t(`auth.${step}`)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </>
+  );
+}
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  // The pitch gives way to a notice, so that Sign in stays in sight on a small phone.
+  const hasNotice = useDepartures(({ kept, erased }) => kept.length + erased.length > 0);
   return (
     <PaletteContext value={DARK}>
       {useIsFocused() && <StatusBar style="light" />}
@@ -31,21 +53,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
                   .
                 </Text>
               </Text>
-              <Text tone="secondary" style={styles.promise}>
-                {t('auth.promise')}
-              </Text>
+              {!hasNotice && (
+                <Text tone="secondary" style={styles.promise}>
+                  {t('auth.promise')}
+                </Text>
+              )}
             </Column>
-            <Hairline />
-            <Row spread wrap>
-              {STEPS.map((step, index) => (
-                <Column key={step} gap={4}>
-                  <Text variant="label" tone="authorised">{`0${index + 1}`}</Text>
-                  <Text variant="figure" style={styles.step}>
-                    {t(`auth.${step}`)}
-                  </Text>
-                </Column>
-              ))}
-            </Row>
+            {!hasNotice && <Steps />}
             <Column gap={10}>
               <PillButton label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
               <PillButton

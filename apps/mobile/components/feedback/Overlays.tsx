@@ -41,13 +41,14 @@ export function Overlays({ children }: PropsWithChildren) {
       </Column>
       <Shield />
       {sheets.map((sheet) => (
-        <Sheet key={sheet.id} {...sheet} />
+        <Sheet key={sheet.id} {...sheet}>
+          {toast && sheet === sheets.at(-1) && (
+            <View style={[styles.aboveSheets, { top }]}>
+              <ToastView key={toast.id} {...toast} />
+            </View>
+          )}
+        </Sheet>
       ))}
-      {toast && sheets.length > 0 && (
-        <View style={[styles.aboveSheets, { top }]}>
-          <ToastView key={toast.id} {...toast} />
-        </View>
-      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ComponentProps, useCallback } from 'react';
+import { type ComponentProps, type PropsWithChildren, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +39,8 @@ function Surface() {
   return <View style={[StyleSheet.absoluteFill, styles.surface, { backgroundColor: usePalette().card }]} />;
 }
 
-export function Sheet(sheet: OpenSheet) {
+/** Its children are drawn over it, within its layer. */
+export function Sheet({ children, ...sheet }: PropsWithChildren<OpenSheet>) {
   const { id, title, titleIsTyped, tall, content, hasChanges = false, dismiss } = sheet;
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -91,6 +92,7 @@ export function Sheet(sheet: OpenSheet) {
           </BottomSheetScrollView>
         )}
       </BottomSheet>
+      {children}
     </SheetLayer>
   );
 }

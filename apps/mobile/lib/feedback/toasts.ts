@@ -21,8 +21,11 @@ let shown = 0;
 
 export const dismissToast = () => useToast.setState({ current: null });
 
-export const closeToast = (id: number) =>
-  useToast.getState().standing?.id === id ? useToast.setState({ standing: null }) : dismissToast();
+export const closeToast = (id: number | undefined) =>
+  useToast.setState(({ current, standing }) => ({
+    current: current?.id === id ? null : current,
+    standing: standing?.id === id ? null : standing,
+  }));
 
 export function toast(
   message: string,

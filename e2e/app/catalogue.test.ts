@@ -151,7 +151,10 @@ test('starter services come without prices, and are added with those that the pr
   await app.tap('Add 2 services');
   await onServer(provider, '/services').toMatchObject([
     { name: 'DJ, 5 hours', unitPrice: '4500.00' },
-    { unitPrice: '800.00', unitLabel: 'per hour' },
+    { unitPrice: '800.00', unitLabel: 'per hour', category: 'Extras' },
+  ]);
+  await onServer(provider, '/templates').toMatchObject([
+    { name: 'Party music', depositRate: '0.5', lines: [{ required: true }, { preselected: false }] },
   ]);
 });
 

@@ -32,12 +32,12 @@ export const REVIEW_TEXTS = {
       'Pierdes {{profit}} tras costos de {{cost}}.',
     ],
     uncosted_one: [
-      '{{count}} line has no cost and is left out.',
-      '{{count}} concepto no tiene costo y no cuenta.',
+      'Not counted: {{count}} line with no cost.',
+      'Sin contar {{count}} concepto que no tiene costo.',
     ],
     uncosted_other: [
-      '{{count}} lines have no cost and are left out.',
-      '{{count}} conceptos no tienen costo y no cuentan.',
+      'Not counted: {{count}} lines with no cost.',
+      'Sin contar {{count}} conceptos que no tienen costo.',
     ],
     name: ['Name', 'Nombre'],
     nameOf: ['Name of {{name}}', 'Nombre de {{name}}'],
@@ -60,8 +60,8 @@ export const REVIEW_TEXTS = {
       'Escribe lo que debe pagar tu cliente y el descuento se calcula solo.',
     ],
     nearestTotal: [
-      'With the tax rounded, the nearest total is {{total}}.',
-      'Por el redondeo del impuesto, el total más cercano es {{total}}.',
+      'With the tax rounded, the nearest total below it is {{total}}.',
+      'Por el redondeo del impuesto, el total más cercano por debajo es {{total}}.',
     ],
     totalTooHigh: ['With no discount the total is {{total}}', 'Sin descuento el total es {{total}}'],
 

@@ -1,7 +1,16 @@
 import '@/lib/i18n';
-import { LOCALES, newServiceSchema } from '@sales-proposal/core';
+import {
+  LOCALES,
+  newServiceSchema,
+  offerProblems,
+  SERVICE_DEFAULTS,
+  sharingProblems,
+  templateContentSchema,
+} from '@sales-proposal/core';
+import { anOffer, NOW } from '@sales-proposal/core/testing';
+import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { starterServices } from '@/lib/catalogue/starters';
+import { starterServices, starterTemplate, TRADES } from '@/lib/catalogue/starters';
 import { ALL_TEXTS } from '.';
 
 it('has every text in both languages, with the same blanks to fill', () => {
@@ -40,3 +49,14 @@ it.each(LOCALES)(
     expect(new Set(names).size).toBe(names.length);
   },
 );
+
+it.each(TRADES)('has a template for %s that can be shared, of all its starters or of any one', (trade) => {
+  const services = starterServices('es-MX')
+    .filter((starter) => starter.trade === trade)
+    .map((starter) => ({ ...SERVICE_DEFAULTS, ...starter, id: randomUUID(), unitPrice: '100.00' }));
+  for (const held of [services, ...services.map((service) => [service])]) {
+    const offer = anOffer(templateContentSchema.parse(starterTemplate(trade, anOffer(), held)));
+    expect(offer.lines).toHaveLength(held.length);
+    expect({ ...offerProblems(offer), ...sharingProblems(offer, NOW) }).toEqual({});
+  }
+});

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { FieldError } from '@/components/ui/FieldFrame';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { LedgerLine } from '@/components/ui/LedgerLine';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +8,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH } from '@/constants/theme';
 
 const CHEVRON = 16;
+
+/** It stands level with the row's first line. */
+const Mark = ({ name }: { name: IconName }) => (
+  <Column style={styles.mark}>
+    <Icon name={name} size={CHEVRON} tone="secondary" />
+  </Column>
+);
 
 interface Props {
   label: string;
@@ -24,7 +31,7 @@ export function SettingRow({ label, detail, value, error, onPress }: Props) {
   const content =
     value === undefined ? (
       <>
-        <Icon name="plus" size={CHEVRON} tone="secondary" />
+        <Mark name="plus" />
         <Text tone="secondary">{label}</Text>
       </>
     ) : (
@@ -37,7 +44,7 @@ export function SettingRow({ label, detail, value, error, onPress }: Props) {
     <Column style={error ? styles.withError : undefined}>
       <Touchable haptic="select" style={styles.row} onPress={onPress}>
         {content}
-        {value !== undefined && <Icon name="chevron-right" size={CHEVRON} tone="secondary" />}
+        {value !== undefined && <Mark name="chevron-right" />}
       </Touchable>
       <FieldError message={error} />
     </Column>
@@ -45,7 +52,8 @@ export function SettingRow({ label, detail, value, error, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, minHeight: TOUCH, paddingVertical: 12 },
+  mark: { paddingTop: 2 },
   inLine: { paddingRight: CHEVRON + 6 },
   withError: { paddingBottom: 10 },
 });

@@ -1,4 +1,5 @@
 import { formatRate, LIMITS, snapshotSchema, TWO_THIRDS, type Withholding } from '@sales-proposal/core';
+import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -81,29 +82,38 @@ export function WithholdingsSheet() {
   const { t } = useTranslation();
   const { dispatch } = useWizard();
   const { withholdings, locale } = useWizardState(({ offer }) => offer);
+  const isFull = withholdings.length >= LIMITS.withholdings;
   const add = (added: Withholding) =>
     dispatch({ type: 'setPricing', pricing: { withholdings: [...withholdings, added] } });
-  const unused = PRESETS.filter(({ label }) => !withholdings.some((used) => used.label === label));
+
+  // A preset stays where it is and replaces its namesake, so a double tap adds nothing else.
+  function presetChip(preset: Withholding) {
+    const index = withholdings.findIndex(({ label }) => label === preset.label);
+    return (
+      <Chip
+        key={preset.rate}
+        icon={isEqual(withholdings[index], preset) ? 'check' : 'plus'}
+        label={`${preset.label} ${formatRate(preset.rate)}`}
+        disabled={isFull && index < 0}
+        onPress={() =>
+          index < 0 ? add(preset) : dispatch({ type: 'changeWithholding', index, changes: preset })
+        }
+      />
+    );
+  }
+
   return (
     <>
       <Text tone="secondary">{t('pricing.withholdingsHint')}</Text>
-      {withholdings.length < LIMITS.withholdings && (
-        <Row wrap>
-          {unused.map((preset) => (
-            <Chip
-              key={preset.rate}
-              icon="plus"
-              label={`${preset.label} ${formatRate(preset.rate)}`}
-              onPress={() => add(preset)}
-            />
-          ))}
-          <Chip
-            icon="plus"
-            label={t('common.other')}
-            onPress={() => add({ label: t('pricing.withholding', { lng: locale }), rate: '0.04', of: 'net' })}
-          />
-        </Row>
-      )}
+      <Row wrap>
+        {PRESETS.map(presetChip)}
+        <Chip
+          icon="plus"
+          label={t('common.other')}
+          disabled={isFull}
+          onPress={() => add({ label: t('pricing.withholding', { lng: locale }), rate: '0.04', of: 'net' })}
+        />
+      </Row>
       {withholdings.map((withholding, index) => (
         <WithholdingRow key={`${index}/${withholdings.length}`} withholding={withholding} index={index} />
       ))}

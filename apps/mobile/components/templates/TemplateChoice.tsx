@@ -43,30 +43,33 @@ export function TemplateChoice() {
   }
 
   return (
-    <Section
-      title={t('templates.start')}
-      aside={
-        <IconButton
-          kind="bare"
-          icon="more-horizontal"
-          label={t('templates.manage')}
-          onPress={manageTemplates}
-        />
-      }
-    >
-      <ChipStrip>
-        <Row role="radiogroup" aria-label={t('templates.start')}>
-          {templates.map((template) => (
-            <Chip
-              key={template.id}
-              icon={template.id === picked?.id ? 'check' : 'bookmark'}
-              label={template.name}
-              selected={template.id === picked?.id}
-              onPress={() => pick(template)}
-            />
-          ))}
-        </Row>
-      </ChipStrip>
+    <>
+      {' '}
+      <Section
+        title={t('templates.start')}
+        aside={
+          <IconButton
+            kind="bare"
+            icon="more-horizontal"
+            label={t('templates.manage')}
+            onPress={manageTemplates}
+          />
+        }
+      >
+        <ChipStrip>
+          <Row role="radiogroup" aria-label={t('templates.start')}>
+            {templates.map((template) => (
+              <Chip
+                key={template.id}
+                icon={template.id === picked?.id ? 'check' : 'bookmark'}
+                label={template.name}
+                selected={template.id === picked?.id}
+                onPress={() => pick(template)}
+              />
+            ))}
+          </Row>
+        </ChipStrip>
+      </Section>
       {picked && picked.gone.length > 0 && (
         <Notice
           kind="warning"
@@ -75,6 +78,6 @@ export function TemplateChoice() {
           <Chip label={t('templates.keepGone')} onPress={keepGone} />
         </Notice>
       )}
-    </Section>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { choose, initialSelection, ledgerRows, paymentRows, price, formatDate } from '@sales-proposal/core';
 import { aLine, anOffer, SEEDED } from '@sales-proposal/core/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serverWithPhones } from '@/testing/sync/setup';
 import { applyEdit } from './pricing-actions';

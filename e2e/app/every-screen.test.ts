@@ -81,7 +81,7 @@ for (const [name, options, largeText] of [
       await provider.shared(huge);
       server.clock.advanceDays(4);
       await server.visit(await provider.shared({ ...huge, title: 'Firmada' })).sign({ signerName: LONG });
-      await app.tap('Ver');
+      await app.tap(page.getByRole('alert').getByRole('button', { name: LONG }));
       await check(app.text('Total firmado · MXN'));
       await check(app.text('Firmó y autorizó'));
       await visit('Más acciones', app.sheet().getByText('Duplicar'), 'Cerrar');

@@ -23,7 +23,7 @@ function discountOn(subtotal: Amount, offeredSubtotal: Amount, { discountAmount,
 function portionsOf(whole: Amount | Big, currency: string) {
   let left = new Big(whole);
   return {
-    take(wanted: Big) {
+    take: (wanted: Big) => {
       const part = roundAmount(wanted.gt(left) ? left : wanted, currency);
       left = left.minus(part);
       return part;

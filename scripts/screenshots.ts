@@ -69,6 +69,7 @@ await page.getByLabel('Title').fill('Garden wedding');
 await tap('Choose services');
 for (const service of [/^Three-course/, /^Open bar/, /^Dessert/, /^Late-night/])
   await tap(service, 'checkbox');
+await tap(/^Three-course/);
 await page.getByLabel('Quantity of Three-course menu').fill('120');
 await tap(/^Use 120/);
 const services = await shoot(page);

@@ -116,8 +116,11 @@ for (const [name, options, largeText] of [
       await app.tap('Describir el proyecto');
       await check(app.radio('15 días'));
       await app.tap('Elegir servicios');
+      await app.openLine(LONG);
       await check(app.field(`Cantidad de ${LONG}`));
-      await visit(/^Precio de /, app.field('Precio'), 'Cerrar');
+      await app.lineMenu(LONG, 'Editar concepto');
+      await check(app.field('Precio'));
+      await app.tap('Cerrar');
       await app.tap(/^Revisar /);
       await check(app.text('Total · MXN'));
       await visit(/^Mírala como tu cliente/, page.locator('iframe'), 'Cerrar la vista previa');

@@ -16,6 +16,7 @@ test('a wedding for 120 with extras', async ({ app, provider, client }) => {
   await app.openAs(provider);
   await app.startProposal();
   await app.tickServices('Three-course menu', 'Open bar', 'Dessert table', 'Late-night tacos');
+  await app.openLine('Three-course menu');
   await app.fill({ 'Quantity of Three-course menu': '120' });
   await app.tap('Use 120 for the other 2 “per guest” lines');
   // 120 × (485 + 260) + 6,500 = 95,900, and 16% makes 111,244.
@@ -46,9 +47,11 @@ test("a photographer's choose-one packages with a discount", async ({ app, provi
   await app.openAs(provider);
   await app.startProposal('Colegio Los Arcos', 'Graduation');
   await app.tickServices('Basic', 'Premium', 'Album');
-  await app.fromMenu(/^How Basic is offered/, 'New choose-one group');
+  await app.lineMenu('Basic', 'Choose-one group');
+  await app.tap(/^New choose-one group/);
   await app.tap('Create group');
-  await app.fromMenu(/^How Premium is offered/, 'One of: Package');
+  await app.lineMenu('Premium', 'Choose-one group');
+  await app.tap(app.radio(/^One of: Package/));
   await app.tap(/^Review /);
   await app.tap('Discount');
   await app.choose('Discount', 'Other');
@@ -65,7 +68,98 @@ test("a photographer's choose-one packages with a discount", async ({ app, provi
   await signFor(client, app, '$25,832.25');
 });
 
-test('a 100-line building quote made offline', async ({ app, provider, client }) => {
+test("a photographer's packages at prices that include the tax", async ({ app, provider, client }) => {
+  await provider.put('/provider', { pricesIncludeTax: true });
+  await stock(provider, [
+    { name: 'Essential', unitPrice: '14500', category: 'Coverage' },
+    { name: 'Signature', unitPrice: '23200', unitCost: '12000', category: 'Coverage' },
+    { name: 'Heirloom', unitPrice: '34999.99', category: 'Coverage' },
+    { name: 'Linen album', unitPrice: '4200', category: 'Albums' },
+    { name: 'Leather album', unitPrice: '6850.50', category: 'Albums' },
+  ]);
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tickServices('Essential', 'Signature');
+  await app.tap('Edit all: Coverage');
+  await app.tap(app.radio('Client picks one'));
+  await app.choose('Recommended', 'Signature');
+  await app.tap('Done');
+  await app.tickServices('Heirloom');
+  await app.tap('Add all: Albums');
+  await app.tap('Edit all: Albums');
+  await app.tap(app.radio('Client picks one'));
+  await app.flip('The client may choose none');
+  await app.choose('Recommended', 'None');
+  await app.tap('Done');
+  // 23,200 ÷ 1.16 = 20,000, of which 8,000 is left after the cost.
+  await expect(app.line('Signature')).toContainText(/recommended.*40% margin/i);
+  await expect(app.button('Review $23,200.00')).toBeVisible();
+  await app.finishProposal();
+
+  await client.goto(await app.copyLink());
+  await expect(client.getByRole('radio', { name: 'Signature' })).toBeChecked();
+  await client.getByRole('radio', { name: 'Heirloom' }).check();
+  await client.getByRole('radio', { name: 'Leather album' }).check();
+  // 34,999.99 + 6,850.50 = 41,850.49. Over 1.16 that is 36,078.01, so 5,772.48 of it is tax.
+  await expect(client.getByText('$5,772.48').first()).toBeVisible();
+  await signFor(client, app, '$41,850.49');
+});
+
+test('a 60-line building quote in sections, with measures and costs, made offline', async ({
+  app,
+  provider,
+  client,
+}) => {
+  test.slow();
+  const trades = ['Groundwork', 'Masonry', 'Roofing', 'Plumbing', 'Electrics', 'Finishes'];
+  await stock(
+    provider,
+    Array.from({ length: 60 }, (_, index) => ({
+      name: `${trades[Math.floor(index / 10)]} ${index % 10}`,
+      category: trades[Math.floor(index / 10)],
+      unitLabel: index % 10 === 0 ? 'per m²' : null,
+      unitPrice: index % 10 === 0 ? '380.45' : `${(index % 10) * 1000}`,
+      unitCost: index % 10 === 0 ? '266.31' : `${(index % 10) * 700}`,
+      required: true,
+    })),
+  );
+  await app.openAs(provider);
+  await app.goOffline();
+  await app.startProposal('Talleres Unidos', 'Warehouse');
+  await app.tap('Back');
+  await app.tap('Add private notes');
+  await app.fill({ 'Private notes · only you see these': 'They haggle: hold at 5% off' });
+  await app.tap('Choose services');
+  const measures = ['12.5', '3.2 x 4.5', '19,875', '100', '2,5 × 2,5', '0.75'];
+  for (const [index, trade] of trades.entries()) {
+    await app.tap(app.radio(trade));
+    await app.tap(`Add all: ${trade}`);
+    await app.openLine(`${trade} 0`);
+    await app.fill({ [`Measure of ${trade} 0`]: measures[index] });
+  }
+  await expect(app.line('Finishes 0')).toContainText(/0\.75 m² × \$380\.45.*30% margin/);
+  await app.openLine('Finishes 1');
+  await app.fill({ 'Price of Finishes 1': '650' });
+  await expect(app.line('Finishes 1')).toContainText('Below cost');
+  // Each section has 45,000 in counted lines, here less 350, and 0.75 × 380.45 = 285.34.
+  await expect(app.heading('Finishes · $44,935.34')).toBeVisible();
+  await app.finishProposal();
+
+  await app.goOnline();
+  const url = await app.copyLink();
+  expect(await (await fetch(url)).text()).not.toMatch(/haggle|266\.31|unitCost/);
+  await client.goto(url);
+  // The measures make 4,755.63 + 5,478.48 + 7,561.44 + 38,045.00 + 2,377.81 + 285.34 = 58,503.70.
+  // With 269,650 that is 328,153.70, and 16% adds 52,504.59.
+  await signFor(client, app, '$380,658.29');
+  const [signed] = (await provider.get('/proposals')).items;
+  expect(signed.privateNotes).toBe('They haggle: hold at 5% off');
+  expect(signed.lines.map(({ section }) => section)).toEqual(
+    trades.flatMap((trade) => Array(10).fill(trade)),
+  );
+});
+
+test('a quote of the most lines, made offline', async ({ app, provider, client }) => {
   test.slow();
   const items = Array.from({ length: 101 }, (_, index) => ({
     name: `Item ${1001 + index}`,
@@ -76,6 +170,7 @@ test('a 100-line building quote made offline', async ({ app, provider, client })
   await app.openAs(provider);
   await app.goOffline();
   await app.startProposal('Talleres Unidos', 'Warehouse');
+  await app.tap('Search');
   for (const [index, { name }] of items.entries()) {
     if (index === 0 || name.endsWith('0')) await app.fill({ 'Search services': name.slice(0, -1) });
     await app.tickServices(name);

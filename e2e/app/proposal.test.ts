@@ -2,7 +2,7 @@ import { expect, line, onServer, test } from '../support/app';
 
 async function repriceMenu(app, price) {
   await app.tap('Step 3: Services');
-  await app.tap(/^Price of Menu/);
+  await app.editLine('Menu');
   await app.fill({ Price: price });
   await app.tap('Save line');
 }

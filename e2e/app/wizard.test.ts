@@ -57,7 +57,8 @@ test('killed in a sheet, the app reopens that sheet with what was typed', async 
   await app.fill({ Price: '3200' });
   await app.tap('Save line');
 
-  await app.fromMenu(/^How Ice sculpture is offered/, 'New choose-one group');
+  await app.lineMenu('Ice sculpture', 'Choose-one group');
+  await app.tap(/^New choose-one group/);
   await app.fill({ 'Group name': 'Centrepiece' });
   await killAndResume();
   await expect(app.field('Group name')).toHaveValue('Centrepiece');
@@ -209,6 +210,7 @@ test("a line inherits its service's rules, and takes its own price, description 
   await app.openAs(provider);
   await app.startProposal();
   await app.tickServices('Waiters', 'Three-course menu');
+  await app.openLine('Waiters');
   await expect(app.button('One fewer: Waiters')).toBeDisabled();
   await app.fill({ 'Quantity of Waiters': '3' });
   await app.tap(/^Review /);
@@ -216,7 +218,7 @@ test("a line inherits its service's rules, and takes its own price, description 
   await expect(app.field('Quantity of Waiters')).toHaveValue('3');
   await app.fill({ 'Quantity of Waiters': '4' });
 
-  await app.tap(/^Price of Three-course menu/);
+  await app.editLine('Three-course menu');
   await app.flip('The client may change the quantity');
   await app.fill({ Price: '450', Quantity: '90', Minimum: '100', Maximum: '150', Description: 'Vegetarian' });
   await app.sees('Catalogue price: $485.00');
@@ -239,12 +241,13 @@ test("a line inherits its service's rules, and takes its own price, description 
     { required: false, preselected: true, quantity: 4, minQuantity: 4 },
   ]);
 
-  await app.tap(/^Price of Three-course menu/);
+  await app.editLine('Three-course menu');
   await app.tap('Use the catalogue price');
   await app.tap('Close');
   await app.tap('Keep editing');
   await app.tap('Save line');
-  await app.fromMenu(/^How Waiters is offered/, 'Optional');
+  await app.openLine('Waiters');
+  await app.choose('How Waiters is offered', 'Optional');
   await linesOnServer(provider, [{ unitPrice: '485.00' }, { preselected: false }]);
 });
 
@@ -254,13 +257,13 @@ test('a one-off line can go to the catalogue too, and lines can be moved, remove
 }) => {
   await app.openAs(provider);
   await app.startProposal();
-  await app.tickServices('Open bar', 'Dessert table');
+  await app.tickServices('Dessert table', 'Open bar');
   await app.fill({ 'Quantity of Open bar': '80', 'Search services': 'Ice sculpture' });
   await app.tap('New line');
   await app.fill({ Price: '3.200' });
   await app.flip('Also save to my catalogue');
   await app.tap('Save line');
-  await app.fromMenu('Actions for Ice sculpture', 'Move to top');
+  await app.lineMenu('Ice sculpture', 'Move to top');
   await app.tap(app.checkbox('Open bar'));
   await app.tap('Undo');
 
@@ -272,6 +275,80 @@ test('a one-off line can go to the catalogue too, and lines can be moved, remove
   await onServer(provider, '/services').toContainEqual(
     expect.objectContaining({ name: 'Ice sculpture', unitPrice: '3200.00' }),
   );
+});
+
+test('lines and sections move by dragging and by buttons, and a renamed section keeps its services', async ({
+  app,
+  provider,
+  page,
+}) => {
+  await stock(provider, [
+    ...['Soup', 'Salad', 'Fish'].map((name) => ({ name, unitPrice: '100', category: 'Food' })),
+    { name: 'Wine', unitPrice: '300', category: 'Drinks' },
+  ]);
+  const outlineIs = (...rows) =>
+    linesOnServer(
+      provider,
+      rows.map(([section, nameSnapshot]) => ({ section, nameSnapshot })),
+    );
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tickServices('Wine', 'Salad', 'Soup');
+  await app.fromMenu('Edit all: Food', 'Rename the section');
+  await app.fill({ 'Section name': 'Dinner' });
+  await app.tap('Save');
+  await app.tap(app.radio('Dinner'));
+  await expect(app.checkbox('Wine')).toBeHidden();
+  await app.tickServices('Fish');
+  await outlineIs(['Dinner', 'Soup'], ['Dinner', 'Salad'], ['Dinner', 'Fish'], ['Drinks', 'Wine']);
+
+  await app.fromMenu('Edit all: Dinner', 'Reorder lines and sections');
+  await app.tap('Move up: Drinks');
+  await app.tap('Move up: Soup');
+  await outlineIs(['Drinks', 'Wine'], ['Drinks', 'Soup'], ['Dinner', 'Salad'], ['Dinner', 'Fish']);
+  await page.getByTestId('handle Fish').hover();
+  const { x, y } = await page.getByTestId('handle Wine').boundingBox();
+  await page.mouse.down();
+  await expect(async () => {
+    for (const below of [30, 10]) await page.mouse.move(x + 20, y + below, { steps: 10 });
+    expect((await page.getByTestId('handle Wine').boundingBox()).y).toBeGreaterThan(y + 20);
+  }).toPass();
+  await page.mouse.up();
+  await outlineIs(['Drinks', 'Fish'], ['Drinks', 'Wine'], ['Drinks', 'Soup'], ['Dinner', 'Salad']);
+});
+
+test('a tied line waits for a headcount, which keeps to its range and can be removed', async ({
+  app,
+  provider,
+  page,
+}) => {
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tickServices('Open bar', 'Waiters');
+  await app.fill({ 'Quantity of Waiters': '4.5' });
+  await app.tap('Use 4.5 as a measure');
+  await app.sees('4.5 × $900 · pre-selected');
+  await app.lineMenu('Open bar', 'Tie it to the guests');
+  await app.tap('Save line');
+  await app.tap(/^Review /);
+  await app.expectError('Quantity of Guests', 'Set the headcount that this line follows');
+  await page.keyboard.type('120');
+  await app.tap(/^Guests/);
+  await app.fill({ Minimum: '130', Maximum: '200' });
+  await app.tap('Save');
+  await app.expectError('How many', 'The quantity is outside the allowed range');
+  await app.fill({ Minimum: '80' });
+  await app.tap('Save');
+
+  await app.field('Quantity of Guests').clear();
+  await page.keyboard.type('1000', { delay: 30 });
+  await app.expectError('Quantity of Guests', 'Keep it from 80 to 200, or change the range.');
+  await app.tap(/^Review /);
+  await expect(app.field('Quantity of Guests')).toBeFocused();
+  await app.fromMenu(/^Guests/, 'Remove the headcount');
+  await onServer(provider, '/proposals').toMatchObject([
+    { headcount: null, lines: [{ quantity: 120, perHeads: null }, { unitPrice: '4050.00' }] },
+  ]);
 });
 
 test('offline, the review shows the real page, where nothing is saved, tracked or signable', async ({

@@ -90,6 +90,17 @@ export function appOn(page, serverUrl) {
     async tickServices(...names) {
       for (const name of names) await app.tap(page.getByRole('checkbox', { name, checked: false }));
     },
+    line: byRole('group'),
+    /** Shows a line's controls, unless they already show. */
+    async openLine(name) {
+      const row = app.line(name).locator('[aria-expanded]');
+      if ((await row.getAttribute('aria-expanded')) === 'false') await app.tap(row);
+    },
+    async lineMenu(name, item) {
+      await app.openLine(name);
+      await app.fromMenu(app.line(name).getByRole('button', { name: /^(Actions for|Acciones de) / }), item);
+    },
+    editLine: (name) => app.lineMenu(name, 'Edit line'),
     async finishProposal() {
       await app.tap(/^Review /);
       await app.tap(/^(Finish|Update) /);

@@ -9,6 +9,7 @@ import { IMPORT_TEXTS } from './import';
 import { inLanguage, type Pairs } from './pair';
 import { PROPOSAL_TEXTS } from './proposal';
 import { REVIEW_TEXTS } from './review';
+import { SERVICES_TEXTS } from './services';
 import { WIZARD_TEXTS } from './wizard';
 
 export const ALL_TEXTS = {
@@ -20,6 +21,7 @@ export const ALL_TEXTS = {
   ...IMPORT_TEXTS,
   ...WIZARD_TEXTS,
   ...REVIEW_TEXTS,
+  ...SERVICES_TEXTS,
   ...PROPOSAL_TEXTS,
   ...DASHBOARD_TEXTS,
 };

@@ -70,8 +70,8 @@ export const WIZARD_TEXTS = {
     new: ['New line', 'Nuevo concepto'],
     edit: ['Edit line', 'Editar concepto'],
     editHint: [
-      'Price, description and the quantities that the client may choose',
-      'Precio, descripción y cantidades que puede elegir el cliente',
+      'Description, cost, section and the quantities that the client may choose',
+      'Descripción, costo, sección y cantidades que puede elegir el cliente',
     ],
     save: ['Save line', 'Guardar concepto'],
     remove: ['Remove', 'Quitar'],

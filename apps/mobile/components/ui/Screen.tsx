@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, use, useLayoutEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, type RefObject, use, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -95,13 +95,15 @@ const REDRAWS_CHANGED_ROWS_ONLY = { strictMode: true };
 interface ListProps<Item> extends FlatListProps<Item> {
   /** The search or filter that the rows answer. When it changes, the list returns to its top. */
   resultsFor?: string;
+  ref?: RefObject<FlatList<Item> | null>;
 }
 
 /** It is redrawn when the language changes, which spares each row the cost of following the language itself. */
-export function ScreenList<Item>({ resultsFor, onRefresh, refreshing, ...props }: ListProps<Item>) {
+export function ScreenList<Item>({ resultsFor, ref, onRefresh, refreshing, ...props }: ListProps<Item>) {
   const { language } = useTranslation().i18n;
-  const list = useRef<FlatList<Item>>(null);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resultsFor]);
+  const own = useRef<FlatList<Item>>(null);
+  const list = ref ?? own;
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, resultsFor]);
   return (
     <FlatList
       key={language}

@@ -7,7 +7,10 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { textStyles } from './Text';
 
-interface Props extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onBlur'> {
+interface Props extends Pick<
+  TextInputProps,
+  'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'placeholder'
+> {
   /** What is being counted, for screen readers. */
   name: string;
   /** What the buttons step from, whatever the text says. */
@@ -39,6 +42,7 @@ export function Stepper({ name, count, min, max, onStep, error, errorId, ...inpu
         aria-invalid={Boolean(error)}
         aria-describedby={error && errorId}
         accessibilityHint={error}
+        placeholderTextColor={palette.secondary}
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={1.2}

@@ -1,11 +1,13 @@
 import { addDays, dayOf, daysBetween, formatDate, LIMITS } from '@sales-proposal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenScroll } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
 import { currentLocale } from '@/lib/i18n';
 import { workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
@@ -53,6 +55,27 @@ function Validity() {
   );
 }
 
+function PrivateNotes() {
+  const { t } = useTranslation();
+  const [hadNotes] = useState(Boolean(useWizard().store.getState().offer.privateNotes));
+  const [isWanted, setWanted] = useState(false);
+  if (hadNotes || isWanted)
+    return (
+      <WizardField
+        name="privateNotes"
+        label={t('costs.privateNotes')}
+        limit={LIMITS.notes}
+        autoFocus={isWanted}
+        multiline
+      />
+    );
+  return (
+    <Row>
+      <Chip icon="lock" label={t('costs.addPrivateNotes')} onPress={() => setWanted(true)} />
+    </Row>
+  );
+}
+
 export function ProjectStep() {
   const { t } = useTranslation();
   const { dispatch, store } = useWizard();
@@ -94,6 +117,7 @@ export function ProjectStep() {
       <Validity />
       <WizardField name="notes" label={t('wizard.notes')} limit={LIMITS.notes} multiline />
       <WizardField name="terms" label={t('wizard.terms')} limit={LIMITS.terms} multiline />
+      <PrivateNotes />
     </ScreenScroll>
   );
 }

@@ -1,154 +1,184 @@
-import { foldAll, formatUnitPrice, lineFromService, searchMatcher, type Service } from '@sales-proposal/core';
-import { randomUUID } from 'expo-crypto';
+import { foldAll, searchMatcher } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Card } from '@/components/ui/Card';
+import { CardSlice } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldFrame';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { ScreenHead, ScreenList } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { useHasEarlierProposal } from '@/hooks/queries';
 import { useServiceSearch } from '@/hooks/use-service-search';
+import { raiseShield } from '@/lib/feedback/shield';
 import { dismissToast } from '@/lib/feedback/toasts';
-import { servicesRows } from '@/lib/proposals/lines';
-import { lineAt } from '@/lib/proposals/typing';
-import { useProvider } from '@/stores/account';
-import { useServices } from '@/stores/catalogue';
+import { servicesRows, type ServicesRow, type Slot } from '@/lib/proposals/line-layout';
+import { HEADCOUNT_PATH, lineAt } from '@/lib/proposals/typing';
 import { useWizard, useWizardState, type WizardState } from '@/stores/wizard';
-import { addOneOffLine, editLine, startFromEarlier } from './line-actions';
-import { LineCard } from './LineCard';
+import { HeadcountCard } from './services/HeadcountCard';
+import { addOneOffLine, tickSlots } from './services/line-actions';
+import { LineRow } from './services/LineRow';
+import { type Filter, ListTools } from './services/ListTools';
+import { SectionHeading } from './services/SectionHeading';
+import { StartFromEarlier } from './services/StartFromEarlier';
+import { UntickedRow } from './services/UntickedRow';
+import { useLayout } from './services/use-layout';
+import { RevealContext, useReveal } from './services/use-reveal';
 
-function problemWithLines({ problems, offer }: WizardState) {
-  const [field, message] = Object.entries(problems).find(([path]) => path.startsWith('lines')) ?? [];
-  const line = field && lineAt(offer, field);
-  return line ? `${line.nameSnapshot}: ${message}` : message;
-}
+/** A list of no more rows than this, in one section, needs no chips. */
+const SHORT_LIST = 8;
 
-function StartFromEarlier({ currency }: { currency: string }) {
-  const { t } = useTranslation();
-  const wizard = useWizard();
-  if (!useHasEarlierProposal(currency, wizard.id).data) return null;
+/** What stops the step. A missing headcount is shown on its own card. */
+function LinesProblem({ onFind }: { onFind: (name: string) => void }) {
+  const [message, name] = useWizardState(
+    useShallow(({ problems, offer }) => {
+      const [path, text] =
+        Object.entries(problems).find(([each]) => each.startsWith('lines') && !each.endsWith('perHeads')) ??
+        [];
+      return [text, path && lineAt(offer, path)?.nameSnapshot];
+    }),
+  );
+  if (!name) return <FieldError message={message} />;
   return (
-    <Chip
-      icon="clock"
-      label={t('wizard.fromEarlier')}
-      style={styles.earlier}
-      onPress={() => startFromEarlier(wizard)}
-    />
+    <Row>
+      <Column grow>
+        <FieldError message={`${name}: ${message ?? ''}`} />
+      </Column>
+      <Chip label={t('sections.show')} onPress={() => onFind(name)} />
+    </Row>
   );
 }
 
+const usesHeadcount = ({ offer, typing }: WizardState) =>
+  offer.headcount !== null ||
+  HEADCOUNT_PATH in typing.mistyped ||
+  offer.lines.some(({ perHeads }) => perHeads);
+
 export function ServicesStep() {
-  const { t } = useTranslation();
   const wizard = useWizard();
-  const services = useServices();
-  const catalogueCurrency = useProvider().currency;
-  const currency = useWizardState(({ offer }) => offer.currency);
-  const problem = useWizardState(problemWithLines);
+  const { services, slots, lines } = useLayout();
+  const { list, frame, onScroll, reveal } = useReveal<ServicesRow>();
+  const showsHeadcount = useWizardState(usesHeadcount) || services.some(({ perHeads }) => perHeads);
   const [search, setSearch] = useState('');
-  const [lastQuantitySet, setLastQuantitySet] = useState<string>();
-  // A service opens in place when ticked, so that the list does not reshuffle under the thumb. Other lines stand on top.
-  const [inPlace, setInPlace] = useState<ReadonlyMap<string, string>>(new Map());
-  const gather = useCallback(() => setInPlace(new Map()), []);
+  const [wantedFilter, setFilter] = useState<Filter>('all');
+  const [openId, setOpenId] = useState<string | null>(null);
   // An Undo for a removed line must not outlive this step.
   useEffect(() => dismissToast, []);
 
-  const active = useMemo(() => services.filter((service) => !service.archived), [services]);
-  const found = useServiceSearch(active, search);
+  const sections = useMemo(() => [...new Set(slots.flatMap(({ section }) => section ?? []))], [slots]);
+  const filter =
+    typeof wantedFilter === 'object' && !sections.includes(wantedFilter.section) ? 'all' : wantedFilter;
+  const section = typeof filter === 'object' ? filter.section : null;
+
+  const foundServices = useServiceSearch(services, search);
   const matches = searchMatcher(search);
-  const lineIds = useWizardState(
+  const foundLines = useWizardState(
     useShallow(({ offer }) =>
       offer.lines
         .filter((line) => !search || matches(foldAll(line.nameSnapshot, line.descriptionSnapshot)))
-        .map((line) => line.id),
+        .map(({ id }) => id),
     ),
   );
-  const used = new Set(useWizardState(useShallow(({ offer }) => offer.lines.map((line) => line.serviceId))));
-  const rows = servicesRows({ lineIds, services: found, used, inPlace });
+  const rows = useMemo(() => {
+    const found = new Set([...foundLines, ...foundServices.map(({ id }) => id)]);
+    return servicesRows(
+      slots,
+      lines,
+      (slot, lineId) =>
+        found.has(lineId ?? slot.key) &&
+        (filter === 'chosen' ? lineId !== undefined : filter === 'all' || slot.section === filter.section),
+    );
+  }, [slots, lines, foundLines, foundServices, filter]);
 
-  function add(service: Service) {
-    const line = lineFromService(service, randomUUID(), currency);
-    // A price is never carried from one currency to another.
-    if (currency !== catalogueCurrency) return void editLine(wizard, { ...line, unitPrice: '' });
-    // The proposal lists its lines in the order in which they stand on this screen.
-    const following = new Set(active.slice(active.indexOf(service)).map(({ id }) => inPlace.get(id)));
-    const { lines } = wizard.store.getState().offer;
-    const place = lines.findIndex(({ id }) => following.has(id));
-    wizard.dispatch({ type: 'addLine', line, index: place < 0 ? lines.length : place });
-    setInPlace(new Map(inPlace).set(service.id, line.id));
+  const tick = useCallback(
+    (ticked: Slot[]) => {
+      const [line, ...others] = tickSlots(wizard, ticked, slots);
+      // A line that needs its quantity typed opens at once.
+      if (!line || others.length > 0 || line.perHeads || (line.quantityFixed && !line.measure)) return;
+      raiseShield();
+      setOpenId(line.id);
+    },
+    [wizard, slots],
+  );
+
+  function find(text: string) {
+    setFilter('all');
+    setSearch(text);
   }
 
   function addOneOff() {
-    void addOneOffLine(wizard, search);
+    void addOneOffLine(wizard, search, section);
     setSearch('');
-    gather();
   }
+
+  const renderRow = ({ item }: { item: ServicesRow }) =>
+    item.kind === 'heading' ? (
+      <SectionHeading
+        name={item.section}
+        title={item.section ?? t(sections.length > 0 ? 'sections.unnamed' : 'sections.only')}
+        unticked={item.unticked.length}
+        onAddAll={() => tick(item.unticked)}
+      />
+    ) : (
+      <CardSlice first={item.first} last={item.last}>
+        {item.lineId ? (
+          <LineRow id={item.lineId} isOpen={item.lineId === openId} onOpen={setOpenId} />
+        ) : (
+          <UntickedRow slot={item.slot} onTick={tick} />
+        )}
+      </CardSlice>
+    );
 
   return (
     <>
       <ScreenHead>
-        <Row gap={2} style={styles.tools}>
-          <Column grow style={styles.search}>
-            <SearchField label={t('catalogue.search')} value={search} onChangeText={setSearch} />
-          </Column>
-          <IconButton icon="plus" label={t('wizard.oneOff')} onPress={addOneOff} />
-        </Row>
-        <FieldError message={problem} />
+        <ListTools
+          sections={sections.length > 1 || slots.length > SHORT_LIST ? sections : null}
+          chosen={lines.length}
+          filter={filter}
+          search={search}
+          onFilter={setFilter}
+          onSearch={find}
+          onAdd={addOneOff}
+        />
+        <LinesProblem onFind={find} />
       </ScreenHead>
-      <ScreenList
-        data={rows}
-        initialNumToRender={lineIds.length > 5 ? 5 : 10}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        ListHeaderComponent={used.size === 0 && !search ? <StartFromEarlier currency={currency} /> : null}
-        ListEmptyComponent={
-          <EmptyState
-            icon="layers"
-            title={t(search ? 'catalogue.noMatch' : 'wizard.noServices')}
-            text={t('wizard.oneOffHint')}
-          >
-            <PillButton kind="quiet" icon="plus" label={t('line.new')} onPress={addOneOff} />
-          </EmptyState>
-        }
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <LineCard
-              id={item}
-              offersQuantity={item === lastQuantitySet}
-              onQuantitySet={setLastQuantitySet}
-              onMove={gather}
-            />
-          ) : (
-            <Card style={styles.option}>
-              <ListRow
-                checked={false}
-                title={item.name}
-                haptic="select"
-                value={
-                  <Text variant="small">
-                    {formatUnitPrice(item.unitPrice, item.unitLabel, catalogueCurrency)}
-                  </Text>
-                }
-                onPress={() => add(item)}
-              />
-            </Card>
-          )
-        }
-      />
+      <View ref={frame} collapsable={false} style={styles.frame}>
+        <RevealContext value={reveal}>
+          <ScreenList
+            ref={list}
+            onScroll={onScroll}
+            data={rows}
+            resultsFor={JSON.stringify([search, filter])}
+            keyExtractor={({ key }) => key}
+            ListHeaderComponent={
+              <>
+                {showsHeadcount && <HeadcountCard />}
+                {lines.length === 0 && !search && <StartFromEarlier />}
+              </>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="layers"
+                title={t(
+                  search
+                    ? 'catalogue.noMatch'
+                    : filter === 'chosen'
+                      ? 'sections.noneChosen'
+                      : 'wizard.noServices',
+                )}
+                text={t('wizard.oneOffHint')}
+              >
+                <PillButton kind="quiet" icon="plus" label={t('line.new')} onPress={addOneOff} />
+              </EmptyState>
+            }
+            renderItem={renderRow}
+          />
+        </RevealContext>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  tools: { marginRight: -4 },
-  search: { marginRight: 2 },
-  earlier: { alignSelf: 'flex-start', marginBottom: 6, marginTop: -4 },
-  option: { paddingVertical: 0, paddingHorizontal: 12, marginBottom: 8 },
-});
+const styles = StyleSheet.create({ frame: { flex: 1 } });

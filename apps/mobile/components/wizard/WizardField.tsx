@@ -4,7 +4,10 @@ import type { TextInput } from 'react-native';
 import { Field, type FieldProps, movesOnTo } from '@/components/ui/Field';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
-type TextField = Extract<keyof Offer, `client${string}` | 'title' | 'location' | 'notes' | 'terms'>;
+type TextField = Extract<
+  keyof Offer,
+  `client${string}` | 'title' | 'location' | 'notes' | 'privateNotes' | 'terms'
+>;
 
 /** A ref for an input that takes the focus whenever the wizard asks for this field. */
 export function useFocusRequest(field: string): RefObject<TextInput | null> {

@@ -1,32 +1,42 @@
-import type { Line, Offer, Rate } from '@sales-proposal/core';
+import { type Amount, groupOf, type Headcount, type Line, type Offer, type Rate } from '@sales-proposal/core';
 import { type Client, fillClient } from './clients';
+import { withOwnPrice } from './line-form';
+import { sameUnitLines, untied, withMeasure } from './line-quantities';
+import { groupLines, inOrder, nameSection, type Place, placeLines, recommend } from './line-sections';
 import {
   changeLine,
-  insertLine,
   joinGroup,
   makeGroupDefault,
-  moveLine,
-  offerLine,
-  type Offering,
-  sameUnitLines,
+  offerLines,
+  type PlainOffering,
   withoutLine,
 } from './lines';
 
 export type RateField = 'discountRate' | 'depositRate' | 'taxRate';
 
 type Details = Client &
-  Pick<Offer, 'title' | 'eventDate' | 'location' | 'notes' | 'terms' | 'validUntil' | 'locale'>;
+  Pick<
+    Offer,
+    'title' | 'eventDate' | 'location' | 'notes' | 'privateNotes' | 'terms' | 'validUntil' | 'locale'
+  >;
 
 type LineAction =
-  | { type: 'addLine'; line: Line; index: number }
+  /** `order` holds the ids of the old and new lines. */
+  | { type: 'addLines'; lines: Line[]; order: string[] }
   /** Replaces the line, or adds it at the end if it is new. */
   | { type: 'saveLine'; line: Line }
   | { type: 'removeLine'; id: string }
-  | { type: 'restoreLine'; line: Line; index: number }
-  | { type: 'moveLine'; id: string; index: number }
+  | { type: 'placeLines'; places: Place[] }
+  | { type: 'nameSection'; ids: string[]; name: string | null }
+  | { type: 'setMeasure'; id: string; measure: string }
+  /** `listed` is the service's price in the catalogue. */
+  | { type: 'setPrice'; id: string; price: Amount; listed: Amount | undefined }
   | { type: 'setQuantity'; id: string; quantity: number }
   | { type: 'copyQuantityToSameUnit'; line: Line }
-  | { type: 'offerLine'; id: string; as: Exclude<Offering, 'group'> }
+  | { type: 'offerLines'; ids: string[]; as: PlainOffering }
+  | { type: 'groupLines'; ids: string[]; name: string }
+  | { type: 'recommend'; group: string; id: string | null }
+  | { type: 'allowNone'; group: string; allowed: boolean }
   | { type: 'joinGroup'; id: string; name: string }
   | { type: 'makeGroupDefault'; line: Line }
   | { type: 'linkToService'; id: string; serviceId: string };
@@ -34,6 +44,9 @@ type LineAction =
 /** Every edit that the wizard can make. */
 export type OfferAction =
   | LineAction
+  | { type: 'setHeadcount'; headcount: Headcount | null }
+  /** Also unties the lines. */
+  | { type: 'removeHeadcount' }
   | { type: 'setDetails'; details: Partial<Details> }
   | { type: 'setRate'; field: RateField; rate: Rate | null }
   /** `untyped` is the client as it stood before anything was typed over it. */
@@ -42,29 +55,40 @@ export type OfferAction =
 
 function editLines(lines: Line[], action: LineAction): Line[] {
   switch (action.type) {
-    case 'addLine':
-      return insertLine(lines, action.line, action.index);
+    case 'addLines':
+      return inOrder([...lines, ...action.lines], action.order);
     case 'saveLine':
       return lines.some(({ id }) => id === action.line.id)
         ? changeLine(lines, action.line.id, action.line)
         : [...lines, action.line];
     case 'removeLine':
       return withoutLine(lines, action.id);
-    case 'restoreLine': {
-      // The service may have been ticked again since, and must not stand there twice.
-      const others = lines.filter(({ serviceId }) => !serviceId || serviceId !== action.line.serviceId);
-      return insertLine(others, action.line, action.index);
-    }
-    case 'moveLine':
-      return moveLine(lines, action.id, action.index);
+    case 'placeLines':
+      return placeLines(lines, action.places);
+    case 'nameSection':
+      return nameSection(lines, action.ids, action.name);
+    case 'setMeasure':
+      return lines.map((line) => (line.id === action.id ? withMeasure(line, action.measure) : line));
+    case 'setPrice':
+      return lines.map((line) =>
+        line.id === action.id ? withOwnPrice(line, action.price, action.listed) : line,
+      );
     case 'setQuantity':
       return changeLine(lines, action.id, { quantity: action.quantity });
     case 'copyQuantityToSameUnit': {
       const followers = new Set(sameUnitLines(lines, action.line));
       return lines.map((line) => (followers.has(line) ? { ...line, quantity: action.line.quantity } : line));
     }
-    case 'offerLine':
-      return offerLine(lines, action.id, action.as);
+    case 'offerLines':
+      return offerLines(lines, action.ids, action.as);
+    case 'groupLines':
+      return groupLines(lines, action.ids, action.name);
+    case 'recommend':
+      return recommend(lines, action.group, action.id);
+    case 'allowNone':
+      return lines.map((line) =>
+        groupOf(line) === action.group ? { ...line, groupAllowsNone: action.allowed } : line,
+      );
     case 'joinGroup':
       return joinGroup(lines, action.id, action.name);
     case 'makeGroupDefault':
@@ -81,14 +105,19 @@ export function editOffer(offer: Offer, action: OfferAction): Offer {
       return { ...offer, ...action.details };
     case 'setRate':
       return { ...offer, [action.field]: action.rate };
+    case 'setHeadcount':
+      return { ...offer, headcount: action.headcount };
+    case 'removeHeadcount':
+      return { ...offer, headcount: null, lines: offer.lines.map(untied) };
     case 'pickClient':
       return { ...offer, ...fillClient(offer, action.client, action.untyped) };
     case 'startFromEarlier': {
       // What the provider has already set for this proposal stays.
-      const { lines, discountRate, depositRate, terms } = action.earlier;
+      const { lines, headcount, discountRate, depositRate, terms } = action.earlier;
       return {
         ...offer,
         lines,
+        headcount: offer.headcount ?? headcount,
         discountRate: offer.discountRate ?? discountRate,
         depositRate: offer.depositRate ?? depositRate,
         terms: offer.terms === action.defaultTerms ? (terms ?? offer.terms) : offer.terms,

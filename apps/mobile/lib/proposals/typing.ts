@@ -1,4 +1,5 @@
-import type { Line, Offer } from '@sales-proposal/core';
+import { type Line, listedPriceOf, type Offer } from '@sales-proposal/core';
+import type { HeadcountFormValues } from './headcount-form';
 import type { LineFormValues } from './line-form';
 
 export interface Mistyped {
@@ -7,7 +8,10 @@ export interface Mistyped {
 }
 
 export type SheetText =
-  { kind: 'line'; line: Line; values: LineFormValues } | { kind: 'group'; lineId: string; name: string };
+  | { kind: 'line'; line: Line; values: LineFormValues }
+  | { kind: 'group'; lineId: string; name: string }
+  | { kind: 'section'; section: string | null; name: string }
+  | { kind: 'headcount'; values: HeadcountFormValues };
 
 /** Text in the wizard that is no part of the offer yet. It is kept on the phone, and never sent. */
 export interface Typing {
@@ -24,14 +28,25 @@ export const holdsText = ({ mistyped, sheet }: Typing) => sheet !== null || Obje
 /** A line's field is named by the line's id, which survives reordering. Any other path is the field's name. */
 export const linePath = (id: string, field: string) => `lines.${id}.${field}`;
 
+export const HEADCOUNT_PATH = 'headcount.value';
+
 export function lineAt({ lines }: Offer, path: string) {
   const id = path.split('.')[1];
   return lines.find((line) => line.id === id);
 }
 
+/** What a line's field shows. A measured or tied line has no field for its quantity. */
+function shownOn(line: Line, field: string) {
+  if (field === 'unitPrice') return listedPriceOf(line);
+  if (field === 'measure') return line.measure?.amount;
+  return field === 'quantity' && (line.measure ?? line.perHeads) ? undefined : line[field as keyof Line];
+}
+
 function valueAt(offer: Offer, path: string) {
-  const [name, , lineField] = path.split('.');
-  return lineField ? lineAt(offer, path)?.[lineField as keyof Line] : offer[name as keyof Offer];
+  const [name, , field] = path.split('.');
+  if (name !== 'lines' || !field) return offer[name as keyof Offer];
+  const line = lineAt(offer, path);
+  return line && shownOn(line, field);
 }
 
 /** Mistyped text goes once an edit has given its field another value, or removed its line. */

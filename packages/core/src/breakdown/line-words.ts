@@ -15,7 +15,7 @@ type Terms = Pick<PublicOffer, 'currency' | 'headcount'>;
 export const headsIn = (label: string) => label.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase());
 
 /** "per m²" names the unit "m²". */
-const bareUnit = (unitLabel: string | null) => (unitLabel ?? '').replace(/^(per |por |\/ ?)/i, '');
+export const bareUnit = (unitLabel: string | null) => (unitLabel ?? '').replace(/^(per |por |\/ ?)/i, '');
 
 const spaced = (...parts: (string | number | null)[]) =>
   parts.flatMap((part) => (part ? isolate(String(part)) : [])).join(' ');
@@ -47,7 +47,16 @@ export function lineArithmetic(
 
 /** The rule and the arithmetic in one: "1 per 10 guests = 15 × $350". */
 export function lineInWords(priced: { line: PublicLine; quantity: number }, terms: Terms, locale: Locale) {
+  const { line, quantity } = priced;
   const arithmetic = lineArithmetic(priced, terms);
-  const rule = lineRule(priced.line, terms, locale);
+  const rule = lineRule(line, terms, locale);
+  // With neither a rule nor a unit, nothing else would say that the line is tied.
+  if (!rule && line.perHeads && terms.headcount && !line.unitLabel)
+    return spaced(
+      quantity,
+      headsIn(terms.headcount.label),
+      '×',
+      formatShortMoney(line.unitPrice, terms.currency),
+    );
   return rule ? `${rule} = ${arithmetic}` : arithmetic;
 }

@@ -51,6 +51,7 @@ it.each([
   [{ perHeads: 10 }, '1 per 10 guests = 15 × $350'],
   [{ perHeads: 10, minQuantity: 18 }, '1 per 10 guests, at least 18 = 18 × $350'],
   [{ perHeads: 1, unitLabel: 'per guest' }, '150 × $350 per guest'],
+  [{ perHeads: 1 }, '150 guests × $350'],
   [{ perHeads: 1, minQuantity: 160 }, 'At least 160 = 160 × $350'],
   [{ measure: { amount: '12.500', rate: '380.00' }, unitLabel: 'per m²' }, '12.5 m² × $380'],
   [{ quantity: 2, unitPrice: '99.50' }, '2 × $99.50'],

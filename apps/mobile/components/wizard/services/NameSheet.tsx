@@ -2,40 +2,45 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { field, LIMITS } from '@sales-proposal/core';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '@/components/ui/FormField';
 import { PillButton } from '@/components/ui/PillButton';
 
-const schema = z.object({ name: field.text(LIMITS.name).min(1) });
+const name = field.text(LIMITS.name);
 
 interface Props {
+  label: string;
+  hint: string;
+  submitLabel: string;
   suggestion: string;
+  mayBeEmpty?: boolean;
   onType: (name: string) => void;
   onSave: (name: string) => void;
 }
 
-export function GroupSheet({ suggestion, onType, onSave }: Props) {
-  const { t } = useTranslation();
+/** Asks for the name of a group or a section. */
+export function NameSheet({ label, hint, submitLabel, suggestion, mayBeEmpty, onType, onSave }: Props) {
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(z.object({ name: mayBeEmpty ? name : name.min(1) })),
     defaultValues: { name: suggestion },
   });
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => onType(values.name) }),
     [subscribe, onType],
   );
+  const save = handleSubmit((values) => onSave(values.name));
   return (
     <>
       <FormField
         control={control}
         name="name"
-        label={t('line.groupName')}
-        hint={t('line.groupNameHint')}
+        label={label}
+        hint={hint}
         limit={LIMITS.name}
         selectTextOnFocus
+        onSubmitEditing={() => void save()}
       />
-      <PillButton label={t('line.createGroup')} onPress={handleSubmit(({ name }) => onSave(name))} />
+      <PillButton label={submitLabel} onPress={save} />
     </>
   );
 }

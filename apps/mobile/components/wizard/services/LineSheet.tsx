@@ -1,9 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatMoney, LIMITS, type Line } from '@sales-proposal/core';
+import {
+  type Amount,
+  formatMoney,
+  LIMITS,
+  type Line,
+  lineMargin,
+  type Offer,
+  parsePrice,
+} from '@sales-proposal/core';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { UnitField } from '@/components/catalogue/UnitField';
 import { SheetForm } from '@/components/sheets/SheetForm';
@@ -11,6 +18,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FormField, PriceField } from '@/components/ui/FormField';
 import { FormSwitch } from '@/components/ui/FormSwitch';
 import { Column, Row } from '@/components/ui/Stack';
+import { SuggestingField } from '@/components/ui/SuggestingField';
 import {
   type EditedLine,
   lineFormSchema,
@@ -19,24 +27,34 @@ import {
 } from '@/lib/proposals/line-form';
 import { priceText } from '@/lib/typed-fields';
 import { useProvider } from '@/stores/account';
-import { findService } from '@/stores/catalogue';
+import { BasisFields } from './BasisFields';
+import { MarginNote } from './MarginNote';
 
 interface Props {
   /** A line that still needs a price has an empty one. */
   line: Line;
-  currency: string;
-  startAtPrice: boolean;
+  offer: Offer;
+  /** Its service's price in the catalogue. */
+  listed: Amount | undefined;
   /** What was typed before the app closed. */
-  typed?: LineFormValues;
+  typed?: Partial<LineFormValues>;
   /** Gets null while nothing differs from the line. */
   onType: (values: LineFormValues | null) => void;
   onSave: (edited: EditedLine) => unknown;
 }
 
-export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave }: Props) {
+/** The margin on one unit, as the two fields stand. */
+function typedMargin(offer: Offer, line: Line, { unitPrice, unitCost }: LineFormValues) {
+  const [price, cost] = [parsePrice(unitPrice, offer.currency), parsePrice(unitCost, offer.currency)];
+  if (price.problem || cost.problem) return null;
+  const unit = { ...line, measure: null, unitCost: cost.amount };
+  return lineMargin(offer, { line: unit, selected: true, quantity: 1, amount: price.amount });
+}
+
+export function LineSheet({ line, offer, listed, typed, onType, onSave }: Props) {
   const { t } = useTranslation();
+  const { currency } = offer;
   const sharesCatalogueCurrency = useProvider().currency === currency;
-  const listed = sharesCatalogueCurrency ? findService(line.serviceId)?.unitPrice : undefined;
   const untouched = lineFormValues(line, currency);
   const { control, handleSubmit, setValue, trigger, formState } = useForm({
     mode: 'onTouched',
@@ -44,7 +62,6 @@ export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave 
     defaultValues: { ...untouched, ...typed },
   });
   const values = useWatch({ control }) as LineFormValues;
-  const { unitPrice: price, adjustable } = values;
   const hasChanges = !shallow(values, untouched);
   useEffect(() => onType(hasChanges ? values : null), [onType, hasChanges, values]);
   // These three are judged together, so mending one may clear the message on another.
@@ -69,49 +86,33 @@ export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave 
           name="unitPrice"
           label={t('service.price')}
           currency={currency}
-          autoFocus={!isUnnamed && startAtPrice}
+          autoFocus={!isUnnamed && line.unitPrice === ''}
           hint={listed && t('line.cataloguePrice', { price: formatMoney(listed, currency) })}
         />
-        {listed && price !== priceText(listed, currency) && (
+        {listed && values.unitPrice !== priceText(listed, currency) && (
           <Row>
             <Chip
               icon="rotate-ccw"
               label={t('line.useCataloguePrice')}
-              onPress={() =>
-                setValue('unitPrice', priceText(listed, currency), {
-                  shouldValidate: true,
-                })
-              }
+              onPress={() => setValue('unitPrice', priceText(listed, currency), { shouldValidate: true })}
             />
           </Row>
         )}
       </Column>
-      <FormField
-        control={control}
-        name="quantity"
-        label={t('line.quantity')}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
+      <BasisFields control={control} />
       {sharesCatalogueCurrency && !listed && (
         <FormSwitch control={control} name="toCatalogue" label={t('line.toCatalogue')} />
       )}
-      <FormSwitch control={control} name="adjustable" label={t('line.adjustable')} />
-      {(adjustable || formState.errors.minQuantity || formState.errors.maxQuantity) && (
-        <Row gap={10} style={styles.range}>
-          {(['minQuantity', 'maxQuantity'] as const).map((name) => (
-            <Column key={name} grow>
-              <FormField
-                control={control}
-                name={name}
-                label={t(`line.${name}`)}
-                placeholder={t('line.noLimit')}
-                inputMode="numeric"
-              />
-            </Column>
-          ))}
-        </Row>
-      )}
+      <Column gap={4}>
+        <PriceField
+          control={control}
+          name="unitCost"
+          label={t('service.cost')}
+          hint={t('service.costHint')}
+          currency={currency}
+        />
+        <MarginNote margin={typedMargin(offer, line, values)} />
+      </Column>
       <FormField
         control={control}
         name="descriptionSnapshot"
@@ -120,8 +121,14 @@ export function LineSheet({ line, currency, startAtPrice, typed, onType, onSave 
         multiline
       />
       <UnitField control={control} name="unitLabel" />
+      <SuggestingField
+        control={control}
+        name="section"
+        label={t('sections.section')}
+        placeholder={t('common.optional')}
+        limit={LIMITS.name}
+        suggestions={[...new Set(offer.lines.flatMap(({ section }) => section ?? []))]}
+      />
     </SheetForm>
   );
 }
-
-const styles = StyleSheet.create({ range: { alignItems: 'flex-start' } });

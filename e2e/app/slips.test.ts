@@ -106,6 +106,7 @@ test("a tap on a line's amount opens it, where a mistyped price replaces nothing
 }) => {
   await app.tap(/^Menu \$1,000 /);
   await app.field('Price of Menu').clear();
+  await app.expectError('Price of Menu', 'Enter a price');
   await app.page.keyboard.type('12..5', { delay: 30 });
   await app.expectError('Price of Menu', /^The points and commas are unclear/);
   await expect(app.button('Review $1,740.00')).toBeVisible();

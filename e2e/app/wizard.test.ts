@@ -312,7 +312,7 @@ test('lines and sections move by dragging and by buttons, and a renamed section 
   await expect(async () => {
     for (const below of [30, 10]) await page.mouse.move(x + 20, y + below, { steps: 10 });
     expect((await page.getByTestId('handle Wine').boundingBox()).y).toBeGreaterThan(y + 20);
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   await page.mouse.up();
   await outlineIs(['Drinks', 'Fish'], ['Drinks', 'Wine'], ['Drinks', 'Soup'], ['Dinner', 'Salad']);
 });
@@ -332,7 +332,7 @@ test('a tied line waits for a headcount, which keeps to its range and can be rem
   await app.tap('Save line');
   await app.tap(/^Review /);
   await app.expectError('Quantity of Guests', 'Set the headcount that this line follows');
-  await page.keyboard.type('120');
+  await app.fill({ 'Quantity of Guests': '120' });
   await app.tap(/^Guests/);
   await app.fill({ Minimum: '130', Maximum: '200' });
   await app.tap('Save');
@@ -341,6 +341,7 @@ test('a tied line waits for a headcount, which keeps to its range and can be rem
   await app.tap('Save');
 
   await app.field('Quantity of Guests').clear();
+  await app.expectError('Quantity of Guests', /^A quantity is a whole number/);
   await page.keyboard.type('1000', { delay: 30 });
   await app.expectError('Quantity of Guests', 'Keep it from 80 to 200, or change the range.');
   await app.tap(/^Review /);

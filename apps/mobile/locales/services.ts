@@ -76,6 +76,14 @@ export const SERVICES_TEXTS = {
   costs: {
     margin: ['{{share}} margin', 'Margen {{share}}'],
     loss: ['Below cost', 'Bajo el costo'],
+  },
+  extras: {
+    addCover: ['Change the cover', 'Cambiar la portada'],
+    cover: ['Cover for this proposal', 'Portada de esta propuesta'],
+    coverHint: [
+      "Without one, the page shows your brand's.",
+      'Si no pones una, la página muestra la de tu marca.',
+    ],
     privateNotes: ['Private notes · only you see these', 'Notas privadas · solo tú las ves'],
     addPrivateNotes: ['Add private notes', 'Agregar notas privadas'],
   },

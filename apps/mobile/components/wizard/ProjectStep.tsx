@@ -1,6 +1,7 @@
-import { addDays, dayOf, daysBetween, formatDate, LIMITS } from '@sales-proposal/core';
+import { addDays, CENTRE, dayOf, daysBetween, formatDate, LIMITS } from '@sales-proposal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PhotoPicker } from '@/components/images/PhotoPicker';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
@@ -55,24 +56,46 @@ function Validity() {
   );
 }
 
-function PrivateNotes() {
+/** What few proposals need is one chip each until it is used. */
+function Extras() {
   const { t } = useTranslation();
-  const [hadNotes] = useState(Boolean(useWizard().store.getState().offer.privateNotes));
-  const [isWanted, setWanted] = useState(false);
-  if (hadNotes || isWanted)
-    return (
-      <WizardField
-        name="privateNotes"
-        label={t('costs.privateNotes')}
-        limit={LIMITS.notes}
-        autoFocus={isWanted}
-        multiline
-      />
-    );
+  const { dispatch, store } = useWizard();
+  const coverId = useWizardState(({ offer }) => offer.coverId);
+  const [hadNotes] = useState(Boolean(store.getState().offer.privateNotes));
+  const [wantsNotes, setWantsNotes] = useState(false);
+  const [wantsCover, setWantsCover] = useState(coverId !== null);
+  const showsNotes = hadNotes || wantsNotes;
   return (
-    <Row>
-      <Chip icon="lock" label={t('costs.addPrivateNotes')} onPress={() => setWanted(true)} />
-    </Row>
+    <>
+      {wantsCover && (
+        <PhotoPicker
+          label={t('extras.cover')}
+          hint={t('extras.coverHint')}
+          ids={coverId ? [coverId] : []}
+          most={1}
+          onChange={([id = null]) =>
+            dispatch({ type: 'setDetails', details: { coverId: id, coverFocus: CENTRE } })
+          }
+        />
+      )}
+      {showsNotes && (
+        <WizardField
+          name="privateNotes"
+          label={t('extras.privateNotes')}
+          limit={LIMITS.notes}
+          autoFocus={wantsNotes}
+          multiline
+        />
+      )}
+      <Row wrap>
+        {!wantsCover && (
+          <Chip icon="image" label={t('extras.addCover')} onPress={() => setWantsCover(true)} />
+        )}
+        {!showsNotes && (
+          <Chip icon="lock" label={t('extras.addPrivateNotes')} onPress={() => setWantsNotes(true)} />
+        )}
+      </Row>
+    </>
   );
 }
 
@@ -117,7 +140,7 @@ export function ProjectStep() {
       <Validity />
       <WizardField name="notes" label={t('wizard.notes')} limit={LIMITS.notes} multiline />
       <WizardField name="terms" label={t('wizard.terms')} limit={LIMITS.terms} multiline />
-      <PrivateNotes />
+      <Extras />
     </ScreenScroll>
   );
 }

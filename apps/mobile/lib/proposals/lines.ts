@@ -1,12 +1,4 @@
-import {
-  fold,
-  groupAllowsNone,
-  groupOf,
-  type Line,
-  roundAmount,
-  sameAmount,
-  type Service,
-} from '@sales-proposal/core';
+import { fold, groupAllowsNone, groupOf, type Line } from '@sales-proposal/core';
 import { hasRange } from './line-quantities';
 
 export const PLAIN_OFFERINGS = ['required', 'preselected', 'optional'] as const;
@@ -54,12 +46,3 @@ export function joinGroup(lines: Line[], id: string, name: string) {
 
 export const makeGroupDefault = (lines: Line[], { id, groupName }: Line) =>
   lines.map((line) => (groupOf(line) === groupName ? { ...line, preselected: line.id === id } : line));
-
-/** The lines whose service has another price in the catalogue today, each with that price. Overrides stay. */
-export function outdatedPrices(lines: Line[], services: Service[], currency: string) {
-  const prices = new Map(services.map((service) => [service.id, roundAmount(service.unitPrice, currency)]));
-  return lines.flatMap((line) => {
-    const today = prices.get(line.serviceId ?? '');
-    return today && !line.priceOverridden && !sameAmount(today, line.unitPrice) ? [{ line, today }] : [];
-  });
-}

@@ -1,8 +1,7 @@
-import { LINE_DEFAULTS, quantityRange } from '@sales-proposal/core';
+import { atTodaysPrices, LINE_DEFAULTS, quantityRange } from '@sales-proposal/core';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { lineFormSchema, lineFormValues } from './line-form';
-import { outdatedPrices } from './lines';
 import { editOffer } from './offer-actions';
 import { linePath, NO_TYPING, typingAfter, withMistyped } from './typing';
 
@@ -126,7 +125,12 @@ describe('the line sheet', () => {
   test("marks a price of the provider's own, which today's prices then leave alone", () => {
     const line = aLine({ serviceId: 's' });
     const outdated = (edited) =>
-      outdatedPrices([edited], [{ id: 's', unitPrice: '800.00' }], 'MXN').map(({ today }) => today);
+      atTodaysPrices(
+        { lines: [edited], currency: 'MXN' },
+        { currency: 'MXN', services: [{ id: 's', unitPrice: '800.00' }] },
+      )
+        .lines.map(({ unitPrice }) => unitPrice)
+        .filter((today) => today !== edited.unitPrice);
     const overridden = submit(line, { unitPrice: '650' }, '700.00').data.line;
     expect(outdated(overridden)).toEqual([]);
     expect(outdated(submit(overridden, { quantity: '2' }, '700.00').data.line)).toEqual([]);

@@ -1,4 +1,4 @@
-import { type Amount, groupOf, type Headcount, type Line, type Offer, type Rate } from '@sales-proposal/core';
+import { type Amount, groupOf, type Headcount, type Line, type Offer } from '@sales-proposal/core';
 import { type Client, fillClient } from './clients';
 import { withOwnPrice } from './line-form';
 import { sameUnitLines, untied, withMeasure } from './line-quantities';
@@ -12,12 +12,19 @@ import {
   withoutLine,
 } from './lines';
 
-export type RateField = 'discountRate' | 'depositRate' | 'taxRate';
-
 type Details = Client &
   Pick<
     Offer,
-    'title' | 'eventDate' | 'location' | 'notes' | 'privateNotes' | 'terms' | 'validUntil' | 'locale'
+    | 'title'
+    | 'eventDate'
+    | 'location'
+    | 'notes'
+    | 'privateNotes'
+    | 'terms'
+    | 'validUntil'
+    | 'locale'
+    | 'coverId'
+    | 'coverFocus'
   >;
 
 type LineAction =
@@ -48,7 +55,6 @@ export type OfferAction =
   /** Also unties the lines. */
   | { type: 'removeHeadcount' }
   | { type: 'setDetails'; details: Partial<Details> }
-  | { type: 'setRate'; field: RateField; rate: Rate | null }
   /** `untyped` is the client as it stood before anything was typed over it. */
   | { type: 'pickClient'; client: Client; untyped: Client }
   | { type: 'startFromEarlier'; earlier: Offer; defaultTerms: string | null };
@@ -103,8 +109,6 @@ export function editOffer(offer: Offer, action: OfferAction): Offer {
   switch (action.type) {
     case 'setDetails':
       return { ...offer, ...action.details };
-    case 'setRate':
-      return { ...offer, [action.field]: action.rate };
     case 'setHeadcount':
       return { ...offer, headcount: action.headcount };
     case 'removeHeadcount':

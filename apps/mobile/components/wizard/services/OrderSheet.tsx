@@ -86,6 +86,8 @@ function OrderSheet() {
         itemEntering={null}
         itemExiting={null}
         dragActivationDelay={0}
+        // A quick pull on a handle is a drag too, never a scroll.
+        dragActivationFailOffset={Infinity}
         onDragStart={() => buzz('select')}
         onDragEnd={({ data }) => dispatch({ type: 'placeLines', places: placesFrom(data) })}
       />

@@ -118,9 +118,16 @@ for (const [name, options, largeText] of [
       await app.tap('Elegir servicios');
       await app.openLine(LONG);
       await check(app.field(`Cantidad de ${LONG}`));
-      await app.lineMenu(LONG, 'Editar concepto');
+      await app.lineMenu(LONG, 'Ligarlo a los invitados');
       await check(app.field('Precio'));
-      await app.tap('Cerrar');
+      await app.tap('Guardar concepto');
+      await app.fill({ 'Cantidad de Invitados': '999' });
+      await visit(/^Invitados/, app.field('Cuántos'), 'Cerrar');
+      await app.tap(/^Editar todo/);
+      await app.tap(app.radio('El cliente elige uno'));
+      await check(app.radio('Ninguno'));
+      await visit(/^Ordenar conceptos/, app.button(`Subir: ${LONG}`), 'Listo');
+      await check(app.line(LONG));
       await app.tap(/^Revisar /);
       await check(app.text('Total · MXN'));
       await visit(/^Mírala como tu cliente/, page.locator('iframe'), 'Cerrar la vista previa');

@@ -38,6 +38,63 @@ test('a wedding for 120 with extras', async ({ app, provider, client }) => {
     await app.sees(entry);
 });
 
+test('a wedding with a headcount takes at most 30 taps from the catalogue alone', async ({
+  app,
+  provider,
+  client,
+}) => {
+  const section = (category, services) => services.map((service) => ({ category, ...service }));
+  await stock(provider, [
+    ...section('Food', [
+      { name: 'Three-course menu', unitPrice: '485', perHeads: 1, required: true },
+      { name: 'Dessert table', unitPrice: '6500', quantityFixed: true, defaultSelected: true },
+      { name: 'Late-night tacos', unitPrice: '95', perHeads: 1 },
+      { name: 'Canapés', unitPrice: '140', perHeads: 1 },
+    ]),
+    ...section('Drinks', [
+      { name: 'Soft drinks', unitPrice: '120', perHeads: 1 },
+      { name: 'Open bar', unitPrice: '260', perHeads: 1 },
+      { name: 'Premium bar', unitPrice: '420', perHeads: 1 },
+    ]),
+    ...section('Furniture and staff', [
+      { name: 'Round table', unitPrice: '350', perHeads: 10, required: true },
+      { name: 'Waiter', unitPrice: '900', perHeads: 15, required: true },
+    ]),
+  ]);
+  await app.openAs(provider);
+  await app.startProposal();
+  await app.tap(/^Guests/);
+  await app.fill({ 'How many': '150', Minimum: '80', Maximum: '200' });
+  await app.tap('Save');
+  await app.tickServices('Three-course menu', 'Dessert table', 'Late-night tacos');
+  await app.tap('Add all: Drinks');
+  await app.tap('Edit all: Drinks');
+  await app.tap(app.radio('Client picks one'));
+  await app.choose('Recommended', 'Open bar');
+  await app.tap('Done');
+  await app.tap('Add all: Furniture and staff');
+  await app.sees('1 per 10 guests = 15 × $350 · required');
+  await app.tap(/^Review /);
+  await app.tap('Discount');
+  await app.tap(app.radio('Amount'));
+  await app.fill({ 'Amount off': '5000' });
+  await app.tap('Done');
+  await app.tap('Service charge');
+  await app.choose('Service charge', '10%');
+  await app.tap('Done');
+  await app.tap('Deposit or instalments');
+  await app.choose('Usual splits', '30/40/30');
+  await app.tap('Done');
+  // 150 × 745 + 6,500 + 5,250 + 9,000 = 132,500. Less 5,000, with 10% and then 16%, that is 162,690.
+  await app.tap('Finish $162,690.00');
+  await client.goto(await app.copyLink());
+  expect(app.taps).toBeLessThanOrEqual(30);
+
+  await quantity(client, 'Guests').fill('121');
+  // With 13 tables and 9 waiters it is 109,295. The discount shrinks to 4,124.34, service is 10,517.07, tax 18,510.04.
+  await signFor(client, app, '$134,197.77');
+});
+
 test("a photographer's choose-one packages with a discount", async ({ app, provider, client }) => {
   await stock(provider, [
     { name: 'Basic', unitPrice: '12500' },

@@ -39,7 +39,7 @@ function renamedCategories(lines: Standing[], services: ReadonlyMap<string | nul
 }
 
 /** The proposal's sections, then the catalogue's other categories. In each, the lines stand above the services. */
-export function layOut(lines: Standing[], services: Service[], categoryOrder: string[]): Slot[] {
+export function layOut(lines: Standing[], services: Service[]): Slot[] {
   const byId = new Map<string | null, Service>(services.map((service) => [service.id, service]));
   const keyed = bySlotKey(lines);
   const renamed = renamedCategories(lines, byId);
@@ -54,7 +54,7 @@ export function layOut(lines: Standing[], services: Service[], categoryOrder: st
       })),
   ];
   const named = slots.flatMap(({ section }) => section ?? []);
-  const order = new Set([...lines.map(({ section }) => section), ...categoryOrder, ...named, null]);
+  const order = new Set([...lines.map(({ section }) => section), ...named, null]);
   const ranks = new Map([...order].map((section, rank) => [section, rank]));
   return sortBy(slots, [({ section }) => ranks.get(section)]);
 }

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { holdsLines, layOut } from '@/lib/proposals/line-layout';
-import { useProvider } from '@/stores/account';
 import { useServices } from '@/stores/catalogue';
 import { useWizardState } from '@/stores/wizard';
 import { linesShown, placesOf } from './selectors';
@@ -12,7 +11,6 @@ import { linesShown, placesOf } from './selectors';
  */
 export function useLayout() {
   const all = useServices();
-  const { categoryOrder } = useProvider();
   const services = useMemo(() => all.filter(({ archived }) => !archived), [all]);
 
   const ids = useWizardState(useShallow((state) => linesShown(state).map(({ id }) => id)));
@@ -30,7 +28,7 @@ export function useLayout() {
     [ids, serviceIds, sections],
   );
 
-  const fresh = () => ({ services, slots: layOut(lines, services, categoryOrder) });
+  const fresh = () => ({ services, slots: layOut(lines, services) });
   const [kept, keep] = useState(fresh);
   const layout = kept.services === services && holdsLines(kept.slots, lines) ? kept : fresh();
   if (layout !== kept) keep(layout);

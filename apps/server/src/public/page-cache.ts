@@ -31,7 +31,7 @@ async function renderPage(context: ProviderContext, proposalId: string, encoding
       })
     : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
   const policy = contentSecurityPolicy({ brand: common.brand, offer: (agreement ?? proposal).offer });
-  return { page: await encodePage(html, policy, encoding), isWhole };
+  return { page: encodePage(html, policy, encoding), isWhole };
 }
 
 /**

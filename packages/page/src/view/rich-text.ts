@@ -22,15 +22,12 @@ const STARTS_AS_ADDRESS = /^(https?:\/\/|www\.)[\p{L}\d-]+(\.[\p{L}\d-]+)+(:\d+)
 /** With neither "http" nor "www", only a well-known ending tells an address from a missing space. */
 const ENDS_AS_ADDRESS = /^([a-z\d-]+\.)+(com|mx|net|org|io|app)([/?#].*)?$/;
 
+/** A bracket that the address itself opened is part of it. */
 function withoutPunctuation(word: string) {
   let end = word.length;
-  const isOpen = (closed: string) =>
-    word.includes('(') && closed.split('(').length >= closed.split(')').length;
-  while (end > 0 && ".,;:!?'’)]".includes(word.charAt(end - 1))) {
-    if (word[end - 1] === ')' && isOpen(word.slice(0, end))) break;
-    end--;
-  }
-  return word.slice(0, end);
+  while (end > 0 && ".,;:!?'’)]".includes(word.charAt(end - 1))) end--;
+  const isOpen = word.lastIndexOf('(') > word.lastIndexOf(')', end - 1);
+  return word.slice(0, isOpen && word[end] === ')' ? end + 1 : end);
 }
 
 export type TextPart = string | { text: string; href: string };

@@ -258,6 +258,10 @@ const MESSAGES = {
     'Indica qué hacer con el impuesto de este precio',
   ],
   row_zero: ['The price of “{value}” is zero', 'El precio de “{value}” es cero'],
+  row_cost_unread: [
+    'The cost “{value}” could not be read, and is left out',
+    'El costo “{value}” no se pudo leer y se omite',
+  ],
   row_below_cost: [
     'The price of “{value}” is below its cost',
     'El precio de “{value}” es menor que su costo',

@@ -34,6 +34,7 @@ describe('a row', () => {
     ['Name;Price\nBODAS;30\nFoto;10\nVideo;20', '30.00', 'a total'],
     ['Name;Precio (miles)\nBanda;15', '15.00', 'Check that this is the price'],
     ['Name;Cost;Price\nDJ;500;400\nBar;1;2\nFoto;3;4', '400.00', 'below its cost'],
+    ['Name;Cost;Price\nDJ;9.5E+01;400\nBar;1;2', '400.00', 'could not be read'],
     ['Name;Price\nDJ;0', '0.00', 'is zero'],
     ['Name;Price\nDJ;300\nDJ;400', '300.00', 'another price on line 3'],
     ['Name;Price\nPaquete;2;300', '2.00', 'past the last column'],

@@ -1,5 +1,5 @@
 import { whyNoService } from '../rows/labels';
-import { cellText, rowText } from '../sheet';
+import { cellText, checkLineCount, rowText } from '../sheet';
 import { filledColumns, type GridRow, hasFigures, isWording, type Table, toGridRow } from './columns';
 import {
   areOneHeader,
@@ -96,12 +96,15 @@ const only = (rows: GridRow[], isKept: (column: number) => boolean): GridRow[] =
     }))
     .filter((row) => filledColumns(row).length > 0);
 
-function splitTables(rows: GridRow[]): Table[] {
+function splitTables(rows: GridRow[], rowsBeside = 0): Table[] {
+  // Lists side by side add up, and are refused as soon as they pass the limit.
+  checkLineCount(rowsBeside);
   return splitStacked(rows).flatMap((table) => {
     const seam = findSeam(table);
     if (seam === undefined) return table;
     const all = [...table.lead, ...table.headerRows, ...table.rows];
-    return [only(all, (column) => column < seam), only(all, (column) => column >= seam)].flatMap(splitTables);
+    const [left, right] = [only(all, (column) => column < seam), only(all, (column) => column >= seam)];
+    return [...splitTables(left), ...splitTables(right, rowsBeside + left.length)];
   });
 }
 

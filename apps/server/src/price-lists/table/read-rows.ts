@@ -62,6 +62,15 @@ function readPriceCell(cell: Cell, unit: string, currency: string): PriceReading
   return minimum ? { ...readPrice(rest, currency), minimum } : price;
 }
 
+function figureDoubt(name: string, { amount }: PriceReading, cost?: PriceReading): Remark | undefined {
+  if (amount === null) return undefined;
+  // A formula gives zero where it has nothing to work on.
+  if (Number(amount) === 0) return { code: 'row_zero', value: name };
+  if (cost?.problem && /\p{N}/u.test(cost.problem.value))
+    return { code: 'row_cost_unread', value: cost.problem.value };
+  return Number(amount) < Number(cost?.amount) ? { code: 'row_below_cost', value: name } : undefined;
+}
+
 export function rowReader(
   table: Table,
   columns: Column[],
@@ -102,9 +111,6 @@ export function rowReader(
         : readPriceCell(cells[priceColumn] ?? '', unit || columnUnit, currency);
     const cost = mapping.unitCost === null ? undefined : readPrice(cells[mapping.unitCost] ?? '', currency);
     const size = sizeColumn ? sizeText(sizeColumn, cells[sizeColumn.index]) : '';
-    // A formula gives zero where it has nothing to work on.
-    const isZero = !readSettings && price.amount !== null && Number(price.amount) === 0;
-    const isBelowCost = !readSettings && Number(price.amount) < Number(cost?.amount);
     const draft: Draft = {
       line,
       source: rowText(cells),
@@ -124,7 +130,7 @@ export function rowReader(
       note:
         findDoubt(cells) ??
         (cut && { code: 'row_price_unsure', value: cut.value }) ??
-        (isZero || isBelowCost ? { code: isZero ? 'row_zero' : 'row_below_cost', value: name } : undefined),
+        (readSettings ? undefined : figureDoubt(name, price, cost)),
       table: 0,
     };
     return Object.assign(draft, readSettings?.(cells));

@@ -47,5 +47,7 @@ export function inThreads(script: string, deadlineMs = 12_000): HeavyWork {
 }
 
 /** For a server run from source. Data is copied as it would be between threads. */
-export const inThisThread: HeavyWork = async (name, input) =>
-  structuredClone(await tasks[name](structuredClone(input) as never)) as never;
+export const inThisThread: HeavyWork = async (name, input) => {
+  const task = tasks[name] as (input: unknown) => Promise<never>;
+  return structuredClone(await task(structuredClone(input)));
+};

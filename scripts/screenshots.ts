@@ -42,7 +42,7 @@ await page.goto(`${demo.url}/app/sign-in`);
 await page.getByLabel('E-mail').fill('demo@example.com');
 await page.getByLabel('Password', { exact: true }).fill('demo');
 await tap('Sign in');
-await page.getByText('Follow up').waitFor();
+await page.getByText('Needs you').waitFor();
 const dashboard = await shoot(page);
 
 await tap('Catalogue', 'tab');

@@ -1,4 +1,4 @@
-import { expect, line, stock, test } from '../support/app';
+import { expect, line, onServer, stock, test } from '../support/app';
 
 const rows = (app) => app.button(/^Actions for /);
 const expectRows = (app, ...titles) =>
@@ -71,7 +71,7 @@ test('cards, statuses, periods and search filter the list, which exports as it i
   await app.fromMenu('Status: Expired', 'All');
   await expectRows(app, '=SUM(A1)', 'Signed in February');
   await app.tap('Search');
-  await app.fill({ 'Client, company or title': 'GALERIA' });
+  await app.fill({ 'Client, title or number': 'GALERIA' });
   await expectRows(app, '=SUM(A1)');
 
   const [heading, ...exported] = (await app.download(() => app.tap('Export as CSV'))).trim().split('\r\n');
@@ -83,7 +83,7 @@ test('cards, statuses, periods and search filter the list, which exports as it i
   ]);
 });
 
-test('follow-ups give their reasons, remind in one tap and can be snoozed', async ({
+test('Needs you gives every reason, most urgent first, and a reminder or a snooze rests it until undone', async ({
   app,
   provider,
   server,
@@ -91,6 +91,8 @@ test('follow-ups give their reasons, remind in one tap and can be snoozed', asyn
   server.clock.jumpTo('2026-03-02T12:00:00-06:00');
   await provider.shared({ clientName: 'Expiring', validUntil: '2026-03-06' });
   const { url } = await provider.shared({ clientName: 'Unopened', locale: 'es-MX' });
+  const lapsed = await provider.shared({ clientName: 'Lapsed', validUntil: '2026-03-02' });
+  const asking = await provider.shared({ clientName: 'Asking' });
   const [unsigned, fresh] = [
     await provider.shared({ clientName: 'Unsigned' }),
     await provider.shared({ clientName: 'Fresh' }),
@@ -100,20 +102,75 @@ test('follow-ups give their reasons, remind in one tap and can be snoozed', asyn
     await server.visit(proposal).open();
   }
   server.clock.advanceDays(1.1);
+  await server.visit(asking).reply('change', 'Can the bar cost less?');
+  await server.visit(lapsed).open();
   await app.openAs(provider);
 
+  const actions = app.button(/^(Revise|Extend|Remind|Bring back): /);
+  const expectActions = (...labels) =>
+    expect.poll(() => actions.evaluateAll((all) => all.map((each) => each.ariaLabel))).toEqual(labels);
+  const urgent = ['Revise: Asking', 'Extend: Lapsed', 'Remind: Expiring'];
+  await expectActions(...urgent);
+  await app.tap('See all 5');
+  await expectActions(...urgent, 'Remind: Unsigned', 'Remind: Unopened');
   for (const reason of [
-    'Expiring · expires tomorrow',
-    'Unopened · sent 3 days ago, not opened',
-    'Unsigned · opened 2 days ago, not signed',
+    '“Can the bar cost less?”',
+    'Garden wedding · expired 3 days ago',
+    'Garden wedding · expires tomorrow',
+    'Garden wedding · opened, quiet for 2 days',
+    'Garden wedding · sent 3 days ago, not opened',
   ])
     await app.sees(reason);
-  await app.tap('Remind Unopened');
+
+  await app.tap('Remind: Unopened');
   await expect.poll(app.clipboard).toMatch(new RegExp(`^Hola, Unopened.*\\n${url}$`));
   await app.fromMenu('Snooze Unsigned', '1 day');
-  await expect(app.button(/^Remind /)).toHaveCount(2);
-  server.clock.advanceDays(2);
-  await expect(app.button('Remind Unsigned')).toBeVisible();
+  await expectActions(...urgent, 'Bring back: Unsigned', 'Bring back: Unopened');
+  await onServer(provider, '/marks').toHaveLength(2);
+  await app.fromMenu('Snooze Asking', 'Already dealt with');
+  await expect(app.button('Revise: Asking')).toBeHidden();
+  await app.tap('Undo');
+  await app.tap('Bring back: Unsigned');
+  await expectActions(...urgent, 'Remind: Unsigned', 'Bring back: Unopened');
+  await onServer(provider, '/marks').toMatchObject([{ type: 'reminded' }]);
+});
+
+test('a signed day shows in the agenda, flags other offers, warns in the wizard and leads to its client', async ({
+  app,
+  provider,
+  server,
+}) => {
+  server.clock.jumpTo('2026-03-02T12:00:00-06:00');
+  const eventDate = '2026-06-12';
+  await server.visit(await provider.shared({ title: 'Picnic', eventDate })).sign();
+  await provider.shared({ title: 'Gala', clientName: 'Colegio Sur', eventDate });
+  await provider.draft({ title: 'Posada', clientPhone: '+524421234567' });
+  await app.openAs(provider);
+  await app.sees(/^0002 · Colegio Sur · Jun\s12/);
+  await app.sees('Date taken');
+  await expect(app.text('Coming up'), 'three proposals need no second list').toBeHidden();
+  await provider.draft({ title: 'Bautizo', clientName: 'Lulú' });
+  await app.sees('1 open offer for this day');
+
+  await app.tap('Agenda');
+  await app.sees('This day is already taken');
+  expect(await app.download(() => app.tap('Add to calendar: Picnic'))).toContain(
+    'DTSTART;VALUE=DATE:20260612',
+  );
+  await app.tap('Back');
+
+  await app.tap('Search');
+  await app.fill({ 'Client, title or number': '0002' });
+  await expectRows(app, 'Gala');
+  await app.fill({ 'Client, title or number': 'hacienda' });
+  await app.tap(/^Hacienda Norte.*2 deals · won \$1,740\.00/);
+  await app.sees('1 of 2 deals signed');
+  await expectRows(app, 'Posada', 'Picnic');
+  await app.tap('New proposal for them');
+  await expect(app.field('Client name')).toHaveValue('Hacienda Norte');
+  await app.tap('Describe the project');
+  await app.page.getByLabel('Event date').fill(eventDate);
+  await app.sees('This day is taken: Hacienda Norte signed “Picnic”.');
 });
 
 test('insights show the funnel, the months and what became of each service', async ({
@@ -195,11 +252,11 @@ test('no reminder is written for a proposal that was signed a moment ago', async
   const sent = await provider.shared();
   server.clock.advanceDays(4);
   await app.openAs(provider);
-  await expect(app.button('Remind Hacienda Norte')).toBeVisible();
+  await expect(app.button('Remind: Hacienda Norte')).toBeVisible();
   await context.route('**/changes?*', (route) => route.abort());
   await app.sees(/^Offline/);
   await server.visit(sent).sign();
-  await app.tap('Remind Hacienda Norte');
+  await app.tap('Remind: Hacienda Norte');
   await app.sees('Hacienda Norte has already signed, so no reminder is needed');
   expect(await app.clipboard()).not.toContain(sent.url);
 });
@@ -213,6 +270,6 @@ test('new search results start at the top', async ({ app, provider, page }) => {
     await page.mouse.wheel(0, 600);
     await expect(app.button('Export as CSV')).not.toBeInViewport({ timeout: 200 });
   }).toPass();
-  await app.fill({ 'Client, company or title': 'garden' });
+  await app.fill({ 'Client, title or number': 'garden' });
   await expect(app.button('Export as CSV')).toBeInViewport();
 });

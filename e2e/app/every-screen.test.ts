@@ -76,6 +76,7 @@ for (const [name, options, largeText] of [
         clientName: LONG,
         title: LONG,
         taxRate: null,
+        eventDate: '2099-09-28',
         lines: [line(LONG, '999999999.99', { quantity: 999 })],
       };
       await provider.shared(huge);
@@ -89,6 +90,15 @@ for (const [name, options, largeText] of [
       await check(app.text('Aceptación'));
       await check(app.button(`Acciones de ${LONG}`));
       await visit(/Análisis/, app.text('firmado'));
+      await visit('Agenda', app.text('Este día ya está ocupado'));
+      await check(app.button(`Recordar: ${LONG}`));
+      await app.fromMenu(`Posponer a ${LONG}`, '1 día');
+      await visit('1 en pausa', app.text('Retomar'));
+      await app.tap('Buscar');
+      await app.fill({ 'Cliente, título o número': 'extra' });
+      await check(app.text('Clientes'));
+      await visit(/2 tratos/, app.text('Total ganado · MXN'));
+      await app.tap('Cerrar búsqueda');
 
       await app.openTab('Catálogo');
       await check(app.text('Silla'));

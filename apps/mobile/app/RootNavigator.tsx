@@ -16,6 +16,9 @@ import { WelcomeScreen } from './auth/WelcomeScreen';
 import { ImportScreen } from './catalogue/ImportScreen';
 import { ServiceEditorScreen } from './catalogue/ServiceEditorScreen';
 import { ServicePhotosScreen } from './catalogue/ServicePhotosScreen';
+import { AgendaScreen } from './dashboard/AgendaScreen';
+import { ClientScreen } from './dashboard/ClientScreen';
+import { NeedsYouScreen } from './dashboard/NeedsYouScreen';
 import { BrandScreen } from './onboarding/BrandScreen';
 import { StartersScreen } from './onboarding/StartersScreen';
 import { DetailScreen } from './proposal/DetailScreen';
@@ -98,6 +101,9 @@ export function RootNavigator() {
             <Stack.Screen name="Wizard" component={WizardScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="NeedsYou" component={NeedsYouScreen} />
+            <Stack.Screen name="Agenda" component={AgendaScreen} />
+            <Stack.Screen name="Client" component={ClientScreen} />
           </>
         )}
       </Stack.Navigator>

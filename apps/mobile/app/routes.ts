@@ -19,6 +19,10 @@ export type Routes = {
   Wizard: { id: string };
   Detail: { id: string };
   Insights: undefined;
+  NeedsYou: undefined;
+  Agenda: undefined;
+  /** Any of the client's proposals. */
+  Client: { id: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
@@ -44,6 +48,9 @@ export const LINKING: LinkingOptions<Routes> = {
       Wizard: 'edit/:id',
       Detail: 'proposal/:id',
       Insights: 'insights',
+      NeedsYou: 'needs-you',
+      Agenda: 'agenda',
+      Client: 'client/:id',
     },
   },
 };

@@ -2,7 +2,7 @@ import { dayOf, type Period, periodSpan } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { type ListFilter, listProposals } from '@/lib/database/proposal-list';
-import { exportCsv } from '@/lib/platform/files';
+import { exportFile } from '@/lib/platform/files';
 import { findProposals } from '@/lib/proposals/moves';
 import { currentLocale } from '@/lib/i18n';
 import { proposalsCsv } from '@/lib/proposals/proposals-csv';
@@ -25,8 +25,9 @@ export async function exportProposals(filter: ProposalFilter) {
     workspace(),
     (await filteredProposals(filter)).map((row) => row.id),
   );
-  await exportCsv(
+  await exportFile(
     `${t('dashboard.fileName')}-${dayOf(workspace().now(), timeZone)}.csv`,
+    'csv',
     proposalsCsv(proposals, timeZone, currentLocale()),
   );
 }

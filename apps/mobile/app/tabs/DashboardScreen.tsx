@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Status } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FollowUps } from '@/components/dashboard/FollowUps';
+import { ComingUp, FoundClients, NeedsYou } from '@/components/dashboard/Glimpses';
 import { ListHeading } from '@/components/dashboard/ListHeading';
 import { MoneyHero } from '@/components/dashboard/MoneyHero';
 import { NotificationsBanner } from '@/components/dashboard/NotificationsBanner';
@@ -23,8 +22,8 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenHead, ScreenList } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
-import { WhenDrawn } from '@/components/ui/WhenDrawn';
-import { useFigures, useProposalList } from '@/hooks/queries';
+import { useOverview, useProposalList } from '@/hooks/dashboard';
+import { usePaging } from '@/hooks/use-paging';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useStack } from '@/hooks/use-stack';
 import { formatAgo } from '@/lib/relative-time';
@@ -32,55 +31,58 @@ import { useProvider } from '@/stores/account';
 import { usePeriod } from '@/stores/dashboard';
 import { syncNow } from '@/stores/sync';
 
-/** What is in sight is drawn first, and the rest follows a page at a time. */
-const FIRST_SCREENFUL = 9;
-const PAGE = 30;
-
 export function DashboardScreen() {
   const { t } = useTranslation();
   const navigation = useStack();
   const { businessName, timeZone } = useProvider();
   const period = usePeriod((state) => state.period);
   const refresh = useSingleFlight(syncNow);
-  // `search` is null while its field is closed.
-  const [{ status, search, limit }, setView] = useState({
-    status: null as Status | null,
-    search: null as string | null,
-    limit: FIRST_SCREENFUL,
-  });
-  const setStatus = (next: Status | null) => setView({ status: next, search, limit: FIRST_SCREENFUL });
-  const setSearch = (next: string | null) => setView({ status, search: next, limit: FIRST_SCREENFUL });
-
+  const [status, setStatus] = useState<Status | null>(null);
+  // Null while its field is closed.
+  const [search, setSearch] = useState<string | null>(null);
   const filter = { period, status, search: search ?? '' };
-  const figuresQuery = useFigures(period);
-  const listQuery = useProposalList(filter, limit, useIsFocused());
-  const figures = figuresQuery.data;
-  const list = figures?.hasProposals ? listQuery.data : undefined;
+  const { limit, moreAfter } = usePaging(JSON.stringify(filter));
+
+  const overviewQuery = useOverview(period);
+  const listQuery = useProposalList(filter, limit);
+  const overview = overviewQuery.data;
+  const list = overview?.hasProposals ? listQuery.data : undefined;
   const startProposal = () => navigation.navigate('Wizard', { id: randomUUID() });
 
   const header = (
     <Column gap={12} style={styles.header}>
       <SyncNotice />
-      <NotificationsBanner mayAsk={Boolean(figures?.sentCount)} />
+      <NotificationsBanner mayAsk={Boolean(overview?.figures.sentCount)} />
       <NewsCard />
-      {!figures && <Pending query={figuresQuery} heights={[180, 140, 220]} />}
-      {figures?.hasProposals === false && <SetupChecklist onNewProposal={startProposal} />}
-      {figures?.hasProposals && search === null && (
+      {!overview && <Pending query={overviewQuery} heights={[180, 140, 220]} />}
+      {overview?.hasProposals === false && <SetupChecklist onNewProposal={startProposal} />}
+      {overview?.hasProposals && (
         <>
-          <MoneyHero figures={figures} />
-          <StatusCards tally={figures} selected={status} onSelect={setStatus} />
-          {!status && <FollowUps entries={figures.followUps} today={figures.today} />}
+          {search === null && (
+            <>
+              <MoneyHero figures={overview.figures} />
+              <StatusCards tally={overview.figures} selected={status} onSelect={setStatus} />
+              {!status && <NeedsYou needs={overview.needs} today={overview.today} />}
+              {!status && <ComingUp rows={overview.comingUp} />}
+            </>
+          )}
+          {search !== null && list && <FoundClients rows={list.clients} />}
+          <ListHeading
+            tally={overview.figures}
+            filter={filter}
+            withAgenda={overview.hasAgenda && overview.comingUp.length === 0}
+            onSelect={setStatus}
+          />
+          {!list && <Pending query={listQuery} heights={[220]} />}
         </>
       )}
-      {figures?.hasProposals && <ListHeading tally={figures} filter={filter} onSelect={setStatus} />}
-      {figures?.hasProposals && !list && <Pending query={listQuery} heights={[220]} />}
     </Column>
   );
 
   return (
     <Screen floating={<PillButton icon="plus" label={t('dashboard.newProposal')} onPress={startProposal} />}>
       <LargeTitle overline={businessName} title={t('dashboard.title')}>
-        {figures?.hasProposals && (
+        {overview?.hasProposals && (
           <>
             <PeriodChip />
             <IconButton
@@ -101,7 +103,6 @@ export function DashboardScreen() {
         resultsFor={JSON.stringify([period, search])}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
-
         ListHeaderComponent={header}
         ListEmptyComponent={
           list && <EmptyState icon="inbox" title={t('dashboard.noMatch')} text={t('dashboard.noMatchText')} />
@@ -112,9 +113,7 @@ export function DashboardScreen() {
               row={item}
               ago={formatAgo(item.activityAt, list?.now ?? item.activityAt, timeZone)}
             />
-            {index + 1 === limit && !listQuery.isPlaceholderData && (
-              <WhenDrawn onDrawn={() => setView({ status, search, limit: limit + PAGE })} />
-            )}
+            {moreAfter(index, listQuery)}
           </CardSlice>
         )}
       />

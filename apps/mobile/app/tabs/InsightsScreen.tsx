@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PeriodChip } from '@/components/dashboard/PeriodChip';
+import { LossesCard, WinsCard } from '@/components/insights/DealOutcomes';
 import { MonthlyCard } from '@/components/insights/MonthlyCard';
 import { ShareBar } from '@/components/insights/ShareBar';
 import { Card, CardSlice } from '@/components/ui/Card';
@@ -12,7 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
-import { useInsights } from '@/hooks/queries';
+import { useInsights, useServiceOutcomes } from '@/hooks/dashboard';
 import type { ServiceOutcomes } from '@/lib/database/figures';
 import { useProvider } from '@/stores/account';
 import { usePeriod } from '@/stores/dashboard';
@@ -46,8 +47,11 @@ function ServiceOutcomesRow({ outcomes }: { outcomes: ServiceOutcomes }) {
 export function InsightsScreen() {
   const { t } = useTranslation();
   const { currency } = useProvider();
-  const query = useInsights(usePeriod((state) => state.period));
-  const { funnel, months, services = [] } = query.data ?? {};
+  const period = usePeriod((state) => state.period);
+  const query = useInsights(period);
+  const servicesQuery = useServiceOutcomes(period);
+  const { funnel, months, losses = [], wins = [] } = query.data ?? {};
+  const services = servicesQuery.data ?? [];
 
   const header = (
     <Column gap={18} style={styles.header}>
@@ -78,6 +82,11 @@ export function InsightsScreen() {
           <MonthlyCard months={months} currency={currency} />
         </Section>
       )}
+      {wins.map((each) => (
+        <WinsCard key={each.currency} wins={each} />
+      ))}
+      {losses.length > 0 && <LossesCard losses={losses} />}
+      {funnel && !servicesQuery.data && <Pending query={servicesQuery} heights={[170]} />}
       {services.length > 0 && <Section title={t('insights.byService')} />}
     </Column>
   );

@@ -4,7 +4,7 @@ import { confirm } from '@/components/sheets/confirm';
 import { showSheet } from '@/lib/feedback/sheets';
 import { toast } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
-import { exportCsv } from '@/lib/platform/files';
+import { exportFile } from '@/lib/platform/files';
 import { currentProvider } from '@/stores/account';
 import { deleteService, updateServices } from '@/stores/catalogue';
 import { RepriceSheet } from './RepriceSheet';
@@ -48,7 +48,8 @@ export async function deleteAfterAsking(service: Service) {
 }
 
 export const exportCatalogue = (services: Service[]) =>
-  exportCsv(
+  exportFile(
     `${t('catalogue.fileName')}.csv`,
+    'csv',
     catalogueCsv(services, currentLocale(), currentProvider().currency),
   );

@@ -5,16 +5,20 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
+import { useStack } from '@/hooks/use-stack';
 import { exportProposals, type ProposalFilter } from '@/stores/dashboard';
 
 interface Props {
   tally: Dashboard;
   filter: ProposalFilter;
+  /** Leads to the agenda, where no section above does. */
+  withAgenda: boolean;
   onSelect: (status: Status | null) => void;
 }
 
-export function ListHeading({ tally, filter, onSelect }: Props) {
+export function ListHeading({ tally, filter, withAgenda, onSelect }: Props) {
   const { t } = useTranslation();
+  const navigation = useStack();
   const nameOf = (status: Status | null) => (status ? t(`status.${status}`) : t('dashboard.allStatuses'));
 
   const chooseStatus = () =>
@@ -37,6 +41,9 @@ export function ListHeading({ tally, filter, onSelect }: Props) {
         aria-label={`${t('columns.status')}: ${nameOf(filter.status)}`}
         onPress={chooseStatus}
       />
+      {withAgenda && (
+        <IconButton icon="calendar" label={t('agenda.title')} onPress={() => navigation.navigate('Agenda')} />
+      )}
       <IconButton icon="upload" label={t('common.exportCsv')} onPress={() => exportProposals(filter)} />
     </Row>
   );

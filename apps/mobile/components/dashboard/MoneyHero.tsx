@@ -1,5 +1,5 @@
 import { formatMoney, formatShare, isZero, sumAmounts } from '@sales-proposal/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MonthBars } from '@/components/insights/MonthBars';
@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { LONG_FIGURE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH } from '@/constants/theme';
-import type { Figures } from '@/hooks/queries';
+import type { Figures } from '@/hooks/dashboard';
 import { useStack } from '@/hooks/use-stack';
 import { formatDuration } from '@/lib/relative-time';
 
@@ -26,7 +26,7 @@ function Figure({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function MoneyHero({ figures }: { figures: Figures }) {
+export const MoneyHero = memo(function MoneyHero({ figures }: { figures: Figures }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const [spelledOut, setSpelledOut] = useState(false);
@@ -76,7 +76,7 @@ export function MoneyHero({ figures }: { figures: Figures }) {
       </Row>
     </HeroCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bars: { width: BARS_WIDTH },

@@ -1,4 +1,4 @@
-import { formatMoney } from '@sales-proposal/core';
+import { type Amount, formatDate, formatMoney, formatNumber, joinParts } from '@sales-proposal/core';
 import { memo } from 'react';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
@@ -11,22 +11,33 @@ import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { useStack } from '@/hooks/use-stack';
 import type { ListedProposal } from '@/lib/database/proposal-list';
+import { currentLocale } from '@/lib/i18n';
 import { useProvider } from '@/stores/account';
+
+/** Any currency but the main one is named, since many share a sign. */
+export const amountIn = (amount: Amount, currency: string, main: string) =>
+  formatMoney(amount, currency) + (currency === main ? '' : ` ${currency}`);
+
+function referenceOf({ number, version, follows }: ListedProposal) {
+  if (number === null) return follows && t(`dashboard.${follows}`);
+  return formatNumber(number) + (version > 1 ? ` v${version}` : '');
+}
 
 export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: ListedProposal; ago: string }) {
   const navigation = useStack();
   const { id, currency, status } = row;
   const title = row.title || t('proposal.untitled');
-  const amount =
-    formatMoney(row.total, currency) + (currency === useProvider().currency ? '' : ` ${currency}`);
-  const mark = row.syncMark ?? (row.hasUnfinishedEdit ? 'unfinished' : null);
+  const amount = amountIn(row.total, currency, useProvider().currency);
+  const day = row.eventDate && formatDate(row.eventDate, currentLocale(), 'short').replace(/ /g, '\u00a0');
+  const about = joinParts([referenceOf(row), row.clientName, day]);
+  const mark = row.syncMark ?? (row.hasUnfinishedEdit ? 'unfinished' : row.isDateTaken ? 'dateTaken' : null);
   const openMenu = () => openProposalMenu(id, navigation);
 
   return (
     <Row gap={0}>
       <ListRow
         title={title}
-        detail={`${row.clientName}\n${t(`activity.${row.activity}`)} · ${ago}`.trim()}
+        detail={`${about}\n${t(`activity.${row.activity}`)} · ${ago}`.trim()}
         style={styles.row}
         onPress={() => navigation.navigate(status === 'draft' ? 'Wizard' : 'Detail', { id })}
         onLongPress={openMenu}

@@ -1,4 +1,5 @@
 import { type Dashboard, formatMoney, type Status } from '@sales-proposal/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCardColors } from '@/components/ui/Card';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 /** Each status with its count and money. A tap filters the list, and a second tap lifts the filter. */
-export function StatusCards({ tally, selected, onSelect }: Props) {
+export const StatusCards = memo(function StatusCards({ tally, selected, onSelect }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const colors = useCardColors();
@@ -62,7 +63,7 @@ export function StatusCards({ tally, selected, onSelect }: Props) {
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { margin: -4, alignItems: 'stretch' },

@@ -43,7 +43,7 @@ async function offerToCancelOriginal(duplicate: Proposal) {
     await cancel(original);
 }
 
-/** Saves the link on the server, then opens the share sheet with a message, or copies the bare link. */
+/** Saves the link on the server, then opens the share sheet with a message, or copies the bare link. True once it has. */
 export async function handOverLink(proposal: Proposal, navigation: Stack, message: Message | null) {
   const problem = firstSharingProblem(proposal);
   if (problem && useSync.getState().trouble !== 'offline') {
@@ -77,4 +77,5 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
   if (notes.length > 0) toast(notes.join('. '), { kind: isLocalAddress(url) ? 'info' : 'success' });
   if (Platform.OS === 'web') void askToNotify();
   if (!proposal.sentAt) await offerToCancelOriginal(shared);
+  return true;
 }

@@ -11,20 +11,32 @@ interface Props extends TouchableProps {
   label: string;
   /** Makes the chip one of a set of choices. Leave it out for a plain small button. */
   selected?: boolean;
+  /** A plain button that is filled as the main one is. */
+  main?: boolean;
   icon?: IconName;
   opensSheet?: boolean;
   /** Shows a spinner while the action runs. */
   slow?: boolean;
 }
 
-export function Chip({ label, selected, icon, opensSheet, slow, onPress, style, ...props }: Props) {
+export function Chip({
+  label,
+  selected,
+  main = selected,
+  icon,
+  opensSheet,
+  slow,
+  onPress,
+  style,
+  ...props
+}: Props) {
   const palette = usePalette();
   const { run, busy } = useSingleFlight(onPress);
-  const tone = selected ? 'onAction' : 'text';
+  const tone = main ? 'onAction' : 'text';
   const choice = selected === undefined ? {} : ({ role: 'radio', 'aria-checked': selected } as const);
   return (
     <Touchable haptic="select" onPress={run} style={[styles.target, style]} {...choice} {...props}>
-      <Row gap={6} style={[styles.chip, { backgroundColor: selected ? palette.action : palette.control }]}>
+      <Row gap={6} style={[styles.chip, { backgroundColor: main ? palette.action : palette.control }]}>
         {slow && busy ? (
           <ActivityIndicator aria-hidden size={15} color={palette[tone]} />
         ) : (

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Stack';
 import { currentLocale } from '@/lib/i18n';
 import { workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
+import { DateTakenWarning } from './DateTakenWarning';
 import { EventDateWarning } from './EventDateWarning';
 import { WizardField } from './WizardField';
 
@@ -130,6 +131,7 @@ export function ProjectStep() {
           )
         }
       />
+      {eventDate && <DateTakenWarning day={eventDate} />}
       <WizardField
         name="location"
         next="notes"

@@ -30,6 +30,7 @@ export async function followDeals(sqlite: SQLiteDatabase, sql: Sql) {
     ALTER TABLE summaries ADD COLUMN number INTEGER;
     ALTER TABLE summaries ADD COLUMN version INTEGER;
     ALTER TABLE summaries ADD COLUMN follows TEXT;
+    ALTER TABLE summaries ADD COLUMN clientCompany TEXT;
     ALTER TABLE summaries ADD COLUMN eventDate TEXT;
     ALTER TABLE summaries ADD COLUMN headcount TEXT;
     ALTER TABLE summaries ADD COLUMN booking TEXT;

@@ -2,10 +2,12 @@ import { PERIODS, periodSpan, STATUSES } from '@sales-proposal/core';
 import { SEEDED } from '@sales-proposal/core/testing';
 import { assert, asyncProperty } from 'fast-check';
 import { expect, test } from 'vitest';
-import { aBusiness, asAmount, DAY_MS, playBusiness } from '@/testing/dashboard/business';
+import { aBusiness, asAmount, DAY_MS, dayIn, playBusiness } from '@/testing/dashboard/business';
 import * as count from '@/testing/dashboard/count';
 import { startPhone } from '@/testing/sync/phone';
 import { serverWithPhones } from '@/testing/sync/setup';
+import { readAgenda } from './agenda';
+import { findClients } from './clients';
 import {
   readFunnel,
   readMedianMsToSign,
@@ -14,9 +16,11 @@ import {
   readTally,
 } from './figures';
 import { readNeeds } from './needs-you';
+import { readLosses, readWins } from './outcomes';
 import { listProposals } from './proposal-list';
 
 const server = await serverWithPhones();
+const URGENCY = ['reply', 'returned', 'expiring', 'unsigned', 'unopened'];
 
 async function checkPeriod(sql, period, outcomes, sent, brand, now) {
   const span = periodSpan(period, now, brand.timeZone);
@@ -27,6 +31,9 @@ async function checkPeriod(sql, period, outcomes, sent, brand, now) {
   );
   expect(await readFunnel(sql, span)).toEqual(count.funnelOf(sent));
   expect(await readServiceOutcomes(sql, span)).toMatchObject(count.servicesOf(sent));
+  expect(await readWins(sql, span, brand.currency)).toMatchObject(count.winsOf(outcomes, brand));
+  const losses = (await readLosses(sql, span, now)).map((loss) => [loss.reason, loss.count]);
+  expect(Object.fromEntries(losses)).toEqual(count.lossesOf(sent));
 
   for (const { currency, statuses } of [{ statuses: tally.statuses }, ...tally.otherCurrencies]) {
     for (const status of STATUSES) {
@@ -36,25 +43,32 @@ async function checkPeriod(sql, period, outcomes, sent, brand, now) {
       );
       expect(rows).toHaveLength(statuses[status].count);
       expect(new Map(rows.map(({ title, total }) => [title, total]))).toEqual(
-        new Map(expected.map((each) => [each.title, asAmount(each.units, each.currency)])),
+        new Map(expected.map((each) => [each.title, asAmount(each.listedUnits, each.currency)])),
       );
     }
   }
 }
 
-async function checkFollowUps(sql, outcomes, now) {
-  const due = outcomes
-    .map((outcome) => ({ title: outcome.title, reason: count.followUpReasonOf(outcome, Date.parse(now)) }))
-    .filter(({ reason }) => reason);
-  const shown = (await readNeeds(sql, now, -1)).rows.map(({ title, reason }) => ({ title, reason }));
-  expect(shown).toHaveLength(due.length);
-  expect(due).toEqual(expect.arrayContaining(shown));
+async function checkSections(sql, outcomes, brand, now) {
+  const time = Date.parse(now);
+  const due = URGENCY.flatMap((reason) =>
+    outcomes
+      .filter((outcome) => count.needOf(outcome, time) === reason)
+      .map(({ title }) => ({ title, reason })),
+  );
+  const { rows } = await readNeeds(sql, now, -1);
+  expect(rows.map(({ reason }) => reason)).toEqual(due.map(({ reason }) => reason));
+  expect(rows).toEqual(expect.arrayContaining(due.map((need) => expect.objectContaining(need))));
+
+  const agenda = await readAgenda(sql, { from: dayIn(brand.timeZone, time) }, now, -1);
+  expect(
+    agenda.map((row) => [row.title, row.eventDate, row.booking, row.othersSigned, row.othersOpen]).sort(),
+  ).toEqual(count.agendaOf(outcomes, brand, time).sort());
+  expect(await findClients(sql, '', -1)).toMatchObject(count.clientsOf(outcomes));
 }
 
 async function checkAt(time, { brand, proposals, syncedAt }, account, phones) {
-  const outcomes = proposals
-    .map((plan) => count.outcomeOf(plan, syncedAt, time))
-    .filter(({ did }) => did.create);
+  const outcomes = proposals.flatMap((plan) => count.outcomesOf(plan, syncedAt, time));
   for (const period of PERIODS) {
     const within = count.inPeriod(outcomes, period, brand, time);
     const sent = count.sentInPeriod(outcomes, period, brand, time);
@@ -66,11 +80,14 @@ async function checkAt(time, { brand, proposals, syncedAt }, account, phones) {
     expect(await read((sql) => readMonthlyAuthorised(sql, 6, now(), brand))).toEqual(
       count.monthsOf(outcomes, 6, brand, time),
     );
-    await read((sql) => checkFollowUps(sql, outcomes, now()));
+    await read((sql) => checkSections(sql, outcomes, brand, now()));
   }
   return outcomes.flatMap((outcome) => [
     `${outcome.status}${outcome.did.share ? '' : ' unshared'}`,
-    count.followUpReasonOf(outcome, time),
+    count.needOf(outcome, time),
+    outcome.isAddition && 'open amendment',
+    outcome.did.signAgain && 'signed amendment',
+    outcome.did.revise && `revised, ${outcome.status}`,
   ]);
 }
 
@@ -101,5 +118,8 @@ test('the app offline, the app online and GET /dashboard agree with a plain coun
   expect([...met]).toEqual(
     expect.arrayContaining(['draft unshared', 'expired unshared', 'cancelled unshared']),
   );
-  expect([...met]).toEqual(expect.arrayContaining(['expiring', 'unsigned', 'unopened']));
+  expect([...met]).toEqual(expect.arrayContaining(URGENCY));
+  expect([...met]).toEqual(
+    expect.arrayContaining(['open amendment', 'signed amendment', 'revised, authorised', 'revised, expired']),
+  );
 });

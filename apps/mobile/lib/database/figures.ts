@@ -12,7 +12,7 @@ import { clause, type Sql } from './sql';
 export const datedIn = ({ from, to }: Span) => clause`datedAt >= ${from} AND datedAt < ${to}`;
 
 /** What was sent in a period stays there when it is signed in a later one. */
-const sentIn = ({ from, to }: Span) => clause`dealSentAt >= ${from} AND dealSentAt < ${to}`;
+export const sentIn = ({ from, to }: Span) => clause`dealSentAt >= ${from} AND dealSentAt < ${to}`;
 
 export async function readTally(sql: Sql, span: Span, now: Instant, currency: string) {
   // Two passes in the index's own order are several times quicker than one that must sort by validity.
@@ -56,11 +56,13 @@ export async function readMonthlyAuthorised(
 
 export type MonthTotal = Awaited<ReturnType<typeof readMonthlyAuthorised>>[number];
 
-/** A signed proposal was seen, even if its open was never reported. */
+/** A deal was seen if any of its versions was. A signed one was seen, even if its open was never reported. */
 export async function readFunnel(sql: Sql, span: Span) {
   const [funnel = { sent: 0, viewed: 0, authorised: 0 }] = await sql.all<
     Record<'sent' | 'viewed' | 'authorised', number>
-  >`SELECT count(sentAt) AS sent, count(coalesce(firstViewedAt, msToSign)) AS viewed, count(msToSign) AS authorised
+  >`SELECT count(*) AS sent, count(*) FILTER (WHERE stage = 'authorised') AS authorised,
+      count(*) FILTER (WHERE stage = 'authorised' OR firstViewedAt IS NOT NULL OR (version > 1 AND EXISTS (
+        SELECT 1 FROM summaries AS other WHERE other.dealId = summaries.dealId AND other.firstViewedAt IS NOT NULL))) AS viewed
     FROM summaries WHERE ${sentIn(span)}`;
   return funnel;
 }

@@ -4,6 +4,7 @@ import { aLine } from '@sales-proposal/core/testing';
 import { expect, test } from 'vitest';
 import { deleteDraft } from '@/lib/proposals/moves';
 import { serverWithPhones } from '@/testing/sync/setup';
+import { readHolder } from './agenda';
 import { readFunnel, readServiceOutcomes, readTally } from './figures';
 import { latestPerClient, listProposals } from './proposal-list';
 
@@ -66,6 +67,38 @@ test('a search finds the people who have that name, and no others', async () => 
   expect(await found('andr')).toEqual(['Andrea', 'André', 'Andrés Ruiz', 'Luis-Andres']);
   expect(await found('O’Brien')).toEqual(["O'Brien"]);
   expect(await found("d'angelo")).toEqual(['D’Angelo']);
+});
+
+test('a number finds its deal once, at its latest version, with or without zeros', async () => {
+  const { account, phone } = await server.provider();
+  await account.put('/provider', { nextNumber: 42 });
+  const [first] = [await account.shared(), await account.shared()];
+  const revision = await account.post('/proposals', { replaces: first.id });
+  await account.post(`/proposals/${revision.id}/share`);
+  await phone.sync();
+
+  for (const search of ['42', '0042', '#42', '0042 v2'])
+    expect(
+      await phone.read((sql) => listProposals(sql, { span, status: null, search }, NOW, -1)),
+    ).toMatchObject([{ id: revision.id, number: 42, version: 2 }]);
+});
+
+test('a day is held by a signed deal before an open one, and never by the deal itself', async () => {
+  const { account, phone } = await server.provider();
+  const eventDate = '2099-06-12';
+  const [open, signed] = [await account.shared({ eventDate }), await account.shared({ eventDate })];
+  const draft = await account.draft({ eventDate });
+  await server.visit(signed).sign();
+  await phone.sync();
+
+  await phone.read(async (sql) => {
+    const holder = (day, own) => readHolder(sql, day, own.id, phone.now());
+    expect(await holder(eventDate, draft)).toMatchObject({ id: signed.id, booking: 'signed' });
+    expect(await holder(eventDate, signed)).toMatchObject({ id: open.id, booking: 'open' });
+    expect(await holder('2099-06-13', draft)).toBeNull();
+    const rows = await listProposals(sql, { span, status: null, search: '' }, phone.now(), -1);
+    expect(rows.filter((row) => row.isDateTaken)).toMatchObject([{ id: open.id }]);
+  });
 });
 
 test('a proposal stays sent in its month when it is signed in the next', async () => {

@@ -18,7 +18,6 @@ export type Need = Pick<
   reason: Reason;
   /** The client's last visit, else when it was sent. */
   since: Instant;
-  hasExpired: number;
   /** When it comes back, if a mark rests it. */
   restsUntil: Instant | null;
 };
@@ -32,7 +31,7 @@ function selectNeeds(now: Instant) {
   const holdsOnLastDay = clause`(expiresAt > ${inDays(1)} OR unixepoch(at) >= unixepoch(expiresAt, '-1 day'))`;
   return clause`
     SELECT id, title, clientName, validUntil, openCount, replyKind, replyText, expiresAt, calledAt,
-      iif(stage = 'viewed', activityAt, sentAt) AS since, expiresAt <= ${now} AS hasExpired,
+      iif(stage = 'viewed', activityAt, sentAt) AS since,
       CASE WHEN repliedAt IS NOT NULL AND NOT ${answeredSince(clause`repliedAt`)} THEN 0
            WHEN expiresAt <= ${now} THEN 1
            WHEN replyKind = 'decline' THEN NULL

@@ -5,9 +5,6 @@ import { clause } from './sql';
 const workspace = await openLongHistory();
 afterAll(() => workspace.close({ erase: true }));
 
-/** Only Insights adds up every summary, and it is read on demand. */
-const INSIGHTS = ['the funnel', 'outcomes by service'];
-
 async function planOf(name) {
   const steps = [];
   await workspace.read((sql) => {
@@ -22,16 +19,27 @@ async function planOf(name) {
   return steps.map(({ detail }) => detail).join('\n');
 }
 
-test.each(Object.keys(QUERIES).filter((name) => !INSIGHTS.includes(name)))(
+test.each(Object.keys(QUERIES))(
   'with 10,000 proposals no long table is read without an index for %s',
   async (name) => {
     const plan = await planOf(name);
     expect(plan).toContain('INDEX');
-    expect(plan).not.toMatch(/^SCAN (confirmed|summaries|queue|wizards|events|news)$|\(kind=\?\)/m);
+    expect(plan).not.toMatch(
+      /^SCAN (confirmed|summaries|queue|wizards|events|news|marks|other)$|\(kind=\?\)/m,
+    );
   },
 );
 
-test.each(['the list', 'a search that finds nothing', 'the status cards', 'the median'])(
-  'nothing is sorted for %s',
-  async (name) => expect(await planOf(name)).not.toContain('TEMP B-TREE'),
+test.each([
+  'the list',
+  'a search that finds nothing',
+  'the status cards',
+  'the median',
+  'the agenda',
+  'who holds a day',
+])('nothing is sorted for %s', async (name) => expect(await planOf(name)).not.toContain('TEMP B-TREE'));
+
+test.each(['the funnel', 'reasons for losing', 'price moves and margin'])(
+  'the whole history is read from an index alone for %s',
+  async (name) => expect(await planOf(name)).toMatch(/summaries USING COVERING INDEX/),
 );

@@ -1,4 +1,5 @@
 import { type Instant, searchWords, type Span, type Status, STATUSES, statusOf } from '@sales-proposal/core';
+import { OTHERS_SIGNED } from './agenda';
 import { datedIn } from './figures';
 import { clause, empty, join, type Sql } from './sql';
 import type { Summary } from './summaries';
@@ -22,21 +23,35 @@ type SyncMark = 'waiting' | 'refused' | null;
 
 export type ListedProposal = Pick<
   Summary,
-  'id' | 'title' | 'clientName' | 'currency' | 'total' | 'sentAt' | 'activity' | 'activityAt'
+  | 'id'
+  | 'title'
+  | 'clientName'
+  | 'currency'
+  | 'total'
+  | 'sentAt'
+  | 'activity'
+  | 'activityAt'
+  | 'number'
+  | 'version'
+  | 'follows'
+  | 'eventDate'
 > & {
   status: Status;
   syncMark: SyncMark;
   hasUnfinishedEdit: number;
+  /** It can still be signed, and another deal is signed for its day. */
+  isDateTaken: number;
 };
 
 const selectListed = (now: Instant) => clause`
   SELECT id, title, clientName, currency, total, sentAt, activity, activityAt, ${statusAsOf(now)} AS status,
+    number, version, follows, eventDate, iif(booking = 'open' AND expiresAt > ${now}, ${OTHERS_SIGNED} > 0, 0) AS isDateTaken,
     (SELECT iif(refusal IS NULL, 'waiting', 'refused') FROM queue WHERE kind = 'proposal' AND queue.id = summaries.id) AS syncMark,
     EXISTS (SELECT 1 FROM wizards WHERE proposalId = summaries.id AND content IS NOT NULL) AS hasUnfinishedEdit
   FROM summaries`;
 
 /** Each word of the search must start a word of the text. */
-const matching = (text: ReturnType<typeof clause>, search: string) =>
+export const matching = (text: ReturnType<typeof clause>, search: string) =>
   join([empty, ...searchWords(search).map((word) => clause`AND instr(' ' || ${text}, ${` ${word}`})`)], ' ');
 
 const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
@@ -57,6 +72,17 @@ export const listProposals = (
 export const readListed = async (sql: Sql, id: string, now: Instant) =>
   (await sql.all<ListedProposal>`${selectListed(now)} WHERE id = ${id}`)[0];
 
+/** A version that a later one has replaced belongs to no period. */
+export const IS_CURRENT = clause`datedAt <> ''`;
+
+export const sameClientAs = (id: string) =>
+  clause`clientName <> '' AND clientText = (SELECT clientText FROM summaries WHERE id = ${id})`;
+
+export const listOfClient = (sql: Sql, proposalId: string, now: Instant, limit: number) =>
+  sql.all<ListedProposal>`
+    ${selectListed(now)} WHERE ${sameClientAs(proposalId)} AND ${IS_CURRENT}
+    ORDER BY activityAt DESC, id DESC LIMIT ${limit}`;
+
 /** The latest proposal of each client who matches, most recent first. */
 export const latestPerClient = (sql: Sql, search: string, exceptId: string, limit: number) =>
   sql.all<{ id: string }>`
@@ -67,8 +93,7 @@ export const latestPerClient = (sql: Sql, search: string, exceptId: string, limi
 /** The proposals for the same client as this one, most recent first. */
 export const proposalsOfSameClient = (sql: Sql, id: string, exceptId: string, limit: number) =>
   sql.all<{ id: string }>`
-    SELECT id FROM summaries WHERE clientName <> '' AND id <> ${exceptId}
-      AND clientText = (SELECT clientText FROM summaries WHERE id = ${id})
+    SELECT id FROM summaries WHERE ${sameClientAs(id)} AND id <> ${exceptId}
     ORDER BY activityAt DESC LIMIT ${limit}`.then(idsOf);
 
 /** Any few proposals in a currency, unordered, so that a long history costs nothing. */
@@ -77,4 +102,5 @@ export const someProposalsIn = (sql: Sql, currency: string, limit: number) =>
     Pick<Summary, 'id' | 'sentAt'>
   >`SELECT id, sentAt FROM summaries WHERE currency = ${currency} LIMIT ${limit}`;
 
-export const hasProposals = async (sql: Sql) => (await sql.all`SELECT 1 FROM summaries LIMIT 1`).length > 0;
+export const countProposals = async (sql: Sql, upTo: number) =>
+  (await sql.all`SELECT 1 FROM summaries WHERE ${IS_CURRENT} LIMIT ${upTo}`).length;

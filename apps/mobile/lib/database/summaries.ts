@@ -49,7 +49,7 @@ function summarise(proposal: Proposal) {
   const counted = tallyFacts(proposal);
   return {
     ...pick(proposal, ['id', 'expiresAt', 'sentAt', 'firstViewedAt', 'openCount']),
-    ...pick(offer, ['title', 'clientName', 'validUntil']),
+    ...pick(offer, ['title', 'clientName', 'clientCompany', 'validUntil']),
     ...counted,
     ...dealFacts(proposal),
     ...lastActivity(proposal),

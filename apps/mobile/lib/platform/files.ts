@@ -1,13 +1,14 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { FILE_TYPES, type FileType } from './file-types';
 
 export const fileSize = (uri: string) => Promise.resolve(new File(uri).size);
 
 export const readFile = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
 
-export async function exportCsv(name: string, csv: string) {
+export async function exportFile(name: string, type: FileType, text: string) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(csv);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  file.write(text);
+  await shareAsync(file.uri, FILE_TYPES[type]);
 }

@@ -1,11 +1,13 @@
+import { FILE_TYPES, type FileType } from './file-types';
+
 const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 export const fileSize = async (uri: string) => (await blobAt(uri)).size;
 
 export const readFile = async (uri: string) => new Uint8Array(await (await blobAt(uri)).arrayBuffer());
 
-export function exportCsv(download: string, csv: string) {
-  const href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
+export function exportFile(download: string, type: FileType, text: string) {
+  const href = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
   Object.assign(document.createElement('a'), { href, download }).click();
   return Promise.resolve();
 }

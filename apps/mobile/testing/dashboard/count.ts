@@ -1,5 +1,5 @@
 // The dashboard worked out the plain way from a history's facts, with none of the product's code.
-import { asAmount, DAY_MS, dayIn } from './business';
+import { asAmount, DAY_MS, dayIn, validFrom } from './business';
 
 const STATUSES = ['draft', 'sent', 'viewed', 'authorised', 'expired', 'cancelled'];
 const TAX_PERCENT = 16n;
@@ -7,39 +7,82 @@ const TAX_PERCENT = 16n;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0n);
 const hasLapsed = ({ timeZone, validUntil }, time) => dayIn(timeZone, time) > validUntil;
 
-/** What became of a proposal by the time of the last sync, and its status at `now`. */
-export function outcomeOf(plan, syncedAt, now) {
-  const did = {};
-  for (const { move, at } of plan.moves) {
-    const isAllowed =
-      move === 'create' || move === 'cancel' || (!hasLapsed(plan, at) && (move === 'share' || did.share));
-    if (at <= syncedAt && isAllowed) did[move] = at;
+const subtotalOf = (lines, price = 'price') =>
+  sum(lines.filter((line) => line.selected).map((line) => BigInt(line[price] * line.quantity)));
+
+function unitsOf(lines) {
+  const subtotal = subtotalOf(lines);
+  return subtotal + (subtotal * TAX_PERCENT + 50n) / 100n;
+}
+
+/** A new version starts from the client's choices, and with none of their visits or replies. */
+const nextVersion = (version, at, change) => ({
+  validUntil: validFrom(version, at),
+  sharedAt: at,
+  visit: {},
+  lines: change(version.lines.map((line) => ({ ...line, preselected: line.selected, reviewed: false }))),
+});
+
+/** Plays a plan up to the last sync. `did` holds the deal's milestones, and `visit` what its current version met. */
+function dealOf(plan, syncedAt) {
+  const lines = plan.lines.map((line) => ({ ...line, reviewed: false, selected: line.preselected }));
+  const deal = { ...plan, lines, firstUnits: unitsOf(lines), did: {}, visit: {} };
+  const { did, newPrice: price } = deal;
+  for (const { move, at } of plan.moves.filter((each) => each.at <= syncedAt)) {
+    const isLate = hasLapsed(deal, at);
+    if (move === 'create' || move === 'cancel') did[move] = at;
+    if (move === 'share' && !isLate) deal.sharedAt = did.share = at;
+    if (!did.share) continue;
+
+    if ((move === 'open' || move === 'reopen') && isLate) deal.visit.isLate = true;
+    if ((move === 'open' || move === 'reopen') && !isLate) deal.visit.at = did.open = at;
+    if (move === 'open' && !isLate)
+      deal.lines = plan.lines.map((line) => ({ ...line, selected: line.preselected !== line.toggled }));
+    if (move === 'reply' && isLate === (plan.replyKind === 'renew')) deal.visit.reply = plan.replyKind;
+    if (move === 'revise') {
+      Object.assign(
+        deal,
+        nextVersion(deal, at, ([first, ...rest]) => [{ ...first, price }, ...rest]),
+      );
+      did.revise = at;
+    }
+    // Nobody can sign for nothing.
+    if (move === 'sign' && !isLate && deal.lines.some((line) => line.selected)) did.sign = at;
+    if (move === 'amend' && did.sign) {
+      const extra = { name: 'Extra', price, quantity: 1, preselected: true, selected: true };
+      deal.amendment = nextVersion(deal, at, (signed) => [...signed, extra]);
+    }
+    if (move === 'signAgain' && deal.amendment && !hasLapsed({ ...deal, ...deal.amendment }, at)) {
+      Object.assign(deal, deal.amendment, { amendment: undefined });
+      did.signAgain = at;
+    }
   }
-  const lines = plan.lines.map((line) => ({
-    ...line,
-    reviewed: Boolean(did.open && line.reviewed),
-    selected: line.preselected !== Boolean(did.open && line.toggled),
-  }));
-  // Nobody can sign for nothing.
-  if (!lines.some((line) => line.selected)) delete did.sign;
-  const subtotal = sum(
-    lines.filter((line) => line.selected).map((line) => BigInt(line.price * line.quantity)),
-  );
+  return deal;
+}
+
+function outcomeOf(version, now, signedUnits = 0n) {
+  const { did, visit, lines } = version;
   const reached = {
     authorised: did.sign,
     cancelled: did.cancel,
-    expired: hasLapsed(plan, now),
-    viewed: did.open,
+    expired: hasLapsed(version, now),
+    viewed: visit.at,
     sent: did.share,
     draft: true,
   };
-  return {
-    ...plan,
-    did,
-    lines,
-    units: subtotal + (subtotal * TAX_PERCENT + 50n) / 100n,
-    status: Object.keys(reached).find((status) => reached[status]),
-  };
+  const listedUnits = unitsOf(lines);
+  const status = Object.keys(reached).find((each) => reached[each]);
+  return { ...version, listedUnits, units: listedUnits - signedUnits, status };
+}
+
+/** What the list shows of a plan at `now`: the deal's current version, and an amendment that is not signed yet. */
+export function outcomesOf(plan, syncedAt, now) {
+  const { amendment, ...deal } = dealOf(plan, syncedAt);
+  if (!deal.did.create) return [];
+  const current = outcomeOf(deal, now);
+  if (!amendment) return [current];
+  const unsigned = { ...deal, ...amendment, did: { share: amendment.sharedAt }, isAddition: true };
+  return [current, outcomeOf(unsigned, now, current.units)];
 }
 
 /** Months since year zero. */
@@ -63,7 +106,7 @@ export const inPeriod = (
 
 export const sentInPeriod = (outcomes, ...period) =>
   inPeriod(
-    outcomes.filter(({ did }) => did.share),
+    outcomes.filter(({ did, isAddition }) => did.share && !isAddition),
     ...period,
     (did) => did.share,
   );
@@ -142,10 +185,74 @@ export function servicesOf(outcomes) {
   return rows.sort((a, b) => b.offered - a.offered);
 }
 
-export function followUpReasonOf(outcome, now) {
-  const { status, did } = outcome;
-  if (status !== 'sent' && status !== 'viewed') return null;
+export function needOf(outcome, now) {
+  const { status, visit, sharedAt } = outcome;
+  if (!sharedAt || status === 'authorised' || status === 'cancelled') return null;
+  if (visit.reply) return 'reply';
+  if (status === 'expired') return visit.isLate ? 'returned' : null;
   if (hasLapsed(outcome, now + 3 * DAY_MS)) return 'expiring';
-  if (status === 'viewed') return now - did.open >= 2 * DAY_MS ? 'unsigned' : null;
-  return now - did.share >= 3 * DAY_MS ? 'unopened' : null;
+  if (status === 'viewed') return now - visit.at >= 2 * DAY_MS ? 'unsigned' : null;
+  return now - sharedAt >= 3 * DAY_MS ? 'unopened' : null;
 }
+
+export function lossesOf(sent) {
+  const counts = {};
+  for (const { status, lostReason, visit } of sent) {
+    if (status !== 'cancelled' && status !== 'expired') continue;
+    const stated = (status === 'cancelled' && lostReason) || (visit.reply === 'decline' && 'price');
+    const reason = stated || (status === 'cancelled' ? 'unstated' : 'expired');
+    counts[reason] = (counts[reason] ?? 0) + 1;
+  }
+  return counts;
+}
+
+export function winsOf(outcomes, brand) {
+  const signed = outcomes.filter(({ did }) => did.sign);
+  const currencies = [...new Set([brand.currency, ...signed.map(({ currency }) => currency).sort()])];
+  return currencies.flatMap((currency) => {
+    const own = signed.filter((outcome) => outcome.currency === currency);
+    const costed = own.flatMap(({ lines }) =>
+      lines.filter((line) => line.selected && line.cost !== undefined),
+    );
+    const profit = subtotalOf(costed) - subtotalOf(costed, 'cost');
+    const wins = {
+      currency,
+      count: own.length,
+      rose: own.filter(({ units, firstUnits }) => units > firstUnits).length,
+      fell: own.filter(({ units, firstUnits }) => units < firstUnits).length,
+      first: asAmount(sum(own.map(({ firstUnits }) => firstUnits)), currency),
+      signed: moneyOf(own, currency),
+      margin: costed[0]
+        ? { profit: profit < 0 ? `-${asAmount(-profit, currency)}` : asAmount(profit, currency) }
+        : null,
+    };
+    return own.length > 0 ? wins : [];
+  });
+}
+
+export function agendaOf(outcomes, { timeZone }, now) {
+  const booked = outcomes.filter(
+    ({ eventDate, status, isAddition }) =>
+      eventDate >= dayIn(timeZone, now) && ['sent', 'viewed', 'authorised'].includes(status) && !isAddition,
+  );
+  return booked.map((deal) => {
+    const others = booked.filter((other) => other !== deal && other.eventDate === deal.eventDate);
+    const othersSigned = others.filter(({ did }) => did.sign).length;
+    return [
+      deal.title,
+      deal.eventDate,
+      deal.did.sign ? 'signed' : 'open',
+      othersSigned,
+      others.length - othersSigned,
+    ];
+  });
+}
+
+export const clientsOf = (outcomes) =>
+  [...new Set(outcomes.map(({ clientName }) => clientName))].sort().map((name) => {
+    const own = outcomes.filter(({ clientName, isAddition }) => clientName === name && !isAddition);
+    const won = own.filter(({ did }) => did.sign);
+    const currencies = [...new Set(won.map(({ currency }) => currency))].sort();
+    const totals = currencies.map((currency) => ({ currency, total: moneyOf(won, currency) }));
+    return { name, deals: own.length, won: won.length, totals };
+  });

@@ -1,16 +1,21 @@
 import { DAY_MS, later, periodSpan, toFlat } from '@sales-proposal/core';
 import { aLine, aProposal, NOW, anOffer } from '@sales-proposal/core/testing';
+import { readAgenda, readHolder } from '@/lib/database/agenda';
+import { findClients, readClientTotals } from '@/lib/database/clients';
 import { refreshDerived } from '@/lib/database/derived';
 import * as figures from '@/lib/database/figures';
+import { readMarks } from '@/lib/database/marks';
 import { readNeeds } from '@/lib/database/needs-you';
 import { noteNews, readUnannounced } from '@/lib/database/news';
-import { latestPerClient, listProposals, readListed } from '@/lib/database/proposal-list';
+import { readLosses, readWins } from '@/lib/database/outcomes';
+import { latestPerClient, listOfClient, listProposals, readListed } from '@/lib/database/proposal-list';
 import { enqueue } from '@/lib/database/queue';
 import { readProposals, readStale, saveConfirmed } from '@/lib/database/records';
 import { proposalEdit } from '@/lib/sync/change';
 import { openWorkspace } from '@/lib/workspace';
 
 const BRAND = { currency: 'MXN', timeZone: 'America/Mexico_City' };
+const TODAY = NOW.slice(0, 10);
 const span = periodSpan('all', NOW, BRAND.timeZone);
 const list = (filter) => (sql) => listProposals(sql, { span, status: null, search: '', ...filter }, NOW, 30);
 
@@ -31,6 +36,15 @@ export const QUERIES = {
   'the median': (sql) => figures.readMedianMsToSign(sql, span, 2500),
   'monthly totals': (sql) => figures.readMonthlyAuthorised(sql, 12, NOW, BRAND),
   'needs you': (sql) => readNeeds(sql, NOW, 3),
+  "one proposal's marks": (sql) => readMarks(sql, ['7']),
+  'coming up': (sql) => readAgenda(sql, { from: TODAY, onlySigned: true }, NOW, 3),
+  'the agenda': (sql) => readAgenda(sql, { from: TODAY }, NOW, 30),
+  'who holds a day': (sql) => readHolder(sql, TODAY, '0', NOW),
+  'clients that match': (sql) => findClients(sql, 'cli', 3),
+  'a client that none is': (sql) => findClients(sql, 'zzz', 3),
+  'one client': (sql) => Promise.all([readClientTotals(sql, '7'), listOfClient(sql, '7', NOW, 30)]),
+  'reasons for losing': (sql) => readLosses(sql, span, NOW),
+  'price moves and margin': (sql) => readWins(sql, span, BRAND.currency),
   'recent clients': (sql) => latestPerClient(sql, '', '0', 4),
   'the funnel': (sql) => figures.readFunnel(sql, span),
   'outcomes by service': (sql) => figures.readServiceOutcomes(sql, span),
@@ -52,6 +66,8 @@ export async function openLongHistory() {
       ...{ createdAt, sentAt, firstViewedAt, authorisedAt },
       id: String(index),
       clientName: `Client ${index % 2000}`,
+      eventDate: later(createdAt, 90 * DAY_MS).slice(0, 10),
+      lastLateVisitAt: index % 100 === 2 ? later(createdAt, 20 * DAY_MS) : null,
       updatedAt: createdAt,
       expiresAt: later(createdAt, 15 * DAY_MS),
     };

@@ -30,6 +30,7 @@ import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
 import { fontRoutes } from './public/fonts';
 import { publicRoutes } from './public/routes';
+import { recoveryRoutes } from './recovery/routes';
 import { serviceRoutes } from './services/routes';
 import { markRoutes } from './marks/routes';
 import { templateRoutes } from './templates/routes';
@@ -46,6 +47,7 @@ const PRIVATE_ROUTES = [
   proposalRoutes,
   markRoutes,
   changeRoutes,
+  recoveryRoutes,
   dashboardRoutes,
 ];
 const RECEIVE_REQUEST_MS = 120_000;

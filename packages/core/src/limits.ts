@@ -47,6 +47,8 @@ export const LIMITS = {
   priceListUnpackedBytes: 30 * MEGABYTE,
   priceListRows: 20_000,
   feedPage: 2500,
+  recordsAtOnce: 100,
+  recoveryBytes: 4 * MEGABYTE,
   strokes: 100,
   signaturePoints: 5000,
   dealNumber: 999_999_999,

@@ -1,3 +1,4 @@
+import { type Lineage, NO_LINEAGE } from '@sales-proposal/core';
 import { chunk } from 'es-toolkit';
 import type { ProviderContext } from '../context';
 import type { Tables } from '../database/tables';
@@ -6,6 +7,7 @@ import { Refusal } from '../http/refusal';
 import type { Write } from './write';
 
 type Kind = Tables['deletions']['kind'];
+type Deleted = { id: string; lineage?: Lineage };
 
 /**
  * Deletes records and leaves their ids in the feed, from `seq` on, so that other phones drop them and cannot bring
@@ -14,9 +16,9 @@ type Kind = Tables['deletions']['kind'];
 export async function deleteRecords(
   { db, providerId, seq }: Write,
   kind: Exclude<Kind, 'image'>,
-  ids: string[],
+  records: Deleted[],
 ) {
-  const deletions = ids.map((id, index) => ({ providerId, kind, id, seq: seq + index }));
+  const deletions = records.map(({ id, lineage = NO_LINEAGE }, index) => ({ ...{ providerId, kind, id }, seq: seq + index, lineage: JSON.stringify(lineage) }));
   for (const some of chunk(deletions, ROWS_PER_STATEMENT)) {
     const gone = some.map(({ id }) => id);
     await (
@@ -31,17 +33,32 @@ export async function deleteRecords(
   }
 }
 
-export const deleteRecord = (write: Write, kind: Exclude<Kind, 'image'>, id: string) =>
-  deleteRecords(write, kind, [id]);
+export const deleteRecord = (write: Write, kind: Exclude<Kind, 'image'>, record: Deleted) =>
+  deleteRecords(write, kind, [record]);
 
-const selectDeletions = ({ db, providerId }: ProviderContext, kind: Kind) =>
-  db.selectFrom('deletions').select('id').where('providerId', '=', providerId).where('kind', '=', kind);
+export const deletedIds = async ({ db, providerId }: ProviderContext, kind: Kind) =>
+  (await db.selectFrom('deletions').select('id').where((row) => row.and({ providerId, kind })).execute()).map(({ id }) => id);
 
-export const deletedIds = async (context: ProviderContext, kind: Kind) =>
-  (await selectDeletions(context, kind).execute()).map(({ id }) => id);
+export const readDeletion = <Row extends { lineage: string }>({ lineage, ...row }: Row) => ({
+  ...row,
+  lineage: JSON.parse(lineage) as Lineage,
+});
 
-const findDeletion = (context: ProviderContext, kind: Kind, id: string) =>
-  selectDeletions(context, kind).where('id', '=', id).executeTakeFirst();
+/** The lineage that a deleted record ended with. */
+export async function findDeletion({ db, providerId }: ProviderContext, kind: Kind, id: string) {
+  const found = await db
+    .selectFrom('deletions')
+    .select('lineage')
+    .where((row) => row.and({ providerId, kind, id }))
+    .executeTakeFirst();
+  return found && readDeletion(found).lineage;
+}
+
+export const removeDeletion = ({ db, providerId }: Write, kind: Kind, id: string) =>
+  db
+    .deleteFrom('deletions')
+    .where((row) => row.and({ providerId, kind, id }))
+    .execute();
 
 export async function refuseMissing(context: ProviderContext, kind: Kind, id: string): Promise<never> {
   throw new Refusal(404, (await findDeletion(context, kind, id)) ? 'deleted' : 'not_found');

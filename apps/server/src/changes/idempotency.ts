@@ -46,7 +46,7 @@ async function bodyOf(context: ProviderContext, { body, baseKey }: Tables['repli
 /** Gives the stored reply for the request's key, or does the work and stores its reply in the same transaction. */
 export async function replayOr<Result>(
   context: ProviderContext,
-  { headers, method, url }: FastifyRequest,
+  { headers, method, url }: Pick<FastifyRequest, 'headers' | 'method' | 'url'>,
   work: () => Promise<Result>,
 ) {
   if (!headers['idempotency-key']) return work();

@@ -1,8 +1,10 @@
-import type { FeedPage } from '@sales-proposal/core';
+import { type FeedPage, readWriteName } from '@sales-proposal/core';
 import { sql } from 'kysely';
 import type { ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
 import { loadProvider } from '../provider/store';
+import { readDeletion } from './deletions';
+import { holdsWrite, latestEra } from './eras';
 import { between, EMPTY_LISTS, FEED_TABLES, loadLists } from './kinds';
 
 const PAGE_SIZE = 250;
@@ -31,36 +33,32 @@ async function pageEnd({ db, providerId }: ProviderContext, after: number, head:
   return { upTo: remaining > 0 ? last.seq : head, remaining };
 }
 
-/** A cursor is "epoch.counter". Restoring a backup changes the epoch, which starts every phone afresh. */
-async function locate({ db, providerId }: ProviderContext, since: string) {
-  const {
-    changeCounter: head,
-    seq: brandSeq,
-    feedEpoch,
-  } = await db
-    .selectFrom(['providers', 'installation'])
-    .select(['changeCounter', 'seq', 'feedEpoch'])
-    .where('id', '=', providerId)
+/** A cursor names a write. If the database lacks that write it has gone back in time, and the feed starts afresh. */
+async function locate(context: ProviderContext, since: string) {
+  const { changeCounter: head, seq: brandSeq } = await context.db
+    .selectFrom('providers')
+    .select(['changeCounter', 'seq'])
+    .where('id', '=', context.providerId)
     .executeTakeFirstOrThrow(() => new Refusal(401, 'unauthorised'));
-  const [epoch, counter] = since.split('.');
-  const reset = epoch !== feedEpoch || Number(counter) > head;
-  return { reset, after: reset ? 0 : Number(counter), head, brandSeq, feedEpoch };
+  const reset = !(await holdsWrite(context, since));
+  return { reset, after: reset ? 0 : readWriteName(since).counter, head, brandSeq };
 }
 
 async function readPage(context: ProviderContext, since: string, limit: number): Promise<FeedPage> {
   const { db, providerId } = context;
-  const { reset, after, head, brandSeq, feedEpoch } = await locate(context, since);
+  const { reset, after, head, brandSeq } = await locate(context, since);
   const { upTo, remaining } = await pageEnd(context, after, head, limit);
   const inPage = between(providerId, after, upTo);
+  const deleted = await db.selectFrom('deletions').select(['kind', 'id', 'lineage']).where(inPage).execute();
   return {
     reset,
-    cursor: `${feedEpoch}.${upTo}`,
+    cursor: `${await latestEra(context)}.${upTo}`,
     remaining,
     now: context.now(),
     // The brand comes with the first page wherever it stands, since no screen can draw without it.
     provider: brandSeq > after ? await loadProvider(context) : null,
     ...(await loadLists(context, inPage)),
-    deleted: await db.selectFrom('deletions').select(['kind', 'id']).where(inPage).execute(),
+    deleted: deleted.map(readDeletion),
   };
 }
 

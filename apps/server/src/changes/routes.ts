@@ -1,7 +1,9 @@
-import { feedPageSchema, LIMITS } from '@sales-proposal/core';
+import { editBatchSchema, editedSchema, feedPageSchema, LIMITS } from '@sales-proposal/core';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
+import { editRecords } from '../records/edit-records';
 import { readChanges } from './read-changes';
+import { writeAsProvider } from './write';
 
 const querystring = z.object({
   since: z
@@ -29,5 +31,17 @@ export const changeRoutes: Routes = (server) => {
       },
     },
     (request) => readChanges(request.account, request.query.since, request.query.limit),
+  );
+
+  server.post(
+    '/changes',
+    {
+      schema: {
+        summary: 'Change many records, and give those that took their edit',
+        body: editBatchSchema,
+        response: { 200: editedSchema },
+      },
+    },
+    (request) => writeAsProvider(request, (write) => editRecords(write, request.body)),
   );
 };

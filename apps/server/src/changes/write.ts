@@ -1,8 +1,9 @@
-import type { Provider } from '@sales-proposal/core';
+import { LAST_WRITE_HEADER, type Provider, writeName } from '@sales-proposal/core';
 import type { FastifyRequest } from 'fastify';
 import type { ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
 import { toProvider } from '../provider/store';
+import { extendEra, holdsWrite, nameWrite, rememberWrite } from './eras';
 import { replayOr } from './idempotency';
 
 /** A context inside a write's transaction. */
@@ -10,9 +11,11 @@ export interface Write extends ProviderContext {
   provider: Provider;
   /** The place in the change feed for the row that this write saves. */
   seq: number;
+  /** What the lineages of the records that it saves call this write. */
+  name: string;
 }
 
-export const raiseCounter = ({ db, providerId }: ProviderContext, by: number) =>
+const raise = ({ db, providerId }: ProviderContext, by: number) =>
   db
     .updateTable('providers')
     .set((column) => ({ changeCounter: column('changeCounter', '+', by) }))
@@ -20,28 +23,33 @@ export const raiseCounter = ({ db, providerId }: ProviderContext, by: number) =>
     .returningAll()
     .executeTakeFirst();
 
+/** Takes further places in the feed for a write that saves many rows. */
+export async function raiseCounter(write: Write, by: number) {
+  const row = await raise(write, by);
+  if (row) await extendEra(write, write.name, row.changeCounter);
+}
+
 /**
  * Every change to a provider's records goes through here. Raising the counter first locks the provider's row until
  * the commit, so their writes run one at a time in any number of processes, and commit in the order of the feed.
  */
-export function write<Result>(
+export async function write<Result>(
   context: ProviderContext,
   ifAccountGone: () => Refusal,
   work: (write: Write) => Promise<Result>,
 ) {
-  return context.db.transaction().execute(async (db) => {
-    const row = await raiseCounter({ ...context, db }, 1);
+  const { name, result } = await context.db.transaction().execute(async (db) => {
+    const row = await raise({ ...context, db }, 1);
     if (!row) throw ifAccountGone();
+    const name = await nameWrite({ ...context, db }, row.changeCounter);
     // One reading of the clock, taken under the lock, decides expiry and dates all that the write saves.
     const now = context.now();
-    return work({
-      ...context,
-      db,
-      now: () => now,
-      provider: toProvider(row, context),
-      seq: row.changeCounter,
-    });
+    const provider = toProvider(row, context);
+    const current = { ...context, db, now: () => now, provider, seq: row.changeCounter, name };
+    return { name, result: await work(current) };
   });
+  rememberWrite(context.providerId, name);
+  return result;
 }
 
 export const writeAsProvider = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
@@ -49,4 +57,8 @@ export const writeAsProvider = <Result>(request: FastifyRequest, work: (write: W
 
 /** A signed-in provider's write that, repeated with the same Idempotency-Key, gets the first reply. */
 export const writeOnce = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
-  writeAsProvider(request, (current) => replayOr(current, request, () => work(current)));
+  writeAsProvider(request, async (current) => {
+    const lastWrite = writeName.optional().parse(request.headers[LAST_WRITE_HEADER]);
+    if (lastWrite && !(await holdsWrite(current, lastWrite))) throw new Refusal(409, 'went_back');
+    return replayOr(current, request, () => work(current));
+  });

@@ -6,7 +6,7 @@ import { explain, OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { randomToken } from '../tokens';
 
-/** Makes a copy of the backup that is in today's format, with a new epoch so that phones sync afresh. */
+/** Makes a copy of the backup that is in today's format, with a new epoch so that no cached page outlives it. */
 async function stage(backup: string, staged: string) {
   try {
     checkSnapshot(backup);
@@ -38,6 +38,6 @@ export async function restore(settings: Settings, file: string) {
   } finally {
     rmSync(workDir, { recursive: true, force: true });
   }
-  console.log(`Restored ${live}. Phones will sync afresh.`);
+  console.log(`Restored ${live}. Phones will send back what the backup lacks.`);
   if (keepAs) console.log(`What it held before is in ${keepAs}`);
 }

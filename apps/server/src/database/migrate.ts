@@ -7,6 +7,7 @@ import { deletedAccounts } from './migrations/004-deleted-accounts';
 import { replyDifferences } from './migrations/005-reply-differences';
 import { images } from './migrations/006-images';
 import { cleanEmails } from './migrations/007-clean-emails';
+import { lineage } from './migrations/008-lineage';
 import type { Database } from './tables';
 
 /** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
@@ -19,6 +20,7 @@ export async function migrate(db: Database, binary: ColumnDataType) {
     '005-reply-differences': replyDifferences,
     '006-images': images(binary),
     '007-clean-emails': cleanEmails,
+    '008-lineage': lineage,
   };
   const result = await new Migrator({
     db,

@@ -47,7 +47,8 @@ export interface Tables {
     };
   authorisations: Owned & Stored & { proposalId: string };
   events: Owned & Stored & { proposalId: string; position: number; sessionId: string };
-  deletions: Owned & InFeed & { kind: RecordKind; id: string };
+  deletions: Owned & InFeed & { kind: RecordKind; id: string; lineage: string };
+  eras: Owned & { era: string; firstSeq: number; lastSeq: number };
   replies: Owned & {
     key: string;
     request: string;

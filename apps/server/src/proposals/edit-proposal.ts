@@ -1,4 +1,5 @@
 import {
+  afterEdit,
   type EditBase,
   editRefusal,
   exceedsTotalLimit,
@@ -25,5 +26,6 @@ export async function editProposal(
   if (current.sentAt) refuseProblems(sharingProblems(edited.offer, write.now()));
   // The client's stored quantities, at the new prices, may pass the limit where the provider's own do not.
   if (exceedsTotalLimit(edited.breakdown)) refuseProblems({ lines: 'total_too_large' });
-  return saveProposal(write, { ...edited, revision: current.revision + 1 });
+  const lineage = afterEdit(current.lineage, write.name);
+  return saveProposal(write, { ...edited, revision: current.revision + 1, lineage });
 }

@@ -13,8 +13,10 @@ export async function cancelProposal(write: Write, { id, ...loss }: Cancellation
   return saveProposal(write, { ...proposal, ...loss, cancelledAt: write.now(), updatedAt: write.now() });
 }
 
-export async function deleteProposal(write: Write, id: string) {
+/** With the `revision` that the sender saw, it takes no later work. */
+export async function deleteProposal(write: Write, id: string, revision?: number) {
   const proposal = await loadProposal(write, id);
   if (!allowedActions(proposal).includes('delete')) throw new Refusal(409, 'proposal_shared');
-  await deleteRecord(write, 'proposal', id);
+  if (revision !== undefined && revision !== proposal.revision) throw new Refusal(409, 'changed_since');
+  await deleteRecord(write, 'proposal', proposal);
 }

@@ -1,5 +1,6 @@
 import {
   cancellationSchema,
+  editBaseSchema,
   flatEventSchema,
   flatProposalSchema,
   listOf,
@@ -53,9 +54,16 @@ export const proposalRoutes: Routes = (server) => {
 
   server.delete(
     '/proposals/:id',
-    { schema: { summary: 'Delete a proposal that was never shared', params, response: noContent } },
+    {
+      schema: {
+        summary: 'Delete a proposal that was never shared',
+        params,
+        body: editBaseSchema.pick({ revision: true }).partial(),
+        response: noContent,
+      },
+    },
     async (request, reply) => {
-      await writeOnce(request, (write) => deleteProposal(write, request.params.id));
+      await writeOnce(request, (write) => deleteProposal(write, request.params.id, request.body.revision));
       return reply.code(204).send(null);
     },
   );

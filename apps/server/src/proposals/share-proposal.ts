@@ -17,7 +17,7 @@ import { highestNumber, loadProposal, loadProposals, saveProposal } from './stor
 
 async function startDeal(write: Write, draft: Proposal): Promise<Proposal> {
   const number = Math.max(write.provider.nextNumber, (await highestNumber(write)) + 1);
-  await saveBrand(write, { ...write.provider, nextNumber: number + 1 });
+  await saveBrand(write, { ...write.provider, nextNumber: number + 1 }, write.provider.lineage);
   return { ...draft, number };
 }
 

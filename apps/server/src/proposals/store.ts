@@ -1,8 +1,9 @@
-import { asOf, fromFlat, type Proposal, tallyFacts, toStored } from '@sales-proposal/core';
+import { afterWrite, asOf, fromFlat, type Proposal, tallyFacts, toStored } from '@sales-proposal/core';
 import { refuseMissing } from '../changes/deletions';
 import type { Write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
 import { upsert } from '../database/upsert';
+import { sealOf } from '../recovery/seal';
 
 const selectProposals = ({ db, providerId }: ProviderContext) =>
   db
@@ -20,9 +21,10 @@ const selectProposals = ({ db, providerId }: ProviderContext) =>
 type ProposalQuery = ReturnType<typeof selectProposals>;
 
 /** Adds the fields that depend on the clock and the settings, and so are never stored. */
-const withDerived = (proposal: Proposal, { now, publicUrl }: Context): Proposal => ({
+const withDerived = (proposal: Proposal, { now, publicUrl, secret }: Context): Proposal => ({
   ...asOf(proposal, now()),
   url: proposal.sentAt && !proposal.replacedBy ? `${publicUrl()}/p/${proposal.publicToken}` : null,
+  seal: sealOf(secret, proposal),
 });
 
 export async function loadProposals(
@@ -44,7 +46,8 @@ export const findProposal = async (context: ProviderContext, id: string) =>
 export const loadProposal = async (context: ProviderContext, id: string) =>
   (await findProposal(context, id)) ?? refuseMissing(context, 'proposal', id);
 
-export async function saveProposal(write: Write, proposal: Proposal): Promise<Proposal> {
+export async function saveProposal(write: Write, changed: Proposal): Promise<Proposal> {
+  const proposal = { ...changed, lineage: afterWrite(changed.lineage, write.name) };
   const { id, providerId, publicToken, createdAt, expiresAt, number, sentAt, deal } = proposal;
   await upsert(write.db, 'proposals', [
     {

@@ -1,4 +1,13 @@
-import { brandSchema, field, inputForm, LIMITS, pricingProblems, providerSchema } from '@sales-proposal/core';
+import {
+  brandSchema,
+  field,
+  inputForm,
+  LIMITS,
+  pricingProblems,
+  providerSchema,
+  seenField,
+} from '@sales-proposal/core';
+import { mergeFields } from '../changes/unseen';
 import { writeOnce } from '../changes/write';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { refuseProblems } from '../http/refusal';
@@ -10,7 +19,9 @@ import { loadProvider, saveBrand } from './store';
 
 const response = { 200: providerSchema };
 // A new provider's name is empty, and a PUT may hand that back as GET returned it.
-const body = inputForm(brandSchema.extend({ businessName: field.text(LIMITS.name) }));
+const body = inputForm(brandSchema.extend({ businessName: field.text(LIMITS.name) })).extend({
+  seen: seenField,
+});
 
 export const providerRoutes: Routes = (server) => {
   server.get('/provider', { schema: { summary: 'Read the brand', response } }, (request) =>
@@ -26,7 +37,7 @@ export const providerRoutes: Routes = (server) => {
           write.provider.businessName === '' &&
           Object.keys(request.body).length === Object.keys(brandSchema.shape).length;
         if (request.body.businessName === '' && !untouched) refuseProblems({ businessName: 'required' });
-        const brand = { ...write.provider, ...request.body };
+        const brand = mergeFields(body, write.provider, request.body);
         refuseProblems(pricingProblems(brand));
         return saveBrand(write, {
           ...brand,

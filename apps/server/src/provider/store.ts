@@ -1,8 +1,11 @@
 import {
+  afterEdit,
+  afterWrite,
   type Brand,
   brandSchema,
   type ImageRecord,
   imageShapeSchema,
+  type Lineage,
   pickFields,
   type Provider,
   providerSchema,
@@ -26,7 +29,8 @@ export const toProvider = (
     logoShape: JSON.parse(row.logoShape ?? 'null') as unknown,
   });
 
-export const storedBrand = (brand: Brand) => JSON.stringify(withFormat(pickFields(brand, brandSchema.shape)));
+export const storedBrand = (brand: Brand, lineage?: Lineage) =>
+  JSON.stringify(withFormat({ ...pickFields(brand, brandSchema.shape), lineage }));
 
 export async function loadProvider(context: ProviderContext) {
   const row = await context.db
@@ -53,11 +57,13 @@ const logoColumns = (logo: ImageRecord | null) => ({
   logoShape: logo && JSON.stringify(pickFields(logo, imageShapeSchema.shape)),
 });
 
-/** While a new logo has yet to be uploaded, the old one stays on the page. */
-export async function saveBrand(write: Write, brand: Brand) {
+/** Saves an edit. With `unedited`, nothing new was typed, and the brand descends from that lineage. */
+export async function saveBrand(write: Write, brand: Brand, unedited?: Lineage) {
+  const lineage = unedited ? afterWrite(unedited, write.name) : afterEdit(write.provider.lineage, write.name);
+  // While a new logo has yet to be uploaded, the old one stays on the page.
   const { logoId } = brand;
   const logo = logoId === null ? null : await findImage(write, logoId);
-  return updateProvider(write, { record: storedBrand(brand), ...(logo !== undefined && logoColumns(logo)) });
+  return updateProvider(write, { record: storedBrand(brand, lineage), ...(logo !== undefined && logoColumns(logo)) });
 }
 
 export const saveLogo = (write: Write, logo: ImageRecord) => updateProvider(write, logoColumns(logo));

@@ -5,18 +5,23 @@ import {
   PLAIN_KINDS,
   type PlainKind,
   type RecordOf,
+  seenField,
   withFormat,
 } from '@sales-proposal/core';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { refuseIfFull } from '../changes/account-limit';
 import { deleteRecord, refuseIfDeleted } from '../changes/deletions';
+import { changedSince } from '../changes/unseen';
 import { type Write, writeOnce } from '../changes/write';
 import type { ProviderContext } from '../context';
 import { cursorQuery, PAGE_SIZE, toPage } from '../http/paging';
+import { Refusal } from '../http/refusal';
 import { idParams as params, noContent, type Server } from '../http/routes';
-import { findRecord, loadRecord, loadRecords, saveRecords, sortOrderOf } from './store';
+import { editRecord, editSchemaOf } from './edit-records';
+import { findRecord, loadRecord, loadRecords, saveRecord, sortOrderOf } from './store';
 
 const querystring = cursorQuery(/^-?\d{1,16}_[\da-f-]{36}$/);
+const deletionSchema = z.object({ seen: seenField });
 
 async function listRecords(
   context: ProviderContext,
@@ -51,18 +56,20 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
   const [all, one] = [`/${plural}`, `/${plural}/:id`];
   const response = { 200: record };
 
-  async function save(write: Write, saved: object) {
-    await saveRecords(write, kind, [saved as RecordOf<Kind>]);
-    return saved as RecordOf<PlainKind>;
-  }
-
   async function create(write: Write, given: Input) {
     const { id = randomUUID() } = given;
     const existing = await findRecord<PlainKind>(write, kind, id);
     if (existing) return existing;
     await refuseIfDeleted(write, kind, id);
     await refuseIfFull(write, kind);
-    return save(write, withFormat({ ...(await complete(write, given)), id, providerId: write.providerId }));
+    const made = withFormat({ ...(await complete(write, given)), id, providerId: write.providerId });
+    return saveRecord(write, kind, made as RecordOf<PlainKind>);
+  }
+
+  async function remove(write: Write, id: string, seen?: Record<string, unknown>) {
+    const current = await loadRecord<PlainKind>(write, kind, id);
+    if (changedSince(change.shape, current, seen).length > 0) throw new Refusal(409, 'changed_since');
+    await deleteRecord(write, kind, current);
   }
 
   server.get(
@@ -81,20 +88,17 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
 
   server.put(
     one,
-    { schema: { summary: `Change the given fields of a ${kind}`, params, body: change, response } },
-    (request) =>
-      writeOnce(request, async (write) =>
-        save(write, { ...(await loadRecord(write, kind, request.params.id)), ...request.body }),
-      ),
+    {
+      schema: { summary: `Change the given fields of a ${kind}`, params, body: editSchemaOf(kind), response },
+    },
+    (request) => writeOnce(request, (write) => editRecord(write, kind, request.params.id, request.body)),
   );
 
   server.delete(
     one,
-    { schema: { summary: `Delete a ${kind}`, params, response: noContent } },
+    { schema: { summary: `Delete a ${kind}`, params, body: deletionSchema, response: noContent } },
     async (request, reply) => {
-      await writeOnce(request, async (write) =>
-        deleteRecord(write, kind, (await loadRecord(write, kind, request.params.id)).id),
-      );
+      await writeOnce(request, (write) => remove(write, request.params.id, request.body.seen));
       return reply.code(204).send(null);
     },
   );

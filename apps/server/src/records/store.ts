@@ -1,5 +1,14 @@
-import { PLAIN_KINDS, type PlainKind, type RecordOf, upgrade } from '@sales-proposal/core';
+import {
+  afterEdit,
+  afterWrite,
+  type Lineage,
+  PLAIN_KINDS,
+  type PlainKind,
+  type RecordOf,
+  upgrade,
+} from '@sales-proposal/core';
 import { refuseMissing } from '../changes/deletions';
+import type { Write } from '../changes/write';
 import type { ProviderContext } from '../context';
 import { upsert } from '../database/upsert';
 
@@ -28,11 +37,7 @@ export const loadRecord = async <Kind extends PlainKind>(context: ProviderContex
 export const sortOrderOf = (record: { id: string; sortOrder?: number }) => record.sortOrder ?? 0;
 
 /** Each record takes the next place in the feed, from `seq` on. */
-export const saveRecords = <Kind extends PlainKind>(
-  { db, providerId, seq }: ProviderContext & { seq: number },
-  kind: Kind,
-  records: RecordOf<Kind>[],
-) =>
+const storeRecords = ({ db, providerId, seq }: Write, kind: PlainKind, records: RecordOf<PlainKind>[]) =>
   upsert(
     db,
     'records',
@@ -45,3 +50,22 @@ export const saveRecords = <Kind extends PlainKind>(
       record: JSON.stringify(record),
     })),
   );
+
+export const saveRecords = <Kind extends PlainKind>(write: Write, kind: Kind, records: RecordOf<Kind>[]) =>
+  storeRecords(
+    write,
+    kind,
+    records.map((record) => ({ ...record, lineage: afterEdit(record.lineage, write.name) })),
+  );
+
+/** Saves an edit. With `unedited`, nothing new was typed, and the record descends from that lineage. */
+export async function saveRecord(
+  write: Write,
+  kind: PlainKind,
+  record: RecordOf<PlainKind>,
+  unedited?: Lineage,
+) {
+  const lineage = unedited ? afterWrite(unedited, write.name) : afterEdit(record.lineage, write.name);
+  await storeRecords(write, kind, [{ ...record, lineage }]);
+  return { ...record, lineage };
+}

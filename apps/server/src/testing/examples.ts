@@ -32,6 +32,12 @@ export async function furnishedProvider(server, brand?) {
   };
 }
 
+/** A record as it would be after an edit that the server has lost. */
+function lost(record) {
+  const edit = `${randomUUID()}.1`;
+  return { ...record, lineage: { writes: [...(record.lineage?.writes ?? []), edit], edit } };
+}
+
 /** One valid request for every route, about a furnished provider's records. A route that lacks one fails the guards. */
 export function exampleRequest(
   route,
@@ -62,7 +68,10 @@ export function exampleRequest(
       body: { changes: [{ id: service.id, before: { unitPrice: '1.00' }, after: { unitPrice: '2.00' } }] },
     },
     'GET /services/:id': { path: `/services/${service.id}` },
-    'PUT /services/:id': { path: `/services/${service.id}`, body: service },
+    'PUT /services/:id': {
+      path: `/services/${service.id}`,
+      body: { ...service, seen: { unitPrice: service.unitPrice } },
+    },
     'DELETE /services/:id': { path: `/services/${service.id}` },
     'GET /templates': { query: { cursor: `0_${template.id}` } },
     'POST /templates': { body: template },
@@ -94,6 +103,21 @@ export function exampleRequest(
     'POST /proposals/:id/owner-link': { path: `/proposals/${sent.id}/owner-link` },
     'GET /proposals/:id/events': { path: `/proposals/${sent.id}/events`, query: { cursor: '0' } },
     'GET /changes': { query: { since: '0' } },
+    'POST /changes': {
+      body: {
+        edits: [{ kind: 'service', id: service.id, key: 'a key', body: { name: 'Bar', seen: service } }],
+      },
+    },
+    'POST /recovery': {
+      body: {
+        items: [
+          { kind: 'provider', id: brand.id, record: lost(brand) },
+          { kind: 'service', id: service.id, record: lost(service) },
+          { kind: 'proposal', id: sent.id, record: lost(sent), events: [] },
+          { kind: 'proposal', id: draft.id, deletion: draft.lineage },
+        ],
+      },
+    },
     'GET /dashboard': { query: { period: 'all' } },
     'GET /p/:token': { path: page },
     'POST /p/:token/events': {

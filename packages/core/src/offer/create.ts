@@ -41,6 +41,7 @@ export const duplicateOffer = (
   ...offer,
   ...NO_SUCCESSION,
   duplicateOf: id,
+  conflictsWith: null,
   validUntil: addDays(dayOf(now, offer.timeZone), brand.defaultValidityDays),
   lines: offer.lines.map((line) => ({ ...line, id: newId() })),
 });

@@ -85,6 +85,10 @@ export const termsSchema = z.object({
     ),
   duplicateOf: field.id.nullable().default(null),
   ...successionSchema.shape,
+  conflictsWith: field.id
+    .nullable()
+    .default(null)
+    .describe('The proposal of which this draft is a second version, until the provider has chosen.'),
 });
 
 const listOfLines = <Item extends z.ZodType>(line: Item) => z.array(line).max(LIMITS.lines);

@@ -335,6 +335,19 @@ const MESSAGES = {
   ],
   not_found: ['This was not found', 'No se encontró'],
   deleted: ['This was deleted on another device', 'Esto se eliminó en otro dispositivo'],
+  field_conflict: ['This was also changed on another device', 'Esto también se cambió en otro dispositivo'],
+  changed_since: [
+    'It was not deleted, because it was changed on another device',
+    'No se eliminó porque se modificó en otro dispositivo',
+  ],
+  two_versions: [
+    'This proposal has two versions. Choose one before sharing it',
+    'Esta propuesta tiene dos versiones. Elige una antes de compartirla',
+  ],
+  went_back: [
+    'The server has lost the version that this change began from',
+    'El servidor perdió la versión de la que partió este cambio',
+  ],
   key_reused: [
     'This idempotency key was used for another request',
     'Esta clave de idempotencia se usó en otra solicitud',

@@ -66,7 +66,7 @@ export function toFlat(proposal: Proposal): FlatProposal {
 
 /** The flat record without what is derived at each read, or kept apart. */
 export const toStored = (proposal: Proposal) =>
-  omit(pickFields(toFlat(proposal), writtenSchema.shape), ['url']);
+  omit(pickFields(toFlat(proposal), writtenSchema.shape), ['url', 'seal']);
 
 // An authorisation is taken as it stands. It is checked as its agreement is read.
 const readSchema = writtenSchema.extend({ authorisation: z.custom<Authorisation>().nullable() });

@@ -7,6 +7,7 @@ import { dealHistorySchema } from '../deal/schema';
 import { settleOffer } from '../offer/change';
 import type { Offer } from '../offer/offer';
 import { defaultsOf } from '../records/fields';
+import { lineageField } from '../records/lineage';
 import { EVENT_TYPES } from '../schemas/event';
 import * as field from '../schemas/fields';
 import { carrySelection, initialSelection, type Selection } from '../selection/selection';
@@ -34,6 +35,11 @@ export const historySchema = z.object({
   lastEventType: z.enum(EVENT_TYPES).nullable().catch(null).default(null),
   lastEventAt: milestone,
   ...dealHistorySchema.shape,
+  lineage: lineageField,
+  seal: z
+    .string()
+    .optional()
+    .describe('Lets the server take back the link and the agreement, should it lose them.'),
 });
 
 export interface Proposal extends z.infer<typeof historySchema> {

@@ -6,6 +6,7 @@ import * as field from '../schemas/fields';
 import { imageSchema } from '../schemas/image';
 import { serviceContentSchema } from '../schemas/service';
 import { inputForm } from './fields';
+import { lineageField } from './lineage';
 import { formatField } from './upgrade';
 
 /** A record that is its content and no more. A save changes the fields that it names. */
@@ -16,7 +17,7 @@ const plainKind = <Plural extends string, Shape extends z.ZodRawShape>(
   plural,
   content,
   change: inputForm(content),
-  record: content.extend({ id: field.id, providerId: field.id, format: formatField }),
+  record: content.extend({ id: field.id, providerId: field.id, format: formatField, lineage: lineageField }),
 });
 
 export const PLAIN_KINDS = {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { RECORD_KIND_NAMES, RECORD_KINDS, type RecordKind } from '../records/kinds';
+import { lineageSchema } from '../records/lineage';
 import * as field from './fields';
 import { providerSchema } from './provider';
 
@@ -31,10 +32,10 @@ const feedLists = Object.fromEntries(
 export const feedPageSchema = z.object({
   reset: z
     .boolean()
-    .describe('The feed starts from the beginning: forget any record that it does not bring.'),
+    .describe('The feed starts from the beginning. The server has lost any record that it does not bring.'),
   provider: providerSchema.nullable(),
   ...feedLists,
-  deleted: z.array(z.object({ kind: z.enum(RECORD_KIND_NAMES), id: field.id })),
+  deleted: z.array(z.object({ kind: z.enum(RECORD_KIND_NAMES), id: field.id, lineage: lineageSchema })),
   cursor: z.string().describe('Pass this as `since` next time.'),
   remaining: z.int().describe('How many changes wait beyond this page.'),
   now: field.instant.describe("The server's clock, by which proposals expire."),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { defaultsOf, isPublic, pickFields, publicForm } from '../records/fields';
+import { lineageField } from '../records/lineage';
 import { formatField } from '../records/upgrade';
 import * as field from './fields';
 import { CENTRE, focusSchema, imageIds, imageShapeSchema } from './image';
@@ -62,6 +63,7 @@ export const DEFAULT_BRAND: Brand = { ...defaultsOf(brandSchema), businessName: 
 export const providerSchema = brandSchema.extend({
   id: field.id,
   format: formatField,
+  lineage: lineageField,
   authSubject: z.string(),
   businessName: z.string().describe('Empty until the brand is set up.'),
   logoUrl: z.string().nullable().describe('It follows logoId once that image has been uploaded.'),

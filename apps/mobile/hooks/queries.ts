@@ -3,7 +3,9 @@ import { RECORD_KIND_NAMES } from '@sales-proposal/core';
 import { readLatestEvents } from '@/lib/database/events';
 import { latestPerClient, readListed, someProposalsIn } from '@/lib/database/proposal-list';
 import { readQueue } from '@/lib/database/queue';
+import { readSetting } from '@/lib/database/settings';
 import { findProposals, withoutEmptyDrafts } from '@/lib/proposals/moves';
+import { findRivals } from '@/lib/proposals/rivals';
 import type { Reads } from '@/lib/query-client';
 import { workspace } from '@/stores/account';
 import { filteredProposals } from '@/stores/dashboard';
@@ -64,3 +66,11 @@ export const useEditObstacle = ({ id, obstacle }: Wizard) => useLive(['obstacle'
 
 export const useQueue = () =>
   useLive(['queue'], QUEUED, () => workspace().read((sql) => readQueue(sql, QUEUE_SHOWN)));
+
+export const useRivals = (id: string) =>
+  useLive(['rivals', id], PROPOSALS, () => findRivals(workspace(), id));
+
+export const useRecoveryNotes = () =>
+  useLive(['recovered'], { recovered: 'all' }, () =>
+    workspace().read(async (sql) => (await readSetting(sql, 'recovered')) ?? []),
+  );

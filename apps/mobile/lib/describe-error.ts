@@ -1,14 +1,15 @@
-import type { ErrorBody } from '@sales-proposal/core';
+import type { ErrorBody, ProblemCode } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { ApiError, isUnreachable } from '@/lib/api/api-error';
 import { NewerDatabaseError } from '@/lib/database/database';
+import { problemText } from '@/lib/i18n';
 import { logFailure } from '@/lib/log';
 
 /** A failure whose message is already meant for the provider. */
 export class UserFacingError extends Error {}
 
-export const describeRefusal = ({ message, fields }: ErrorBody) =>
-  fields ? [...new Set(Object.values(fields))].join('. ') : message;
+export const describeRefusal = ({ code, message, fields }: ErrorBody) =>
+  fields ? [...new Set(Object.values(fields))].join('. ') : message || problemText(code as ProblemCode);
 
 /** Logs a failure, and words it for the provider. */
 export function describeError(error: unknown): string {

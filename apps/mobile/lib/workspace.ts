@@ -6,12 +6,13 @@ import { openDatabase } from '@/lib/database/database';
 import { rebuildDerived, refreshDerived } from '@/lib/database/derived';
 import { refreshMarks } from '@/lib/database/marks';
 import { enqueue } from '@/lib/database/queue';
+import { withSeen } from '@/lib/database/records';
 import { readFeedState } from '@/lib/database/settings';
 import type { Sql } from '@/lib/database/sql';
 import type { Change, Refusal } from '@/lib/sync/change';
 
-/** `events` go by their proposal's id. `copied` are drafts made to keep a conflicting edit. */
-const TOUCHABLE = [...RECORD_KIND_NAMES, 'provider', 'events', 'copied'] as const;
+/** `events` go by their proposal's id. `copied` are drafts made to keep a conflicting edit, and `recovered` what the server had lost. */
+const TOUCHABLE = [...RECORD_KIND_NAMES, 'provider', 'events', 'copied', 'recovered'] as const;
 
 /** The ids of what one transaction changed. */
 export type Touched = Record<(typeof TOUCHABLE)[number], string[]>;
@@ -50,13 +51,13 @@ export async function openWorkspace({
     };
 
     const result = await database.transaction(async (sql) => {
-      const queue = (changes: Change[]) => {
+      const queue = async (changes: Change[]) => {
         if (changes[0])
           touch(
             changes[0].kind,
             changes.map((change) => change.id),
           );
-        return enqueue(sql, changes, now());
+        return enqueue(sql, await withSeen(sql, providerId, changes), now());
       };
       const outcome = await work({ ...sql, touch, queue });
       await refreshDerived(sql, providerId, touched.proposal);
@@ -79,6 +80,10 @@ export async function openWorkspace({
     exchange: new Mutex(),
     /** By record. An edit that became a copy leaves no refused entry, and a share that waited for it must still stop. */
     lastRefusals: new Map<string, Refusal>(),
+    /** By an entry's key, how often it has failed in a row. An entry that is listed here goes alone. */
+    failures: new Map<string, number>(),
+    /** When the writes that kept failing are next tried, by `performance.now()`. */
+    stuck: { retryAt: 0 },
     close: database.close,
   };
 }

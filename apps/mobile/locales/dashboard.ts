@@ -20,6 +20,7 @@ export const DASHBOARD_TEXTS = {
     noMatchText: ['Try another status, period or search.', 'Prueba con otro estado, periodo o búsqueda.'],
     waiting: ['Not synced', 'Sin sincronizar'],
     refused: ['Not accepted', 'No se aceptó'],
+    twoVersions: ['Two versions', 'Dos versiones'],
     unfinished: ['Unfinished edit', 'Edición pendiente'],
     dateTaken: ['Date taken', 'Fecha ocupada'],
     replaces: ['New version', 'Nueva versión'],

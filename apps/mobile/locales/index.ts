@@ -10,6 +10,7 @@ import { inLanguage, type Pairs } from './pair';
 import { PROPOSAL_TEXTS } from './proposal';
 import { REVIEW_TEXTS } from './review';
 import { SERVICES_TEXTS } from './services';
+import { SYNC_TEXTS } from './sync';
 import { WIZARD_TEXTS } from './wizard';
 
 export const ALL_TEXTS = {
@@ -24,6 +25,7 @@ export const ALL_TEXTS = {
   ...SERVICES_TEXTS,
   ...PROPOSAL_TEXTS,
   ...DASHBOARD_TEXTS,
+  ...SYNC_TEXTS,
 };
 
 export type Texts = { [Group in keyof typeof ALL_TEXTS]: Record<keyof (typeof ALL_TEXTS)[Group], string> };

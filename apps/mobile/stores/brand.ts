@@ -2,13 +2,13 @@ import type { Brand } from '@sales-proposal/core';
 import { readSetting, removeSetting, writeSetting } from '@/lib/database/settings';
 import { workspace } from './account';
 
-/** Saves only the given fields, so that another phone's changes to the others stand. */
-export function saveBrand(changes: Partial<Brand>) {
+/** Saves only the given fields, so that another phone's changes to the others stand. A form says what it was opened on. */
+export function saveBrand(changes: Partial<Brand>, seen?: Brand) {
   const { providerId, write } = workspace();
   const target = { id: providerId, label: '', action: 'update' } as const;
   return write(async (transaction) => {
     if (Object.keys(changes).length > 0)
-      await transaction.queue([{ ...target, kind: 'provider', body: changes }]);
+      await transaction.queue([{ ...target, kind: 'provider', body: changes, seen }]);
     await removeSetting(transaction, 'unfinishedBrand');
   });
 }

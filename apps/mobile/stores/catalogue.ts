@@ -84,8 +84,12 @@ export async function changePhotos(id: string, change: (held: string[]) => strin
     }));
 }
 
-export const deleteService = ({ id, name }: Service) =>
-  workspace().queue([{ kind: 'service', action: 'delete', id, label: name }]);
+/** Saves a form that was opened on `seen`. */
+export const editService = (seen: Service, body: Partial<ServiceContent>) =>
+  workspace().queue([{ kind: 'service', action: 'update', id: seen.id, label: seen.name, body, seen }]);
+
+export const deleteService = (seen: Service) =>
+  workspace().queue([{ kind: 'service', action: 'delete', id: seen.id, label: seen.name, seen }]);
 
 /** Moves a service to just after another, or to the top of its section. */
 export async function moveService(id: string, afterId: string | null) {

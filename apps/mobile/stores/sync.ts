@@ -7,10 +7,8 @@ import { toast } from '@/lib/feedback/toasts';
 import { logFailure, logged } from '@/lib/log';
 import { onConnectivityChange } from '@/lib/platform/connectivity';
 import { onForeground } from '@/lib/platform/foreground';
-import type { Entry } from '@/lib/sync/change';
 import { type Progress, pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
-import { discardRefused, keepAsNewDraft } from '@/lib/sync/refused';
 import { startScheduler } from '@/lib/sync/scheduler';
 import type { Workspace } from '@/lib/workspace';
 import { useAccount, workspace } from './account';
@@ -71,9 +69,3 @@ export async function syncNow() {
   if (trouble && scheduler)
     toast(t(trouble === 'offline' ? 'sync.stillOffline' : 'sync.stillFailing'), { kind: 'error' });
 }
-
-export const discardChange = (entry: Entry) =>
-  workspace().write((transaction) => discardRefused(transaction, entry));
-
-export const keepChangeAsDraft = (entry: Entry) =>
-  workspace().write((transaction) => keepAsNewDraft(transaction, entry));

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fold, LIMITS, type Service } from '@sales-proposal/core';
+import { fold, LIMITS, pickFields, type Service, serviceContentSchema } from '@sales-proposal/core';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ import {
 } from '@/lib/catalogue/service-form';
 import { toast } from '@/lib/feedback/toasts';
 import { useProvider } from '@/stores/account';
-import { addServices, duplicateService, findService, updateServices, useServices } from '@/stores/catalogue';
+import { addServices, duplicateService, editService, findService, useServices } from '@/stores/catalogue';
 import { whenImagesAreReady } from '@/stores/images';
 
 export function ServiceEditorScreen({ route }: ScreenProps<'ServiceEditor'>) {
@@ -56,17 +56,19 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
   const [others] = useState(useServices().filter((other) => other.id !== id));
   const namesake = others.find((other) => fold(other.name) === fold(name));
   const categories = [...new Set(others.flatMap(({ category }) => category ?? []))];
+  const isGone = !useServices().some((other) => other.id === id) && service !== undefined;
   const leave = useLeaveGuard(formState.isDirty);
 
   const submitThen = (next: () => unknown) =>
     handleSubmit(async (typed) => {
       const content = { ...typed, category: categoryNamed(typed.category, categories) };
       if (!service) await addServices([content]);
+      else if (isGone) await addServices([{ ...pickFields(service, serviceContentSchema.shape), ...content }]);
       else {
         const changes = serviceChanges(service, content, currency);
-        if (Object.keys(changes).length > 0) await updateServices([service], () => changes);
+        if (Object.keys(changes).length > 0) await editService(service, changes);
       }
-      toast(t('service.saved'));
+      toast(t(isGone ? 'conflict.serviceAddedAgain' : 'service.saved'));
       await next();
     });
   const saveThen = (next: () => unknown) => () => whenImagesAreReady().then(() => submitThen(next)());
@@ -115,7 +117,7 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
       }
     >
       <TopBar title={t(service ? 'service.edit' : 'service.new')}>
-        {service && (
+        {service && !isGone && (
           <IconButton
             icon="more-horizontal"
             label={t('common.moreActions')}
@@ -124,6 +126,7 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
         )}
       </TopBar>
       <ScreenScroll>
+        {isGone && formState.isDirty && <Notice kind="warning" message={t('conflict.serviceGone')} />}
         <FormField
           control={control}
           name="name"

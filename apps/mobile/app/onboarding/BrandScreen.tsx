@@ -60,7 +60,7 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
   }, [form, isFirstRun]);
 
   const save = form.handleSubmit(async (brand) => {
-    await saveBrand(changedFields(before, brand));
+    await saveBrand(changedFields(before, brand), before);
     toast(t('brand.saved'));
     if (!isFirstRun) leave();
   });

@@ -12,6 +12,7 @@ import { ProposalRow } from '@/components/dashboard/ProposalRow';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
 import { StatusCards } from '@/components/dashboard/StatusCards';
 import { NewsCard } from '@/components/feedback/NewsCard';
+import { RecoveryNotice } from '@/components/sync/RecoveryNotice';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -52,6 +53,7 @@ export function DashboardScreen() {
   const header = (
     <Column gap={12} style={styles.header}>
       <SyncNotice />
+      <RecoveryNotice />
       <NotificationsBanner mayAsk={Boolean(overview?.figures.sentCount)} />
       <NewsCard />
       {!overview && <Pending query={overviewQuery} heights={[180, 140, 220]} />}

@@ -30,7 +30,8 @@ export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: Listed
   const amount = amountIn(row.total, currency, useProvider().currency);
   const day = row.eventDate && formatDate(row.eventDate, currentLocale(), 'short').replace(/ /g, '\u00a0');
   const about = joinParts([referenceOf(row), row.clientName, day]);
-  const mark = row.syncMark ?? (row.hasUnfinishedEdit ? 'unfinished' : row.isDateTaken ? 'dateTaken' : null);
+  const state = row.rivalId ? 'twoVersions' : row.syncMark;
+  const mark = state ?? (row.hasUnfinishedEdit ? 'unfinished' : row.isDateTaken ? 'dateTaken' : null);
   const openMenu = () => openProposalMenu(id, navigation);
 
   return (
@@ -39,7 +40,7 @@ export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: Listed
         title={title}
         detail={`${about}\n${t(`activity.${row.activity}`)} · ${ago}`.trim()}
         style={styles.row}
-        onPress={() => navigation.navigate(status === 'draft' ? 'Wizard' : 'Detail', { id })}
+        onPress={() => navigation.navigate(status === 'draft' && !row.rivalId ? 'Wizard' : 'Detail', { id })}
         onLongPress={openMenu}
         value={
           <>

@@ -2,6 +2,7 @@ import { closedReason, type Proposal } from '@sales-proposal/core';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '@/components/sheets/confirm';
 import { ReviewChanges } from '@/components/sync/SyncNotice';
+import { TwoVersions } from '@/components/sync/TwoVersions';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { useStack } from '@/hooks/use-stack';
@@ -36,6 +37,7 @@ export function ProposalNotices({ proposal }: { proposal: Proposal & ListedPropo
   const cutOff = useSync((sync) => sync.trouble !== null);
   return (
     <>
+      <TwoVersions id={proposal.id} />
       {proposal.syncMark === 'refused' && (
         <Notice kind="error" message={t('sync.refused', { count: 1 })}>
           <ReviewChanges />

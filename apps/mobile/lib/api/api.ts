@@ -1,5 +1,6 @@
 import {
   type Credentials,
+  descendsFrom,
   type FeedPage,
   type FlatEvent,
   type FlatProposal,
@@ -8,23 +9,28 @@ import {
   type ImportChange,
   type ImportedService,
   type ImportResult,
+  LAST_WRITE_HEADER,
   type List,
+  type LostVersion,
   type PriceList,
   type PriceListQuery,
   type Provider,
   RECORD_KINDS,
   type RecordKind,
   type RecordOf,
+  type Recovered,
   type Session,
   type Standing,
   type UndoResult,
 } from '@sales-proposal/core';
 import type { AxiosProgressEvent } from 'axios';
+import { compact } from 'es-toolkit';
 import { gzipSync } from 'fflate';
 import type { ImageCopy, ImageFile } from '@/lib/images/copies';
 import { logged } from '@/lib/log';
 import type { Change, Entry } from '@/lib/sync/change';
 import { KINDS } from '@/lib/sync/kinds';
+import { seenToSend } from '@/lib/sync/seen';
 import { ApiError, refusalOf } from './api-error';
 import {
   type Connection,
@@ -69,6 +75,11 @@ const AFTER_MOVE = { share: ['sent', 'viewed', 'authorised'], cancel: ['cancelle
 
 const pathOf = (change: Change) => KINDS[change.kind].path(change.id);
 
+/** What the author of a change had seen. */
+const basisOf = (change: Change) => ('base' in change ? change.base : seenToSend(change));
+
+const after = (lastWrite?: string) => (lastWrite ? { [LAST_WRITE_HEADER]: lastWrite } : {});
+
 export function createApi(connection: Connection) {
   const call = createTransport(connection);
 
@@ -87,14 +98,15 @@ export function createApi(connection: Connection) {
     events: (id: string, cursor: number) =>
       call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
     /** If only the reply is lost, the move was still made. So after a failure the proposal is read to find out. */
-    move: (id: string, move: keyof typeof AFTER_MOVE) =>
-      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, { data: {} }).catch(
+    move: (id: string, move: keyof typeof AFTER_MOVE, lastWrite?: string) =>
+      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, { headers: after(lastWrite), data: {} }).catch(
         async (error: unknown) => {
           if (!(error instanceof ApiError) || error.refusal || error.endsSession) throw error;
           const proposal = await call<FlatProposal>('GET', `/proposals/${id}`, isRecord).catch(
             logged('Reading a proposal'),
           );
-          if (proposal && AFTER_MOVE[move].includes(proposal.status)) return proposal;
+          const isOurs = descendsFrom(proposal?.lineage, { writes: compact([lastWrite]), edit: null });
+          if (proposal && isOurs && AFTER_MOVE[move].includes(proposal.status)) return proposal;
           throw error;
         },
       ),
@@ -133,10 +145,10 @@ export function createApi(connection: Connection) {
     },
 
     /** Sends one queued write, and gives the record as that write left it: none after a deletion. */
-    send({ key, change }: Entry): Promise<ServerRecord | null> {
-      const headers = { 'Idempotency-Key': key };
+    send({ key, change }: Entry, lastWrite?: string): Promise<ServerRecord | null> {
+      const headers = { 'Idempotency-Key': key, ...after(lastWrite) };
       if (change.action === 'delete')
-        return call('DELETE', pathOf(change), isEmpty, { headers }).then(() => null);
+        return call('DELETE', pathOf(change), isEmpty, { headers, data: basisOf(change) }).then(() => null);
       if (change.action === 'cancel')
         return call('POST', `${pathOf(change)}/cancel`, isRecord, { headers, data: {} });
       if (change.action === 'create')
@@ -144,9 +156,25 @@ export function createApi(connection: Connection) {
           headers,
           data: { ...change.body, id: change.id },
         });
-      const data = { ...change.body, ...('base' in change && change.base) };
-      return call('PUT', pathOf(change), isRecord, { headers, data });
+      return call('PUT', pathOf(change), isRecord, { headers, data: { ...change.body, ...basisOf(change) } });
     },
+
+    /** Sends edits to many plain records at once, and gives the records that took theirs. */
+    sendEdits(entries: Entry[], lastWrites: Map<string, string | undefined>) {
+      const edits = entries.map(({ key, change }) => ({
+        ...{ key, kind: change.kind, id: change.id, lastWrite: lastWrites.get(change.id) },
+        body: { ...('body' in change && change.body), ...basisOf(change) },
+      }));
+      return call<List<ServerRecord>>('POST', '/changes', hasField('items'), { data: { edits } }).then(
+        ({ items }) => items,
+      );
+    },
+
+    recover: (items: LostVersion[]) =>
+      call<{ items: Recovered[] }>('POST', '/recovery', hasField('items'), {
+        ...largeUpload(),
+        data: { items },
+      }),
 
     /** The record that a change is about, as the server has it now, if it still does. */
     current: (change: Change) =>

@@ -62,5 +62,16 @@ const countDeals: Migration = (sqlite) =>
 const keepNewsUntilSeen: Migration = (sqlite) =>
   sqlite.execAsync('ALTER TABLE news ADD COLUMN seen INTEGER NOT NULL DEFAULT 1');
 
+const keepWhatTheServerLost: Migration = (sqlite) =>
+  sqlite.execAsync(`
+    DROP INDEX confirmedStale;
+    ALTER TABLE confirmed DROP COLUMN stale;
+    ALTER TABLE confirmed ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;
+    ALTER TABLE confirmed ADD COLUMN doubt TEXT;
+    CREATE INDEX confirmedInDoubt ON confirmed (doubt) WHERE doubt IS NOT NULL;
+    ALTER TABLE summaries ADD COLUMN conflictsWith TEXT;
+    CREATE INDEX summariesInConflict ON summaries (conflictsWith) WHERE conflictsWith IS NOT NULL;
+  `);
+
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
-export const MIGRATIONS = [createTables, countDeals, keepImagesApart, keepNewsUntilSeen, followDeals];
+export const MIGRATIONS = [createTables, countDeals, keepImagesApart, keepNewsUntilSeen, followDeals, keepWhatTheServerLost];

@@ -41,13 +41,27 @@ export type ListedProposal = Pick<
   hasUnfinishedEdit: number;
   /** It can still be signed, and another deal is signed for its day. */
   isDateTaken: number;
+  /** The other of two versions that wait for the provider's choice. */
+  rivalId: string | null;
 };
+
+const RIVAL_ID = clause`coalesce(
+  (SELECT id FROM summaries AS original WHERE original.id = summaries.conflictsWith AND original.stage <> 'cancelled'),
+  (SELECT id FROM summaries AS copy WHERE copy.conflictsWith = summaries.id AND summaries.stage <> 'cancelled'))`;
+
+export const readRivalId = async (sql: Sql, id: string) =>
+  (
+    await sql.all<
+      Pick<ListedProposal, 'rivalId'>
+    >`SELECT ${RIVAL_ID} AS rivalId FROM summaries WHERE id = ${id}`
+  )[0]?.rivalId;
 
 const selectListed = (now: Instant) => clause`
   SELECT id, title, clientName, currency, total, sentAt, activity, activityAt, ${statusAsOf(now)} AS status,
     number, version, follows, eventDate, iif(booking = 'open' AND expiresAt > ${now}, ${OTHERS_SIGNED} > 0, 0) AS isDateTaken,
     (SELECT iif(refusal IS NULL, 'waiting', 'refused') FROM queue WHERE kind = 'proposal' AND queue.id = summaries.id) AS syncMark,
-    EXISTS (SELECT 1 FROM wizards WHERE proposalId = summaries.id AND content IS NOT NULL) AS hasUnfinishedEdit
+    EXISTS (SELECT 1 FROM wizards WHERE proposalId = summaries.id AND content IS NOT NULL) AS hasUnfinishedEdit,
+    ${RIVAL_ID} AS rivalId
   FROM summaries`;
 
 /** Each word of the search must start a word of the text. */

@@ -1,7 +1,7 @@
 import { type Instant, upgrade, withFormat } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import type { RawValue } from 'sql-template-tag';
-import { canMerge, type Change, combine, type Entry } from '@/lib/sync/change';
+import { canMerge, type Change, combine, type Entry, standsApart } from '@/lib/sync/change';
 import { KINDS, type SyncedKind } from '@/lib/sync/kinds';
 import { clause, empty, inList, insertRows, type Sql } from './sql';
 
@@ -41,8 +41,18 @@ export const readEntries = (sql: Sql, kind: SyncedKind, ids?: string[]) =>
 export const readQueue = (sql: Sql, limit: number) =>
   selectEntries(sql, clause`ORDER BY refusal IS NULL, position LIMIT ${limit}`);
 
-export const nextToSend = async (sql: Sql, ids?: string[]) =>
-  (await selectEntries(sql, clause`WHERE refusal IS NULL ${among(ids)} ORDER BY position LIMIT 1`))[0];
+export const readWaiting = (sql: Sql, limit: number, ids?: string[]) =>
+  selectEntries(sql, clause`WHERE refusal IS NULL ${among(ids)} ORDER BY position LIMIT ${limit}`);
+
+const stuck = (ids?: string[]) => clause`refusal ->> 'code' = 'keeps_failing' ${among(ids)}`;
+
+export const hasStuckEntries = async (sql: Sql, ids?: string[]) =>
+  (await sql.all`SELECT 1 FROM queue WHERE ${stuck(ids)} LIMIT 1`).length > 0;
+
+export const retryStuckEntries = (sql: Sql, ids?: string[]) =>
+  sql.all<
+    Pick<Change, 'kind' | 'id'>
+  >`UPDATE queue SET refusal = NULL WHERE ${stuck(ids)} RETURNING kind, id`;
 
 export async function countEntries(sql: Sql) {
   const [counts = { waiting: 0, refused: 0 }] = await sql.all<{ waiting: number; refused: number }>`
@@ -80,7 +90,9 @@ export async function enqueue(sql: Sql, changes: Change[], madeAt: Instant) {
   if (!changes[0]) return;
   const ids = changes.map((change) => change.id);
   const lastEntries = new Map(
-    (await readEntries(sql, changes[0].kind, ids)).map((entry) => [entry.change.id, entry]),
+    (await readEntries(sql, changes[0].kind, ids))
+      .filter((entry) => !standsApart(entry))
+      .map((entry) => [entry.change.id, entry]),
   );
   const cancelled: Entry[] = [];
 

@@ -1,29 +1,25 @@
-import { type ChangedKind, isShown } from '@/lib/sync/change';
+import { type Change, type ChangedKind, isShown } from '@/lib/sync/change';
 import { KINDS, type Records, type SyncedKind } from '@/lib/sync/kinds';
+import { contentOf, mergesByField } from '@/lib/sync/seen';
+import { saveHeld } from './held';
 import { readEntries } from './queue';
-import { clause, empty, inList, insertRows, type Sql } from './sql';
+import { clause, empty, inList, type Sql } from './sql';
 
 export async function readConfirmed<Kind extends SyncedKind>(sql: Sql, kind: Kind, ids?: string[]) {
   const rows = await sql.all<{ record: string }>`
-    SELECT record FROM confirmed WHERE kind = ${kind} ${ids ? clause`AND id ${inList(ids)}` : empty}`;
+    SELECT record FROM confirmed WHERE kind = ${kind} AND NOT deleted ${ids ? clause`AND id ${inList(ids)}` : empty}`;
   return rows.map((row): Records[Kind] => KINDS[kind].read(JSON.parse(row.record)));
 }
 
-/** Keeps records just as the server gave them, so that a later release finds the fields that this one passes over. */
 export const saveConfirmed = (sql: Sql, kind: SyncedKind, records: { id: string }[]) =>
-  insertRows(
+  saveHeld(
     sql,
-    'confirmed',
-    records.map((record) => ({ kind, id: record.id, record })),
+    kind,
+    records.map((record) => ({ id: record.id, record, doubt: null })),
   );
 
 export const removeConfirmed = (sql: Sql, kind: SyncedKind, ids: string[]) =>
   sql.run`DELETE FROM confirmed WHERE kind = ${kind} AND id ${inList(ids)}`;
-
-export const markAllStale = (sql: Sql) => sql.run`UPDATE confirmed SET stale = 1`;
-
-export const readStale = (sql: Sql) =>
-  sql.all<{ kind: SyncedKind; id: string }>`SELECT kind, id FROM confirmed WHERE stale = 1`;
 
 /** Reads records as the provider sees them, with this phone's queued changes. */
 export async function readRecords<Kind extends ChangedKind>(
@@ -43,6 +39,22 @@ export async function readRecords<Kind extends ChangedKind>(
 
 export const readProposals = (sql: Sql, providerId: string, ids?: string[]) =>
   readRecords(sql, 'proposal', providerId, ids);
+
+/** Notes in each edit and deletion what its author saw of the record. */
+export async function withSeen(sql: Sql, providerId: string, changes: Change[]): Promise<Change[]> {
+  const needsIt = (change: Change) => mergesByField(change.kind) && change.action !== 'create';
+  const unstated = changes.filter((change) => needsIt(change) && !change.seen);
+  const [ids, kind] = [unstated.map(({ id }) => id), unstated[0]?.kind];
+  const shown = new Map<string, object | null>();
+  if (kind === 'provider') shown.set(providerId, await readProvider(sql));
+  else if (kind)
+    for (const record of await readRecords(sql, kind, providerId, ids)) shown.set(record.id, record);
+
+  return changes.map((change) => {
+    const seen = needsIt(change) && (change.seen ?? shown.get(change.id));
+    return seen ? { ...change, seen: contentOf(change.kind, seen) } : change;
+  });
+}
 
 export async function readProvider(sql: Sql) {
   const [confirmed] = await readConfirmed(sql, 'provider');

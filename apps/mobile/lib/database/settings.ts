@@ -1,5 +1,6 @@
 import type { ImportChange, Instant } from '@sales-proposal/core';
 import type { Typing } from '@/lib/proposals/typing';
+import type { RecoveryNote } from '@/lib/sync/send-back';
 import { insertRows, type Sql } from './sql';
 
 export interface FeedState {
@@ -16,6 +17,8 @@ interface Settings {
   feed: FeedState;
   /** When the account last signed out on this phone. What came later is news, even in a first sync. */
   heardUntil: Instant;
+  /** What the server had lost, until the provider has seen it. */
+  recovered: RecoveryNote[];
   /** A first Brand Setup that is yet to be saved: its fields as they were typed. */
   unfinishedBrand: object;
   /** What it takes to undo the last import from this phone. */

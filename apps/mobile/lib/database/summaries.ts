@@ -58,6 +58,8 @@ function summarise(proposal: Proposal) {
       counted.dealSentAt && authorisedAt
         ? Date.parse(deal?.signedAt ?? authorisedAt) - Date.parse(counted.dealSentAt)
         : null,
+    // Sharing or cancelling a copy settles it.
+    conflictsWith: proposal.sentAt || proposal.cancelledAt ? null : offer.conflictsWith,
     searchText: foldAll(offer.clientName, offer.clientCompany, offer.title, numbers),
     clientText: foldAll(offer.clientName, offer.clientCompany),
     lineFacts: lineFacts(proposal),

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { ApiError, refusalOf } from '@/lib/api/api-error';
-import { saveConfirmed } from '@/lib/database/records';
+import { asArrivals, receive } from '@/lib/sync/receive';
 import type { Workspace } from '@/lib/workspace';
 import {
   type CopySize,
@@ -67,7 +67,7 @@ async function upload({ read, write, api }: Workspace, id: string) {
   try {
     const image = await api.uploadImage(copy, (sent) => useUploadProgress.setState({ [id]: sent }));
     await settle(async (transaction) => {
-      await saveConfirmed(transaction, 'image', [image]);
+      await receive(transaction, 'image', asArrivals([image]), 'reply');
       await removeUploads(transaction, [id]);
     });
   } catch (error) {

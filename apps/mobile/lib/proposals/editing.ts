@@ -7,6 +7,7 @@ import {
   type ProblemCode,
   type Proposal,
 } from '@sales-proposal/core';
+import { omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import type { Sql } from '@/lib/database/sql';
 import { readListed } from '@/lib/database/proposal-list';
@@ -76,7 +77,9 @@ async function continueInNewDraft(transaction: Transaction, row: WizardRow, offe
   );
   transaction.touch('proposal', [row.proposalId]);
   const moved: WizardRow = { ...row, proposalId: randomUUID(), revision: 1, status: 'draft', content: null };
-  await transaction.queue([proposalCreation(moved.proposalId, { ...offer, duplicateOf: row.proposalId })]);
+  await transaction.queue([
+    proposalCreation(moved.proposalId, { ...offer, duplicateOf: row.proposalId, conflictsWith: null }),
+  ]);
   await saveWizard(transaction, moved);
   return moved;
 }
@@ -105,7 +108,7 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Offe
       const heldBack = status !== 'draft' && !finish;
 
       if (edited && !heldBack) {
-        const body = proposalId === id ? offer : { ...offer, duplicateOf: id };
+        const body = proposalId === id ? offer : { ...omit(offer, ['conflictsWith']), duplicateOf: id };
         await transaction.queue([
           isMade ? proposalEdit(proposalId, body, { revision, status }) : proposalCreation(proposalId, body),
         ]);
@@ -155,10 +158,10 @@ export const keepUnfinishedEditAsDraft = (workspace: Workspace, id: string) =>
     return row?.content ? (await continueInNewDraft(transaction, row, row.content)).proposalId : undefined;
   });
 
-/** Whether the phone holds anything that the server does not: a change, an image, an unfinished edit or a wizard's loose text. */
+/** Whether the phone holds anything that the server does not: a change, a record that it lost, an image, an unfinished edit or a wizard's loose text. */
 export async function hasUnsentWork(sql: Sql) {
   const found = await sql.all`
-    SELECT 1 FROM queue UNION ALL
+    SELECT 1 FROM queue UNION ALL SELECT 1 FROM confirmed WHERE doubt IN ('lost', 'refused') UNION ALL
     SELECT 1 FROM wizards WHERE content IS NOT NULL OR 'typing/' || session IN (SELECT name FROM settings) LIMIT 1`;
   return found.length > 0 || hasUnsentImages(sql);
 }

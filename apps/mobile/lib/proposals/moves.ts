@@ -1,13 +1,24 @@
 import { asOf, fromFlat, type Offer, photosOnPage, type Proposal } from '@sales-proposal/core';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
+import { lastWriteTo } from '@/lib/database/held';
+import { readRivalId } from '@/lib/database/proposal-list';
 import { readEntries } from '@/lib/database/queue';
-import { readProposals, readProvider, saveConfirmed } from '@/lib/database/records';
+import { readProposals, readProvider } from '@/lib/database/records';
+import type { Sql } from '@/lib/database/sql';
 import { uploadNow } from '@/lib/images/uploads';
 import { logFailure } from '@/lib/log';
-import { type Change, proposalCreation, proposalLabel } from '@/lib/sync/change';
+import {
+  localRefusal,
+  proposalCreation,
+  proposalDeletion,
+  proposalLabel,
+  type Refusal,
+} from '@/lib/sync/change';
 import { push } from '@/lib/sync/push';
+import { asArrivals, receive } from '@/lib/sync/receive';
+import { despiteRestore } from '@/lib/sync/send-back';
 import type { Workspace } from '@/lib/workspace';
 
 /** The proposals that exist, in the order of `ids`, each with its status as of now. */
@@ -34,29 +45,29 @@ export async function withoutEmptyDrafts<Row extends Pick<Proposal, 'id' | 'sent
   return rows.filter(({ id }) => !empty.has(id));
 }
 
-const deletion = (draft: Proposal): Change => ({
-  kind: 'proposal',
-  action: 'delete',
-  id: draft.id,
-  label: proposalLabel(draft.offer),
-});
+/** The phone's own save may have raised the revision since `draft` was read. That is no work that the provider missed. */
+async function deletionOf(sql: Sql, providerId: string, draft: Proposal) {
+  const [shown] = await readProposals(sql, providerId, [draft.id]);
+  return proposalDeletion(shown && isEqual(shown.offer, draft.offer) ? shown : draft);
+}
 
 /** Adds a draft, in place of another if one is given, and gives its id. */
-export async function addDraft(workspace: Workspace, offer: Offer, replaced?: Proposal) {
+export async function addDraft({ write, providerId }: Workspace, offer: Offer, replaced?: Proposal) {
   const change = proposalCreation(randomUUID(), offer);
-  await workspace.queue(replaced ? [change, deletion(replaced)] : [change]);
+  await write(async (transaction) =>
+    transaction.queue(replaced ? [change, await deletionOf(transaction, providerId, replaced)] : [change]),
+  );
   return change.id;
 }
 
-export const deleteDraft = (workspace: Workspace, draft: Proposal) => workspace.queue([deletion(draft)]);
+export const deleteDraft = ({ write, providerId }: Workspace, draft: Proposal) =>
+  write(async (transaction) => transaction.queue([await deletionOf(transaction, providerId, draft)]));
 
 function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel') {
   return workspace.exchange.runExclusive(async () => {
-    const proposal = await workspace.api.move(id, move);
-    await workspace.write(async (transaction) => {
-      await saveConfirmed(transaction, 'proposal', [proposal]);
-      transaction.touch('proposal', [id]);
-    });
+    const lastWrite = await workspace.read((sql) => lastWriteTo(sql, 'proposal', id));
+    const proposal = await workspace.api.move(id, move, lastWrite);
+    await workspace.write((transaction) => receive(transaction, 'proposal', asArrivals([proposal]), 'reply'));
     return fromFlat(proposal);
   });
 }
@@ -66,10 +77,21 @@ async function imagesShownWith(workspace: Workspace, id: string) {
   return proposal && brand ? compact([brand.logoId, ...photosOnPage(brand, proposal.offer)]) : [];
 }
 
+/** Whether another version, which the provider may be taking this one for, still waits for their choice. */
+async function hasUnsettledCopy(workspace: Workspace, id: string) {
+  const rivalId = await workspace.read((sql) => readRivalId(sql, id));
+  const [proposal] = rivalId ? await findProposals(workspace, [id]) : [];
+  return proposal !== undefined && !proposal.agreement && proposal.offer.conflictsWith !== rivalId;
+}
+
 /** Needs a connection. The client must see what the provider sees, so changes and photos go first, and a refusal stops it. */
-export async function shareProposal(workspace: Workspace, id: string) {
+export function shareProposal(workspace: Workspace, id: string) {
+  const known = workspace.lastRefusals.get(id);
+  return despiteRestore(workspace, { kind: 'proposal', id }, () => sendAndShare(workspace, id, known));
+}
+
+async function sendAndShare(workspace: Workspace, id: string, known: Refusal | undefined) {
   const { providerId, lastRefusals } = workspace;
-  const known = lastRefusals.get(id);
   await push(workspace, [providerId, id]);
   const left = await workspace.read(async (sql) => [
     ...(await readEntries(sql, 'provider')),
@@ -80,6 +102,7 @@ export async function shareProposal(workspace: Workspace, id: string) {
   const refusal = left.find((entry) => entry.refusal)?.refusal ?? conflict;
   if (refusal) throw new ApiError(refusal.status, refusal);
   await uploadNow(workspace, await imagesShownWith(workspace, id));
+  if (await hasUnsettledCopy(workspace, id)) throw new ApiError(409, localRefusal(409, 'two_versions'));
   return moveOnServer(workspace, id, 'share');
 }
 
@@ -106,7 +129,9 @@ export async function cancelProposal(workspace: Workspace, id: string) {
     await workspace.queue([{ kind: 'proposal', action: 'cancel', id, label: proposalLabel(proposal.offer) }]);
     await reachesServer(workspace, id, 'cancel');
   } else {
-    await push(workspace, [id]);
-    await moveOnServer(workspace, id, 'cancel');
+    await despiteRestore(workspace, { kind: 'proposal', id }, async () => {
+      await push(workspace, [id]);
+      await moveOnServer(workspace, id, 'cancel');
+    });
   }
 }

@@ -6,8 +6,11 @@ import type {
   Instant,
   OfferChange,
   PlainKind,
+  ProblemCode,
+  Proposal,
   RecordKind,
 } from '@sales-proposal/core';
+import { omit, pick } from 'es-toolkit';
 
 /** Images are uploaded beside the queue, and never changed. */
 export type ChangedKind = Exclude<RecordKind, 'image'>;
@@ -16,17 +19,29 @@ type PlainChange<Kind extends PlainKind> =
   | { kind: Kind; action: 'create'; body: ContentOf<Kind> }
   | { kind: Kind; action: 'update'; body: Partial<ContentOf<Kind>> };
 
-/** One write that the provider made on this phone. `label` names its record in the list of waiting changes. */
-export type Change = { id: string; label: string } & (
+export type Fields = Record<string, unknown>;
+
+/** One write that the provider made on this phone. */
+export type Change = {
+  id: string;
+  /** Names its record in the list of waiting changes. */
+  label: string;
+  /** The brand or plain record as its author saw it. A form gives it as it was opened; otherwise it is as shown now. */
+  seen?: Fields;
+} & (
   | { kind: 'provider'; action: 'update'; body: Partial<Brand> }
   | { [Kind in PlainKind]: PlainChange<Kind> }[PlainKind]
   | { kind: 'proposal'; action: 'create'; body: OfferChange }
   | { kind: 'proposal'; action: 'update'; body: OfferChange; base: EditBase }
   | { kind: 'proposal'; action: 'cancel' }
+  | { kind: 'proposal'; action: 'delete'; base: EditBase }
   | { kind: ChangedKind; action: 'delete' }
 );
 
 export type Refusal = ErrorBody & { status: number };
+
+/** One that the phone arrived at itself. It is put into words when it is shown. */
+export const localRefusal = (status: number, code: ProblemCode): Refusal => ({ status, code, message: '' });
 
 /** A change in the queue. */
 export interface Entry {
@@ -66,8 +81,20 @@ export const proposalEdit = (id: string, body: OfferChange, base: EditBase): Cha
   base,
 });
 
+export const proposalDeletion = ({ id, offer, revision, status }: Proposal): Change => ({
+  kind: 'proposal',
+  action: 'delete',
+  id,
+  label: proposalLabel(offer),
+  base: { revision, status },
+});
+
 /** The revision that a save of a proposal began from. A new proposal gets the first. */
 export const baseRevision = (change: Change) => ('base' in change ? change.base.revision : 1);
+
+/** Refused text that no form shows waits for the provider's choice, so later changes neither join nor replace it. */
+export const standsApart = (entry: Entry) =>
+  !isShown(entry) && entry.change.kind !== 'proposal' && 'body' in entry.change;
 
 /** Whether a new change may be merged into the last entry of its record. */
 export function canMerge(entry: Entry, made: Change) {
@@ -78,10 +105,19 @@ export function canMerge(entry: Entry, made: Change) {
   return !(made.kind === 'proposal' && made.action === 'delete' && entry.change.action === 'update');
 }
 
+/** What the other phone's values are checked against. For the fields that the earlier change set, that is what it saw. */
+function seenBefore(earlier: Change, { seen }: Change) {
+  if (!seen || earlier.action !== 'update') return {};
+  const set = Object.keys(earlier.body);
+  return { seen: { ...omit(seen, set), ...pick(earlier.seen ?? {}, set) } };
+}
+
 /** One change with the effect of two to the same record, or null when together they come to nothing. */
 export function combine(earlier: Change, later: Change): Change | null {
-  if (later.action === 'delete') return earlier.action === 'create' ? null : later;
+  if (later.action === 'delete')
+    return earlier.action === 'create' ? null : { ...later, ...seenBefore(earlier, later) };
   if (!('body' in earlier) || !('body' in later)) return later;
   // The earlier one says whether the record is new and which revision the edit began from.
-  return { ...earlier, label: later.label, body: { ...earlier.body, ...later.body } } as Change;
+  const body = { ...earlier.body, ...later.body };
+  return { ...earlier, ...seenBefore(earlier, later), label: later.label, body } as Change;
 }

@@ -6,56 +6,42 @@ import {
   type RecordKind,
 } from '@sales-proposal/core';
 import { sumBy } from 'es-toolkit';
+import { awaitsFeed, doubtAll, markAwaitedLost } from '@/lib/database/held';
 import { noteNews } from '@/lib/database/news';
-import { markAllStale, readStale, saveConfirmed } from '@/lib/database/records';
+import { removeConfirmed } from '@/lib/database/records';
 import { type FeedState, readFeedState, writeSetting } from '@/lib/database/settings';
 import type { Transaction, Workspace } from '@/lib/workspace';
-import { forget } from './forget';
+import { asArrivals, receive } from './receive';
 
 /** An idle poll writes nothing unless the stored time or clock is off by more than this. */
 const STALE_MS = 60_000;
 
 /** An update that knows more than the release before it reads the feed again, for what that one passed over. */
-const KNOWN = [FORMAT, ...RECORD_KIND_NAMES].join();
+const KNOWN = [FORMAT, 'seals', ...RECORD_KIND_NAMES].join();
 
 export interface Progress {
   done: number;
   total: number;
 }
 
-/** Records stay in sight while the feed is read again, since that may take long or be cut off. The queue stays too. */
-async function startAfresh(transaction: Transaction) {
-  await markAllStale(transaction);
-  const dropped = await transaction.all<{ proposalId: string }>`DELETE FROM events RETURNING proposalId`;
-  transaction.touch(
-    'events',
-    dropped.map(({ proposalId }) => proposalId),
-  );
-}
-
-const idsOf = (kind: string, records: { kind: string; id: string }[]) =>
-  records.filter((record) => record.kind === kind).map((record) => record.id);
-
 /** An older server has no list for a newer kind. */
 const listIn = (page: Partial<FeedPage>, kind: RecordKind): { id: string }[] =>
   page[RECORD_KINDS[kind].plural] ?? [];
 
 async function applyPage(transaction: Transaction, page: FeedPage, before: FeedState, clockOffset: number) {
-  if (page.reset) await startAfresh(transaction);
-  const arrived = [
-    ['provider', page.provider ? [page.provider] : []] as const,
-    ...RECORD_KIND_NAMES.map((kind) => [kind, listIn(page, kind)] as const),
-  ];
-  for (const [kind, records] of arrived) {
-    await saveConfirmed(transaction, kind, [...records]);
-    transaction.touch(
-      kind,
-      records.map(({ id }) => id),
-    );
+  // Records stay in sight while the feed is read again, since that may take long or be cut off.
+  if (page.reset) await doubtAll(transaction);
+  await receive(transaction, 'provider', asArrivals(page.provider ? [page.provider] : []), 'feed');
+  for (const kind of RECORD_KIND_NAMES) {
+    const deleted = page.deleted.filter((deletion) => deletion.kind === kind);
+    const deletions = deleted.map(({ id, lineage }) => ({ id, deletion: lineage }));
+    await receive(transaction, kind, [...asArrivals(listIn(page, kind)), ...deletions], 'feed');
   }
-  const missing = page.remaining === 0 ? await readStale(transaction) : [];
-  for (const kind of RECORD_KIND_NAMES)
-    await forget(transaction, kind, { deleted: idsOf(kind, page.deleted), missing: idsOf(kind, missing) });
+  const lost = page.remaining === 0 ? await markAwaitedLost(transaction) : [];
+  // An image is not sent back as a record. Once it is off this list, its bytes are uploaded again if they are in use.
+  const images = [...page.deleted, ...lost].flatMap(({ kind, id }) => (kind === 'image' ? id : []));
+  if (images.length > 0) await removeConfirmed(transaction, 'image', images);
+  transaction.touch('image', images);
   await noteNews(transaction, page.proposals, { isFirstSync: before.syncedAt === null });
   await writeSetting(transaction, 'feed', {
     cursor: page.cursor,
@@ -75,7 +61,7 @@ async function pullPage(workspace: Workspace, pageSize?: number) {
     Math.abs(clockOffset - before.clockOffset),
     before.syncedAt ? Date.parse(page.now) - Date.parse(before.syncedAt) : Infinity,
   );
-  if (page.reset || page.cursor !== before.cursor || drift > STALE_MS)
+  if (page.reset || page.cursor !== before.cursor || drift > STALE_MS || (await workspace.read(awaitsFeed)))
     await workspace.write((transaction) => applyPage(transaction, page, before, clockOffset));
   return page;
 }

@@ -1,45 +1,140 @@
-import { refusalOf } from '@/lib/api/api-error';
-import { nextToSend, saveEntries } from '@/lib/database/queue';
+import { LIMITS, PLAIN_KINDS } from '@sales-proposal/core';
+import { takeWhile } from 'es-toolkit';
+import { ApiError, refusalOf } from '@/lib/api/api-error';
+import { lastWriteTo } from '@/lib/database/held';
+import { hasStuckEntries, readWaiting, retryStuckEntries, saveEntries } from '@/lib/database/queue';
+import type { Sql } from '@/lib/database/sql';
 import type { Workspace } from '@/lib/workspace';
-import { acknowledge, setAside } from './settle';
+import { type Entry, localRefusal, type Refusal } from './change';
+import { despiteRestore, sendBack, sendBackNow } from './send-back';
+import { acknowledge, acknowledgeEdits, setAside } from './settle';
 
-/** Marks the oldest waiting entry as sent, and gives it as it was before. */
-async function takeNext({ read, write }: Workspace, ids?: string[]) {
+/** How many failures in a row raise the suspicion that one write is at fault. Poor signal needs more than an answer. */
+const TRIES = { answered: 3, unanswered: 8 };
+const RETRY_STUCK_AFTER_MS = 60_000;
+const LONGEST_WITHOUT_FEED_MS = 2500;
+
+/** The oldest waiting entry, with the edits that can go in one request with it. */
+async function nextToSend({ failures }: Workspace, sql: Sql, ids?: string[]) {
+  const canJoin = ({ change, key }: Entry) =>
+    change.kind in PLAIN_KINDS && change.action === 'update' && !failures.has(key);
+  const [first] = await readWaiting(sql, 1, ids);
+  if (!first || !canJoin(first)) return first ? [first] : [];
+  const joined = new Set<string>();
+  return takeWhile(
+    await readWaiting(sql, LIMITS.recordsAtOnce, ids),
+    (entry) => canJoin(entry) && !joined.has(entry.change.id) && Boolean(joined.add(entry.change.id)),
+  );
+}
+
+/** Marks the next entries as sent, and gives them as they were before. */
+async function takeNext(workspace: Workspace, ids?: string[]) {
   // An idle poll must not write, since each write redraws the screens.
-  if (!(await read((sql) => nextToSend(sql, ids)))) return undefined;
-  return write(async (transaction) => {
-    const next = await nextToSend(transaction, ids);
-    if (next && !next.sent) await saveEntries(transaction, [{ ...next, sent: true }]);
+  if ((await workspace.read((sql) => readWaiting(sql, 1, ids))).length === 0) return [];
+  return workspace.write(async (transaction) => {
+    const next = await nextToSend(workspace, transaction, ids);
+    await saveEntries(
+      transaction,
+      next.filter(({ sent }) => !sent).map((entry) => ({ ...entry, sent: true })),
+    );
     return next;
   });
 }
 
-/** Sends the oldest waiting change. Says whether there was one. */
-async function sendNext(workspace: Workspace, ids?: string[]) {
-  const { api, write, lastRefusals } = workspace;
-  const entry = await takeNext(workspace, ids);
-  if (!entry) return false;
+async function refuse({ write, lastRefusals }: Workspace, entry: Entry, refusal: Refusal) {
+  lastRefusals.set(entry.change.id, refusal);
+  await write((transaction) => setAside(transaction, entry, refusal));
+}
 
-  const outcome = await api.send(entry).then(
-    (reply) => ({ reply }),
-    (error: unknown) => ({ refusal: refusalOf(error) }),
-  );
-  if ('refusal' in outcome) {
-    await write((transaction) => setAside(transaction, entry, outcome.refusal));
-    lastRefusals.set(entry.change.id, outcome.refusal);
-    return true;
+/** A limit, an ended session or an outage says nothing against the write that met it. */
+const asksToWait = ({ status, body, refusal }: ApiError) =>
+  status === 429 || (body !== null && !refusal && status !== 500);
+
+/** A write that keeps failing while a read gets through is set aside, and tried again now and then. Others are thrown. */
+async function handleFailure(workspace: Workspace, entry: Entry, error: ApiError) {
+  const { failures, api } = workspace;
+  const tries = (failures.get(entry.key) ?? 0) + 1;
+  if (asksToWait(error)) throw error;
+  failures.set(entry.key, tries);
+  if (tries < (error.status ? TRIES.answered : TRIES.unanswered)) throw error;
+
+  failures.delete(entry.key);
+  const current = await api.current(entry.change);
+  failures.set(entry.key, tries);
+  // It may have been the replies that failed. A creation that arrived must not be merged with later edits.
+  if (entry.change.action === (current ? 'create' : 'delete'))
+    return workspace.write((transaction) => acknowledge(transaction, entry, current));
+  workspace.stuck.retryAt = performance.now() + RETRY_STUCK_AFTER_MS;
+  await refuse(workspace, entry, localRefusal(500, 'keeps_failing'));
+}
+
+async function sendOne(workspace: Workspace, entry: Entry) {
+  const { api, read, write } = workspace;
+  const { kind, id } = entry.change;
+  let reply;
+  try {
+    reply = await despiteRestore(workspace, { kind, id }, async (isSecondTry) => {
+      if (isSecondTry) await sendBackNow(workspace, [id]);
+      return api.send(entry, await read((sql) => lastWriteTo(sql, kind, id)));
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return error.refusal ? refuse(workspace, entry, error.refusal) : handleFailure(workspace, entry, error);
   }
+  await write((transaction) => acknowledge(transaction, entry, reply));
+  workspace.failures.delete(entry.key);
+}
 
-  // A repeat gets the first reply, and the record may have been edited, signed or deleted since.
-  const current = entry.sent && outcome.reply ? await api.current(entry.change) : outcome.reply;
-  await write((transaction) => acknowledge(transaction, entry, outcome.reply, current));
-  return true;
+/** Those that the server leaves out, or that fail together, go again alone, so that each gets its own answer. */
+async function sendTogether({ api, read, write, failures }: Workspace, entries: Entry[]) {
+  const lastWrites = await read(async (sql) => {
+    const found = new Map<string, string | undefined>();
+    for (const { change } of entries) found.set(change.id, await lastWriteTo(sql, change.kind, change.id));
+    return found;
+  });
+  const edited = await api.sendEdits(entries, lastWrites).catch((error: unknown) => {
+    // With no answer at all, trying one alone is enough to get on.
+    const suspects =
+      error instanceof ApiError && error.status && !asksToWait(error) ? entries : entries.slice(0, 1);
+    for (const { key } of suspects) failures.set(key, 0);
+    return refusalOf(error) && [];
+  });
+  for (const { key } of await write((transaction) => acknowledgeEdits(transaction, entries, edited)))
+    failures.set(key, 0);
+}
+
+/** Sends the oldest waiting changes. Says whether there were any. */
+async function sendNext(workspace: Workspace, ids?: string[]) {
+  const [first, ...others] = await takeNext(workspace, ids);
+  if (first)
+    await (others.length > 0 ? sendTogether(workspace, [first, ...others]) : sendOne(workspace, first));
+  return first !== undefined;
+}
+
+/** Puts the writes that kept failing back in the queue: all of them, or those to some records. */
+export async function retryStuck({ read, write, stuck }: Workspace, ids?: string[]) {
+  if (!ids) stuck.retryAt = Infinity;
+  if (!(await read((sql) => hasStuckEntries(sql, ids)))) return;
+  await write(async (transaction) => {
+    for (const { kind, id } of await retryStuckEntries(transaction, ids)) transaction.touch(kind, [id]);
+  });
 }
 
 /**
- * Replays the queue in order: all of it, or only the changes to some records. A refused change is set aside and the
- * rest go on. Any other failure is thrown, and leaves its entry in place for the next try.
+ * Sends back what the server has lost, and then replays the queue in order: all of it, or only the changes to some
+ * records. A refused change is set aside and the rest go on. Any other failure is thrown, and leaves its entry in place
+ * for the next try. A long run stops every few seconds for `readFeed`, so that no signature waits behind it.
  */
-export async function push(workspace: Workspace, ids?: string[]) {
-  while (await workspace.exchange.runExclusive(() => sendNext(workspace, ids)));
+export async function push(workspace: Workspace, ids?: string[], readFeed?: () => Promise<void>) {
+  let lastRead = performance.now();
+  async function between() {
+    if (performance.now() - lastRead < LONGEST_WITHOUT_FEED_MS) return;
+    await readFeed?.();
+    lastRead = performance.now();
+  }
+
+  const failure = await sendBack(workspace, ids, between);
+  if (ids ?? performance.now() >= workspace.stuck.retryAt) await retryStuck(workspace, ids);
+  while (await workspace.exchange.runExclusive(() => sendNext(workspace, ids))) await between();
+  if (failure) throw failure;
 }

@@ -5,12 +5,13 @@ import { findClients, readClientTotals } from '@/lib/database/clients';
 import { refreshDerived } from '@/lib/database/derived';
 import * as figures from '@/lib/database/figures';
 import { readMarks } from '@/lib/database/marks';
+import { awaitsFeed, listLost } from '@/lib/database/held';
 import { readNeeds } from '@/lib/database/needs-you';
 import { noteNews, readUnannounced } from '@/lib/database/news';
 import { readLosses, readWins } from '@/lib/database/outcomes';
 import { latestPerClient, listOfClient, listProposals, readListed } from '@/lib/database/proposal-list';
 import { enqueue } from '@/lib/database/queue';
-import { readProposals, readStale, saveConfirmed } from '@/lib/database/records';
+import { readProposals, saveConfirmed } from '@/lib/database/records';
 import { proposalEdit } from '@/lib/sync/change';
 import { openWorkspace } from '@/lib/workspace';
 
@@ -27,7 +28,7 @@ export const QUERIES = {
     await refreshDerived(sql, 'provider', ['0']);
   },
   'a deletion': (sql) => refreshDerived(sql, 'provider', ['gone']),
-  'news and stale records': (sql) => Promise.all([readUnannounced(sql), readStale(sql)]),
+  'an idle poll': (sql) => Promise.all([readUnannounced(sql), awaitsFeed(sql), listLost(sql)]),
   'the list': list({}),
   'a status that none has': list({ status: 'cancelled' }),
   'a currency that none has': list({ currency: 'USD' }),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { blankOffer, toFlat } from '@sales-proposal/core';
 import { raw } from 'sql-template-tag';
 import { createApi } from '@/lib/api/api';
+import { listLost } from '@/lib/database/held';
 import { readQueue } from '@/lib/database/queue';
 import { readProposals, readProvider, readRecords } from '@/lib/database/records';
 import { uploadWaiting } from '@/lib/images/uploads';
@@ -70,6 +71,8 @@ export async function startPhone(serverUrl, { providerId, token }, options = {})
     async sync() {
       await push(phone);
       await pull(phone);
+      // The app's next round, for what that reading found to be lost.
+      if ((await phone.read(listLost)).length > 0) await push(phone).then(() => pull(phone));
       await uploadWaiting(phone);
     },
 

@@ -27,6 +27,7 @@ const raise = ({ db, providerId }: ProviderContext, by: number) =>
 export async function raiseCounter(write: Write, by: number) {
   const row = await raise(write, by);
   if (row) await extendEra(write, write.name, row.changeCounter);
+  return row;
 }
 
 /**

@@ -1,5 +1,5 @@
 // Images live in the database, so that one backup holds everything and server processes keep no files.
-import { type ImageRecord, imageSchema, upgrade, withFormat } from '@sales-proposal/core';
+import { type ImageRecord, imageSchema, NO_LINEAGE, upgrade, withFormat } from '@sales-proposal/core';
 import { sumBy } from 'es-toolkit';
 import { raiseCounter, type Write } from '../changes/write';
 import type { ProviderContext } from '../context';
@@ -77,6 +77,12 @@ export async function deleteImage(write: Write, id: string) {
     .execute();
   await db
     .insertInto('deletions')
-    .values({ providerId, kind: 'image', id, seq: await nextPlace(write) })
+    .values({
+      providerId,
+      kind: 'image',
+      id,
+      seq: await nextPlace(write),
+      lineage: JSON.stringify(NO_LINEAGE),
+    })
     .execute();
 }

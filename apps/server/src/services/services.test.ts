@@ -15,6 +15,7 @@ it('adds, changes and deletes a service, and a deletion wins', async () => {
 
   expect(await provider.put(`/services/${service.id}`, { archived: true })).toEqual({
     ...service,
+    lineage: expect.any(Object),
     archived: true,
   });
   await provider.delete(`/services/${service.id}`);
@@ -114,7 +115,7 @@ describe('an import', () => {
       kept: 2,
     });
     expect((await provider.get('/services')).items).toMatchObject([
-      menu,
+      { ...menu, lineage: {} },
       { unitPrice: '300.00' },
       { name: 'Carpa' },
     ]);

@@ -7,7 +7,7 @@ import { loadRecords, saveRecords } from '../records/store';
 /** Takes back what an import did, but no edit made since: a field goes back only while it holds the imported value. */
 export async function undoImport(write: Write, changes: ImportChange[]): Promise<UndoResult> {
   const stored = new Map((await loadRecords(write, 'service')).map((service) => [service.id, service]));
-  const removed: string[] = [];
+  const removed: Service[] = [];
   const restored: Service[] = [];
   let kept = 0;
 
@@ -23,7 +23,7 @@ export async function undoImport(write: Write, changes: ImportChange[]): Promise
       if (!Object.keys(before).every((name) => name in old || holds(before)(name))) kept++;
     } else {
       const added = { ...SERVICE_DEFAULTS, ...after };
-      if (Object.keys(added).every(holds(added))) removed.push(id);
+      if (Object.keys(added).every(holds(added))) removed.push(service);
       else kept++;
     }
   }

@@ -344,6 +344,10 @@ const MESSAGES = {
     'This proposal has two versions. Choose one before sharing it',
     'Esta propuesta tiene dos versiones. Elige una antes de compartirla',
   ],
+  keeps_failing: [
+    'The server keeps failing on this change, although others get through',
+    'El servidor sigue fallando con este cambio, aunque los demás sí pasan',
+  ],
   went_back: [
     'The server has lost the version that this change began from',
     'El servidor perdió la versión de la que partió este cambio',

@@ -28,15 +28,18 @@ let scheduler: ReturnType<typeof startScheduler> | undefined;
 async function syncOnce(opened: Workspace, afterPull: () => Promise<void>) {
   // A sync that outlives its sign-in must not speak for the next account.
   const report = (state: Partial<SyncState>) => workspace() === opened && useSync.setState(state);
+  async function readFeed() {
+    await pull(opened, (progress) => report({ progress, trouble: null }));
+    await afterPull();
+  }
   try {
     // A server that fails on one write may still have news, and a signature must not wait behind that write.
-    const pushed = await push(opened).then(
+    const pushed = await push(opened, undefined, readFeed).then(
       () => true,
       (error: unknown) =>
         isUnreachable(error) ? Promise.reject(error as Error) : logged('Sending changes', false)(error),
     );
-    await pull(opened, (progress) => report({ progress, trouble: null }));
-    await afterPull();
+    await readFeed();
     report({ trouble: pushed ? null : 'failing', syncedAt: opened.now(), progress: null });
     return pushed;
   } catch (error) {

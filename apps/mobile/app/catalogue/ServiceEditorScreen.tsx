@@ -63,7 +63,8 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
     handleSubmit(async (typed) => {
       const content = { ...typed, category: categoryNamed(typed.category, categories) };
       if (!service) await addServices([content]);
-      else if (isGone) await addServices([{ ...pickFields(service, serviceContentSchema.shape), ...content }]);
+      else if (isGone)
+        await addServices([{ ...pickFields(service, serviceContentSchema.shape), ...content }]);
       else {
         const changes = serviceChanges(service, content, currency);
         if (Object.keys(changes).length > 0) await editService(service, changes);

@@ -99,17 +99,18 @@ export function createApi(connection: Connection) {
       call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
     /** If only the reply is lost, the move was still made. So after a failure the proposal is read to find out. */
     move: (id: string, move: keyof typeof AFTER_MOVE, lastWrite?: string) =>
-      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, { headers: after(lastWrite), data: {} }).catch(
-        async (error: unknown) => {
-          if (!(error instanceof ApiError) || error.refusal || error.endsSession) throw error;
-          const proposal = await call<FlatProposal>('GET', `/proposals/${id}`, isRecord).catch(
-            logged('Reading a proposal'),
-          );
-          const isOurs = descendsFrom(proposal?.lineage, { writes: compact([lastWrite]), edit: null });
-          if (proposal && isOurs && AFTER_MOVE[move].includes(proposal.status)) return proposal;
-          throw error;
-        },
-      ),
+      call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, {
+        headers: after(lastWrite),
+        data: {},
+      }).catch(async (error: unknown) => {
+        if (!(error instanceof ApiError) || error.refusal || error.endsSession) throw error;
+        const proposal = await call<FlatProposal>('GET', `/proposals/${id}`, isRecord).catch(
+          logged('Reading a proposal'),
+        );
+        const isOurs = descendsFrom(proposal?.lineage, { writes: compact([lastWrite]), edit: null });
+        if (proposal && isOurs && AFTER_MOVE[move].includes(proposal.status)) return proposal;
+        throw error;
+      }),
     ownerLink: (id: string) =>
       call<{ url: string }>('POST', `/proposals/${id}/owner-link`, hasField('url'), { data: {} }),
 

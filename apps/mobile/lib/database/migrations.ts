@@ -74,4 +74,11 @@ const keepWhatTheServerLost: Migration = (sqlite) =>
   `);
 
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
-export const MIGRATIONS = [createTables, countDeals, keepImagesApart, keepNewsUntilSeen, followDeals, keepWhatTheServerLost];
+export const MIGRATIONS = [
+  createTables,
+  countDeals,
+  keepImagesApart,
+  keepNewsUntilSeen,
+  followDeals,
+  keepWhatTheServerLost,
+];

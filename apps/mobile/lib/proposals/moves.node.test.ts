@@ -4,6 +4,7 @@ import { isUnreachable } from '@/lib/api/api-error';
 import { WAYS } from '@/testing/sync/network';
 import { serverWithPhones } from '@/testing/sync/setup';
 import { addDraft, cancelProposal, deleteDraft, reachesServer, shareProposal } from './moves';
+import { findRivals, settleRivals } from './rivals';
 
 const server = await serverWithPhones();
 
@@ -59,6 +60,8 @@ test('sharing stops, once, when the edit in flight turns out to conflict', async
   });
   expect(await sharing).toMatchObject({ body: { code: 'revision_conflict' } });
   expect(await account.reload(draft)).toMatchObject({ status: 'draft' });
+  await settleRivals(phone, await findRivals(phone, draft.id), 'both');
+  await phone.sync();
   expect(await share()).toMatchObject({ status: 'sent', offer: { title: 'Forest wedding' } });
 });
 

@@ -114,7 +114,7 @@ export async function sendBack(
     try {
       await workspace.exchange.runExclusive(() => sendBackNow(workspace, batch));
     } catch (error) {
-      if (!(error instanceof ApiError) || isUnreachable(error)) throw error;
+      if (!(error instanceof ApiError) || isUnreachable(error) || error.endsSession) throw error;
       failure = error;
     }
     await between();

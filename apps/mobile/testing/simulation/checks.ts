@@ -4,42 +4,58 @@ import { readTally } from '@/lib/database/figures';
 import { listProposals } from '@/lib/database/proposal-list';
 import { findProposals } from '@/lib/proposals/moves';
 import { discardRefused } from '@/lib/sync/refused';
-import { marksOf } from './model';
+import { gistOf, marksOf, valuesOf } from './model';
 
 const byId = (records, view = (record) => record) =>
   Object.fromEntries(records.map((record) => [record.id, view(record)]));
 const asListed = ({ title, total, status, sentAt }) => ({ title, total, status, sentAt });
 const asSummary = ({ title, total, sentAt, expiresAt }) => ({ title, total, sentAt, expiresAt });
 
-/** Gives a check for after each step: whatever the connection does, a phone never goes back on what it has shown. */
+/** Gives a check for after each step: whatever the connection or the server does, a phone never goes back on what it has shown. */
 export function watchPhone({ model }, phone) {
-  const [seen, gone, signed] = [new Set(), new Set(), new Set()];
+  const [seen, gone, signed] = [new Set(), new Set(), new Map()];
   return async () => {
     const proposals = await phone.proposals();
     const shown = byId([...proposals, ...(await phone.services())]);
-    for (const id of gone) expect(shown[id], 'a deleted record came back').toBeUndefined();
+    // After a restore, work that the deletion had not seen may turn up on the other phone.
+    if (model.timesGoneBack === 0)
+      for (const id of gone) expect(shown[id], 'a deleted record came back').toBeUndefined();
     for (const id of Object.keys(shown)) seen.add(id);
     for (const id of model.deleted) if (seen.has(id) && !shown[id]) gone.add(id);
 
-    for (const { id, authorisedAt } of proposals) if (authorisedAt) signed.add(id);
-    for (const id of signed)
-      expect(shown[id], 'a signed proposal changed').toMatchObject(model.signed.get(id));
+    for (const { id, authorisation, sentAt, cancelledAt, publicToken } of proposals) {
+      if (authorisation && !signed.has(id)) signed.set(id, authorisation.fingerprint);
+      if (authorisation) model.shown.agreements.add(authorisation.fingerprint);
+      if (sentAt) model.shown.links.set(id, new Set(model.shown.links.get(id)).add(publicToken));
+      if (sentAt && cancelledAt) model.shown.cancellations.add(id);
+    }
+    for (const [id, fingerprint] of signed)
+      if (!model.signedTwice.has(id))
+        expect(shown[id], 'a signed proposal changed').toMatchObject(model.signed.get(fingerprint));
 
     expect(byId(await phone.rows('summaries'), asSummary), 'summaries').toEqual(byId(proposals, asSummary));
   };
 }
 
-function checkServer({ model }, { provider, services, proposals }) {
-  const held = byId([provider, ...services, ...proposals]);
-  expect(Object.keys(held).sort(), "the server's records").toEqual([...model.records.keys()].sort());
-  expect(held, 'the later arrival must win').toMatchObject(Object.fromEntries(model.records));
-  expect(held, 'what was signed').toMatchObject(Object.fromEntries(model.signed));
-  // Only sharing can overtake a deletion.
-  const undeleted = [...model.askedToDelete].filter((id) => held[id] && !held[id].sentAt);
+function checkServer({ model }, { services, proposals }) {
+  const held = byId([...services, ...proposals]);
+  for (const fingerprint of [...model.shown.agreements, ...model.onServer.agreements]) {
+    const signed = proposals.filter(({ authorisation }) => authorisation?.fingerprint === fingerprint);
+    expect(signed[0], 'an agreement was lost or changed').toMatchObject(model.signed.get(fingerprint));
+  }
+  for (const [id, tokens] of model.shown.links)
+    expect(tokens, 'a link was lost').toContain(held[id]?.sentAt && held[id].publicToken);
+  for (const id of model.shown.cancellations)
+    expect(held[id].cancelledAt ?? held[id].authorisedAt, 'a cancelled link is open').not.toBeNull();
+
+  const hasUnseenWork = (id, gist) => model.timesGoneBack > 0 && gistOf(held[id]) !== gist;
+  const undeleted = [...model.askedToDelete].filter(
+    ([id, gist]) => held[id] && !held[id].sentAt && !model.spared.has(id) && !hasUnseenWork(id, gist),
+  );
   expect(undeleted, 'a deletion was lost').toEqual([]);
 }
 
-async function checkNothingLost({ model, phones }, { proposals }) {
+async function checkNothingLost({ model, phones }, { provider, services, proposals }) {
   const kept = [...proposals];
   for (const phone of phones) {
     const entries = await phone.entries();
@@ -56,11 +72,11 @@ async function checkNothingLost({ model, phones }, { proposals }) {
     'saves were lost',
   ).toEqual([]);
 
-  const isRefused = ({ field, value }) => kept.some((body) => body?.[field] === value);
-  const lost = [...model.owedFields.values()].filter(
-    (owed) => !model.arrivedValues.has(owed.value) && !isRefused(owed),
-  );
-  expect(lost, 'fields were lost').toEqual([]);
+  const values = new Set([provider, ...services, ...kept].flatMap(valuesOf));
+  expect(
+    [...model.owedValues].filter((value) => !values.has(value)),
+    'fields were lost',
+  ).toEqual([]);
 }
 
 async function checkAgreement(phone, { provider, services, proposals, dashboard }) {

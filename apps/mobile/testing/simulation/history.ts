@@ -1,6 +1,5 @@
 import { vi } from 'vitest';
-import { hasUnsentWork } from '@/lib/proposals/editing';
-import { pull } from '@/lib/sync/pull';
+import { retryStuck } from '@/lib/sync/push';
 import { killAfter } from '../expo-sqlite';
 import { WAYS } from '../sync/network';
 import { startPhone } from '../sync/phone';
@@ -11,6 +10,7 @@ import { expectedFailure, ONLINE_ACTIONS, shareAsSeen } from './online-actions';
 import { OUTSIDE_ACTIONS } from './outside-actions';
 import { proposalOffering, PROVIDER_ACTIONS } from './provider-actions';
 import { seededRandom } from './random';
+import { backUp, forcedWay } from './server-faults';
 
 const START = Date.parse('2027-03-29T18:00:00Z');
 
@@ -51,24 +51,20 @@ const MEANWHILE = {
 const unreliably = (world, phone) => async (deliver, request) => {
   const { random, story } = world;
   const losesReply = request.method !== 'GET' && random.chance(phone.lossChance);
-  const way = losesReply ? 'replyLost' : random.weighted(odds.NETWORK_ODDS);
-  const meanwhile = () => MEANWHILE[random.weighted(odds.MEANWHILE_ODDS)](world, phone, request);
+  const way = forcedWay(world, request) ?? (losesReply ? 'replyLost' : random.weighted(odds.NETWORK_ODDS));
+  const meanwhile = () => MEANWHILE[random.weighted(odds.MEANWHILE_ODDS)](world, phone);
   const isBeforeArrival = random.chance(0.5);
   if (isBeforeArrival) await meanwhile();
-  const reply = await WAYS[way](deliver);
-  story.push(`  ${request.method} ${request.path}: ${way} ${reply?.status ?? ''}`);
+  const reply = await (way === 'emptyServer' ? deliver({}, world.server.emptyUrl) : WAYS[way](deliver));
+  story.push(`  ${request.method} ${request.path.split('?')[0]}: ${way} ${reply?.status ?? ''}`);
   if (!isBeforeArrival) await meanwhile();
   return reply;
 };
 
-/** Starts the app again. After a 401 it keeps its database only if that holds unsent work, and signs in again. */
+/** Starts the app again, and after a 401 signs in again. No error erases its database. */
 async function recover(phone) {
-  const { signedOut } = phone;
   Object.assign(phone, { killed: false, wizard: null });
   await phone.restart();
-  if (!signedOut || (await phone.read(hasUnsentWork))) return;
-  await phone.restart({ erase: true });
-  await phone.over(WAYS.online, pull);
 }
 
 async function step(world, phone) {
@@ -99,9 +95,10 @@ async function syncInTurn(world, phones) {
 export async function playHistory(server, seed, story) {
   server.setTime(START);
   const account = await server.signUp();
-  const [random, model] = [seededRandom(seed), createModel(account.providerId)];
+  const [random, model] = [seededRandom(seed), createModel()];
   const world = {
-    ...{ server, account, random, model, story, time: START, phones: [], unfinished: [] },
+    ...{ server, account, random, model, story, time: START, steps: 0 },
+    ...{ phones: [], unfinished: [], backups: [] },
     /** One phone acts at a time, so the process's clock can stand for its own. */
     turnTo(phone) {
       server.clock.stopAt(world.time);
@@ -122,9 +119,13 @@ export async function playHistory(server, seed, story) {
     await PROVIDER_ACTIONS.addService(world, a);
     await PROVIDER_ACTIONS.newDraft(world, a);
     await syncInTurn(world, [a, b]);
+    await backUp(world);
 
-    for (let count = 0; count < odds.STEPS; count++) await step(world, random.pick(world.phones));
+    for (; world.steps < odds.STEPS; world.steps++) await step(world, random.pick(world.phones));
+    for (const phone of world.phones) await retryStuck(phone);
     await syncInTurn(world, [a, b, a]);
+    // What one phone sends back may be news to the other, which may hold more still.
+    if (model.timesGoneBack > 0) await syncInTurn(world, [b, a]);
     await checkOutcome(world);
   } finally {
     await Promise.all(world.phones.map((phone) => phone.stop()));

@@ -1,3 +1,4 @@
+import { startTestServer } from '@sales-proposal/server/testing';
 import { afterAll, test } from 'vitest';
 import { serverWithPhones } from '../sync/setup';
 import { playHistory } from './history';
@@ -8,6 +9,7 @@ const HISTORIES = Number(process.env.HISTORIES ?? 200);
 function reachOf({ phones, model, story }) {
   const lines = (pattern) => story.filter((line) => pattern.test(line)).length;
   const delivered = phones.flatMap((phone) => phone.network.delivered);
+  const recoveries = delivered.flatMap(({ path, reply }) => (path === '/recovery' && reply.items) || []);
   return {
     requests: lines(/: \w+ \d*$/),
     spoiled: lines(/: (?!online)\w+ \d*$/),
@@ -16,12 +18,21 @@ function reachOf({ phones, model, story }) {
     copies: phones.flatMap((phone) => phone.copies).length,
     deletions: model.deleted.size,
     signatures: model.signed.size,
+    fieldConflicts: delivered.filter(({ reply }) => reply?.code === 'field_conflict').length,
+    refusedDeletions: model.spared.size,
+    timesGoneBack: model.timesGoneBack,
+    recoveries: recoveries.filter(({ outcome }) => outcome !== 'known').length,
+    recoveredSignatures: recoveries.filter(
+      ({ outcome, record }) => outcome !== 'known' && record?.authorisation,
+    ).length,
   };
 }
 
 /** Declares a test for every second seed. Two files share the seeds, since a file runs on one core. */
 export async function simulateFrom(firstSeed) {
-  const server = await serverWithPhones();
+  const empty = await startTestServer();
+  afterAll(empty.stop);
+  const server = { ...(await serverWithPhones()), emptyUrl: empty.url };
   const reach = {};
   if (process.env.HISTORIES) afterAll(() => console.log(reach));
 

@@ -1,7 +1,8 @@
 // What must be true, worked out from what people did and what crossed the wire. It uses none of the app's code.
 //
 // Each save of a proposal adds a new mark to its notes, so the notes list the saves that the content descends from.
-// Each save of a brand's or service's field gives it a value that was never used before.
+// Each save of a brand's or service's field gives it a value that was never used before. A mark or a value is owed
+// until a provider who has it on screen replaces, deletes or discards it. Anything else that ends it is a loss.
 import { expect } from 'vitest';
 
 export const marksOf = (content) => content?.notes?.split(' ') ?? [];
@@ -11,74 +12,83 @@ export const MARKED_FIELDS = {
   service: ['name', 'description', 'unitLabel'],
 };
 
-export function createModel(providerId) {
+export const valuesOf = (record) =>
+  Object.values(MARKED_FIELDS).flatMap((names) => names.flatMap((name) => record?.[name] ?? []));
+
+/** All that was typed into a record. */
+export const gistOf = (record) => [...marksOf(record), ...valuesOf(record)].join();
+
+export function createModel() {
   let marks = 0;
-  /** For each save that the server applied, the proposal and revision that it became. */
-  const landings = new Map();
 
   const model = {
-    /** Marks whose save returned, less those that a provider then threw away. */
     owedMarks: new Set(),
+    owedValues: new Set(),
     /** Marks that finished an edit to a sent proposal. No other save may reach a client's page. */
     finishedMarks: new Set(),
-    /** The last value that each phone saved in each field. */
-    owedFields: new Map(),
-    arrivedValues: new Set(),
-    /** What the server must hold, by id. */
-    records: new Map([[providerId, {}]]),
-    askedToDelete: new Set(),
+    /** By id, what the deleting phone showed. */
+    askedToDelete: new Map(),
+    /** Records whose deletion was refused or discarded, in the provider's sight. */
+    spared: new Set(),
     deleted: new Set(),
-    /** Each signed proposal, as its client saw it. */
+    /** By fingerprint, each agreement with the proposal as its client saw it. */
     signed: new Map(),
+    signedTwice: new Set(),
+    /** What any phone has shown. The server must end with it, whatever it forgot meanwhile. */
+    shown: { agreements: new Set(), links: new Map(), cancellations: new Set() },
+    timesGoneBack: 0,
+    /** What the server holds now. It goes into a backup, and comes back with it. */
+    onServer: {
+      /** For each save that was applied, the proposal and revision that it became. */
+      landings: new Map(),
+      marks: new Map(),
+      agreements: new Set(),
+    },
 
     newMark: () => `m${++marks}`,
-    savedFields(owner, id, fields) {
-      for (const [field, value] of Object.entries(fields))
-        model.owedFields.set(`${owner} ${id} ${field}`, { owner, id, field, value });
-    },
+    savedFields: (fields) => Object.values(fields).forEach((value) => model.owedValues.add(value)),
     gaveUpContent: (content) => marksOf(content).forEach((mark) => model.owedMarks.delete(mark)),
-    gaveUpFields(owner, id, fields) {
-      fields.forEach((field) => model.owedFields.delete(`${owner} ${id} ${field}`));
-    },
+    gaveUpFields: (fields) => valuesOf(fields).forEach((value) => model.owedValues.delete(value)),
 
     /** Follows each request that reached the server, whether or not the phone heard the answer. */
     observe({ method, path, status, sent, reply }) {
       expect(status, `${method} ${path}`).toBeLessThan(500);
-      const [, collection, id = sent?.id ?? providerId, move] = path.split('/');
+      const [, collection, id = sent?.id, move] = path.split('/');
+      if (method === 'DELETE' && status === 409 && reply.code !== 'went_back') model.spared.add(id);
       if (method === 'GET' || status >= 300 || move) return;
       if (method === 'DELETE') deletionArrived(id);
       else if (collection === 'proposals') contentArrived(id, sent, reply);
-      else fieldsArrived(id, sent);
+      else if (collection === 'recovery') reply.items.forEach(recoveryArrived);
     },
   };
 
-  function contentArrived(id, sent, { revision, sentAt }) {
+  function contentArrived(id, sent, { revision, sentAt, notes }) {
+    // A creation finds its proposal there already if another phone has sent it back.
+    if (notes !== sent.notes) return;
+    const { landings, marks } = model.onServer;
     const mark = marksOf(sent).at(-1);
     if (landings.has(mark))
       return expect({ id, revision }, `${mark} was applied twice`).toEqual(landings.get(mark));
     landings.set(mark, { id, revision });
     expect(marksOf(sent), 'a save overwrote one that it had not seen').toEqual(
-      expect.arrayContaining(marksOf(model.records.get(id))),
+      expect.arrayContaining(marks.get(id)?.filter((each) => model.owedMarks.has(each)) ?? []),
     );
-    if (sentAt) expect(model.finishedMarks, "an unfinished edit reached the client's page").toContain(mark);
-    model.records.set(id, { notes: sent.notes, title: sent.title, lines: sent.lines });
-  }
-
-  /** The later arrival wins. A value that arrives again must change nothing. */
-  function fieldsArrived(id, sent) {
-    const fresh = MARKED_FIELDS[id === providerId ? 'provider' : 'service']
-      .filter((field) => sent[field] && !model.arrivedValues.has(sent[field]))
-      .map((field) => [field, sent[field]]);
-    fresh.forEach(([, value]) => model.arrivedValues.add(value));
-    if (fresh.length > 0) model.records.set(id, { ...model.records.get(id), ...Object.fromEntries(fresh) });
+    if (sentAt && sent.revision)
+      expect(model.finishedMarks, "an unfinished edit reached the client's page").toContain(mark);
+    marks.set(id, marksOf(sent));
   }
 
   function deletionArrived(id) {
-    expect(model.askedToDelete, 'nobody asked for this deletion').toContain(id);
-    // A deletion wins, also over saves that the deleting phone had not seen.
-    model.gaveUpContent(model.records.get(id));
-    model.records.delete(id);
+    expect(model.askedToDelete.has(id), 'nobody asked for this deletion').toBe(true);
+    model.onServer.marks.delete(id);
     model.deleted.add(id);
+  }
+
+  function recoveryArrived({ id, outcome, record }) {
+    expect(outcome, "a phone's true copy was not taken back").not.toBe('refused');
+    expect(model.timesGoneBack, 'a phone sent back what was never lost').toBeGreaterThan(0);
+    if (outcome === 'signed_twice') model.signedTwice.add(id);
+    model.onServer.marks.set(id, marksOf(record));
   }
 
   return model;

@@ -14,19 +14,26 @@ export const PROVIDER_ODDS = {
   addService: 2,
   editService: 5,
   deleteService: 1,
+  reprice: 1,
   settleRefused: 3,
+  chooseVersion: 2,
 };
 export const OUTSIDE_ODDS = {
   clientLoads: 1,
   clientChooses: 2,
   clientSigns: 3,
   timePasses: 2,
-  feedRestarts: 1,
+  backUp: 2,
+  restore: 1,
+  olderFolder: 1,
+  emptyFolder: 1,
+  proxyBlocks: 1,
 };
 export const STEP_ODDS = {
   ...PROVIDER_ODDS,
   ...OUTSIDE_ODDS,
-  sync: 26,
+  sync: 28,
+  keepTrying: 3,
   share: 6,
   cancel: 1,
   restart: 2,
@@ -45,6 +52,9 @@ export const NETWORK_ODDS = {
   portalBlank: 1,
   portalJson: 1,
   portalForbids: 1,
+  proxyFails: 1,
+  proxyLimits: 1,
+  proxyAsksPassword: 1,
 };
 
 /** One a phone. Where most writes lose their reply, the feed runs ahead of entries that still wait. */

@@ -27,6 +27,10 @@ export const ONLINE_ACTIONS = {
     await push(phone).catch(expectedFailure);
     await pull(phone);
   },
+  /** As the app does when it is left open, which is how it finds a write that keeps failing. */
+  async keepTrying(_world, phone) {
+    for (let tries = 0; tries < 3; tries++) await push(phone).catch(expectedFailure);
+  },
   share: async (world, phone) => shareAsSeen(world, phone, await proposalOffering('share', world, phone)),
   async cancel(world, phone) {
     const proposal = await proposalOffering('cancel', world, phone);

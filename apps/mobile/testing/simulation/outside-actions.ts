@@ -1,6 +1,6 @@
 // What happens away from the phones.
-import { randomUUID } from 'node:crypto';
 import { inOrderOf } from './provider-actions';
+import { SERVER_FAULTS } from './server-faults';
 
 const HOUR_MS = 3_600_000;
 
@@ -15,6 +15,7 @@ async function clientLoads(world) {
 }
 
 export const OUTSIDE_ACTIONS = {
+  ...SERVER_FAULTS,
   clientLoads,
 
   async clientChooses(world) {
@@ -32,8 +33,11 @@ export const OUTSIDE_ACTIONS = {
     world.page = undefined;
     if (!page || (await server.visit(page).sign()).status !== 200) return;
     const { authorisation } = await world.account.reload(page);
+    // The link may have been signed before a restore, and its agreement sent back since the page was loaded.
+    if (model.signed.has(authorisation.fingerprint)) return;
     const { notes, title, lines, total } = page;
-    model.signed.set(page.id, {
+    model.onServer.agreements.add(authorisation.fingerprint);
+    model.signed.set(authorisation.fingerprint, {
       notes,
       title,
       lines,
@@ -45,8 +49,4 @@ export const OUTSIDE_ACTIONS = {
   async timePasses(world) {
     world.time += world.random.pick([1, 20, 50]) * HOUR_MS;
   },
-
-  /** What restoring a backup of this very moment does. */
-  feedRestarts: ({ server }) =>
-    server.context.db.updateTable('installation').set({ feedEpoch: randomUUID() }).execute(),
 };

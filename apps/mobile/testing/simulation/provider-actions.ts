@@ -2,12 +2,21 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, allowedActions, duplicateOffer, statusAt } from '@sales-proposal/core';
 import { aLine } from '@sales-proposal/core/testing';
+import { compact, omit, pick } from 'es-toolkit';
 import { discardUnfinishedEdit } from '@/lib/proposals/editing';
 import { addDraft, deleteDraft } from '@/lib/proposals/moves';
+import { canTakeCopy, findRivals, settleRivals } from '@/lib/proposals/rivals';
 import { isFixable } from '@/lib/sync/change';
-import { discardRefused, keepAsNewDraft } from '@/lib/sync/refused';
+import { retryStuck } from '@/lib/sync/push';
+import {
+  deleteAnyway,
+  discardRefused,
+  keepAsNewDraft,
+  keepAsNewRecord,
+  settleFields,
+} from '@/lib/sync/refused';
 import { aService } from '../sync/setup';
-import { MARKED_FIELDS, marksOf } from './model';
+import { gistOf, MARKED_FIELDS, marksOf } from './model';
 
 /** Ids are random, so choices are made in an order that does not depend on them. */
 export const inOrderOf = (field, records) => records.toSorted((a, b) => a[field].localeCompare(b[field]));
@@ -71,14 +80,86 @@ async function copy(action, world, phone) {
   });
   await addDraft(phone, withMark(content, mark), action === 'renew' ? original : undefined);
   world.model.owedMarks.add(mark);
-  if (action === 'renew') world.model.askedToDelete.add(original.id);
+  if (action === 'renew') world.model.askedToDelete.set(original.id, gistOf(original));
 }
 
-async function saveField(kind, id, world, phone) {
-  if (!id) return;
-  const fields = { [world.random.pick(MARKED_FIELDS[kind])]: newText(world) };
-  await phone.change(kind, 'update', id, fields);
-  world.model.savedFields(phone.name, id, fields);
+/** Sets one field of each record, in one save. */
+async function saveField(kind, records, world, phone) {
+  const field = world.random.pick(MARKED_FIELDS[kind]);
+  const changes = records.map(({ id }) => ({
+    kind,
+    action: 'update',
+    id,
+    label: '',
+    body: { [field]: newText(world) },
+  }));
+  await phone.queue(changes);
+  for (const shown of records) world.model.gaveUpFields(pick(shown, [field]));
+  for (const { body } of changes) world.model.savedFields(body);
+}
+
+function askedToDelete({ model }, shown) {
+  model.askedToDelete.set(shown.id, gistOf(shown));
+  model.gaveUpContent(shown);
+  model.gaveUpFields(shown);
+}
+
+async function shownRecord(phone, { kind, id }) {
+  if (kind === 'provider') return phone.provider();
+  return (await (kind === 'service' ? phone.services() : phone.proposals())).find(
+    (record) => record.id === id,
+  );
+}
+
+async function settleRefused(world, phone) {
+  const { random, model } = world;
+  const entry = random.pick((await phone.entries()).filter(({ refusal }) => refusal));
+  if (!entry) return;
+  const { kind, id, body } = entry.change;
+  const shown = await shownRecord(phone, entry.change);
+  const settle = (how, ...more) => phone.write((transaction) => how(transaction, entry, ...more));
+  const insists = random.chance(0.6);
+
+  if (insists && entry.refusal.code === 'keeps_failing') return retryStuck(phone, [id]);
+  if (insists && shown && entry.refusal.code === 'changed_since') {
+    await settle(deleteAnyway, phone.providerId);
+    return askedToDelete(world, shown);
+  }
+  if (body && shown && kind !== 'proposal' && !isFixable(entry)) {
+    const own = Object.keys(body).filter(() => random.chance(0.5));
+    await settle(settleFields, own, shown);
+    return [pick(shown, own), omit(body, own)].forEach(model.gaveUpFields);
+  }
+  if (insists && body && !isFixable(entry))
+    return settle(kind === 'proposal' ? keepAsNewDraft : keepAsNewRecord);
+  await settle(discardRefused);
+  model.gaveUpContent(body);
+  model.gaveUpFields(body);
+  if (body) return;
+  model.spared.add(id);
+  model.shown.cancellations.delete(id);
+}
+
+async function chooseVersion(world, phone) {
+  const { random, model } = world;
+  const copy = random.pick(
+    inOrderOf(
+      'notes',
+      (await phone.proposals()).filter((each) => each.conflictsWith),
+    ),
+  );
+  const rivals = copy && (await findRivals(phone, copy.id));
+  if (rivals?.copy.id !== copy?.id || !rivals) return;
+  const keep = random.pick(['original', 'both', ...(canTakeCopy(rivals) ? ['copy'] : [])]);
+  const mark = model.newMark();
+  await settleRivals(
+    phone,
+    { ...rivals, copy: { ...rivals.copy, offer: withMark(rivals.copy.offer, mark) } },
+    keep,
+  );
+  if (keep !== 'both') model.askedToDelete.set(copy.id, gistOf(copy));
+  if (keep !== 'both') model.gaveUpContent(rivals[keep === 'copy' ? 'original' : 'copy'].offer);
+  if (keep !== 'original') [model.owedMarks, model.finishedMarks].forEach((marks) => marks.add(mark));
 }
 
 export const PROVIDER_ACTIONS = {
@@ -97,8 +178,8 @@ export const PROVIDER_ACTIONS = {
       ({ change, refusal }) => change.id === draft.id && !refusal,
     );
     await deleteDraft(phone, draft);
-    world.model.askedToDelete.add(draft.id);
-    [draft, ...waiting.map(({ change }) => change.body)].forEach(world.model.gaveUpContent);
+    askedToDelete(world, draft);
+    waiting.forEach(({ change }) => world.model.gaveUpContent(change.body));
   },
 
   async discardEdit(world, phone) {
@@ -109,32 +190,25 @@ export const PROVIDER_ACTIONS = {
     world.model.gaveUpContent(edit);
   },
 
-  editBrand: (world, phone) => saveField('provider', phone.providerId, world, phone),
+  editBrand: async (world, phone) => saveField('provider', [await phone.provider()], world, phone),
   editService: async (world, phone) =>
-    saveField('service', (await someService(world, phone))?.id, world, phone),
+    saveField('service', compact([await someService(world, phone)]), world, phone),
+  reprice: async (world, phone) =>
+    saveField('service', inOrderOf('name', await phone.services()), world, phone),
 
   async addService(world, phone) {
-    const [id, fields] = [randomUUID(), { name: newText(world) }];
-    await phone.change('service', 'create', id, aService(fields));
-    world.model.savedFields(phone.name, id, fields);
+    const fields = { name: newText(world) };
+    await phone.change('service', 'create', randomUUID(), aService(fields));
+    world.model.savedFields(fields);
   },
 
   async deleteService(world, phone) {
     const service = await someService(world, phone);
     if (!service) return;
     await phone.change('service', 'delete', service.id);
-    world.model.askedToDelete.add(service.id);
-    world.model.gaveUpFields(phone.name, service.id, MARKED_FIELDS.service);
+    askedToDelete(world, service);
   },
 
-  async settleRefused({ random, model }, phone) {
-    const entry = random.pick((await phone.entries()).filter(({ refusal }) => refusal));
-    if (!entry) return;
-    const { kind, id, body } = entry.change;
-    if (kind === 'proposal' && body && !isFixable(entry) && random.chance(0.7))
-      return phone.write((transaction) => keepAsNewDraft(transaction, entry));
-    await phone.write((transaction) => discardRefused(transaction, entry));
-    model.gaveUpContent(body);
-    model.gaveUpFields(phone.name, id, Object.keys(body ?? {}));
-  },
+  settleRefused,
+  chooseVersion,
 };

@@ -18,6 +18,9 @@ export const WAYS = {
   portalPage: answering(200, 'text/html', '<h1>Hotel Wi-Fi</h1>'),
   portalBlank: answering(200, 'text/html', ''),
   portalJson: answering(200, 'application/json', '{"captive":true}'),
+  proxyFails: answering(500, 'text/html', '<h1>Internal Server Error</h1>'),
+  proxyLimits: answering(413, 'text/html', '<h1>Request Entity Too Large</h1>'),
+  proxyAsksPassword: answering(401, 'text/html', '<h1>Authorization Required</h1>'),
   portalForbids: answering(403, 'text/html', '<h1>Accept the terms first</h1>'),
 };
 
@@ -31,12 +34,9 @@ export async function startNetwork(serverUrl, onDelivery = (_exchange) => {}) {
     const { method, url: path } = incoming;
     const sent = await bodyOf(incoming);
 
-    async function deliver(changedHeaders = {}) {
+    async function deliver(changedHeaders = {}, to = network.serverUrl) {
       const headers = { ...incoming.headers, 'accept-encoding': 'identity', ...changedHeaders };
-      const [reply] = await once(
-        request(network.serverUrl + path, { method, headers }).end(sent),
-        'response',
-      );
+      const [reply] = await once(request(to + path, { method, headers }).end(sent), 'response');
       const [status, body] = [reply.statusCode, await bodyOf(reply)];
       const key = headers['idempotency-key'];
       const exchange = {
@@ -52,7 +52,9 @@ export async function startNetwork(serverUrl, onDelivery = (_exchange) => {}) {
       return { status, headers: reply.headers, body };
     }
 
-    const reply = await network.way(deliver, { method, path }).catch((error) => void errors.push(error));
+    const reply = await network
+      .way(deliver, { method, path, sent })
+      .catch((error) => void errors.push(error));
     if (reply) outgoing.writeHead(reply.status, reply.headers).end(reply.body);
     else outgoing.destroy();
   });

@@ -18,7 +18,11 @@ export async function deleteRecords(
   kind: Exclude<Kind, 'image'>,
   records: Deleted[],
 ) {
-  const deletions = records.map(({ id, lineage = NO_LINEAGE }, index) => ({ ...{ providerId, kind, id }, seq: seq + index, lineage: JSON.stringify(lineage) }));
+  const deletions = records.map(({ id, lineage = NO_LINEAGE }, index) => ({
+    ...{ providerId, kind, id },
+    seq: seq + index,
+    lineage: JSON.stringify(lineage),
+  }));
   for (const some of chunk(deletions, ROWS_PER_STATEMENT)) {
     const gone = some.map(({ id }) => id);
     await (
@@ -37,7 +41,13 @@ export const deleteRecord = (write: Write, kind: Exclude<Kind, 'image'>, record:
   deleteRecords(write, kind, [record]);
 
 export const deletedIds = async ({ db, providerId }: ProviderContext, kind: Kind) =>
-  (await db.selectFrom('deletions').select('id').where((row) => row.and({ providerId, kind })).execute()).map(({ id }) => id);
+  (
+    await db
+      .selectFrom('deletions')
+      .select('id')
+      .where((row) => row.and({ providerId, kind }))
+      .execute()
+  ).map(({ id }) => id);
 
 export const readDeletion = <Row extends { lineage: string }>({ lineage, ...row }: Row) => ({
   ...row,

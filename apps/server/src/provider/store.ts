@@ -63,7 +63,10 @@ export async function saveBrand(write: Write, brand: Brand, unedited?: Lineage) 
   // While a new logo has yet to be uploaded, the old one stays on the page.
   const { logoId } = brand;
   const logo = logoId === null ? null : await findImage(write, logoId);
-  return updateProvider(write, { record: storedBrand(brand, lineage), ...(logo !== undefined && logoColumns(logo)) });
+  return updateProvider(write, {
+    record: storedBrand(brand, lineage),
+    ...(logo !== undefined && logoColumns(logo)),
+  });
 }
 
 export const saveLogo = (write: Write, logo: ImageRecord) => updateProvider(write, logoColumns(logo));

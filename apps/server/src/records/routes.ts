@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type ContentOf,
   listOf,
+  NO_LINEAGE,
   PLAIN_KINDS,
   type PlainKind,
   type RecordOf,
@@ -63,7 +64,8 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
     await refuseIfDeleted(write, kind, id);
     await refuseIfFull(write, kind);
     const made = withFormat({ ...(await complete(write, given)), id, providerId: write.providerId });
-    return saveRecord(write, kind, made as RecordOf<PlainKind>);
+    // Not an edit, so that a creation which is repeated after a restore displaces nothing that followed it.
+    return saveRecord(write, kind, made as RecordOf<PlainKind>, NO_LINEAGE);
   }
 
   async function remove(write: Write, id: string, seen?: Record<string, unknown>) {

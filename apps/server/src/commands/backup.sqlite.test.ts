@@ -39,7 +39,7 @@ it('backs up under load to a private file, from which a new machine gets everyth
   expect((await restored.send('GET', new URL(provider.records.brand.logoUrl).pathname)).status).toBe(200);
 });
 
-it('restores under a running server: phones sync afresh, no page is stale, and it can be undone', async () => {
+it('restores under a running server: the feed starts afresh, no page is stale, and it can be undone', async () => {
   const provider = await server.signUp();
   const sent = await provider.shared();
   const retitle = (title) => provider.put(`/proposals/${sent.id}`, { ...sent, title });

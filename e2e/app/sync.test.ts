@@ -1,5 +1,9 @@
 import { appendFileSync, cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { startTestServer } from '@sales-proposal/server/testing';
+import { backup } from '../../apps/server/src/commands/backup';
+import { restore } from '../../apps/server/src/commands/restore';
+import { fingerprintOf } from '../../apps/server/src/public/fingerprint';
 import { appOn, expect, onServer, test } from '../support/app';
 
 test('a refused draft is kept with its reason, holds up nothing, and can be fixed', async ({
@@ -105,4 +109,123 @@ test('an open tab picks up a new build with its work kept, and its service worke
   expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();
   await server.stop();
   rmSync(outputDir, { recursive: true });
+});
+
+test('after a restore the phone puts back a signature and a cancellation, and a forged agreement is refused', async ({
+  app,
+  provider,
+  server,
+  client,
+}) => {
+  const [signed, cancelled] = [await provider.shared(), await provider.shared({ title: 'Gala dinner' })];
+  const { settings } = server.context;
+  const file = join(settings.dataDir, 'nightly.backup');
+  backup(settings, file);
+
+  await app.openAs(provider);
+  await server.visit(signed).sign();
+  await provider.post(`/proposals/${cancelled.id}/cancel`);
+  await expect(app.button(/^Garden wedding.*Authorised$/s)).toBeVisible();
+  await expect(app.button(/^Gala dinner.*Cancelled$/s)).toBeVisible();
+  const before = await provider.reload(signed);
+  await app.goOffline();
+  await restore(settings, file);
+
+  const { fingerprint, ...altered } = { ...before.authorisation, signerName: 'Somebody else' };
+  const record = { ...before, authorisation: { ...altered, fingerprint: fingerprintOf(altered) } };
+  expect(
+    await provider.post('/recovery', { items: [{ kind: 'proposal', id: signed.id, record }] }),
+  ).toMatchObject({
+    items: [{ outcome: 'refused', record: { status: 'sent' } }],
+  });
+  expect((await client.goto(cancelled.url)).status()).toBe(200);
+  await client.goto('about:blank');
+
+  await app.goOnline();
+  await app.sees('The server had lost 2 changes. This phone sent them back.');
+  expect(await provider.reload(signed)).toMatchObject({
+    status: 'authorised',
+    authorisation: before.authorisation,
+  });
+  expect((await client.goto(cancelled.url)).status()).toBe(410);
+  await client.goto(signed.url);
+  await expect(client.getByText(/is authorised|already authorised/i).first()).toBeVisible();
+
+  await app.tap('See');
+  await app.sees('Signature recovered');
+  await app.sees('Cancelled again');
+  await app.tap('Got it');
+  await expect(app.button('See')).toBeHidden();
+});
+
+test('both values of a price are shown, and text typed into a deleted service is kept', async ({
+  app,
+  provider,
+}) => {
+  const menu = await provider.post('/services', { name: 'Menu', unitPrice: '485' });
+  const bar = await provider.post('/services', { name: 'Bar', unitPrice: '260' });
+  const tent = await provider.post('/services', { name: 'Tent', unitPrice: '900' });
+  await app.openAs(provider);
+  await app.openTab('Catalogue');
+  await app.goOffline();
+  for (const [name, typed] of [
+    [/^Menu/, { Price: '500' }],
+    [/^Bar/, { Description: 'Four hours' }],
+  ]) {
+    await app.tap(name);
+    await app.fill(typed);
+    await app.tap('Save');
+  }
+  await provider.put(`/services/${menu.id}`, { unitPrice: '550' });
+  await provider.delete(`/services/${bar.id}`);
+  await app.goOnline();
+
+  await app.sees('2 changes were not accepted');
+  await app.tap('Review');
+  await expect(app.radio(/^Other device.*550\.00/s)).toBeChecked();
+  await app.sees('Four hours');
+  await app.tap(app.radio(/^This phone.*500\.00/s));
+  await app.tap('Keep what is chosen');
+  await app.tap('Keep as new');
+  await onServer(provider, '/services').toMatchObject([
+    { unitPrice: '500.00' },
+    { name: 'Bar', description: 'Four hours' },
+    {},
+  ]);
+
+  await app.page.keyboard.press('Escape');
+  await app.tap(/^Tent/);
+  await app.fill({ Description: 'White' });
+  await provider.delete(`/services/${tent.id}`);
+  await app.sees('This service was deleted on another device. Saving adds it again.');
+  await app.tap('Save');
+  await app.sees('Saved as a new service');
+  await onServer(provider, '/services').toMatchObject([{}, {}, { name: 'Tent', description: 'White' }]);
+});
+
+test("after a conflict the screen stays with this phone's version, and the two are linked until one is chosen", async ({
+  app,
+  provider,
+}) => {
+  const draft = await provider.draft();
+  await app.openAs(provider);
+  await app.goOffline();
+  await app.tap(/^Garden wedding/);
+  await app.fill({ Company: 'From this phone' });
+  await app.tap('Describe the project');
+  await app.tap('Choose services');
+  await app.finishProposal();
+  await provider.put(`/proposals/${draft.id}`, { ...draft, discountRate: '0.15' });
+  await app.goOnline();
+
+  await app.sees('This proposal was changed in two places, so it has two versions.');
+  await app.tap('Compare');
+  await expect(app.sheet()).toContainText(/This version\$1,740\.00The other version\$1,479\.00/);
+  await app.tap('Keep this version');
+  await app.tap('Keep only that one');
+  await expect(app.button('Compare')).toBeHidden();
+  await app.copyLink();
+  await onServer(provider, '/proposals').toMatchObject([
+    { id: draft.id, status: 'sent', clientCompany: 'From this phone', total: '1740.00' },
+  ]);
 });

@@ -17,7 +17,7 @@ import { FieldValue } from './FieldValue';
 /** The brand or plain record that an entry is about, as it stands without that entry. */
 export const useShownRecord = ({ change: { kind, id } }: Entry): Fields | undefined =>
   useAccount((account) => {
-    if (kind === 'proposal') return undefined;
+    if (kind === 'proposal' || kind === 'mark') return undefined;
     if (kind === 'provider') return account.provider ?? undefined;
     return account[PLAIN_KINDS[kind].plural].find((record) => record.id === id);
   });

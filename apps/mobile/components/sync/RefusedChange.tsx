@@ -23,6 +23,8 @@ import { FieldValue } from './FieldValue';
 /** Of all that a proposal's save holds, what tells the provider which work it is. */
 const TYPED_IN_PROPOSAL = ['clientName', 'notes', 'privateNotes', 'lines'];
 
+const HAS_EDITOR = ['provider', 'service', 'proposal'];
+
 export interface SheetProps {
   navigation: Stack;
   onClose: () => void;
@@ -85,7 +87,9 @@ function WaysOut({ entry, refusal, navigation, onClose }: SheetProps & { entry: 
       {refusal.code === 'keeps_failing' && (
         <Chip slow label={t('conflict.tryAgain')} onPress={() => tryAgain(entry)} />
       )}
-      {isFixable(entry) && hasText && <Chip label={t('sync.fix')} onPress={fix} />}
+      {isFixable(entry) && hasText && HAS_EDITOR.includes(kind) && (
+        <Chip label={t('sync.fix')} onPress={fix} />
+      )}
       {!isFixable(entry) && hasText && kind === 'proposal' && (
         <Chip label={t('sync.keepAsDraft')} onPress={keepAsDraft} />
       )}

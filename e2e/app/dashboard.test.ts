@@ -146,7 +146,7 @@ test('a signed day shows in the agenda, flags other offers, warns in the wizard 
   await provider.shared({ title: 'Gala', clientName: 'Colegio Sur', eventDate });
   await provider.draft({ title: 'Posada', clientPhone: '+524421234567' });
   await app.openAs(provider);
-  await app.sees(/^0002 · Colegio Sur · Jun\s12/);
+  await app.sees(/^Colegio Sur · Jun\s12\s0002 · Shared/);
   await app.sees('Date taken');
   await expect(app.text('Coming up'), 'three proposals need no second list').toBeHidden();
   await provider.draft({ title: 'Bautizo', clientName: 'Lulú' });
@@ -169,7 +169,7 @@ test('a signed day shows in the agenda, flags other offers, warns in the wizard 
   await app.tap('New proposal for them');
   await expect(app.field('Client name')).toHaveValue('Hacienda Norte');
   await app.tap('Describe the project');
-  await app.page.getByLabel('Event date').fill(eventDate);
+  await app.page.getByLabel('Event or start date').fill(eventDate);
   await app.sees('This day is taken: Hacienda Norte signed “Picnic”.');
 });
 

@@ -29,7 +29,10 @@ export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: Listed
   const title = row.title || t('proposal.untitled');
   const amount = amountIn(row.total, currency, useProvider().currency);
   const day = row.eventDate && formatDate(row.eventDate, currentLocale(), 'short').replace(/ /g, '\u00a0');
-  const about = joinParts([referenceOf(row), row.clientName, day]);
+  const lines = [
+    joinParts([row.clientName, day]),
+    joinParts([referenceOf(row), t(`activity.${row.activity}`), ago]),
+  ];
   const state = row.rivalId ? 'twoVersions' : row.syncMark;
   const mark = state ?? (row.hasUnfinishedEdit ? 'unfinished' : row.isDateTaken ? 'dateTaken' : null);
   const openMenu = () => openProposalMenu(id, navigation);
@@ -38,7 +41,7 @@ export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: Listed
     <Row gap={0}>
       <ListRow
         title={title}
-        detail={`${about}\n${t(`activity.${row.activity}`)} · ${ago}`.trim()}
+        detail={lines.join('\n').trim()}
         style={styles.row}
         onPress={() => navigation.navigate(status === 'draft' && !row.rivalId ? 'Wizard' : 'Detail', { id })}
         onLongPress={openMenu}

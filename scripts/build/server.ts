@@ -5,7 +5,7 @@ import manifest from '../../package.json' with { type: 'json' };
 
 const root = join(import.meta.dirname, '../..');
 
-/** These hold compiled code or start threads from their own files, so they are installed beside the bundle. */
+/** These hold compiled code, or read or start files of their own, so they are installed beside the bundle. */
 const NATIVE_PACKAGES = Object.keys(manifest.dependencies);
 
 /** Bundled CommonJS packages still ask for Node's own modules with `require`, which an ES module lacks. */

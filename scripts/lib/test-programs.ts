@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { findChromium } from './chromium';
 import { CAN_RUN_WEBKIT, findFirefox, findWebKitDriver, findXvfb } from './engines';
+import { onPath } from './files';
 import { findPostgres } from './postgres';
 import { announce, run } from './run';
 
@@ -23,6 +24,7 @@ export function ensureTestPrograms() {
   if (!findChromium()) tryDebianPackage('chromium');
   if (!findChromium()) run('npx playwright install chromium');
   ensure(findPostgres, 'postgresql', 'Install PostgreSQL, so that initdb is on PATH');
+  ensure(() => onPath('pdftotext'), 'poppler-utils', 'Install Poppler, so that pdftotext is on PATH');
   ensure(findFirefox, 'firefox-esr', 'Install Firefox, so that it is on PATH or named by FIREFOX_PATH');
   if (!CAN_RUN_WEBKIT) return;
   ensure(findWebKitDriver, 'webkit2gtk-driver', 'Install WebKitGTK, so that WebKitWebDriver is on PATH');

@@ -25,6 +25,7 @@ import { schemaController } from './http/schemas';
 import { visitorOf } from './http/visitors';
 import { imageFileRoutes, imageRoutes } from './images/routes';
 import { imageSweeper } from './images/sweep';
+import { pdfRoutes, publicPdfRoutes } from './pdf/routes';
 import { priceListRoutes } from './price-lists/routes';
 import { proposalRoutes } from './proposals/routes';
 import { providerRoutes } from './provider/routes';
@@ -45,6 +46,7 @@ const PRIVATE_ROUTES = [
   templateRoutes,
   priceListRoutes,
   proposalRoutes,
+  pdfRoutes,
   markRoutes,
   changeRoutes,
   recoveryRoutes,
@@ -111,6 +113,7 @@ export async function buildServer({ db, settings, webAppDir, tasksScript, clock 
   healthRoutes(server, context);
   signInRoutes(server, context);
   publicRoutes(server, context);
+  publicPdfRoutes(server, context);
   imageFileRoutes(server, context);
   fontRoutes(server, context);
   await server.register((scope, _options, done) => {

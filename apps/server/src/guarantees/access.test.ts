@@ -18,6 +18,7 @@ const PUBLIC_ROUTES = [
   'POST /p/:token/events',
   'POST /p/:token/authorise',
   'POST /p/:token/replies',
+  'GET /p/:token/pdf',
   'GET /f/:file',
   'GET /o/:token',
   'GET /i/:file',

@@ -4,10 +4,11 @@ import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { newInstallation } from '../testing/installation';
+import { readPdf } from '../testing/pdf-text';
 import { startProcess } from '../testing/processes';
 import { inThreads } from './pool';
 
-it('reads text and workbooks, and explains a refusal, in the built command', async () => {
+it('reads text and workbooks, explains a refusal and draws a PDF, in the built command', async () => {
   const server = await startProcess(await newInstallation());
   const provider = await server.signUp();
   const workbook = await writeXlsxFile([
@@ -23,6 +24,8 @@ it('reads text and workbooks, and explains a refusal, in the built command', asy
     { body: { rows: [{ name: 'Bar', unitPrice: '90.00' }] } },
     { status: 415, body: { code: 'price_list_pdf' } },
   ]);
+  const { url } = await provider.shared();
+  expect((await readPdf(`${url}/pdf`)).text).toContain('$1,740.00');
   expect((await server.kill('SIGTERM')).code).toBe(0);
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   type Agreement,
+  businessDetailsSchema,
   choiceOn,
   choose,
   chooseExactly,
@@ -24,7 +25,7 @@ import { isEqual, sortBy } from 'es-toolkit';
 import type { Write } from '../changes/write';
 import { Refusal } from '../http/refusal';
 import { loadProposal, saveProposal } from '../proposals/store';
-import { keyedHash } from '../tokens';
+import { hashToken, keyedHash } from '../tokens';
 import { saveWithEvents } from './event-log';
 import { fingerprintOf } from './fingerprint';
 import { unavailable } from './links';
@@ -85,13 +86,18 @@ export async function authoriseProposal(
   if (!sameAmount(signed.breakdown.total, signing.expectedTotal)) throw askAgain(proposal, signing);
 
   const frozen = freezeAgreement(
-    { ...signed, businessName: write.provider.businessName },
+    {
+      ...signed,
+      businessName: write.provider.businessName,
+      businessDetails: pickFields(write.provider, businessDetailsSchema.shape),
+    },
     {
       id: randomUUID(),
       signerName: signing.signerName,
       signerEmail: signing.signerEmail,
       signatureSvg: drawSignature(signing.strokes),
       ipHash: keyedHash(write.secret, `address ${address}`),
+      ...(signing.copyKey && { copyKeyHash: hashToken(signing.copyKey) }),
       signedAt: write.now(),
     },
   );

@@ -130,6 +130,8 @@ export function exampleRequest(
         ],
       },
     },
+    'GET /proposals/:id/pdf': { path: `/proposals/${sent.id}/pdf` },
+    'GET /p/:token/pdf': { path: `${page}/pdf`, query: { copy: 'a key' } },
     'POST /p/:token/replies': {
       path: `${page}/replies`,
       body: { sessionId: 'a visit', kind: 'question', message: 'Is there parking?', lineId },

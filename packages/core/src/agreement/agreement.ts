@@ -9,11 +9,15 @@ import * as field from '../schemas/fields';
 import { groupOf } from '../selection/rules';
 import type { Selection } from '../selection/selection';
 
+const detail = z.string().nullable();
+export const businessDetailsSchema = z.object({ legalName: detail, taxId: detail, address: detail });
+
 const signedLineSchema = publicLineSchema.extend({ lineTotal: field.amount });
 
 const signedTermsSchema = publicTermsSchema.extend({
   ...totalsSchema.shape,
   businessName: z.string(),
+  businessDetails: businessDetailsSchema.nullable().default(null),
   revision: z.int(),
   ...dealHistorySchema.pick({ number: true, version: true }).shape,
   clientHeadcount: field.quantity.nullable().default(null),
@@ -31,6 +35,7 @@ export const authorisationSchema = z.object({
   agreement: inputForm(signedTermsSchema).loose(),
   totalAtSigning: field.amount,
   ipHash: z.string(),
+  copyKeyHash: z.string().optional().describe("SHA-256 of the key to the signer's own copy."),
   signedAt: field.instant,
   fingerprint: z.string().describe('SHA-256, in hex, of the other fields as canonical JSON (RFC 8785).'),
 });
@@ -39,6 +44,8 @@ export type Authorisation = z.infer<typeof authorisationSchema>;
 /** What anyone with the link may read of an agreement. Its offer holds only the lines that were chosen. */
 export interface PublicAgreement {
   businessName: string;
+  /** Null where they were not yet frozen with it. */
+  businessDetails: z.infer<typeof businessDetailsSchema> | null;
   offer: PublicOffer;
   selection: Selection;
   breakdown: Breakdown;
@@ -56,10 +63,13 @@ export const publicAgreement = ({ frozen, ...agreement }: Agreement): PublicAgre
 
 type Signature = Pick<
   Authorisation,
-  'id' | 'signerName' | 'signerEmail' | 'signatureSvg' | 'ipHash' | 'signedAt'
+  'id' | 'signerName' | 'signerEmail' | 'signatureSvg' | 'ipHash' | 'copyKeyHash' | 'signedAt'
 >;
 
-interface Signable extends Pick<PublicAgreement, 'businessName' | 'offer' | 'selection' | 'breakdown'> {
+interface Signable extends Pick<
+  PublicAgreement,
+  'businessName' | 'businessDetails' | 'offer' | 'selection' | 'breakdown'
+> {
   id: string;
   revision: number;
   number: number | null;
@@ -85,6 +95,7 @@ export function freezeAgreement(
       ...terms,
       ...pickFields(proposal.breakdown, totalsSchema.shape),
       businessName: proposal.businessName,
+      businessDetails: proposal.businessDetails,
       revision: proposal.revision,
       number: proposal.number,
       version: proposal.version,
@@ -107,6 +118,7 @@ export function readAgreement(frozen: Authorisation): Agreement {
   }));
   return {
     businessName: signed.businessName,
+    businessDetails: signed.businessDetails,
     offer: publicOffer(signed),
     selection: {
       lines: Object.fromEntries(

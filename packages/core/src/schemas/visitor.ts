@@ -58,6 +58,11 @@ export const signingSchema = z.object({
     .max(LIMITS.lines)
     .refine((lines) => lines.length > 0, failsWith('lines_missing')),
   headcount: field.quantity.nullish().describe("Left out, it is the provider's own."),
+  copyKey: z
+    .string()
+    .regex(/^[A-Za-z\d]{32,64}$/)
+    .optional()
+    .describe("Random, and known only to the signer's browser. It opens the PDF with the signature."),
   expectedTotal: field.amount,
   revision: z.int32(),
 });

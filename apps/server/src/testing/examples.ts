@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HEADING_FONTS } from '@sales-proposal/page';
 import sharp from 'sharp';
 import { line, PASSWORD, STROKES } from './client';
 
@@ -150,6 +151,7 @@ export function exampleRequest(
     },
     'GET /o/:token': { path: new URL(ownerLink.url).pathname },
     'GET /i/:file': { path: new URL(brand.logoUrl).pathname },
+    'GET /f/:file': { path: `/f/${HEADING_FONTS[0].file}` },
   };
   const name = routeName(route);
   if (!examples[name]) throw new Error(`Add an example request for ${name}`);

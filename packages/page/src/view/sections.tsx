@@ -19,10 +19,16 @@ import { Tick } from './tick';
 /** From here on, rows are out of view while the headcount's control is in it. */
 const FIRST_FAR_ROW = 8;
 
-/** After a change of headcount the total is painted first, and the far rows follow in the next frame. */
+/** Longer than a slow phone takes to paint, and shorter than a thumb takes to scroll. */
+const CATCH_UP_MS = 150;
+
+/** After a change of headcount the total is painted first, and the far rows follow. */
 function useFarLines(lines: PricedLine[], headcount: number | null) {
   const [painted, setPainted] = useState(headcount);
-  useEffect(() => setPainted(headcount), [headcount]);
+  useEffect(() => {
+    const timer = setTimeout(() => setPainted(headcount), CATCH_UP_MS);
+    return () => clearTimeout(timer);
+  }, [headcount]);
   const isBehind = painted !== headcount;
   const [kept] = useState({ lines });
   if (!isBehind) kept.lines = lines;

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
+import sharp from 'sharp';
 import { expect, line, stock, test } from '../support/app';
 
 const LONG = 'Extraordinariamente'.repeat(5).slice(0, 80);
@@ -62,8 +64,16 @@ for (const [name, options, largeText] of [
       }
 
       await provider.put('/provider', { businessName: LONG, ...SPANISH });
+      const grey = sharp({ create: { width: 40, height: 30, channels: 3, background: 'gray' } });
+      const photo = await provider.put(`/images/${randomUUID()}`, await grey.png().toBuffer());
       await stock(provider, [
-        { name: LONG, unitPrice: '999999999.99', unitLabel: 'por persona' },
+        {
+          name: LONG,
+          unitPrice: '999999999.99',
+          unitLabel: 'por persona',
+          category: LONG,
+          photoIds: [photo.id],
+        },
         { name: 'Silla', unitPrice: '25' },
       ]);
       await app.reopen();
@@ -103,6 +113,9 @@ for (const [name, options, largeText] of [
       await app.openTab('Catálogo');
       await check(app.text('Silla'));
       await visit(new RegExp(`^${LONG}`), app.field('Precio'));
+      await app.fromMenu('Más acciones', 'Agregar fotos');
+      await check(app.text('Sin fotos'));
+      await app.tap('Atrás');
       await app.tap('Importar lista de precios');
       await app.fill({ 'O pega tu lista': `nombre\tprecio\n${LONG}\t999999999.99\nMariachi\tpor cotizar` });
       await check(app.field('O pega tu lista'));

@@ -2,7 +2,7 @@ import { formatMoney, type Service } from '@sales-proposal/core';
 import { memo } from 'react';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
-import { Photo } from '@/components/images/Photo';
+import { ListPhoto } from '@/components/images/Photo';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -38,7 +38,7 @@ export const ServiceRow = memo(function ServiceRow({
       detail={[service.unitLabel, flag].filter(Boolean).join(' · ')}
       value={<Text variant="figure">{formatMoney(service.unitPrice, currency)}</Text>}
       checked={checked}
-      leading={hasFrame && <Photo id={service.photoIds[0] ?? null} style={styles.photo} />}
+      leading={hasFrame && <ListPhoto id={service.photoIds[0] ?? null} style={styles.photo} />}
       onPress={() => onPress(service)}
       onLongPress={onLongPress && (() => onLongPress(service))}
       style={styles.row}

@@ -1,6 +1,6 @@
 import { CENTRE, type Focus } from '@sales-proposal/core';
 import { Image } from 'expo-image';
-import { memo } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { FillingLine } from '@/components/ui/ProgressBar';
@@ -62,6 +62,23 @@ export const Photo = memo(function Photo({ id, size, focus = CENTRE, showsUpload
     </View>
   );
 });
+
+const SETTLED_MS = 150;
+
+/** For a long list, whose rows change at every keystroke and fly past in a scroll: a photo loads once its row stays. */
+export function ListPhoto({ id, style }: Pick<Props, 'id' | 'style'>) {
+  const [settled, setSettled] = useState<string | null>();
+  const { control: backgroundColor } = usePalette();
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(id)), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
+  return settled === id ? (
+    <Photo id={id} style={style} />
+  ) : (
+    <View style={[styles.frame, { backgroundColor }, style]} />
+  );
+}
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.control, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },

@@ -3,7 +3,6 @@ import { deleteDraft, shareProposal } from '@/lib/proposals/moves';
 import { findRivals, settleRivals } from '@/lib/proposals/rivals';
 import { WAYS } from '@/testing/sync/network';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
-import { pull } from './pull';
 import { deleteAnyway, keepAsNewRecord, settleFields } from './refused';
 
 const server = await serverWithPhones();

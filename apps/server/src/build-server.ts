@@ -14,6 +14,7 @@ import { sweepExpiredRows } from './database/sweep';
 import type { Database } from './database/tables';
 import { fairQueue } from './heavy-work/fair-queue';
 import { inThisThread, inThreads } from './heavy-work/pool';
+import { exportRoutes } from './export/routes';
 import { handleBodies } from './http/bodies';
 import { sendError, sendUnrouted } from './http/errors';
 import { setStandardHeaders } from './http/headers';
@@ -47,6 +48,7 @@ const PRIVATE_ROUTES = [
   priceListRoutes,
   proposalRoutes,
   pdfRoutes,
+  exportRoutes,
   markRoutes,
   changeRoutes,
   recoveryRoutes,

@@ -1,14 +1,27 @@
 import {
+  accountSchema,
+  passwordChangeSchema,
+  passwordProofSchema,
+  recoveryCodeSchema,
+  passwordResetSchema,
   sessionSchema,
   signInSchema,
   signUpSchema,
   standingQuerySchema,
   standingSchema,
 } from '@sales-proposal/core';
+import type { FastifyRequest } from 'fastify';
 import { emptyWriteAheadLog } from '../database/sweep';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { noContent, type Routes } from '../http/routes';
 import { visitorOf } from '../http/visitors';
+import {
+  changePassword,
+  confirmDeletion,
+  issueRecoveryCode,
+  loadAccount,
+  recoverAccount,
+} from './credentials';
 import { deleteAccount, standingOf } from './deletion';
 import { bearerToken, endSession } from './sessions';
 import { signIn } from './sign-in';
@@ -30,6 +43,15 @@ export const signInRoutes: Routes = (server, context) => {
   );
 
   server.post(
+    '/auth/recover',
+    {
+      config: RATE_LIMITS.signIn,
+      schema: { summary: 'Set a new password with the recovery code', body: passwordResetSchema, response },
+    },
+    (request) => recoverAccount(context, { ...request.body, visitor: visitorOf(request, context.settings) }),
+  );
+
+  server.post(
     '/auth/standing',
     {
       config: RATE_LIMITS.signIn,
@@ -44,6 +66,53 @@ export const signInRoutes: Routes = (server, context) => {
 };
 
 export const accountRoutes: Routes = (server, context) => {
+  const callerOf = (request: FastifyRequest) => ({
+    token: bearerToken(request),
+    visitor: visitorOf(request, context.settings),
+  });
+
+  server.get(
+    '/account',
+    {
+      schema: {
+        summary: "The account's e-mail, and whether it has a recovery code",
+        response: { 200: accountSchema },
+      },
+    },
+    async (request) => {
+      const { email, recoveryHash } = await loadAccount(request.account);
+      return { email, hasRecoveryCode: recoveryHash !== null };
+    },
+  );
+
+  server.put(
+    '/account/password',
+    {
+      schema: {
+        summary: 'Change the password, and end every other session',
+        body: passwordChangeSchema,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const { currentPassword: password, newPassword } = request.body;
+      await changePassword(request.account, { password, newPassword, ...callerOf(request) });
+      return reply.code(204).send(null);
+    },
+  );
+
+  server.post(
+    '/account/recovery-code',
+    {
+      schema: {
+        summary: 'A code that is shown once, in place of any earlier one',
+        body: passwordProofSchema,
+        response: { 200: recoveryCodeSchema },
+      },
+    },
+    (request) => issueRecoveryCode(request.account, { ...request.body, ...callerOf(request) }),
+  );
+
   server.post(
     '/auth/signout',
     { schema: { summary: 'End this session', response: noContent } },
@@ -55,8 +124,15 @@ export const accountRoutes: Routes = (server, context) => {
 
   server.delete(
     '/account',
-    { schema: { summary: 'Delete the account and every record of it', response: noContent } },
+    {
+      schema: {
+        summary: 'Delete the account and every record of it',
+        body: passwordProofSchema.partial(),
+        response: noContent,
+      },
+    },
     async (request, reply) => {
+      await confirmDeletion(request.account, { ...request.body, ...callerOf(request) });
       await deleteAccount(request.account);
       await emptyWriteAheadLog(context).catch((err: Error) => request.log.warn({ err }, 'log_not_emptied'));
       return reply.code(204).send(null);

@@ -17,7 +17,7 @@ export async function startSession(
 ): Promise<Session> {
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), providerId, expiresAt: later(now(), IDLE_MS) })
+    .values({ tokenHash: hashToken(token), providerId, startedAt: now(), expiresAt: later(now(), IDLE_MS) })
     .execute();
   return { token, providerId };
 }

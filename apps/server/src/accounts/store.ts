@@ -13,7 +13,7 @@ export async function findAccounts(db: Database, email: string) {
   return sortBy(accounts, [(account) => Number(account.email !== email), 'id']);
 }
 
-/** Whoever knew the old password is signed out, and the owner may try again at once. */
+/** Whoever knew the old password is signed out and loses any recovery code, and the owner may try again at once. */
 export async function replacePassword(
   database: Database,
   { providerId, email }: Tables['accounts'],
@@ -21,7 +21,11 @@ export async function replacePassword(
 ) {
   const passwordHash = await hashPassword(password);
   await database.transaction().execute(async (db) => {
-    await db.updateTable('accounts').set({ passwordHash }).where('providerId', '=', providerId).execute();
+    await db
+      .updateTable('accounts')
+      .set({ passwordHash, recoveryHash: null })
+      .where('providerId', '=', providerId)
+      .execute();
     await db.deleteFrom('sessions').where('providerId', '=', providerId).execute();
     const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
     await forgetGuesses({ db, secret }, email);

@@ -8,6 +8,7 @@ import { replyDifferences } from './migrations/005-reply-differences';
 import { images } from './migrations/006-images';
 import { cleanEmails } from './migrations/007-clean-emails';
 import { lineage } from './migrations/008-lineage';
+import { recovery } from './migrations/009-recovery';
 import type { Database } from './tables';
 
 /** Brings a database up to date, or closes it. `binary` is the one column type that the two name differently. */
@@ -21,6 +22,7 @@ export async function migrate(db: Database, binary: ColumnDataType) {
     '006-images': images(binary),
     '007-clean-emails': cleanEmails,
     '008-lineage': lineage,
+    '009-recovery': recovery,
   };
   const result = await new Migrator({
     db,

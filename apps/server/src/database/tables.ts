@@ -26,8 +26,14 @@ export interface Tables {
       logoShape: string | null;
       changeCounter: number;
     };
-  accounts: Owned & { id: string; email: string; passwordHash: string; sharedEmail: string | null };
-  sessions: Owned & { tokenHash: string; expiresAt: Instant };
+  accounts: Owned & {
+    id: string;
+    email: string;
+    passwordHash: string;
+    recoveryHash: string | null;
+    sharedEmail: string | null;
+  };
+  sessions: Owned & { tokenHash: string; startedAt: Instant | null; expiresAt: Instant };
   deletedAccounts: { mark: string };
   guesses: { account: string; address: string; tries: number; expiresAt: Instant };
   /** `usedAt` is when it was uploaded, or when a sweep last found it in use. */

@@ -19,6 +19,7 @@ const PUBLIC_ROUTES = [
   'POST /p/:token/authorise',
   'POST /p/:token/replies',
   'GET /p/:token/pdf',
+  'POST /auth/recover',
   'GET /f/:file',
   'GET /o/:token',
   'GET /i/:file',

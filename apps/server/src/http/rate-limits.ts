@@ -12,6 +12,7 @@ export const RATE_LIMITS = {
   signIn: perMinute(60),
   events: perMinute(1200),
   upload: perMinute(60),
+  export: perMinute(10),
   pdf: perMinute(30),
   replies: perMinute(30),
   images: perMinute(600),

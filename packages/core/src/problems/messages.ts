@@ -324,6 +324,11 @@ const MESSAGES = {
   unsupported_type: ['This content type is not accepted', 'No se acepta este tipo de contenido'],
   unauthorised: ['Sign in to continue', 'Inicia sesión para continuar'],
   wrong_credentials: ['The e-mail or password is not right', 'El correo o la contraseña no son correctos'],
+  wrong_password: ['The password is not right', 'La contraseña no es correcta'],
+  wrong_recovery_code: [
+    'The e-mail or recovery code is not right, or the code was already used',
+    'El correo o el código de recuperación no son correctos, o el código ya se usó',
+  ],
   email_taken: [
     'This e-mail already has an account. Sign in instead',
     'Este correo ya tiene una cuenta. Inicia sesión',

@@ -15,3 +15,16 @@ export const standingQuerySchema = z.object({ providerId: id });
 /** What an installation knows of an account. `unknown` is the answer of one that never held it. */
 export const standingSchema = z.object({ standing: z.enum(['exists', 'deleted', 'unknown']) });
 export type Standing = z.infer<typeof standingSchema>['standing'];
+
+export const accountSchema = z.object({ email: z.string(), hasRecoveryCode: z.boolean() });
+
+const newPassword = signUpSchema.shape.password;
+export const passwordProofSchema = signInSchema.pick({ password: true });
+export const passwordChangeSchema = z.object({ currentPassword: signInSchema.shape.password, newPassword });
+
+export const recoveryCodeSchema = z.object({ code: z.string().min(1).max(LIMITS.passwordMax) });
+export const passwordResetSchema = recoveryCodeSchema.extend({
+  email: signInSchema.shape.email,
+  newPassword,
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;

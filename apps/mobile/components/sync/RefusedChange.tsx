@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/sheets/confirm';
+import { manageTemplates } from '@/components/templates/template-sheets';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
@@ -56,6 +57,7 @@ function WaysOut({ entry, refusal, navigation, onClose }: SheetProps & { entry: 
   function fix() {
     onClose();
     if (kind === 'provider') navigation.navigate('Brand');
+    else if (kind === 'template') void manageTemplates();
     else navigation.navigate(kind === 'service' ? 'ServiceEditor' : 'Wizard', { id });
   }
 

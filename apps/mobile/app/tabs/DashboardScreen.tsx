@@ -72,7 +72,7 @@ export function DashboardScreen() {
           <ListHeading
             tally={overview.figures}
             filter={filter}
-            withAgenda={overview.hasAgenda && overview.comingUp.length === 0}
+            withAgenda={search === null && overview.hasAgenda && overview.comingUp.length === 0}
             onSelect={setStatus}
           />
           {!list && <Pending query={listQuery} heights={[220]} />}

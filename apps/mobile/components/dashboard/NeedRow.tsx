@@ -66,7 +66,7 @@ export const NeedRow = memo(function NeedRow({ need, today }: { need: Need; toda
   const action = restsUntil ? 'wake' : actionOf(need);
 
   return (
-    <Row wrap gap={8} style={styles.row}>
+    <Row wrap gap={0} style={styles.row}>
       <ListRow
         {...wordsOf(need, today)}
         leading={
@@ -101,7 +101,7 @@ export const NeedRow = memo(function NeedRow({ need, today }: { need: Need; toda
 
 const styles = StyleSheet.create({
   row: { paddingLeft: GUTTER - 4 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 10 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 158, gap: 10, paddingRight: 8 },
   tile: { padding: 8, borderRadius: RADIUS.control },
   buttons: { marginLeft: 'auto' },
   alone: { paddingRight: GUTTER - 4 },

@@ -1,5 +1,4 @@
-import { fromFlat } from '@sales-proposal/core';
-import { periodSpan } from '@sales-proposal/core';
+import { fromFlat, periodSpan } from '@sales-proposal/core';
 import { aLine } from '@sales-proposal/core/testing';
 import { expect, test } from 'vitest';
 import { deleteDraft } from '@/lib/proposals/moves';

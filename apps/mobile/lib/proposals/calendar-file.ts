@@ -10,7 +10,7 @@ const asText = (text: string) =>
     .replace(/\r\n|[\r\n]/g, '\\n')
     .replace(/\p{Cc}/gu, ' ');
 
-const asDigits = (time: CalendarDate | Instant) => time.replace(/[-:]|\.\d+/g, '');
+const asDigits = (time: Instant) => time.replace(/[-:]|\.\d+/g, '');
 
 /** Breaks a long line between characters, never inside one. */
 function folded(line: string) {

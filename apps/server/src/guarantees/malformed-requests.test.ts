@@ -21,6 +21,7 @@ const newId = (kind) => (provider) =>
 /** After a success these routes would stop short of their real work, so they are given something fresh. */
 const RENEWALS = {
   'POST /auth/signout': newSession,
+  'POST /auth/recover': () => furnishedProvider(server),
   'DELETE /account': newSession,
   'POST /services': newId('service'),
   'POST /proposals': newId('draft'),

@@ -29,6 +29,7 @@ export async function furnishedProvider(server, brand?) {
       draft: await provider.draft(),
       sent,
       ownerLink: await provider.post(`/proposals/${sent.id}/owner-link`),
+      recovery: await provider.post('/account/recovery-code', { password: PASSWORD }),
     },
   };
 }
@@ -42,7 +43,7 @@ function lost(record) {
 /** One valid request for every route, about a furnished provider's records. A route that lacks one fails the guards. */
 export function exampleRequest(
   route,
-  { email, records: { brand, service, template, mark, draft, sent, ownerLink } },
+  { email, records: { brand, service, template, mark, draft, sent, ownerLink, recovery } },
 ) {
   const page = `/p/${sent.publicToken}`;
   const lineId = sent.lines[0].id;
@@ -55,7 +56,7 @@ export function exampleRequest(
     'POST /auth/signin': { body: { email, password: PASSWORD } },
     'POST /auth/standing': { body: { providerId: randomUUID() } },
     'POST /auth/signout': {},
-    'POST /auth/recover': { body: { email, code: 'ABCD-EFGH', newPassword: PASSWORD } },
+    'POST /auth/recover': { body: { email, code: recovery.code, newPassword: PASSWORD } },
     'GET /account': {},
     'GET /account/export': {},
     'PUT /account/password': { body: { currentPassword: PASSWORD, newPassword: PASSWORD } },

@@ -16,6 +16,7 @@ import {
   readEvent,
   type RecoveryOutcome,
   toFlat,
+  withFormat,
 } from '@sales-proposal/core';
 import { attempt, chunk, differenceBy, isEqual, uniqBy } from 'es-toolkit';
 import { refuseIfFull } from '../changes/account-limit';
@@ -72,6 +73,11 @@ async function restore(write: Write, proposal: Proposal, events: unknown[] = [])
   const sent = events.flatMap(
     (event) => attempt(() => readEvent(returningEventSchema.parse(event)))[1] ?? [],
   );
+  // A phone holds a timeline only once it has shown it.
+  if (proposal.agreement && ![...held, ...sent].some(({ type }) => type === 'authorised')) {
+    const { id, signedAt: occurredAt } = proposal.agreement.frozen;
+    sent.push(withFormat({ type: 'authorised', id, proposalId, sessionId: id, position: 0, occurredAt }));
+  }
   const rows = differenceBy(
     uniqBy(sent, ({ id }) => id),
     held,

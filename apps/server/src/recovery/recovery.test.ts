@@ -52,6 +52,9 @@ it('takes back an agreement word for word, once, and its link can no longer be s
   ]);
   await server.visit(sent).sign({ signerName: 'Somebody else' });
   expect((await provider.reload(sent)).authorisation).toEqual(signed.authorisation);
+  expect((await provider.get(`/proposals/${sent.id}/events`)).items).toMatchObject([
+    { type: 'authorised', occurredAt: signed.authorisedAt },
+  ]);
   expect((await provider.get('/dashboard?period=all')).statuses.authorised.count).toBe(1);
 });
 

@@ -1,5 +1,5 @@
 // What the provider can do about a change that was not accepted, a second version, or what the server had lost.
-import { type Rivals, settleRivals } from '@/lib/proposals/rivals';
+import { type Rivals, type Side, settleRivals } from '@/lib/proposals/rivals';
 import type { Entry, Fields } from '@/lib/sync/change';
 import { retryStuck } from '@/lib/sync/push';
 import {
@@ -30,8 +30,7 @@ export const deleteRefused = (entry: Entry) =>
 
 export const tryAgain = ({ change }: Entry) => retryStuck(workspace(), [change.id]).then(syncNow);
 
-export const chooseVersion = (rivals: Rivals, keep: keyof Rivals | 'both') =>
-  settleRivals(workspace(), rivals, keep);
+export const chooseVersion = (rivals: Rivals, keep: Side | 'both') => settleRivals(workspace(), rivals, keep);
 
 /** Whether another device's change to a proposal has come before one that this phone sent. */
 export const wasOvertakenHere = (id: string) => workspace().lastRefusals.has(id);

@@ -13,13 +13,13 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useRivals } from '@/hooks/queries';
 import { showSheet } from '@/lib/feedback/sheets';
-import { canTakeCopy, type Rivals } from '@/lib/proposals/rivals';
+import type { Rivals, Side } from '@/lib/proposals/rivals';
 import type { Fields } from '@/lib/sync/change';
 import { fieldName } from '@/lib/sync/field-words';
 import { chooseVersion, wasOvertakenHere } from '@/stores/conflicts';
 import { FieldValue } from './FieldValue';
 
-type Choice = keyof Rivals | 'both';
+type Choice = Side | 'both';
 
 const BOOKKEEPING = ['duplicateOf', 'conflictsWith'];
 
@@ -35,7 +35,7 @@ function Comparison({
   onChoose,
 }: {
   rivals: Rivals;
-  here: keyof Rivals;
+  here: Side;
   onChoose: (choice: Choice) => void;
 }) {
   const { t } = useTranslation();
@@ -45,9 +45,9 @@ function Comparison({
     (name) => name === 'total' || !isEqual(own[name], other[name]),
   );
   const { currency } = rivals.original.offer;
-  const canKeep = (side: keyof Rivals) => side === 'original' || canTakeCopy(rivals);
+  const canKeep = (side: Side) => side === 'original' || rivals.canTakeCopy;
 
-  async function keepOnly(side: keyof Rivals) {
+  async function keepOnly(side: Side) {
     const question = {
       title: t('conflict.dropTitle'),
       text: t('conflict.dropText'),

@@ -8,7 +8,7 @@ import { readFeedState, readSetting, writeSetting } from '@/lib/database/setting
 import type { Transaction, Workspace } from '@/lib/workspace';
 import { type Change, localRefusal, proposalLabel } from './change';
 import type { Records, SyncedKind } from './kinds';
-import { type Arrival, receive } from './receive';
+import { receive } from './receive';
 import { contentOf, typedFields } from './seen';
 
 /** Well within the megabyte that proxies allow by default. */
@@ -66,7 +66,7 @@ async function settle(workspace: Workspace, transaction: Transaction, items: Rec
     if (outcome === 'refused') await setDoubt(transaction, kind, [id], 'refused');
     else {
       const isWritten = outcome === 'recovered' || outcome === 'signed_twice';
-      await receive(transaction, kind, [item as Arrival], isWritten ? 'recovered' : 'weighed');
+      await receive(transaction, kind, [item], isWritten ? 'recovered' : 'weighed');
     }
     if (outcome === 'differs' && own) await dispute(transaction, item, own, workspace.now());
     if (outcome !== 'known' && outcome !== 'differs') notes.push({ kind, id, outcome, ...describe(own) });

@@ -149,6 +149,13 @@ describe('two versions of a proposal', () => {
     expect(await findRivals(second, draft.id)).toBeNull();
   });
 
+  test('do not let the copy replace an edit to the first that is still refused', async () => {
+    const { draft, second, rivals } = await twoVersions();
+    await second.edit(draft.id, { title: 'x'.repeat(121) });
+    await second.sync();
+    expect([rivals.canTakeCopy, (await findRivals(second, draft.id)).canTakeCopy]).toEqual([true, false]);
+  });
+
   test.each([
     ['copy', ['0.15']],
     ['original', [null]],

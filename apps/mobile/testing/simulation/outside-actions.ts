@@ -40,7 +40,8 @@ export const OUTSIDE_ACTIONS = {
     model.signed.set(authorisation.fingerprint, {
       notes,
       title,
-      lines,
+      // An agreement that meets another on its return becomes a proposal of its own.
+      lines: lines.map(({ proposalId, ...line }) => line),
       total,
       authorisation: { ...authorisation, totalAtSigning: total },
     });

@@ -5,7 +5,7 @@ import { aLine } from '@sales-proposal/core/testing';
 import { compact, omit, pick } from 'es-toolkit';
 import { discardUnfinishedEdit } from '@/lib/proposals/editing';
 import { addDraft, deleteDraft } from '@/lib/proposals/moves';
-import { canTakeCopy, findRivals, settleRivals } from '@/lib/proposals/rivals';
+import { findRivals, settleRivals } from '@/lib/proposals/rivals';
 import { isFixable } from '@/lib/sync/change';
 import { retryStuck } from '@/lib/sync/push';
 import {
@@ -150,7 +150,9 @@ async function chooseVersion(world, phone) {
   );
   const rivals = copy && (await findRivals(phone, copy.id));
   if (rivals?.copy.id !== copy?.id || !rivals) return;
-  const keep = random.pick(['original', 'both', ...(canTakeCopy(rivals) ? ['copy'] : [])]);
+  // The choice is made on the proposal's screen.
+  phone.wizard = null;
+  const keep = random.pick(['original', 'both', ...(rivals.canTakeCopy ? ['copy'] : [])]);
   const mark = model.newMark();
   await settleRivals(
     phone,

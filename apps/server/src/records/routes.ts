@@ -5,7 +5,6 @@ import {
   NO_LINEAGE,
   PLAIN_KINDS,
   type PlainKind,
-  type RecordOf,
   seenField,
   withFormat,
 } from '@sales-proposal/core';
@@ -53,7 +52,7 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
   kind: Kind,
   { input, complete }: Creation<Kind, Input>,
 ) {
-  const { plural, record, change } = PLAIN_KINDS[kind as PlainKind];
+  const { plural, record, change } = PLAIN_KINDS[kind];
   const [all, one] = [`/${plural}`, `/${plural}/:id`];
   const response = { 200: record };
 
@@ -65,7 +64,7 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
     await refuseIfFull(write, kind);
     const made = withFormat({ ...(await complete(write, given)), id, providerId: write.providerId });
     // Not an edit, so that a creation which is repeated after a restore displaces nothing that followed it.
-    return saveRecord(write, kind, made as RecordOf<PlainKind>, NO_LINEAGE);
+    return saveRecord(write, kind, made, NO_LINEAGE);
   }
 
   async function remove(write: Write, id: string, seen?: Record<string, unknown>) {
@@ -80,7 +79,7 @@ export function addRecordRoutes<Kind extends PlainKind, Input extends { id?: str
     (request) => listRecords(request.account, { kind, ...request.query }),
   );
 
-  server.post(all, { schema: { summary: `Add a ${kind}`, body: input as z.ZodType, response } }, (request) =>
+  server.post(all, { schema: { summary: `Add a ${kind}`, body: input, response } }, (request) =>
     writeOnce(request, (write) => create(write, request.body as Input)),
   );
 

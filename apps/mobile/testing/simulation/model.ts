@@ -67,9 +67,11 @@ export function createModel() {
     if (notes !== sent.notes) return;
     const { landings, marks } = model.onServer;
     const mark = marksOf(sent).at(-1);
-    if (landings.has(mark))
-      return expect({ id, revision }, `${mark} was applied twice`).toEqual(landings.get(mark));
-    landings.set(mark, { id, revision });
+    const earlier = landings.get(mark) ?? {};
+    if (id in earlier) return expect(revision, `${mark} was applied twice`).toBe(earlier[id]);
+    // A save whose reply was lost can land in one history, and become a second version in another.
+    if (model.timesGoneBack === 0) expect(earlier, `${mark} was applied twice`).toEqual({});
+    landings.set(mark, { ...earlier, [id]: revision });
     expect(marksOf(sent), 'a save overwrote one that it had not seen').toEqual(
       expect.arrayContaining(marks.get(id)?.filter((each) => model.owedMarks.has(each)) ?? []),
     );

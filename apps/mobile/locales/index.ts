@@ -1,4 +1,4 @@
-import type { Locale } from '@sales-proposal/core';
+import { inLanguage, type Locale } from '@sales-proposal/core';
 import { ACCOUNT_TEXTS } from './account';
 import { BRAND_TEXTS } from './brand';
 import { CATALOGUE_TEXTS } from './catalogue';
@@ -6,7 +6,7 @@ import { COMMON_TEXTS } from './common';
 import { DASHBOARD_TEXTS } from './dashboard';
 import { IMAGE_TEXTS } from './images';
 import { IMPORT_TEXTS } from './import';
-import { inLanguage, type Pairs } from './pair';
+import type { Pairs } from './pair';
 import { PROPOSAL_TEXTS } from './proposal';
 import { REVIEW_TEXTS } from './review';
 import { SERVICES_TEXTS } from './services';

@@ -1,5 +1,5 @@
+import type { Pair } from '@sales-proposal/core';
 import type { CATALOGUE_TEXTS } from './catalogue';
-import type { Pair } from './pair';
 
 export const STARTER_CATEGORIES = {
   food: ['Food', 'Alimentos'],

@@ -1,5 +1,4 @@
-import type { Offer } from '@sales-proposal/core';
-import type { Pair } from './pair';
+import type { Offer, Pair } from '@sales-proposal/core';
 import type { STARTER_SERVICES } from './starter-services';
 
 export interface StarterTemplate {

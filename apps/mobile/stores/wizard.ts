@@ -134,6 +134,8 @@ function createWizard(id: string, editing: Editing) {
     },
 
     pickClientOf: async (proposal: Proposal) => {
+      // The name does not wait for the contacts to be read, so that the next tap can already go on.
+      dispatch({ type: 'setDetails', details: { clientName: proposal.offer.clientName } });
       const client = await knownClient(workspace(), proposal, id);
       dispatch({ type: 'pickClient', client, untyped: untypedClient });
       untypedClient = client;

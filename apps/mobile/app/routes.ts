@@ -17,7 +17,7 @@ export type Routes = {
   Import: undefined;
   /** A proposal that does not exist yet is created under this id at the first keystroke. */
   Wizard: { id: string };
-  Detail: { id: string };
+  Detail: { id: string; tab?: 'activity' | 'services' | 'versions' };
   Insights: undefined;
   NeedsYou: undefined;
   Agenda: undefined;

@@ -4,6 +4,7 @@ import { BRAND_TEXTS } from './brand';
 import { CATALOGUE_TEXTS } from './catalogue';
 import { COMMON_TEXTS } from './common';
 import { DASHBOARD_TEXTS } from './dashboard';
+import { DEAL_TEXTS } from './deal';
 import { IMAGE_TEXTS } from './images';
 import { IMPORT_TEXTS } from './import';
 import type { Pairs } from './pair';
@@ -24,6 +25,7 @@ export const ALL_TEXTS = {
   ...REVIEW_TEXTS,
   ...SERVICES_TEXTS,
   ...PROPOSAL_TEXTS,
+  ...DEAL_TEXTS,
   ...DASHBOARD_TEXTS,
   ...SYNC_TEXTS,
 };

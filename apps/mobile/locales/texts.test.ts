@@ -35,8 +35,8 @@ it('counts in both languages on an engine without plural rules', () => {
 
 it("keeps users' text as text inside a message", () => {
   const [client, title] = ['{{title}} <b>', '$t(common.save) $& {{client}}'];
-  expect(t('proposal.originalText', { client, title })).toBe(
-    `${client} can still sign the earlier “${title}” at its old price.`,
+  expect(t('messages.answer', { client, title })).toBe(
+    `Hello ${client}, thank you for your message about “${title}”.`,
   );
 });
 

@@ -1,14 +1,9 @@
 // What the provider can do about a change that was not accepted, a second version, or what the server had lost.
+import { keepRefusedEdit } from '@/lib/proposals/next-version';
 import { type Rivals, type Side, settleRivals } from '@/lib/proposals/rivals';
 import type { Entry, Fields } from '@/lib/sync/change';
 import { retryStuck } from '@/lib/sync/push';
-import {
-  deleteAnyway,
-  discardRefused,
-  keepAsNewDraft,
-  keepAsNewRecord,
-  settleFields,
-} from '@/lib/sync/refused';
+import { deleteAnyway, discardRefused, keepAsNewRecord, settleFields } from '@/lib/sync/refused';
 import { discardUnrecovered, dropNotes, type RecoveryNote } from '@/lib/sync/send-back';
 import { workspace } from './account';
 import { syncNow } from './sync';
@@ -16,8 +11,7 @@ import { syncNow } from './sync';
 export const discardChange = (entry: Entry) =>
   workspace().write((transaction) => discardRefused(transaction, entry));
 
-export const keepChangeAsDraft = (entry: Entry) =>
-  workspace().write((transaction) => keepAsNewDraft(transaction, entry));
+export const keepChangeAsDraft = (entry: Entry) => keepRefusedEdit(workspace(), entry);
 
 export const keepChangeAsRecord = (entry: Entry) =>
   workspace().write((transaction) => keepAsNewRecord(transaction, entry));

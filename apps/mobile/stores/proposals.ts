@@ -1,7 +1,8 @@
 import {
+  type Cancellation,
   duplicateOffer,
-  fold,
-  isOpen,
+  followedIdOf,
+  formatNumber,
   type Proposal,
   type Offer,
   sharingProblems,
@@ -10,6 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { needingConnection } from '@/lib/describe-error';
 import { toast, whileWaiting } from '@/lib/feedback/toasts';
+import { exportFile } from '@/lib/platform/files';
 import { openInBrowser } from '@/lib/platform/host';
 import { discardUnfinishedEdit, keepUnfinishedEditAsDraft } from '@/lib/proposals/editing';
 import * as moves from '@/lib/proposals/moves';
@@ -21,11 +23,14 @@ export const findProposal = async (id: string) => (await moves.findProposals(wor
 export const firstSharingProblem = (proposal: Proposal) =>
   proposal.sentAt ? undefined : Object.values(sharingProblems(proposal.offer, workspace().now()))[0];
 
-export const share = ({ id }: Proposal) =>
-  needingConnection(t('proposal.connectToShare'), moves.shareProposal(workspace(), id));
+export const share = ({ id }: Proposal, whenOffline = t('proposal.connectToShare')) =>
+  needingConnection(whenOffline, moves.shareProposal(workspace(), id));
 
-export async function cancel({ id }: Proposal) {
-  const cancelling = needingConnection(t('proposal.connectToCancel'), moves.cancelProposal(workspace(), id));
+export async function cancel({ id }: Proposal, loss?: Cancellation) {
+  const cancelling = needingConnection(
+    t('proposal.connectToCancel'),
+    moves.cancelProposal(workspace(), id, loss),
+  );
   await whileWaiting(t('proposal.cancelling'), cancelling);
   toast(t('proposal.didCancel'));
 }
@@ -40,14 +45,26 @@ export const openPage = ({ id }: Proposal) =>
     ),
   );
 
+export async function sharePdf({ id, number, version }: Proposal) {
+  const fetching = needingConnection(t('deal.connectForPdf'), moves.fetchPdf(workspace(), id));
+  const bytes = await whileWaiting(t('deal.makingPdf'), fetching);
+  const reference =
+    number === null ? t('status.draft') : formatNumber(number) + (version > 1 ? `-v${version}` : '');
+  await exportFile(`${t('proposal.title')}-${reference}.pdf`, 'pdf', bytes);
+}
+
 export const copyOf = (proposal: Proposal) =>
   duplicateOffer(proposal, { brand: currentProvider(), now: workspace().now(), newId: randomUUID });
 
 export const addDraft = (offer: Offer) => moves.addDraft(workspace(), offer);
 
-/** Replaces an expired draft with a fresh one, and gives its id. */
-export const renew = (draft: Proposal) =>
-  moves.addDraft(workspace(), { ...copyOf(draft), duplicateOf: draft.offer.duplicateOf }, draft);
+/** Replaces an expired draft with a fresh one, and gives its id. A revision or an amendment stays one. */
+export function renew(draft: Proposal) {
+  const { offer } = draft;
+  const copy = copyOf(draft);
+  const fresh = followedIdOf(offer) ? { ...offer, validUntil: copy.validUntil, conflictsWith: null } : copy;
+  return moves.addDraft(workspace(), { ...fresh, duplicateOf: offer.duplicateOf }, draft);
+}
 
 /** The draft leaves the screen at once, but another phone may have shared it, so only the server can say that it is gone. */
 export async function deleteDraft(draft: Proposal, onHidden: () => void) {
@@ -64,11 +81,3 @@ export async function deleteDraft(draft: Proposal, onHidden: () => void) {
 export const discardEdit = ({ id }: Proposal) => discardUnfinishedEdit(workspace(), id);
 
 export const keepEditAsDraft = ({ id }: Proposal) => keepUnfinishedEditAsDraft(workspace(), id);
-
-/** The proposal that this one duplicates, if the same client could still sign it. */
-export async function stillOpenOriginal({ offer: { duplicateOf, clientName } }: Proposal) {
-  const original = duplicateOf ? await findProposal(duplicateOf) : undefined;
-  return original && isOpen(original.status) && fold(original.offer.clientName) === fold(clientName)
-    ? original
-    : undefined;
-}

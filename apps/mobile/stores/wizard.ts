@@ -102,8 +102,7 @@ function createWizard(id: string, editing: Editing) {
   const keepAsNewDraft = () =>
     turn.runExclusive(async () => {
       if (!(await editing.obstacle())) return;
-      await editing.moveToNewDraft(getState());
-      save({ isSent: false });
+      save({ ...figuresOf(await editing.moveToNewDraft(getState())), isSent: false });
     });
 
   return {
@@ -170,7 +169,7 @@ export const scratchWizard = (offer: Offer) =>
     isSent: false,
     save: () => Promise.resolve(''),
     obstacle: () => Promise.resolve(null),
-    moveToNewDraft: () => Promise.resolve(),
+    moveToNewDraft: () => Promise.resolve(offer),
   });
 
 export const WizardContext = createContext<Wizard | null>(null);

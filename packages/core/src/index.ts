@@ -19,6 +19,7 @@ export * from './dates/period';
 export * from './dates/time-zones';
 export * from './deal/marks';
 export * from './deal/schema';
+export * from './deal/succession';
 export * from './deal/versions';
 export * from './limits';
 export * from './local-address';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NotificationsBanner } from '@/components/dashboard/NotificationsBanner';
+import { NextNumberRow } from '@/components/proposal/NextNumber';
 import { confirm } from '@/components/sheets/confirm';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { RowsCard } from '@/components/ui/Card';
@@ -61,6 +62,7 @@ export function SettingsScreen() {
             trailing={<Icon name="chevron-right" />}
             onPress={() => navigation.navigate('Brand')}
           />
+          <NextNumberRow />
           <SwitchRow
             label={t('settings.notifications')}
             hint={t('settings.notificationsHint')}

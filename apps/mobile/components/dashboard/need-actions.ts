@@ -1,5 +1,7 @@
 import { formatInstant, type Proposal } from '@sales-proposal/core';
 import { t } from 'i18next';
+import { extend, revise } from '@/components/proposal/deal-actions';
+import { answer } from '@/components/proposal/Reply';
 import { handOverLink } from '@/components/proposal/sharing';
 import { showMenu } from '@/components/sheets/menu';
 import type { Stack } from '@/hooks/use-stack';
@@ -35,9 +37,7 @@ async function remind(proposal: Proposal, navigation: Stack, { reason }: Need) {
   offerUndo(said && said !== before ? said.message : t('needs.didRemind'), undo);
 }
 
-const open = ({ id }: Proposal, navigation: Stack) => navigation.navigate('Detail', { id });
-
-const ACTIONS = { remind, revise: open, extend: open, answer: open };
+const ACTIONS = { remind, revise, extend, answer };
 
 export async function actOn(need: Need, navigation: Stack) {
   const proposal = await findProposal(need.id);

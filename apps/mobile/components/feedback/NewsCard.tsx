@@ -15,6 +15,7 @@ import { Confetti } from './Confetti';
 
 const ICONS = {
   authorised: { name: 'award', tone: 'authorised' },
+  replied: { name: 'message-square', tone: 'viewed' },
   opened: { name: 'eye', tone: 'viewed' },
 } as const;
 const AT_FIRST = 3;

@@ -5,6 +5,7 @@ import { ReviewChanges } from '@/components/sync/SyncNotice';
 import { TwoVersions } from '@/components/sync/TwoVersions';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { useKeepLabel } from '@/hooks/deal';
 import { useStack } from '@/hooks/use-stack';
 import type { ListedProposal } from '@/lib/database/proposal-list';
 import { discardEdit, keepEditAsDraft } from '@/stores/proposals';
@@ -13,6 +14,7 @@ import { useSync } from '@/stores/sync';
 function UnfinishedEdit({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const navigation = useStack();
+  const keepLabel = useKeepLabel(proposal.id);
   const isClosed = closedReason(proposal) !== null;
 
   async function carryOn() {
@@ -22,7 +24,7 @@ function UnfinishedEdit({ proposal }: { proposal: Proposal }) {
 
   return (
     <Notice kind="warning" icon="edit-2" message={t(isClosed ? 'wizard.tooLate' : 'proposal.unfinishedText')}>
-      <Chip label={t(isClosed ? 'sync.keepAsDraft' : 'proposal.resume')} onPress={carryOn} />
+      <Chip label={isClosed ? keepLabel : t('proposal.resume')} onPress={carryOn} />
       <Chip
         label={t('common.discard')}
         onPress={async () => (await confirmDiscard()) && discardEdit(proposal)}

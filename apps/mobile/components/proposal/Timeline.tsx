@@ -1,87 +1,76 @@
-import { formatInstant, type Instant, type Proposal } from '@sales-proposal/core';
-import { type PropsWithChildren, useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import {
+  formatDate,
+  formatInstant,
+  initialSelection,
+  joinParts,
+  onlyExtends,
+  price,
+  type Proposal,
+} from '@sales-proposal/core';
+import { compact, groupBy, orderBy } from 'es-toolkit';
+import { t } from 'i18next';
+import { useCallback, useEffect, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Pending, Skeleton } from '@/components/ui/Pending';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/constants/theme';
 import { useEvents } from '@/hooks/queries';
 import { currentLocale } from '@/lib/i18n';
 import { logFailure } from '@/lib/log';
-import { groupIntoVisits } from '@/lib/proposals/timeline';
+import { quoted } from '@/lib/notifier/wording';
+import type { Deal } from '@/lib/proposals/deal';
+import { type Entry, groupIntoVisits } from '@/lib/proposals/timeline';
 import { pullEvents } from '@/lib/sync/pull-events';
 import { useProvider, workspace } from '@/stores/account';
+import { useMarks } from '@/stores/marks';
 import { useSync } from '@/stores/sync';
+import { type Happening, TimelineEntry } from './TimelineEntry';
+import { describeDifference } from './Versions';
 
 const PAGE = 150;
 
-const LOOKS = {
-  opened: ['eye', 'viewed'],
-  reviewed: ['search', 'secondary'],
-  added: ['plus-circle', 'authorised'],
-  removed: ['minus-circle', 'cancelled'],
-  quantity: ['hash', 'secondary'],
-  headcount: ['users', 'secondary'],
-  question: ['message-square', 'viewed'],
-  change: ['message-square', 'viewed'],
-  decline: ['thumbs-down', 'cancelled'],
-  renew: ['refresh-cw', 'expired'],
-  late: ['clock', 'expired'],
-  signed: ['check-circle', 'authorised'],
-  created: ['file-text', 'secondary'],
-  shared: ['send', 'sent'],
-  cancelled: ['x-circle', 'cancelled'],
-} satisfies Record<string, [IconName, Tone]>;
+const clientDid = ({ kind, at, names, quantity, reply }: Entry): Happening => ({
+  kind,
+  at,
+  title: t(`timeline.${kind}`, { names: names.join(' · '), quantity }),
+  detail: reply && joinParts([reply.reason && t(`loss.${reply.reason}`), quoted(reply.message)]),
+});
 
-interface EntryProps {
-  kind: keyof typeof LOOKS;
-  at: Instant;
-  names?: string[];
-  quantity?: number | null;
+/** How a version reached the client, beside the one that it follows. */
+function sending({ offer, version }: Proposal, before: Proposal | undefined): Omit<Happening, 'at'> {
+  if (!before) return { kind: 'shared', title: t('timeline.shared') };
+  if (offer.replaces && onlyExtends(offer, before.offer)) {
+    const date = formatDate(offer.validUntil, currentLocale(), 'medium');
+    return { kind: 'extended', title: t('timeline.extended', { date }) };
+  }
+  const { total } = price(offer, initialSelection(offer));
+  return {
+    kind: 'shared',
+    title: t('timeline.sentVersion', { version }),
+    detail: joinParts([
+      t(offer.replaces ? 'timeline.sameLink' : 'deal.amendment'),
+      describeDifference(before.breakdown.total, total, offer.currency),
+    ]),
+  };
 }
 
-function Entry({ kind, at, names = [], quantity }: EntryProps) {
-  const { t } = useTranslation();
-  const { timeZone } = useProvider();
-  const [icon, tone] = LOOKS[kind];
-  return (
-    <Row gap={10}>
-      <Icon name={icon} size={16} tone={tone} />
-      <Text grow>{t(`timeline.${kind}`, { names: names.join(' · '), quantity })}</Text>
-      <Text variant="small" style={styles.time}>
-        {formatInstant(at, timeZone, currentLocale(), 'time')}
-      </Text>
-    </Row>
-  );
+function beginnings(proposal: Proposal, before: Proposal | undefined): Happening[] {
+  const { createdAt, sentAt } = proposal;
+  return compact([
+    !(before && sentAt) && ({ kind: 'created', at: createdAt, title: t('timeline.created') } as const),
+    sentAt ? { ...sending(proposal, before), at: sentAt } : null,
+  ]);
 }
 
-function Day({ at, children }: PropsWithChildren<{ at: Instant }>) {
-  const { timeZone } = useProvider();
-  return (
-    <Column gap={6}>
-      <Text variant="label">{formatInstant(at, timeZone, currentLocale(), 'medium')}</Text>
-      {children}
-    </Column>
-  );
-}
-
-function Milestone({ kind, at }: { kind: EntryProps['kind']; at: Instant | null }) {
-  if (!at) return null;
-  return (
-    <Day at={at}>
-      <Entry kind={kind} at={at} />
-    </Day>
-  );
+function ending({ cancelledAt: at, replacedBy, lostReason, lostNote }: Proposal): Happening[] {
+  const detail = joinParts([lostReason && t(`loss.${lostReason}`), lostNote]);
+  return at && !replacedBy ? [{ kind: 'cancelled', at, title: t('timeline.cancelled'), detail }] : [];
 }
 
 /** Stands in for the events that the phone lacks, and fetches them: at once, and again after each sync. */
 function MissingEvents({ proposal: { id, eventCount } }: { proposal: Proposal }) {
-  const { t } = useTranslation();
   const syncedAt = useSync((sync) => sync.syncedAt);
   const isOffline = useSync((sync) => sync.trouble === 'offline');
   const [failed, setFailed] = useState(false);
@@ -104,12 +93,26 @@ function MissingEvents({ proposal: { id, eventCount } }: { proposal: Proposal })
   );
 }
 
-export function Timeline({ proposal }: { proposal: Proposal }) {
-  const { t } = useTranslation();
+function VersionActivity({ proposal, deal }: { proposal: Proposal; deal: Deal }) {
+  const { id, offer, version, sentAt } = proposal;
   const { timeZone } = useProvider();
   const [limit, setLimit] = useState(PAGE);
-  const events = useEvents(proposal.id, limit);
+  const events = useEvents(id, limit);
+  const marks = useMarks([id]).data ?? [];
   if (!events.data) return <Pending query={events} heights={[110]} />;
+
+  const before = deal.versions.find((each) => each.id === (offer.replaces ?? offer.amends));
+  const visits = groupIntoVisits(events.data, timeZone).reverse();
+  const oldestFirst = [
+    ...beginnings(proposal, before),
+    ...visits.flatMap(({ happenings }) => happenings.map(clientDid)),
+    ...marks.map(({ type, at }) => ({ kind: type, at, title: t(`timeline.${type}`) })),
+    ...ending(proposal),
+  ];
+  const days = groupBy(orderBy(oldestFirst.reverse(), ['at'], ['desc']), ({ at }) =>
+    formatInstant(at, timeZone, currentLocale(), 'medium'),
+  );
+  const name = deal.versions.length > 1 && sentAt !== null && t('deal.version', { version });
 
   return (
     <Card>
@@ -117,21 +120,25 @@ export function Timeline({ proposal }: { proposal: Proposal }) {
       {proposal.status === 'sent' && proposal.eventCount === 0 && (
         <Text variant="small">{t('timeline.notOpened')}</Text>
       )}
-      <Milestone kind="cancelled" at={proposal.cancelledAt} />
-      {groupIntoVisits(events.data, timeZone).map(({ startedAt, happenings }, visit) => (
-        <Day key={visit} at={startedAt}>
+      {Object.entries(days).map(([day, happenings]) => (
+        <Column key={day} gap={10}>
+          <Text variant="label">{joinParts([day, name])}</Text>
           {happenings.map((happening, index) => (
-            <Entry key={index} {...happening} />
+            <TimelineEntry key={index} {...happening} />
           ))}
-        </Day>
+        </Column>
       ))}
       {(events.data.at(-1)?.position ?? 1) > 1 && (
         <Chip label={t('timeline.earlier')} onPress={() => setLimit(limit + PAGE)} />
       )}
-      <Milestone kind="shared" at={proposal.sentAt} />
-      <Milestone kind="created" at={proposal.createdAt} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ time: { flexShrink: 0 } });
+/** All that happened in a deal up to one of its versions, newest first. */
+export function Timeline({ proposal, deal }: { proposal: Proposal; deal: Deal }) {
+  const earlier = deal.versions.filter(({ version }) => !proposal.sentAt || version < proposal.version);
+  return [proposal, ...earlier.reverse()].map((version) => (
+    <VersionActivity key={version.id} proposal={version} deal={deal} />
+  ));
+}

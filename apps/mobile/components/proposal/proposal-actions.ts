@@ -6,6 +6,7 @@ import {
   type ProposalAction,
 } from '@sales-proposal/core';
 import { t } from 'i18next';
+import { addToCalendar } from '@/components/dashboard/calendar';
 import { confirm } from '@/components/sheets/confirm';
 import { type MenuItem, showMenu } from '@/components/sheets/menu';
 import { saveAsTemplate } from '@/components/templates/template-sheets';
@@ -13,7 +14,9 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Stack } from '@/hooks/use-stack';
 import { currentProvider } from '@/stores/account';
 import { addDraft, cancel, copyOf, deleteDraft, findProposal, openPage, renew } from '@/stores/proposals';
-import { handOverLink } from './sharing';
+import { askToGiveUp } from './CancelSheet';
+import { amend, extend, revise } from './deal-actions';
+import { handOverLink, usualMessage } from './sharing';
 import { offerTodaysPrices } from './todays-prices';
 
 interface Action {
@@ -52,12 +55,14 @@ async function duplicate(proposal: Proposal, navigation: Stack) {
 const ACTIONS: Record<ProposalAction, Action> = {
   share: {
     icon: 'send',
-    run: (proposal, navigation) =>
-      handOverLink(proposal, navigation, proposal.authorisedAt ? 'record' : 'first'),
+    run: (proposal, navigation) => handOverLink(proposal, navigation, usualMessage(proposal)),
   },
   copyLink: { icon: 'link', run: (proposal, navigation) => handOverLink(proposal, navigation, null) },
   openPage: { icon: 'external-link', run: openPage },
   edit: { icon: 'edit-2', run: ({ id }, navigation) => navigation.navigate('Wizard', { id }) },
+  revise: { icon: 'edit-3', run: revise },
+  extend: { icon: 'calendar', run: extend },
+  amend: { icon: 'file-plus', run: amend },
   renew: {
     icon: 'refresh-cw',
     run: async (draft, navigation) => editInstead(navigation, await renew(draft)),
@@ -67,7 +72,9 @@ const ACTIONS: Record<ProposalAction, Action> = {
     icon: 'x-circle',
     destructive: true,
     run: async (proposal) => {
-      if (await askBefore('cancel')) await cancel(proposal);
+      // Neither a draft nor an amendment is a deal that could be lost.
+      if (proposal.sentAt && !proposal.offer.amends) await askToGiveUp(proposal);
+      else if (await askBefore('cancel')) await cancel(proposal);
     },
   },
   delete: {
@@ -98,6 +105,12 @@ export async function openProposalMenu(id: string, navigation: Stack) {
   const items = allowedActions(proposal).map((name) => actionItem(name, proposal, navigation));
   await showMenu({ title: offer.title || t('proposal.untitled'), titleIsTyped: true }, [
     ...items.filter((item) => !item.destructive),
+    proposal.authorisedAt !== null &&
+      offer.eventDate !== null && {
+        icon: 'calendar',
+        label: t('agenda.add'),
+        onPress: () => addToCalendar(proposal),
+      },
     offer.lines.length > 0 && {
       icon: 'bookmark',
       label: t('templates.save'),

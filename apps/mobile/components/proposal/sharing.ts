@@ -1,7 +1,6 @@
-import { formatDate, isLocalAddress, type Proposal } from '@sales-proposal/core';
+import { formatDate, isLocalAddress, type Proposal, whyNotNext } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
-import { confirm } from '@/components/sheets/confirm';
 import type { Stack } from '@/hooks/use-stack';
 import type { ReminderReason } from '@/lib/database/needs-you';
 import { UserFacingError } from '@/lib/describe-error';
@@ -9,12 +8,20 @@ import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
 import { copyText } from '@/lib/platform/clipboard';
 import { shareMessage } from '@/lib/platform/share';
-import { currentProvider } from '@/stores/account';
+import { findDeal } from '@/lib/proposals/deal';
+import { currentProvider, workspace } from '@/stores/account';
 import { askToNotify } from '@/stores/notifications';
-import { cancel, firstSharingProblem, share, stillOpenOriginal } from '@/stores/proposals';
+import { firstSharingProblem, share } from '@/stores/proposals';
 import { useSync } from '@/stores/sync';
 
-type Message = 'first' | 'record' | ReminderReason;
+type Message = 'first' | 'record' | 'revised' | 'extended' | 'amended' | ReminderReason;
+
+/** What goes with a proposal's link when nothing else prompted the sharing. */
+export function usualMessage({ authorisedAt, offer }: Proposal): Message {
+  if (authorisedAt) return 'record';
+  if (offer.amends) return 'amended';
+  return offer.replaces ? 'revised' : 'first';
+}
 
 /** In the proposal's language, which is the client's. */
 function messageFor({ offer, url }: Proposal, kind: Message) {
@@ -28,21 +35,6 @@ function messageFor({ offer, url }: Proposal, kind: Message) {
   return `${t(`messages.${kind}`, { ...values, lng: locale })}\n${url}`;
 }
 
-async function offerToCancelOriginal(duplicate: Proposal) {
-  const original = await stillOpenOriginal(duplicate);
-  if (!original) return;
-  const text = t('proposal.originalText', { client: original.offer.clientName, title: original.offer.title });
-  if (
-    await confirm({
-      title: t('proposal.originalTitle'),
-      text,
-      yes: t('proposal.originalYes'),
-      no: t('proposal.originalNo'),
-    })
-  )
-    await cancel(original);
-}
-
 /** Saves the link on the server, then opens the share sheet with a message, or copies the bare link. True once it has. */
 export async function handOverLink(proposal: Proposal, navigation: Stack, message: Message | null) {
   const problem = firstSharingProblem(proposal);
@@ -53,12 +45,17 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
     });
   }
 
-  const sharing = share(proposal);
+  const sharing = share(proposal).catch(async (error: unknown) => {
+    // A draft whose deal has moved on without it finds its ways forward on its Detail.
+    if (!proposal.sentAt && whyNotNext(proposal.offer, (await findDeal(workspace(), proposal.id)).versions))
+      navigation.navigate('Detail', { id: proposal.id });
+    throw error;
+  });
   const linkCopied = message ? null : copyText(sharing.then(({ url }) => url ?? ''));
   const shared = await whileWaiting(t('proposal.preparing'), sharing);
   // The server's reply is newer than the list that offered the reminder.
   if (shared.authorisedAt && message && message !== 'record') {
-    if (message !== 'first')
+    if (message !== usualMessage(proposal))
       return toast(t('proposal.alreadySigned', { client: shared.offer.clientName }), { kind: 'info' });
     message = 'record';
   }
@@ -76,6 +73,5 @@ export async function handOverLink(proposal: Proposal, navigation: Stack, messag
   ].filter(Boolean);
   if (notes.length > 0) toast(notes.join('. '), { kind: isLocalAddress(url) ? 'info' : 'success' });
   if (Platform.OS === 'web') void askToNotify();
-  if (!proposal.sentAt) await offerToCancelOriginal(shared);
   return true;
 }

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useKeepLabel } from '@/hooks/deal';
 import type { Stack } from '@/hooks/use-stack';
 import { describeRefusal } from '@/lib/describe-error';
 import { type Entry, type Fields, isFixable, type Refusal } from '@/lib/sync/change';
@@ -52,6 +53,7 @@ function WaysOut({ entry, refusal, navigation, onClose }: SheetProps & { entry: 
   const { t } = useTranslation();
   const { change } = entry;
   const { kind, id } = change;
+  const keepLabel = useKeepLabel(id);
   const hasText = 'body' in change;
 
   function fix() {
@@ -93,7 +95,7 @@ function WaysOut({ entry, refusal, navigation, onClose }: SheetProps & { entry: 
         <Chip label={t('sync.fix')} onPress={fix} />
       )}
       {!isFixable(entry) && hasText && kind === 'proposal' && (
-        <Chip label={t('sync.keepAsDraft')} onPress={keepAsDraft} />
+        <Chip label={keepLabel} onPress={keepAsDraft} />
       )}
       {!isFixable(entry) && wholeContent(entry) && (
         <Chip label={t('conflict.keepAsNew')} onPress={() => keepChangeAsRecord(entry)} />

@@ -76,7 +76,7 @@ export async function saveAsTemplate(offer: Offer) {
       title: translate('templates.replaceTitle'),
       text: translate('templates.replaceText', { name: namesake.name }),
       yes: translate('templates.replace'),
-      no: translate('proposal.originalNo'),
+      no: translate('proposal.keepBoth'),
     }));
   if (namesake && replaces === undefined) return;
   await (namesake && replaces ? updateTemplate(namesake, data) : addTemplate(data));

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH } from '@/constants/theme';
+import { useKeepLabel } from '@/hooks/deal';
 import { useEditObstacle } from '@/hooks/queries';
 import { usePalette } from '@/hooks/use-palette';
 import { currentLocale, problemText } from '@/lib/i18n';
@@ -87,8 +88,8 @@ function SavingMark({ isObstructed }: { isObstructed: boolean }) {
 }
 
 export function WizardProgress() {
-  const { t } = useTranslation();
   const wizard = useWizard();
+  const keepLabel = useKeepLabel(wizard.id);
   const obstacle = useEditObstacle(wizard).data;
   return (
     <ScreenHead>
@@ -99,7 +100,7 @@ export function WizardProgress() {
       </Row>
       {obstacle && (
         <Notice kind="error" message={problemText(obstacle)}>
-          <Chip label={t('sync.keepAsDraft')} onPress={wizard.keepAsNewDraft} />
+          <Chip label={keepLabel} onPress={wizard.keepAsNewDraft} />
         </Notice>
       )}
     </ScreenHead>

@@ -1,4 +1,5 @@
 import {
+  type Cancellation,
   type Credentials,
   descendsFrom,
   type FeedPage,
@@ -38,6 +39,7 @@ import {
   hasField,
   isEmpty,
   isImage,
+  isPdf,
   TRANSFER_WITHIN_MS,
 } from './transport';
 
@@ -98,10 +100,10 @@ export function createApi(connection: Connection) {
     events: (id: string, cursor: number) =>
       call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
     /** If only the reply is lost, the move was still made. So after a failure the proposal is read to find out. */
-    move: (id: string, move: keyof typeof AFTER_MOVE, lastWrite?: string) =>
+    move: (id: string, move: keyof typeof AFTER_MOVE, lastWrite?: string, data: Partial<Cancellation> = {}) =>
       call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, {
         headers: after(lastWrite),
-        data: {},
+        data,
       }).catch(async (error: unknown) => {
         if (!(error instanceof ApiError) || error.refusal || error.endsSession) throw error;
         const proposal = await call<FlatProposal>('GET', `/proposals/${id}`, isRecord).catch(
@@ -111,6 +113,11 @@ export function createApi(connection: Connection) {
         if (proposal && isOurs && AFTER_MOVE[move].includes(proposal.status)) return proposal;
         throw error;
       }),
+    pdf: (id: string) =>
+      call<ArrayBuffer>('GET', `/proposals/${id}/pdf`, isPdf, {
+        responseType: 'arraybuffer',
+        answerWithin: TRANSFER_WITHIN_MS,
+      }).then((bytes) => new Uint8Array(bytes)),
     ownerLink: (id: string) =>
       call<{ url: string }>('POST', `/proposals/${id}/owner-link`, hasField('url'), { data: {} }),
 

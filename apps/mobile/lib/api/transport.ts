@@ -26,6 +26,7 @@ export const hasField =
   ({ data }) =>
     typeof data === 'object' && data !== null && field in data;
 export const isEmpty: Recogniser = ({ status }) => status === 204;
+export const isPdf: Recogniser = ({ headers }) => headers['content-type'] === 'application/pdf';
 export const isImage: Recogniser = ({ headers }) => {
   const type = headers['content-type'];
   return typeof type === 'string' && type.startsWith('image/');

@@ -73,6 +73,12 @@ const keepWhatTheServerLost: Migration = (sqlite) =>
     CREATE INDEX summariesInConflict ON summaries (conflictsWith) WHERE conflictsWith IS NOT NULL;
   `);
 
+const listVersions: Migration = (sqlite) =>
+  sqlite.execAsync(`
+    CREATE INDEX summariesFollowing ON summaries (dealId) WHERE follows IS NOT NULL;
+    CREATE INDEX summariesFollowingDrafts ON summaries (id) WHERE follows IS NOT NULL AND stage = 'draft';
+  `);
+
 /** Each takes the database one version further. Released ones are never edited. Stored JSON upgrades as it is read. */
 export const MIGRATIONS = [
   createTables,
@@ -81,4 +87,5 @@ export const MIGRATIONS = [
   keepNewsUntilSeen,
   followDeals,
   keepWhatTheServerLost,
+  listVersions,
 ];

@@ -3,7 +3,7 @@ import { readFeedState, readSetting } from './settings';
 import { inList, insertRows, type Sql } from './sql';
 
 /** The most important first. A further kind needs its line in `newsOf`, and its texts under `notifications`. */
-export const NEWS_TYPES = ['authorised', 'opened'] as const;
+export const NEWS_TYPES = ['authorised', 'replied', 'opened'] as const;
 
 export type NewsType = (typeof NEWS_TYPES)[number];
 
@@ -14,8 +14,18 @@ export interface NewsItem {
   occurredAt: Instant;
 }
 
-function newsOf({ id: proposalId, authorisedAt, firstViewedAt }: FlatProposal): NewsItem[] {
-  const times = { authorised: authorisedAt, opened: authorisedAt ? null : firstViewedAt };
+function newsOf({
+  id: proposalId,
+  authorisedAt,
+  cancelledAt,
+  firstViewedAt,
+  lastReply,
+}: FlatProposal): NewsItem[] {
+  const times = {
+    authorised: authorisedAt,
+    replied: (authorisedAt ?? cancelledAt) ? null : lastReply?.at,
+    opened: authorisedAt ? null : firstViewedAt,
+  };
   return NEWS_TYPES.flatMap((type) => (times[type] ? { proposalId, type, occurredAt: times[type] } : []));
 }
 

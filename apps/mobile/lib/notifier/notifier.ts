@@ -2,7 +2,7 @@ import type { Proposal } from '@sales-proposal/core';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { NEWS_TYPES, type NewsItem } from '@/lib/database/news';
 
-/** A first open or an authorisation, with the proposal that it happened to. */
+/** A first open, a reply or an authorisation, with the proposal that it happened to. */
 export interface Announcement {
   event: Pick<NewsItem, 'type' | 'occurredAt'>;
   proposal: Proposal;
@@ -11,15 +11,19 @@ export interface Announcement {
 export const keyOf = ({ event, proposal }: Announcement) =>
   `${proposal.id} ${event.type} ${event.occurredAt}`;
 
+/** A proposal holds only its last reply. The timeline has the others. */
+const isLatestReply = ({ event, proposal }: Announcement) =>
+  event.type !== 'replied' || event.occurredAt === proposal.lastReply?.at;
+
 /** Each once, by kind and then the latest first. An opening is no news beside anything else that its client did. */
 export function inOrderOfImportance(news: Announcement[]) {
   const wentFurther = new Set(
     news.flatMap(({ event, proposal }) => (event.type === 'opened' ? [] : proposal.id)),
   );
   return orderBy(
-    uniqBy(news, keyOf).filter(
-      ({ event, proposal }) => event.type !== 'opened' || !wentFurther.has(proposal.id),
-    ),
+    uniqBy(news, keyOf)
+      .filter(({ event, proposal }) => event.type !== 'opened' || !wentFurther.has(proposal.id))
+      .filter(isLatestReply),
     [({ event }) => NEWS_TYPES.indexOf(event.type), ({ event }) => event.occurredAt],
     ['asc', 'desc'],
   );

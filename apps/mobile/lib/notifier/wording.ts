@@ -1,11 +1,33 @@
-import { formatMoney } from '@sales-proposal/core';
+import { formatMoney, isolate, joinParts, type Proposal } from '@sales-proposal/core';
 import { countBy, uniq } from 'es-toolkit';
 import { t } from 'i18next';
 import { NEWS_TYPES } from '@/lib/database/news';
 import type { Announcement } from './notifier';
 
+export const quoted = (message: string) => message && `“${isolate(message)}”`;
+
+export const describeReply = (
+  { kind, reason, message }: NonNullable<Proposal['lastReply']>,
+  name: string,
+) => ({
+  title: t(`needs.${kind}`, { name }),
+  reason: reason && t(`loss.${reason}`),
+  quote: quoted(message),
+});
+
+const REPLY_SHOWN = 160;
+
 export function describeAnnouncement({ event, proposal }: Announcement) {
   const { clientName: client, title, currency } = proposal.offer;
+  if (event.type === 'replied' && proposal.lastReply) {
+    const { message } = proposal.lastReply;
+    const start = [...message].slice(0, REPLY_SHOWN).join('');
+    const reply = describeReply(
+      { ...proposal.lastReply, message: start === message ? start : `${start}…` },
+      client,
+    );
+    return { title: reply.title, body: joinParts([title, reply.reason, reply.quote]) };
+  }
   return {
     title: t(`notifications.${event.type}`, { client }),
     body:

@@ -1,6 +1,7 @@
 /** The files that the app hands to other apps, as Android and browsers name them and as iOS does. */
 export const FILE_TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   calendar: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' },
 };
 

@@ -6,8 +6,8 @@ export const fileSize = async (uri: string) => (await blobAt(uri)).size;
 
 export const readFile = async (uri: string) => new Uint8Array(await (await blobAt(uri)).arrayBuffer());
 
-export function exportFile(download: string, type: FileType, text: string) {
-  const href = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
+export function exportFile(download: string, type: FileType, content: string | Uint8Array<ArrayBuffer>) {
+  const href = URL.createObjectURL(new Blob([content], { type: FILE_TYPES[type].mimeType }));
   Object.assign(document.createElement('a'), { href, download }).click();
   return Promise.resolve();
 }

@@ -26,6 +26,7 @@ import { hasUnsentImages } from '@/lib/images/copies';
 import { baseRevision, proposalCreation, proposalEdit } from '@/lib/sync/change';
 import { offerAfter } from '@/lib/sync/kinds';
 import type { Transaction, Workspace } from '@/lib/workspace';
+import { keptEdit } from './deal';
 import { holdsText, NO_TYPING, type Typing } from './typing';
 
 export interface WizardProgress {
@@ -69,7 +70,13 @@ async function startWizard(sql: Sql, providerId: string, id: string, now: Instan
 }
 
 /** Moves a wizard whose proposal takes no more edits into a new draft, which supersedes its queued saves. */
-async function continueInNewDraft(transaction: Transaction, row: WizardRow, offer: OfferChange) {
+async function continueInNewDraft(
+  transaction: Transaction,
+  workspace: Workspace,
+  row: WizardRow,
+  edit: OfferChange,
+) {
+  const offer = await keptEdit(transaction, workspace, row.proposalId, edit);
   const entries = await readEntries(transaction, 'proposal', [row.proposalId]);
   await removeEntries(
     transaction,
@@ -81,7 +88,7 @@ async function continueInNewDraft(transaction: Transaction, row: WizardRow, offe
     proposalCreation(moved.proposalId, { ...offer, duplicateOf: row.proposalId, conflictsWith: null }),
   ]);
   await saveWizard(transaction, moved);
-  return moved;
+  return { row: moved, offer };
 }
 
 /**
@@ -131,11 +138,13 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Offe
       return listed ? closedReason(listed) : 'deleted';
     });
 
+  /** Gives the new draft's offer, which may now revise or amend the proposal. */
   async function moveToNewDraft({ offer }: WizardProgress) {
-    const row = await workspace.write(async (transaction) =>
-      continueInNewDraft(transaction, (await storedRow(transaction)) ?? last.row, offer),
+    const moved = await workspace.write(async (transaction) =>
+      continueInNewDraft(transaction, workspace, (await storedRow(transaction)) ?? last.row, offer),
     );
-    last = { row, offer, isMade: true };
+    last = { ...moved, isMade: true };
+    return moved.offer;
   }
 
   const { typing } = start;
@@ -155,7 +164,9 @@ export const discardUnfinishedEdit = (workspace: Workspace, id: string) =>
 export const keepUnfinishedEditAsDraft = (workspace: Workspace, id: string) =>
   workspace.write(async (transaction) => {
     const [row] = await readWizards(transaction, 'proposalId', [id]);
-    return row?.content ? (await continueInNewDraft(transaction, row, row.content)).proposalId : undefined;
+    return row?.content
+      ? (await continueInNewDraft(transaction, workspace, row, row.content)).row.proposalId
+      : undefined;
   });
 
 /** Whether the phone holds anything that the server does not: a change, a record that it lost, an image, an unfinished edit or a wizard's loose text. */

@@ -1,4 +1,12 @@
-import { asOf, fromFlat, type Offer, photosOnPage, type Proposal } from '@sales-proposal/core';
+import {
+  asOf,
+  type Cancellation,
+  followedIdOf,
+  fromFlat,
+  type Offer,
+  photosOnPage,
+  type Proposal,
+} from '@sales-proposal/core';
 import { compact, isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
@@ -8,7 +16,7 @@ import { readEntries } from '@/lib/database/queue';
 import { readProposals, readProvider } from '@/lib/database/records';
 import type { Sql } from '@/lib/database/sql';
 import { uploadNow } from '@/lib/images/uploads';
-import { logFailure } from '@/lib/log';
+import { logFailure, logged } from '@/lib/log';
 import {
   localRefusal,
   proposalCreation,
@@ -16,6 +24,7 @@ import {
   proposalLabel,
   type Refusal,
 } from '@/lib/sync/change';
+import { pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { asArrivals, receive } from '@/lib/sync/receive';
 import { despiteRestore } from '@/lib/sync/send-back';
@@ -63,10 +72,10 @@ export async function addDraft({ write, providerId }: Workspace, offer: Offer, r
 export const deleteDraft = ({ write, providerId }: Workspace, draft: Proposal) =>
   write(async (transaction) => transaction.queue([await deletionOf(transaction, providerId, draft)]));
 
-function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel') {
+function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel', loss?: Cancellation) {
   return workspace.exchange.runExclusive(async () => {
     const lastWrite = await workspace.read((sql) => lastWriteTo(sql, 'proposal', id));
-    const proposal = await workspace.api.move(id, move, lastWrite);
+    const proposal = await workspace.api.move(id, move, lastWrite, loss);
     await workspace.write((transaction) => receive(transaction, 'proposal', asArrivals([proposal]), 'reply'));
     return fromFlat(proposal);
   });
@@ -85,12 +94,30 @@ async function hasUnsettledCopy(workspace: Workspace, id: string) {
 }
 
 /** Needs a connection. The client must see what the provider sees, so changes and photos go first, and a refusal stops it. */
-export function shareProposal(workspace: Workspace, id: string) {
+export async function shareProposal(workspace: Workspace, id: string) {
   const known = workspace.lastRefusals.get(id);
-  return despiteRestore(workspace, { kind: 'proposal', id }, () => sendAndShare(workspace, id, known));
+  const [proposal] = await findProposals(workspace, [id]);
+  const followedId = proposal && !proposal.sentAt ? followedIdOf(proposal.offer) : null;
+  try {
+    return await despiteRestore(workspace, { kind: 'proposal', id }, async () => {
+      if (followedId) await push(workspace, [followedId]);
+      await sendWaiting(workspace, id, known);
+      if (await hasUnsettledCopy(workspace, id)) throw new ApiError(409, localRefusal(409, 'two_versions'));
+      return moveOnServer(workspace, id, 'share');
+    });
+  } finally {
+    // Only the feed tells what became of the version that it follows, which may also be why it was refused.
+    if (followedId) await pull(workspace).catch(logged('Reading changes'));
+  }
 }
 
-async function sendAndShare(workspace: Workspace, id: string, known: Refusal | undefined) {
+/** The PDF of the proposal as the provider sees it. */
+export async function fetchPdf(workspace: Workspace, id: string) {
+  await sendWaiting(workspace, id, workspace.lastRefusals.get(id));
+  return workspace.api.pdf(id);
+}
+
+async function sendWaiting(workspace: Workspace, id: string, known: Refusal | undefined) {
   const { providerId, lastRefusals } = workspace;
   await push(workspace, [providerId, id]);
   const left = await workspace.read(async (sql) => [
@@ -102,8 +129,6 @@ async function sendAndShare(workspace: Workspace, id: string, known: Refusal | u
   const refusal = left.find((entry) => entry.refusal)?.refusal ?? conflict;
   if (refusal) throw new ApiError(refusal.status, refusal);
   await uploadNow(workspace, await imagesShownWith(workspace, id));
-  if (await hasUnsettledCopy(workspace, id)) throw new ApiError(409, localRefusal(409, 'two_versions'));
-  return moveOnServer(workspace, id, 'share');
 }
 
 /**
@@ -123,7 +148,7 @@ export async function reachesServer(workspace: Workspace, id: string, action: 'd
 }
 
 /** A link must be dead by the time the provider is told so, which needs a connection. A draft has none, and can wait. */
-export async function cancelProposal(workspace: Workspace, id: string) {
+export async function cancelProposal(workspace: Workspace, id: string, loss?: Cancellation) {
   const [proposal] = await findProposals(workspace, [id]);
   if (proposal && !proposal.sentAt) {
     await workspace.queue([{ kind: 'proposal', action: 'cancel', id, label: proposalLabel(proposal.offer) }]);
@@ -131,7 +156,7 @@ export async function cancelProposal(workspace: Workspace, id: string) {
   } else {
     await despiteRestore(workspace, { kind: 'proposal', id }, async () => {
       await push(workspace, [id]);
-      await moveOnServer(workspace, id, 'cancel');
+      await moveOnServer(workspace, id, 'cancel', loss);
     });
   }
 }

@@ -1,11 +1,12 @@
-import { dayOf, type Instant, type ReplyKind, type ViewEvent } from '@sales-proposal/core';
+import { dayOf, type Instant, type LossReason, type ReplyKind, type ViewEvent } from '@sales-proposal/core';
 
-interface Entry {
+export interface Entry {
   kind:
     'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'headcount' | 'signed' | 'late' | ReplyKind;
   at: Instant;
   names: string[];
   quantity: number | null;
+  reply?: { message: string; reason: LossReason | null };
 }
 
 export interface Visit {
@@ -26,7 +27,7 @@ function entryFor(event: ViewEvent): Entry {
         ? { ...plain, kind: 'headcount', names: [event.label], quantity: event.headcount }
         : { ...plain, kind: event.change, names: [event.lineName], quantity: event.quantity };
     case 'replied':
-      return { ...plain, kind: event.kind, names: [event.message] };
+      return { ...plain, kind: event.kind, reply: { message: event.message, reason: event.reason } };
     case 'opened_late':
       return { ...plain, kind: 'late' };
     case 'authorised':

@@ -3,11 +3,11 @@ import {
   closedReason,
   dealOf,
   exceedsTotalLimit,
-  isOpen,
+  followedIdOf,
   type Proposal,
   sharingProblems,
   takeOver,
-  whyNotReplaceable,
+  whyNotNext,
 } from '@sales-proposal/core';
 import type { Write } from '../changes/write';
 import { Refusal, refuseProblems } from '../http/refusal';
@@ -19,13 +19,6 @@ async function startDeal(write: Write, draft: Proposal): Promise<Proposal> {
   const number = Math.max(write.provider.nextNumber, (await highestNumber(write)) + 1);
   await saveBrand(write, { ...write.provider, nextNumber: number + 1 }, write.provider.lineage);
   return { ...draft, number };
-}
-
-function refuseSecondAmendment({ amends, replaces }: Proposal['offer'], versions: Proposal[]) {
-  if (versions.some(({ id, amendedBy }) => id === amends && amendedBy))
-    throw new Refusal(409, 'proposal_amended');
-  if (versions.some((version) => isOpen(version.status) && version.id !== replaces))
-    throw new Refusal(409, 'amendment_open');
 }
 
 async function replace(write: Write, draft: Proposal, old: Proposal) {
@@ -42,21 +35,19 @@ async function replace(write: Write, draft: Proposal, old: Proposal) {
 }
 
 async function continueDeal(write: Write, draft: Proposal, followedId: string): Promise<Proposal> {
-  const { replaces, amends } = draft.offer;
   const followed = await loadProposal(write, followedId);
-  const refusal = replaces && whyNotReplaceable(followed);
-  if (refusal) throw new Refusal(409, refusal);
-
   const deal = dealOf(followed);
   const versions = await loadProposals(write, (query) => query.where('dealId', '=', deal.id));
-  if (amends) refuseSecondAmendment(draft.offer, versions);
+  const refusal = whyNotNext(draft.offer, [followed, ...versions]);
+  if (refusal) throw new Refusal(409, refusal);
+
   const next = {
     ...draft,
     deal,
     number: followed.number,
     version: Math.max(...versions.map(({ version }) => version)) + 1,
   };
-  return replaces ? replace(write, next, followed) : next;
+  return draft.offer.replaces ? replace(write, next, followed) : next;
 }
 
 /** Runs under the provider's lock, so a deal's number, link and versions each go to one proposal. */
@@ -67,7 +58,7 @@ export async function shareProposal(write: Write, id: string) {
   if (proposal.sentAt) return proposal;
 
   refuseProblems(sharingProblems(proposal.offer, write.now()));
-  const followedId = proposal.offer.replaces ?? proposal.offer.amends;
+  const followedId = followedIdOf(proposal.offer);
   const placed = await (followedId ? continueDeal(write, proposal, followedId) : startDeal(write, proposal));
   return saveProposal(write, { ...placed, sentAt: write.now(), updatedAt: write.now() });
 }

@@ -100,8 +100,8 @@ const MESSAGES = {
     'Escribe un tipo de cambio como 17.5 o 4100, sin separador de miles',
   ],
   proposal_viewed: [
-    'The client has already opened this proposal. Duplicate it to make changes',
-    'El cliente ya abrió esta propuesta. Duplícala para hacer cambios',
+    'The client has already opened this proposal. Revise it to make changes',
+    'El cliente ya abrió esta propuesta. Haz una nueva versión para cambiarla',
   ],
   proposal_authorised: ['The client has already signed this proposal', 'El cliente ya firmó esta propuesta'],
   proposal_cancelled: ['This proposal was cancelled', 'Esta propuesta se canceló'],

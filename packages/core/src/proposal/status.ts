@@ -35,20 +35,35 @@ export const asOf = <Record extends Dated>(proposal: Record, now: Instant) => ({
 export const isOpen = (status: Status) => status === 'sent' || status === 'viewed';
 
 export type ProposalAction =
-  'share' | 'copyLink' | 'openPage' | 'edit' | 'renew' | 'duplicate' | 'cancel' | 'delete';
+  | 'share'
+  | 'copyLink'
+  | 'openPage'
+  | 'edit'
+  | 'revise'
+  | 'extend'
+  | 'amend'
+  | 'renew'
+  | 'duplicate'
+  | 'cancel'
+  | 'delete';
 
-export function allowedActions({ status, sentAt }: Pick<Proposal, 'status' | 'sentAt'>): ProposalAction[] {
+type Standing = Pick<Proposal, 'status' | 'sentAt'> & Partial<Pick<Proposal, 'amendedBy'>>;
+
+/** The main one comes first. */
+export function allowedActions({ status, sentAt, amendedBy }: Standing): ProposalAction[] {
   switch (status) {
     case 'draft':
       return ['share', 'copyLink', 'edit', 'duplicate', 'cancel', 'delete'];
     case 'sent':
-      return ['share', 'copyLink', 'openPage', 'edit', 'duplicate', 'cancel'];
+      return ['share', 'copyLink', 'openPage', 'edit', 'revise', 'extend', 'duplicate', 'cancel'];
     case 'viewed':
-      return ['share', 'copyLink', 'openPage', 'duplicate', 'cancel'];
+      return ['share', 'copyLink', 'openPage', 'revise', 'extend', 'duplicate', 'cancel'];
     case 'authorised':
-      return ['share', 'copyLink', 'openPage', 'duplicate'];
+      return ['share', 'copyLink', 'openPage', ...(amendedBy ? [] : ['amend' as const]), 'duplicate'];
     case 'expired':
-      return sentAt ? ['duplicate', 'cancel'] : ['renew', 'duplicate', 'cancel', 'delete'];
+      return sentAt
+        ? ['extend', 'revise', 'duplicate', 'cancel']
+        : ['renew', 'duplicate', 'cancel', 'delete'];
     case 'cancelled':
       return sentAt ? ['duplicate'] : ['duplicate', 'delete'];
   }

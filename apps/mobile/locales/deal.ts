@@ -1,0 +1,101 @@
+import type { Pairs } from './pair';
+
+export const DEAL_TEXTS = {
+  deal: {
+    title: ['Proposal {{number}}', 'Propuesta {{number}}'],
+    activity: ['Activity', 'Actividad'],
+    services: ['Services', 'Servicios'],
+    versions: ['Versions', 'Versiones'],
+    page: ['Page', 'Página'],
+    pdf: ['PDF', 'PDF'],
+    makingPdf: ['Making the PDF…', 'Generando el PDF…'],
+    connectForPdf: ['Connect to get the PDF', 'Conéctate para obtener el PDF'],
+    client: ['All deals with this client', 'Todos los tratos con este cliente'],
+    version: ['Version {{version}}', 'Versión {{version}}'],
+    revision: ['Revision', 'Nueva versión'],
+    amendment: ['Amendment', 'Modificación'],
+    extension: ['Extension', 'Prórroga'],
+    replaced: ['Replaced', 'Reemplazada'],
+    notShared: ['Not shared yet', 'Aún sin compartir'],
+    onlyVersion: [
+      'When you revise, extend or amend it, each version stays here as it was.',
+      'Cuando la ajustes, extiendas o modifiques, cada versión quedará aquí tal como estaba.',
+    ],
+    was: ['Version {{version}} was {{amount}}', 'La versión {{version}} era de {{amount}}'],
+    wasSigned: [
+      'Version {{version}} was signed at {{amount}}',
+      'La versión {{version}} se firmó por {{amount}}',
+    ],
+    less: ['{{amount}} less', '{{amount}} menos'],
+    more: ['{{amount}} more', '{{amount}} más'],
+    sameTotal: ['Same total', 'Mismo total'],
+    earlierVersion: [
+      'This is an earlier version, as it was.',
+      'Esta es una versión anterior, tal como estaba.',
+    ],
+    openVersion: ['Open version {{version}}', 'Abrir la versión {{version}}'],
+    draftWaits: [
+      'You have begun a new version. Your client does not see it yet.',
+      'Empezaste una versión nueva. Tu cliente aún no la ve.',
+    ],
+    openDraft: ['Open the draft', 'Abrir el borrador'],
+    stillLive: [
+      'Your client sees version {{version}} until you share this one, at the same link.',
+      'Tu cliente verá la versión {{version}} hasta que compartas esta, en el mismo enlace.',
+    ],
+    stillSigned: [
+      'Version {{version}} stands until your client signs this amendment, at a link of its own.',
+      'La versión {{version}} sigue en pie hasta que tu cliente firme esta modificación, en su propio enlace.',
+    ],
+    movedOn: [
+      '{{why}}, so this draft cannot be shared as it is. Your changes are kept.',
+      '{{why}}, así que este borrador no se puede compartir como está. Tus cambios se conservan.',
+    ],
+    makeAmendment: ['Make it an amendment', 'Convertir en modificación'],
+    reviseNewer: ['Make it follow version {{version}}', 'Que siga a la versión {{version}}'],
+    standAlone: ['Make it a separate proposal', 'Convertir en propuesta aparte'],
+    keepAsRevision: ['Keep as a revision', 'Guardar como nueva versión'],
+    keepAsAmendment: ['Keep as an amendment', 'Guardar como modificación'],
+
+    changedSince: ['Changed since version {{version}}', 'Cambios desde la versión {{version}}'],
+    nothingChanged: ['Nothing has changed yet.', 'Aún no hay cambios.'],
+    note: ['Note to your client', 'Nota para tu cliente'],
+    noteHint: ['Optional. It shows above the changes.', 'Opcional. Aparece arriba de los cambios.'],
+    publish: ['Publish version {{version}}', 'Publicar versión {{version}}'],
+    publishing: ['Publishing…', 'Publicando…'],
+    didPublish: [
+      'Version {{version}} is live at the same link',
+      'La versión {{version}} ya está en el mismo enlace',
+    ],
+    connectToPublish: [
+      'Saved as a draft. Connect, then share it',
+      'Se guardó como borrador. Conéctate y compártelo',
+    ],
+    tell: ['Tell them', 'Avisarle'],
+    extending: ['Extending…', 'Extendiendo…'],
+    didExtend: ['Valid until {{date}}, at the same link', 'Vigente hasta el {{date}}, en el mismo enlace'],
+    connectToExtend: ['Connect to extend', 'Conéctate para extender'],
+
+    answerTo: ['Answer {{client}}', 'Responder a {{client}}'],
+    whatsApp: ['WhatsApp', 'WhatsApp'],
+    email: ['E-mail', 'Correo'],
+    newVersion: ['New version', 'Nueva versión'],
+    extendIt: ['Extend it', 'Extenderla'],
+    didAnswer: ['Marked as answered', 'Marcada como respondida'],
+    whyLost: ['Why was it lost? (optional)', '¿Por qué se perdió? (opcional)'],
+    lostNote: ['Note, only for you (optional)', 'Nota, solo para ti (opcional)'],
+
+    numbers: ['Proposal numbers', 'Folios de propuestas'],
+    nextIs: ['The next one is {{number}}', 'El siguiente es el {{number}}'],
+    nextNumber: ['Next number', 'Siguiente folio'],
+    nextNumberHint: [
+      'A proposal gets its number when you first share it, and its versions keep it.',
+      'Una propuesta recibe su folio al compartirla por primera vez, y sus versiones lo conservan.',
+    ],
+    numberUnfit: ['Enter a whole number from 1 to {{most}}', 'Escribe un número entero del 1 al {{most}}'],
+    numberTooLow: [
+      '{{used}} is already in use. Enter {{least}} or more',
+      'El {{used}} ya está en uso. Escribe {{least}} o más',
+    ],
+  },
+} satisfies Pairs;

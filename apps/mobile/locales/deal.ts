@@ -59,8 +59,7 @@ export const DEAL_TEXTS = {
 
     changedSince: ['Changed since version {{version}}', 'Cambios desde la versión {{version}}'],
     nothingChanged: ['Nothing has changed yet.', 'Aún no hay cambios.'],
-    note: ['Note to your client', 'Nota para tu cliente'],
-    noteHint: ['Optional. It shows above the changes.', 'Opcional. Aparece arriba de los cambios.'],
+    note: ['Note to your client (optional)', 'Nota para tu cliente (opcional)'],
     publish: ['Publish version {{version}}', 'Publicar versión {{version}}'],
     publishing: ['Publishing…', 'Publicando…'],
     didPublish: [
@@ -97,5 +96,20 @@ export const DEAL_TEXTS = {
       '{{used}} is already in use. Enter {{least}} or more',
       'El {{used}} ya está en uso. Escribe {{least}} o más',
     ],
+  },
+  changes: {
+    lineAdded: ['new, {{amount}}', 'nuevo, {{amount}}'],
+    optionAdded: ['new option, {{amount}}', 'opción nueva, {{amount}}'],
+    lineRemoved: ['removed', 'se quitó'],
+    lineIncluded: ['now chosen', 'ahora elegido'],
+    lineExcluded: ['now not chosen', 'ahora sin elegir'],
+    detailsChanged: ['edited', 'se editó'],
+    notesChanged: ['Opening message', 'Mensaje inicial'],
+    termsChanged: ['Terms', 'Términos y condiciones'],
+    quantity: ['Quantity', 'Cantidad'],
+    rates: ['Charges and discounts', 'Cargos y descuentos'],
+    location: ['Location', 'Lugar'],
+    none: ['none', 'sin indicar'],
+    headcountRange: ['{min} to {max}', '{min} a {max}'],
   },
 } satisfies Pairs;

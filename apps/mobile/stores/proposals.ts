@@ -45,12 +45,14 @@ export const openPage = ({ id }: Proposal) =>
     ),
   );
 
-export async function sharePdf({ id, number, version }: Proposal) {
+export async function sharePdf({ id, number, version, offer: { locale: lng } }: Proposal) {
   const fetching = needingConnection(t('deal.connectForPdf'), moves.fetchPdf(workspace(), id));
   const bytes = await whileWaiting(t('deal.makingPdf'), fetching);
-  const reference =
-    number === null ? t('status.draft') : formatNumber(number) + (version > 1 ? `-v${version}` : '');
-  await exportFile(`${t('proposal.title')}-${reference}.pdf`, 'pdf', bytes);
+  const name =
+    number === null
+      ? t('status.draft', { lng })
+      : `${t('proposal.title', { lng })}-${formatNumber(number)}-v${version}`;
+  await exportFile(`${name}.pdf`, 'pdf', bytes);
 }
 
 export const copyOf = (proposal: Proposal) =>

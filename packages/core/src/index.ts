@@ -17,6 +17,7 @@ export * from './dates/calendar';
 export * from './dates/format';
 export * from './dates/period';
 export * from './dates/time-zones';
+export * from './deal/changes';
 export * from './deal/marks';
 export * from './deal/schema';
 export * from './deal/succession';

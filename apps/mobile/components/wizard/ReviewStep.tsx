@@ -19,6 +19,7 @@ import { useProvider } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { EventDateWarning } from './EventDateWarning';
 import { PagePreview } from './PagePreview';
+import { ReviewChanges } from './review/ReviewChanges';
 import { ReviewHero } from './review/ReviewHero';
 import { ReviewLedger } from './review/ReviewLedger';
 
@@ -118,6 +119,7 @@ export function ReviewStep() {
     <ScreenScroll>
       <EventDateWarning onlyIfPassed />
       <ReviewHero />
+      <ReviewChanges />
       <RowsCard>
         <ListRow
           title={t('review.seePage')}

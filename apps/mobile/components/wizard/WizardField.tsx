@@ -6,7 +6,7 @@ import { useWizard, useWizardState } from '@/stores/wizard';
 
 type TextField = Extract<
   keyof Offer,
-  `client${string}` | 'title' | 'location' | 'notes' | 'privateNotes' | 'terms'
+  `client${string}` | 'title' | 'location' | 'notes' | 'privateNotes' | 'terms' | 'versionNote'
 >;
 
 /** A ref for an input that takes the focus whenever the wizard asks for this field. */

@@ -1,4 +1,4 @@
-import { formatMoney, isolate, joinParts, type Proposal } from '@sales-proposal/core';
+import { formatMoney, isolate, joinParts, type Proposal, truncate } from '@sales-proposal/core';
 import { countBy, uniq } from 'es-toolkit';
 import { t } from 'i18next';
 import { NEWS_TYPES } from '@/lib/database/news';
@@ -21,7 +21,7 @@ export function describeAnnouncement({ event, proposal }: Announcement) {
   const { clientName: client, title, currency } = proposal.offer;
   if (event.type === 'replied' && proposal.lastReply) {
     const { message } = proposal.lastReply;
-    const start = [...message].slice(0, REPLY_SHOWN).join('');
+    const start = truncate(message, REPLY_SHOWN);
     const reply = describeReply(
       { ...proposal.lastReply, message: start === message ? start : `${start}…` },
       client,

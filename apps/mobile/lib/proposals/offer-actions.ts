@@ -21,6 +21,7 @@ type Details = Client &
     | 'notes'
     | 'privateNotes'
     | 'terms'
+    | 'versionNote'
     | 'validUntil'
     | 'locale'
     | 'coverId'

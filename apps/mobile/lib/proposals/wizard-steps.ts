@@ -32,7 +32,7 @@ export const settingOf = (field: string) => findKey(SETTINGS, (fields) => fields
 export function stepOf(field: string) {
   if (field.startsWith('client')) return STEPS.indexOf('client');
   if (/^(lines|headcount)/.test(field)) return STEPS.indexOf('services');
-  return STEPS.indexOf(settingOf(field) ? 'review' : 'project');
+  return STEPS.indexOf(settingOf(field) || field === 'versionNote' ? 'review' : 'project');
 }
 
 /** A message for each field that stands between this offer and a client, by the same rules as the server's. */

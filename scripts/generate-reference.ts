@@ -1,6 +1,7 @@
-// Writes core's currency and time-zone tables. They ship as data because phones lack the Intl parts that hold them.
+// Writes core's currency, country and time-zone tables. They ship as data because phones lack the Intl parts that hold them.
 import { writeFileSync } from 'node:fs';
 import currencyCodes from 'currency-codes';
+import { getCountries } from 'libphonenumber-js/min';
 
 // ISO 4217 also lists metals, funds and test codes, which nobody quotes in.
 const NOT_MONEY = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;
@@ -23,7 +24,13 @@ function namesIn(locale: string) {
   );
 }
 
+function countriesIn(locale: string) {
+  const names = new Intl.DisplayNames(locale, { type: 'region' });
+  return Object.fromEntries(getCountries().map((code) => [code, names.of(code)]));
+}
+
 const tables = {
+  'country-names': { 'en-US': countriesIn('en-US'), 'es-MX': countriesIn('es-MX') },
   'currency-codes': codes,
   'currencies-without-cents': currencies.filter(({ digits }) => digits === 0).map(({ code }) => code),
   'currency-symbols': Object.fromEntries(

@@ -2,6 +2,7 @@ export * from './agreement/agreement';
 export * from './agreement/signature';
 export * from './brand/clabe';
 export * from './brand/colors';
+export * from './brand/countries';
 export * from './brand/logo-pixels';
 export * from './brand/phone';
 export * from './breakdown/ledger';

@@ -2,12 +2,14 @@ import { LIMITS, type Provider } from '@sales-proposal/core';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { BrandPreview } from '@/components/brand/BrandPreview';
 import { ColorFields } from '@/components/brand/ColorFields';
+import { LivePage } from '@/components/brand/LivePage';
 import { LogoCard } from '@/components/brand/LogoCard';
 import { MoneyFields } from '@/components/brand/MoneyFields';
 import { OptionalFields } from '@/components/brand/OptionalFields';
+import { PageCards } from '@/components/brand/PageCards';
 import { FormField } from '@/components/ui/FormField';
 import { TopBar } from '@/components/ui/Headers';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,10 +24,23 @@ import { changedFields } from '@/lib/changed-fields';
 import { attempt, toast } from '@/lib/feedback/toasts';
 import { currentProvider } from '@/stores/account';
 import { keepUnfinishedBrand, readUnfinishedBrand, saveBrand, type UnfinishedBrand } from '@/stores/brand';
+import { whenImagesAreReady } from '@/stores/images';
 import { signOut } from '@/stores/session';
 
 /** In a shorter window a pinned preview would leave the keyboard no room for the fields. */
 const PINS_PREVIEW_FROM = 780;
+
+function useKeyboardIsUp() {
+  const [isUp, setIsUp] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setIsUp(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsUp(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isUp;
+}
 
 export function BrandScreen() {
   const [before] = useState(currentProvider);
@@ -50,6 +65,8 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
   const logo = useImage(logoId, 'large') ?? null;
   const leave = useLeaveGuard(!isFirstRun && form.formState.isDirty);
   const pinsPreview = useWindowDimensions().height >= PINS_PREVIEW_FROM;
+  // The real page is taller than the first setup's sketch, so it gives way to the keyboard.
+  const hidesPreview = useKeyboardIsUp() && !isFirstRun;
 
   useEffect(() => {
     if (!isFirstRun) return;
@@ -59,15 +76,17 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
     });
   }, [form, isFirstRun]);
 
-  const save = form.handleSubmit(async (brand) => {
+  const submit = form.handleSubmit(async (brand) => {
     await saveBrand(changedFields(before, brand), before);
     toast(t('brand.saved'));
     if (!isFirstRun) leave();
   });
 
+  const save = () => whenImagesAreReady().then(() => submit());
+
   const preview = (
     <Section title={t('brand.preview')}>
-      <BrandPreview form={form} logo={logo} />
+      {isFirstRun ? <BrandPreview form={form} logo={logo} /> : <LivePage form={form} />}
     </Section>
   );
 
@@ -84,7 +103,11 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
       <TopBar title={t('brand.title')} onBack={isFirstRun ? null : undefined}>
         {isFirstRun && <Segments label={t('dashboard.setup')} filled={1} count={3} />}
       </TopBar>
-      {pinsPreview && <ScreenHead>{preview}</ScreenHead>}
+      {pinsPreview && (
+        <View style={hidesPreview && { display: 'none' }}>
+          <ScreenHead>{preview}</ScreenHead>
+        </View>
+      )}
       <ScreenScroll>
         {!pinsPreview && preview}
         <FormField
@@ -97,6 +120,7 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
         />
         <LogoCard id={logoId} onChange={(id) => form.setValue('logoId', id, { shouldDirty: true })} />
         <ColorFields form={form} logo={logo} />
+        {!isFirstRun && <PageCards form={form} />}
         <MoneyFields form={form} />
         <OptionalFields form={form} startOpen={!isFirstRun} />
         {isFirstRun && <ListRow tone="secondary" title={t('settings.signOut')} onPress={signOut} />}

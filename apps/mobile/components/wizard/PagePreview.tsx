@@ -1,4 +1,12 @@
-import { coverOf, createDraft, photosOnPage, publicBrand, publicProposal } from '@sales-proposal/core';
+import {
+  coverOf,
+  createDraft,
+  type Offer,
+  photosOnPage,
+  type Provider,
+  publicBrand,
+  publicProposal,
+} from '@sales-proposal/core';
 import { renderPreviewPage } from '@sales-proposal/page';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +18,16 @@ import { useProvider, workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { PageFrame } from './PageFrame';
 
+interface Props {
+  id: string;
+  provider: Provider;
+  offer: Offer;
+  title: string;
+  style: StyleProp<ViewStyle>;
+}
+
 /** The client's real page, drawn on the phone by the code that the server uses. */
-export function PagePreview({ style }: { style: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation();
-  const provider = useProvider();
-  const { id } = useWizard();
-  const offer = useDeferredValue(useWizardState((state) => state.offer));
+export function OfferPage({ id, provider, offer, title, style }: Props) {
   const logo = useImage(provider.logoId, 'large');
   const images = usePageImages(photosOnPage(provider, offer), coverOf(provider, offer)?.id);
   const html = useMemo(() => {
@@ -28,9 +40,17 @@ export function PagePreview({ style }: { style: StyleProp<ViewStyle> }) {
   return (
     <Card style={[styles.frame, style]}>
       {/* A frame that loaded a second page would add a step to the browser's history. */}
-      <PageFrame key={html} html={html} title={t('wizard.preview')} />
+      <PageFrame key={html} html={html} title={title} />
     </Card>
   );
+}
+
+export function PagePreview({ style }: Pick<Props, 'style'>) {
+  const { t } = useTranslation();
+  const provider = useProvider();
+  const { id } = useWizard();
+  const offer = useDeferredValue(useWizardState((state) => state.offer));
+  return <OfferPage id={id} provider={provider} offer={offer} title={t('wizard.preview')} style={style} />;
 }
 
 const styles = StyleSheet.create({ frame: { padding: 0, overflow: 'hidden', backgroundColor: LIGHT.card } });

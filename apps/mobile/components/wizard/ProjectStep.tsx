@@ -1,6 +1,7 @@
 import { addDays, CENTRE, dayOf, daysBetween, formatDate, LIMITS } from '@sales-proposal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FocusPicker } from '@/components/brand/FocusPicker';
 import { PhotoPicker } from '@/components/images/PhotoPicker';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -62,6 +63,7 @@ function Extras() {
   const { t } = useTranslation();
   const { dispatch, store } = useWizard();
   const coverId = useWizardState(({ offer }) => offer.coverId);
+  const focus = useWizardState(({ offer }) => offer.coverFocus);
   const [hadNotes] = useState(Boolean(store.getState().offer.privateNotes));
   const [wantsNotes, setWantsNotes] = useState(false);
   const [wantsCover, setWantsCover] = useState(coverId !== null);
@@ -79,6 +81,11 @@ function Extras() {
           }
         />
       )}
+      <FocusPicker
+        id={coverId}
+        focus={focus}
+        onChange={(coverFocus) => dispatch({ type: 'setDetails', details: { coverFocus } })}
+      />
       {showsNotes && (
         <WizardField
           name="privateNotes"

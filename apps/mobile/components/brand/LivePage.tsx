@@ -1,0 +1,75 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfferPage } from '@/components/wizard/PagePreview';
+import { LIGHT } from '@/constants/theme';
+import { type BrandForm, brandAsTyped } from '@/lib/brand/brand-form';
+import { sampleOffer } from '@/lib/brand/sample-offer';
+import { showSheet } from '@/lib/feedback/sheets';
+import { useProvider, workspace } from '@/stores/account';
+import { useServices } from '@/stores/catalogue';
+
+/** The page loads anew for each change, so it waits for a pause in the typing. */
+const PAUSE_MS = 350;
+const HEIGHT = 224;
+const SCALE = 0.625;
+
+function useSettledValues(form: BrandForm) {
+  const [settled, setSettled] = useState(() => form.getValues());
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: () => {
+        clearTimeout(timer);
+        timer = setTimeout(() => setSettled({ ...form.getValues() }), PAUSE_MS);
+      },
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [form]);
+  return settled;
+}
+
+/** The client's real page in miniature, following the form, with the first services of the catalogue. */
+export function LivePage({ form }: { form: BrandForm }) {
+  const { t } = useTranslation();
+  const saved = useProvider();
+  const services = useServices();
+  const typed = useSettledValues(form);
+  const page = useMemo(() => {
+    const provider = brandAsTyped(saved, typed);
+    const offer = sampleOffer(provider, services, workspace().now());
+    return { id: provider.id, provider, offer, title: t('brand.preview') };
+  }, [saved, typed, services, t]);
+
+  const enlarge = () =>
+    showSheet({ title: t('brand.preview'), tall: true }, () => <OfferPage {...page} style={styles.whole} />);
+
+  return (
+    <Card role="figure" aria-label={t('brand.preview')} style={styles.window}>
+      <View style={styles.miniature}>
+        <OfferPage {...page} style={styles.page} />
+      </View>
+      <IconButton icon="maximize-2" label={t('brand.wholePage')} style={styles.enlarge} onPress={enlarge} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { height: HEIGHT, padding: 0, overflow: 'hidden', backgroundColor: LIGHT.card },
+  miniature: {
+    position: 'absolute',
+    width: `${100 / SCALE}%`,
+    height: `${100 / SCALE}%`,
+    transformOrigin: 'top left',
+    transform: [{ scale: SCALE }],
+  },
+  page: { flex: 1, borderWidth: 0, borderRadius: 0 },
+  enlarge: { position: 'absolute', top: 4, right: 4 },
+  whole: { flex: 1, marginBottom: 16 },
+});

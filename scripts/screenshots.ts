@@ -35,7 +35,7 @@ const context = await browser.newContext({
   permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
 });
 const page = await context.newPage();
-const tap = (name: string | RegExp, role: 'button' | 'tab' | 'checkbox' = 'button') =>
+const tap = (name: string | RegExp, role: 'button' | 'tab' | 'radio' = 'button') =>
   page.getByRole(role, { name, exact: true }).click();
 
 await page.goto(`${demo.url}/app/sign-in`);
@@ -49,6 +49,7 @@ await tap('Catalogue', 'tab');
 const catalogue = await shoot(page);
 await tap('Settings', 'tab');
 await tap(/^Your brand/);
+await page.getByRole('heading', { name: 'Your page' }).evaluate((heading) => heading.scrollIntoView());
 const brand = await shoot(page);
 await tap('Back');
 
@@ -63,15 +64,11 @@ await tap('Back');
 await page.emulateMedia({ colorScheme: 'light' });
 
 await tap('New proposal');
+await tap('Wedding', 'radio');
 await tap('Hacienda Norte');
 await tap('Describe the project');
 await page.getByLabel('Title').fill('Garden wedding');
 await tap('Choose services');
-for (const service of [/^Three-course/, /^Open bar/, /^Dessert/, /^Late-night/])
-  await tap(service, 'checkbox');
-await tap(/^Three-course/);
-await page.getByLabel('Quantity of Three-course menu').fill('120');
-await tap(/^Use 120/);
 const services = await shoot(page);
 await tap(/^Review /);
 const review = await shoot(page);
@@ -79,8 +76,12 @@ await tap(/^Finish/);
 await tap('Copy link');
 await page.getByText(/^Link copied/).waitFor();
 await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+const cover = await shoot(page);
+await page
+  .getByRole('heading', { name: 'Drinks' })
+  .evaluate((heading) => scrollBy(0, heading.getBoundingClientRect().top - 24));
 
-await saveStrip('loop.png', [dashboard, services, await shoot(page), signed]);
+await saveStrip('loop.png', [dashboard, services, cover, await shoot(page), signed]);
 await saveStrip('setup.png', [brand, catalogue, review, insights]);
 await browser.close();
 await demo.stop();

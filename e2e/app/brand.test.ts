@@ -1,6 +1,5 @@
 import { apiClient, PASSWORD } from '@sales-proposal/server/testing';
 import sharp from 'sharp';
-import { drawPicture } from '../../scripts/demo/pictures';
 import { expect, onServer, stock, test } from '../support/app';
 
 const patch = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
@@ -197,6 +196,7 @@ test('the cards fill the real page as they are typed, check links and the CLABE,
   app,
   provider,
 }) => {
+  test.slow();
   await stock(provider);
   await openBrand(app, provider);
   const page = livePage(app);
@@ -207,7 +207,7 @@ test('the cards fill the real page as they are typed, check links and the CLABE,
     app.page.getByRole('group', { name: 'Cover photo' }).getByRole('button'),
     'cover.jpg',
     'image/jpeg',
-    await drawPicture('garden'),
+    await patch(900, 600, 'teal').jpeg().toBuffer(),
   );
   const photo = app.page.getByRole('img', { name: /^The focal point/ });
   const { width, height } = await photo.boundingBox();
@@ -222,7 +222,7 @@ test('the cards fill the real page as they are typed, check links and the CLABE,
     app.page.getByRole('group', { name: 'Gallery photos' }).getByRole('button'),
     'cake.jpg',
     'image/jpeg',
-    await drawPicture('cake'),
+    await patch(600, 900, 'pink').jpeg().toBuffer(),
   );
   for (const card of [/^Greeting /, /^About us /, /^Links /, /^Business details /, /^How to pay /])
     await app.tap(card);

@@ -1,69 +1,122 @@
 import {
   addDays,
   DAY_MS,
-  lineFromService,
   type FlatProposal,
-  selectionIn,
+  lineFromService,
   type Service,
-  stateSelection,
   toInstant,
 } from '@sales-proposal/core';
+import { pick } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { BRAND, PROPOSALS, SERVICES } from './sample-business';
+import { type Call, visit } from './client';
+import {
+  BRAND,
+  COVER,
+  GALLERY,
+  PACKAGES,
+  type Picture,
+  pictureFile,
+  PROPOSALS,
+  SERVICES,
+} from './sample-business';
 
-/** Calls a route as the provider, or as a visitor on a public path. */
-export type Call = <Reply>(method: 'POST' | 'PUT', url: string, payload?: object) => Promise<Reply>;
+async function setUpBusiness(call: Call, picturesFolder: string) {
+  async function upload(pictures: Picture[]) {
+    const ids: string[] = [];
+    for (const picture of pictures) {
+      const id = randomUUID();
+      await call('PUT', `/images/${id}`, await readFile(pictureFile(picturesFolder, picture)));
+      ids.push(id);
+    }
+    return ids;
+  }
 
-const FLOURISH = Array.from({ length: 160 }, (_, step) => [
-  160 + step * 4.2 + 55 * Math.cos(step / 5),
-  210 + (120 - step * 0.6) * Math.sin(step / 5),
-]);
-
-/** Plays the sample business's history through the API, moving the server's clock with `setTime`. */
-export async function seed(call: Call, setTime: (time: number) => void) {
-  await call('PUT', '/provider', BRAND);
+  const [coverId, ...galleryIds] = await upload([COVER, ...GALLERY]);
+  await call('PUT', '/provider', { ...BRAND, coverId, galleryIds });
   await call('PUT', '/provider/logo', await readFile(new URL('logo.png', import.meta.url)));
   const services: Service[] = [];
-  for (const service of SERVICES) services.push(await call('POST', '/services', service));
+  for (const { pictures = [], ...service } of SERVICES)
+    services.push(await call('POST', '/services', { ...service, photoIds: await upload(pictures) }));
+  return services.filter(({ archived }) => !archived);
+}
+
+const menuFor = (guests: number, services: Service[]) => ({
+  headcount: { label: 'Guests', value: guests, min: 10, max: 300 },
+  lines: services.map((service) => ({
+    ...lineFromService(service, randomUUID(), 'MXN'),
+    ...(service.category === PACKAGES && { groupName: PACKAGES, recommended: service.defaultSelected }),
+  })),
+});
+
+const share = (call: Call, { id }: FlatProposal) => call<FlatProposal>('POST', `/proposals/${id}/share`);
+
+/** The client asks for a better price and signs the revision, and then an amendment that adds the tacos. */
+async function negotiate(call: Call, first: FlatProposal, nextDay: () => void) {
+  const follow = async (version: object) => share(call, await call('POST', '/proposals', version));
+  await (await visit(call, first)).reply('change', 'We love the menu. Is there any room in the price?');
+  nextDay();
+  const revision = await follow({
+    replaces: first.id,
+    discountAmount: '8000',
+    versionNote: 'We took $8,000 off, for an old friend.',
+  });
+  nextDay();
+  await (await visit(call, revision)).sign();
+  nextDay();
+  const amendment = await follow({
+    amends: revision.id,
+    versionNote: 'With the tacos that you asked for.',
+    lines: revision.lines
+      .filter(({ groupName, preselected }) => preselected || !groupName)
+      .map((line) => ({ ...line, required: true, preselected: true, groupName: null, recommended: false })),
+  });
+  nextDay();
+  await (await visit(call, amendment)).sign();
+}
+
+/** Plays the sample business's history through the API, moving the server's clock with `setTime`. */
+export async function seed(call: Call, picturesFolder: string, setTime: (time: number) => void) {
+  const services = await setUpBusiness(call, picturesFolder);
 
   for (const [title, clientName, guests, daysAgo, reached] of PROPOSALS) {
-    const start = Date.now() - daysAgo * DAY_MS;
-    setTime(start);
-    const lines = services.slice(0, 4).map((service) => ({
-      ...lineFromService(service, randomUUID(), 'MXN'),
-      quantity: service.unitLabel === 'per guest' ? guests : 1,
-    }));
-    const eventDate = addDays(toInstant(start).slice(0, 10), 72);
-    const proposal = await call<FlatProposal>('POST', '/proposals', {
+    let time = Date.now() - daysAgo * DAY_MS;
+    const wait = (days: number) => setTime((time += days * DAY_MS));
+    wait(0);
+    const draft = await call<FlatProposal>('POST', '/proposals', {
       title,
       clientName,
-      eventDate,
+      eventDate: addDays(toInstant(time).slice(0, 10), 72),
       location: 'Querétaro',
-      depositRate: '0.5',
-      lines,
+      ...menuFor(guests, services),
     });
+    if (title === 'Garden wedding')
+      await call('POST', '/templates', {
+        name: 'Wedding',
+        ...pick(draft, [
+          'notes',
+          'terms',
+          'headcount',
+          'lines',
+          'taxRate',
+          'depositRate',
+          'instalments',
+          'locale',
+        ]),
+      });
     if (reached === 'draft') continue;
-    await call('POST', `/proposals/${proposal.id}/share`);
-    if (reached === 'cancelled') await call('POST', `/proposals/${proposal.id}/cancel`);
+    const proposal = await share(call, draft);
+    if (reached === 'cancelled')
+      await call('POST', `/proposals/${proposal.id}/cancel`, { lostReason: 'calledOff' });
     if (reached === 'sent' || reached === 'cancelled') continue;
 
-    setTime(start + Math.min(2, daysAgo * 0.8) * DAY_MS);
-    const [link, sessionId] = [`/p/${proposal.publicToken}`, randomUUID()];
-    const events = [
-      { type: 'opened' },
-      ...lines.slice(0, 2 + (guests % 3)).map(({ id }) => ({ type: 'line_viewed', lineId: id })),
-    ];
-    await call('POST', `${link}/events`, { sessionId, events });
-    if (reached === 'viewed') continue;
-    await call('POST', `${link}/authorise`, {
-      sessionId,
-      signerName: clientName,
-      signerEmail: 'eventos@example.com',
-      strokes: [FLOURISH],
-      ...stateSelection(proposal, selectionIn(proposal)),
-      expectedTotal: proposal.total,
-      revision: proposal.revision,
-    });
+    wait(Math.min(2, daysAgo * 0.8));
+    if (reached === 'negotiated') {
+      await negotiate(call, proposal, () => wait(1));
+      continue;
+    }
+    const client = await visit(call, proposal);
+    if (reached === 'replied') await client.reply('question', 'Could eight of the menus be vegetarian?');
+    if (reached === 'authorised') await client.sign();
   }
 }

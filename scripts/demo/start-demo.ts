@@ -1,4 +1,8 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { endSession, startSession } from '../../apps/server/src/accounts/sessions';
 import { signUp } from '../../apps/server/src/accounts/sign-up';
 import { buildServer } from '../../apps/server/src/build-server';
@@ -6,18 +10,24 @@ import { openSqlite } from '../../apps/server/src/database/open';
 import { readSettings } from '../../apps/server/src/settings';
 import { randomToken } from '../../apps/server/src/tokens';
 import { ROOT } from '../lib/run';
-import { type Call, seed } from './seed';
+import type { Call } from './client';
+import { seed } from './seed';
 
 /** It works only because the demo's own database holds a session for it. No other database does. */
 export const DEMO_SESSION = { token: 'demo-token', providerId: '00000000-0000-4000-8000-000000000001' };
 
-/** The server's own routes on an in-memory database with a sample business. Any sign-in gets the fixed session. */
+/** The server's own routes on a temporary database with a sample business. Any sign-in gets the fixed session. */
 export async function startDemo(port: string | undefined) {
   const { token, providerId } = DEMO_SESSION;
   const settings = readSettings({ PORT: port });
+  const folder = mkdtempSync(join(tmpdir(), 'sales-proposal-demo-'));
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/demo/draw-pictures.ts', folder], {
+    cwd: ROOT,
+  });
   let seedingTime: number | undefined;
   const { server, context } = await buildServer({
-    db: await openSqlite(':memory:'),
+    db: await openSqlite(join(folder, 'demo.sqlite')),
     settings,
     webAppDir: join(ROOT, 'dist/app'),
     clock: () => seedingTime ?? Date.now(),
@@ -44,7 +54,7 @@ export async function startDemo(port: string | undefined) {
     if (reply.statusCode >= 300) throw new Error(`${method} ${path}: ${reply.body}`);
     return JSON.parse(reply.body || 'null') as never;
   };
-  await seed(call, (time) => (seedingTime = time));
+  await seed(call, folder, (time) => (seedingTime = time));
   seedingTime = undefined;
   return { url, stop: () => server.close() };
 }

@@ -29,10 +29,7 @@ export default {
       monochromeImage: './assets/mark.png',
       backgroundColor,
     },
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-    ],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   locales: {
@@ -47,6 +44,7 @@ export default {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    'expo-background-task',
     'expo-font',
     'expo-sqlite',
     ['expo-image-picker', { photosPermission, cameraPermission: false, microphonePermission: false }],

@@ -1,3 +1,4 @@
+import { PASSWORD } from '@sales-proposal/server/testing';
 import { expect, onServer, test } from '../support/app';
 
 const storedBytes = (page) =>
@@ -126,6 +127,11 @@ test('deleting the account empties the server and the phone, and closes its link
   await app.openTab('Settings');
   expect(await storedBytes(page)).toBeGreaterThan(50_000);
   await app.tap('Delete account');
+  await expect(app.sheet().getByRole('button', { name: 'Export everything' })).toBeVisible();
+  await app.fill({ Password: 'not my password' });
+  await app.tap('Delete everything');
+  await app.expectError('Password', 'The password is not right');
+  await app.fill({ Password: PASSWORD });
   await app.tap('Delete everything');
 
   await expect(app.button('Sign up')).toBeVisible();
@@ -133,6 +139,63 @@ test('deleting the account empties the server and the phone, and closes its link
   // SQLite's pool of files keeps an empty 4 kB header in each.
   expect(await storedBytes(page)).toBeLessThanOrEqual(4096);
   expect((await client.goto(url)).status()).toBe(410);
+});
+
+test('a provider takes a recovery code, changes the password, exports, and gets back in with the code', async ({
+  app,
+  provider,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.openAs(provider);
+  await app.sees('Make your first proposal');
+  await expect(app.button('Get a code')).toBeHidden();
+  await provider.shared();
+  await app.tap('Get a code');
+  await app.fill({ Password: PASSWORD });
+  await app.tap('Make a code');
+  await app.tap('Copy code');
+  await app.sees('Code copied');
+  const code = await page.evaluate(() => navigator.clipboard.readText());
+  await app.sees(code);
+  await app.tap('I have saved it');
+  await expect(app.button('Get a code')).toBeHidden();
+
+  await app.openTab('Settings');
+  await app.tap('Change password');
+  await app.fill({ 'Current password': 'not my password', 'New password': 'a second password' });
+  await app.tap('Change password');
+  await app.expectError('Current password', 'The password is not right');
+  await app.fill({ 'Current password': PASSWORD });
+  await app.tap('Change password');
+  await app.sees(/^Password changed/);
+
+  await app.tap(/^Export everything/);
+  await context.route('**/account/export', (route) => route.abort(), { times: 1 });
+  await app.tap('Export everything');
+  await app.sees(/^The export did not finish/);
+  expect(await app.download(() => app.tap('Export everything'))).toMatch(/^PK.*proposals\.csv/s);
+  await app.tap('Close');
+
+  await app.tap(/^Sign out/);
+  await app.authenticate('Sign in', provider.email);
+  await app.sees('The e-mail or password is not right');
+  await app.tap('Forgot your password?');
+  await app.fill({ 'Recovery code': 'AAAA-BBBB', 'New password': 'a third password' });
+  await app.tap('Save and sign in');
+  await app.sees(/^The e-mail or recovery code is not right/);
+  await app.fill({ 'Recovery code': code.toLowerCase() });
+  await app.tap('Save and sign in');
+  await app.sees(/That code is used up/);
+
+  await app.tap('Hide this offer');
+  await expect(app.button('Get a code')).toBeHidden();
+  const asked = page.waitForResponse('**/account');
+  await app.reopen();
+  await asked;
+  await expect(app.heading('Dashboard')).toBeVisible();
+  await expect(app.button('Get a code')).toBeHidden();
 });
 
 test('the chosen language holds across a restart', async ({ app, provider }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
+import { PASSWORD } from '@sales-proposal/server/testing';
 import { expect, line, stock, test } from '../support/app';
 
 const LONG = 'Extraordinariamente'.repeat(5).slice(0, 80);
@@ -79,6 +80,9 @@ for (const [name, options, largeText] of [
       await app.reopen();
       await check(app.button('Crear cuenta'));
       await visit('Crear cuenta', app.field('Correo'));
+      await app.tap('Iniciar sesión');
+      await check(app.button('¿Olvidaste tu contraseña?'));
+      await visit('¿Olvidaste tu contraseña?', app.field('Código de recuperación'));
       await app.openAs(provider);
       await check(app.text('Falta un paso'));
 
@@ -125,6 +129,12 @@ for (const [name, options, largeText] of [
       await visit(app.radio('Banquetes'), app.text('Taquiza'));
       await app.openTab('Ajustes');
       await check(app.text('Eliminar cuenta'));
+      await visit('Cambiar contraseña', app.field('Nueva contraseña'), 'Cerrar');
+      await visit(/^Exportar todo/, app.text(/^Un archivo zip con tu marca/), 'Cerrar');
+      await visit('Eliminar cuenta', app.field('Contraseña'), 'Cerrar');
+      await app.tap(/^Código de recuperación/);
+      await app.fill({ Contraseña: PASSWORD });
+      await visit('Crear código', app.button('Copiar código'), 'Ya lo guardé');
       await app.tap(/^Tu marca/);
       await check(app.field('Principal'));
       await visit('Elegir el color principal', app.button('Listo'), 'Listo');

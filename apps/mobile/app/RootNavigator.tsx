@@ -12,6 +12,7 @@ import { noteInView } from '@/stores/notifications';
 import { useSession } from '@/stores/session';
 import { ConnectingScreen } from './auth/ConnectingScreen';
 import { CredentialsScreen } from './auth/CredentialsScreen';
+import { ResetPasswordScreen } from './auth/ResetPasswordScreen';
 import { WelcomeScreen } from './auth/WelcomeScreen';
 import { ImportScreen } from './catalogue/ImportScreen';
 import { ServiceEditorScreen } from './catalogue/ServiceEditorScreen';
@@ -84,6 +85,7 @@ export function RootNavigator() {
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="SignUp" component={CredentialsScreen} />
             <Stack.Screen name="SignIn" component={CredentialsScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
           </>
         )}
         {stage === 'connecting' && <Stack.Screen name="Connecting" component={ConnectingScreen} />}

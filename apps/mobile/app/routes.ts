@@ -7,6 +7,7 @@ export type Routes = {
   Welcome: undefined;
   SignUp: undefined;
   SignIn: undefined;
+  ResetPassword: { email: string } | undefined;
   Connecting: undefined;
   BrandSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -37,6 +38,7 @@ export const LINKING: LinkingOptions<Routes> = {
       Welcome: 'welcome',
       SignUp: 'sign-up',
       SignIn: 'sign-in',
+      ResetPassword: 'reset-password',
       Connecting: 'connecting',
       BrandSetup: 'setup',
       Tabs: { screens: { Dashboard: '', Catalogue: 'catalogue', Settings: 'settings' } },

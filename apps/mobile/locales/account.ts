@@ -16,10 +16,7 @@ export const ACCOUNT_TEXTS = {
     signInHeadline: ['Welcome back', 'Hola de nuevo'],
     password: ['Password', 'Contraseña'],
     passwordHint: ['At least {{count}} characters.', 'Al menos {{count}} caracteres.'],
-    forgotten: [
-      'Forgot it? Whoever runs your server can reset it.',
-      '¿La olvidaste? Quien administra tu servidor puede restablecerla.',
-    ],
+    forgotten: ['Forgot your password?', '¿Olvidaste tu contraseña?'],
     reveal: ['Show password', 'Mostrar contraseña'],
     hide: ['Hide password', 'Ocultar contraseña'],
     notLoaded: ['Your account has not loaded yet', 'Tu cuenta aún no se carga'],
@@ -64,8 +61,8 @@ export const ACCOUNT_TEXTS = {
     brandHint: ['Logo, colours, currency, tax and terms', 'Logo, colores, moneda, impuesto y condiciones'],
     notifications: ['Notifications', 'Notificaciones'],
     notificationsHint: [
-      'When a client first opens or signs. They arrive while the app is open.',
-      'Cuando un cliente abre por primera vez o firma. Llegan mientras la app está abierta.',
+      'When a client first opens or signs. With the app closed, they can take hours.',
+      'Cuando un cliente abre por primera vez o firma. Con la app cerrada pueden tardar horas.',
     ],
     language: ['App language', 'Idioma de la app'],
     automatic: ['Automatic', 'Automático'],
@@ -79,8 +76,8 @@ export const ACCOUNT_TEXTS = {
     delete: ['Delete account', 'Eliminar cuenta'],
     deleteTitle: ['Delete your account?', '¿Eliminar tu cuenta?'],
     deleteText: [
-      'Your brand, catalogue, proposals and signatures will be erased for good, and your links will stop working.',
-      'Tu marca, catálogo, propuestas y firmas se borrarán para siempre, y tus enlaces dejarán de funcionar.',
+      'Your brand, catalogue, proposals and signatures will be erased for good, and your links will stop working. Export them first to keep a copy.',
+      'Tu marca, catálogo, propuestas y firmas se borrarán para siempre, y tus enlaces dejarán de funcionar. Exporta primero si quieres conservar una copia.',
     ],
     deleteYes: ['Delete everything', 'Eliminar todo'],
     connectToDelete: ['Connect to delete your account', 'Conéctate para eliminar tu cuenta'],
@@ -90,6 +87,88 @@ export const ACCOUNT_TEXTS = {
     maybeDeleted: [
       'The connection broke, so your account may or may not be deleted. If it is, the app will say so once it connects.',
       'Se cortó la conexión y no sabemos si tu cuenta se eliminó. Si fue así, la app te avisará al conectarse.',
+    ],
+  },
+  password: {
+    change: ['Change password', 'Cambiar contraseña'],
+    current: ['Current password', 'Contraseña actual'],
+    new: ['New password', 'Nueva contraseña'],
+    signsOutOthers: [
+      'Your other devices will be signed out. This one stays signed in.',
+      'Se cerrará la sesión en tus otros dispositivos. En este seguirá abierta.',
+    ],
+    changed: [
+      'Password changed. Your other devices were signed out.',
+      'Cambiaste tu contraseña. Se cerró la sesión en tus otros dispositivos.',
+    ],
+    connect: ['Connect to change your password', 'Conéctate para cambiar tu contraseña'],
+    resetTitle: ['Reset password', 'Recuperar acceso'],
+    resetText: [
+      'Enter the recovery code that you saved, and choose a new password. Your other devices will be signed out.',
+      'Escribe el código de recuperación que guardaste y elige una nueva contraseña. Se cerrará la sesión en tus otros dispositivos.',
+    ],
+    noCode: [
+      'No code? Whoever runs your server can reset your password.',
+      '¿No tienes código? Quien administra tu servidor puede restablecer tu contraseña.',
+    ],
+    reset: ['Save and sign in', 'Guardar y entrar'],
+    wasReset: [
+      'Password changed. That code is used up: make a new one in Settings.',
+      'Cambiaste tu contraseña. Ese código ya no sirve: crea otro en Ajustes.',
+    ],
+  },
+  recoveryCode: {
+    title: ['Recovery code', 'Código de recuperación'],
+    hint: ['In case you forget your password', 'Por si olvidas tu contraseña'],
+    offer: [
+      'Forget your password one day, and a recovery code gets you back in.',
+      'Si un día olvidas tu contraseña, un código de recuperación te deja entrar.',
+    ],
+    get: ['Get a code', 'Obtener código'],
+    decline: ['Hide this offer', 'Ocultar este aviso'],
+    purpose: [
+      'With this code and your e-mail, you can set a new password if you forget yours. It works once.',
+      'Con este código y tu correo puedes elegir una nueva contraseña si olvidas la tuya. Sirve una sola vez.',
+    ],
+    replaces: [
+      'You already have a code. It stops working when you make a new one.',
+      'Ya tienes un código. Dejará de servir cuando crees uno nuevo.',
+    ],
+    make: ['Make a code', 'Crear código'],
+    connect: ['Connect to make a recovery code', 'Conéctate para crear un código de recuperación'],
+    shownOnce: [
+      'This is the only time it is shown. Keep it somewhere safe, away from this phone: it opens your account.',
+      'Solo se muestra esta vez. Guárdalo en un lugar seguro, fuera de este teléfono: con él se entra a tu cuenta.',
+    ],
+    copy: ['Copy code', 'Copiar código'],
+    copied: ['Code copied', 'Código copiado'],
+    notCopied: [
+      'It could not be copied. Select it, or write it down.',
+      'No se pudo copiar. Selecciónalo o anótalo.',
+    ],
+    kept: ['I have saved it', 'Ya lo guardé'],
+  },
+  accountExport: {
+    title: ['Export everything', 'Exportar todo'],
+    hint: ['One zip file with all your data', 'Un archivo zip con todos tus datos'],
+    holds: [
+      'One zip file with your brand, catalogue, templates, proposals, signed PDFs and photos. It includes your costs and private notes.',
+      'Un archivo zip con tu marca, catálogo, plantillas, propuestas, PDF firmados y fotos. Incluye tus costos y notas privadas.',
+    ],
+    fileName: ['proposals', 'propuestas'],
+    lacksUnsent: [
+      'Changes that have not reached the server will not be in it.',
+      'No incluirá los cambios que aún no llegan al servidor.',
+    ],
+    progress: ['{{megabytes}} MB so far. Keep this open.', 'Van {{megabytes}} MB. No cierres esta ventana.'],
+    done: [
+      'The export is ready. Check that you have saved it.',
+      'La exportación está lista. Revisa que la hayas guardado.',
+    ],
+    connect: ['Connect to export your data', 'Conéctate para exportar tus datos'],
+    failed: [
+      'The export did not finish. Check your connection and free space, then try again in a minute.',
+      'La exportación no terminó. Revisa tu conexión y tu espacio libre, e inténtalo de nuevo en un minuto.',
     ],
   },
   notifications: {

@@ -1,7 +1,7 @@
 import { getItemAsync } from 'expo-secure-store';
 import { toast, useToast } from '@/lib/feedback/toasts';
 import { device, signIn, until } from '@/testing/jest/device';
-import { accountOnAnotherPhone, httpAs, sign } from '@/testing/jest/elsewhere';
+import { accountOnAnotherPhone, httpAs, PASSWORD, sign } from '@/testing/jest/elsewhere';
 import { WAYS } from '@/testing/sync/network';
 import { currentProvider } from './account';
 import { saveBrand } from './brand';
@@ -87,7 +87,7 @@ describe('deleting the account', () => {
   it.each(['replyLost', 'replyReplaced'])('shows progress and confirms it after %s', async (way) => {
     const account = await signIn();
     device.network.way = forDeletions(WAYS[way]);
-    const deleting = deleteAccount();
+    const deleting = deleteAccount(PASSWORD);
     jest.advanceTimersByTime(400);
     expect(shownToast()).toBe('Deleting your account…');
     await deleting;
@@ -96,14 +96,15 @@ describe('deleting the account', () => {
 
   it('says what is so when it fails, and owns up when it cannot know', async () => {
     const account = await signIn();
+    await expect(deleteAccount('not my password')).rejects.toMatchObject({ status: 403 });
     device.network.way = WAYS.offline;
-    await expect(deleteAccount()).rejects.toThrow('Connect to delete your account');
+    await expect(deleteAccount(PASSWORD)).rejects.toThrow('Connect to delete your account');
     device.network.way = forDeletions(WAYS.offline);
-    await expect(deleteAccount()).rejects.toThrow('Your account was not deleted');
+    await expect(deleteAccount(PASSWORD)).rejects.toThrow('Your account was not deleted');
     device.network.way = forDeletions(
       (deliver) => ((device.network.way = WAYS.offline), WAYS.replyLost(deliver)),
     );
-    await expect(deleteAccount()).rejects.toThrow('may or may not be deleted');
+    await expect(deleteAccount(PASSWORD)).rejects.toThrow('may or may not be deleted');
 
     device.network.way = WAYS.online;
     expect((await meetA401()).erased).toEqual([account.credentials.email]);

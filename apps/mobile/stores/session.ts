@@ -1,7 +1,8 @@
-import type { Credentials, Session } from '@sales-proposal/core';
+import type { Credentials, PasswordReset, Session } from '@sales-proposal/core';
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { create } from 'zustand';
-import { createApi } from '@/lib/api/api';
+import { type Api, createApi } from '@/lib/api/api';
 import { ApiError } from '@/lib/api/api-error';
 import { readHeardUntil } from '@/lib/database/news';
 import { writeSetting } from '@/lib/database/settings';
@@ -12,6 +13,8 @@ import { dismissToast, toast, whileWaiting } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
 import { logged } from '@/lib/log';
 import { createLocalNotifier } from '@/lib/notifier/local-notifier';
+import { startBackgroundRuns, stopBackgroundRuns } from '@/lib/platform/background';
+import { clearDownloads } from '@/lib/platform/downloads';
 import { apiUrl, keepStorage } from '@/lib/platform/host';
 import { readStored, removeStored, writeStored } from '@/lib/platform/secure-storage';
 import { hasUnsentWork } from '@/lib/proposals/editing';
@@ -69,6 +72,7 @@ async function enter(session: StoredSession) {
   ];
   current = { session, opened, stops };
   useSession.setState({ email });
+  void startBackgroundRuns().catch(logged('Asking for background runs'));
 }
 
 /** Notes what stays of the account on this phone, and says whether its database is to be erased. */
@@ -90,10 +94,12 @@ async function leave(opened: Workspace, how: Departure) {
   const { session, stops } = current;
   current = undefined;
   stops.forEach((stop) => stop());
+  void stopBackgroundRuns().catch(logged('Ending background runs'));
   try {
     if (how === 'signedOut') await endLater(session.token);
     await removeStored(KEY);
     await opened.close({ erase: (sql) => noteDeparture(sql, session, how) });
+    clearDownloads();
   } finally {
     dismissSheets();
     dismissToast();
@@ -101,22 +107,33 @@ async function leave(opened: Workspace, how: Departure) {
   }
 }
 
-export async function restoreSession() {
-  const stored = await readStored(KEY);
-  if (stored) await enter(JSON.parse(stored) as StoredSession);
+/** The app and a background run may both ask for the session, and must get the same one. */
+const entering = new Mutex();
+
+export const restoreSession = () =>
+  entering.runExclusive(async () => {
+    const stored = current ? null : await readStored(KEY);
+    if (stored) await enter(JSON.parse(stored) as StoredSession);
+  });
+
+async function startSession(email: string, ask: (api: Api) => Promise<Session>) {
+  const session = { ...(await ask(createApi({ baseUrl: apiUrl(), locale: currentLocale }))), email };
+  await entering.runExclusive(async () => {
+    await writeStored(KEY, JSON.stringify(session));
+    await forgetKept(session.providerId);
+    dismissErased();
+    dismissToast();
+    await enter(session);
+  });
+  void settleDepartures();
 }
 
-export async function authenticate(how: 'signUp' | 'signIn', credentials: Credentials) {
-  const session = {
-    ...(await createApi({ baseUrl: apiUrl(), locale: currentLocale })[how](credentials)),
-    email: credentials.email,
-  };
-  await writeStored(KEY, JSON.stringify(session));
-  await forgetKept(session.providerId);
-  dismissErased();
-  dismissToast();
-  await enter(session);
-  void settleDepartures();
+export const authenticate = (how: 'signUp' | 'signIn', credentials: Credentials) =>
+  startSession(credentials.email, (api) => api[how](credentials));
+
+export async function resetPassword(reset: PasswordReset) {
+  await startSession(reset.email, (api) => api.resetPassword(reset));
+  toast(t('password.wasReset'));
 }
 
 export const holdsUnsentWork = () => workspace().read(hasUnsentWork);
@@ -126,22 +143,22 @@ export async function signOut() {
   await settleDepartures();
 }
 
-async function deleteOnServer({ api, providerId }: Workspace) {
+async function deleteOnServer({ api, providerId }: Workspace, password: string) {
   // Asking first tells a missing connection, which deletes nothing, from a lost reply, which may have.
   await needingConnection(t('settings.connectToDelete'), api.standing(providerId));
-  await api.deleteAccount().catch(async (cause: unknown) => {
-    if (cause instanceof ApiError && cause.refusal) throw cause;
+  await api.deleteAccount(password).catch(async (cause: unknown) => {
+    if (cause instanceof ApiError && (cause.refusal || cause.status === 429)) throw cause;
     const standing = await api.standing(providerId).catch(logged('Asking about an account'));
     if (standing === 'deleted') return;
     throw new UserFacingError(t(standing ? 'settings.notDeleted' : 'settings.maybeDeleted'), { cause });
   });
 }
 
-export async function deleteAccount() {
+export async function deleteAccount(password: string) {
   const opened = workspace();
   // Holding the exchange keeps a poll from meeting a 401 first, which would keep the waiting changes.
   const deleting = opened.exchange.runExclusive(async () => {
-    await deleteOnServer(opened);
+    await deleteOnServer(opened, password);
     await leave(opened, 'deleted');
   });
   await whileWaiting(t('settings.deleting'), deleting);

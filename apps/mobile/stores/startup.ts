@@ -8,6 +8,7 @@ import { NewerDatabaseError } from '@/lib/database/database';
 import { toast } from '@/lib/feedback/toasts';
 import { logFailure } from '@/lib/log';
 import { claimStorage, type StorageObstacle, watchForNewBuild } from '@/lib/platform/host';
+import { upgradeStored } from '@/lib/platform/secure-storage';
 import { keepSettlingDepartures } from './departures';
 import { restoreLanguage } from './language';
 import { listenForNotificationTaps } from './notifications';
@@ -18,6 +19,7 @@ export type Obstacle = StorageObstacle | 'newerData' | 'failed';
 export const useStartup = create<{ phase: 'starting' | 'ready' | Obstacle }>(() => ({ phase: 'starting' }));
 
 async function openStorage() {
+  await upgradeStored(['session', 'language']);
   await restoreLanguage();
   await claimStorage((phase) => useStartup.setState({ phase }));
   await restoreSession();

@@ -65,6 +65,13 @@ export async function startSync(opened: Workspace, afterPull: () => Promise<void
   return () => stops.forEach((stop) => stop());
 }
 
+/** Says whether it worked. The first try may only join one that the system froze hours ago. */
+export async function syncAfresh() {
+  await scheduler?.retryNow();
+  await scheduler?.retryNow();
+  return useSync.getState().trouble === null;
+}
+
 /** For when the provider asks. Success shows by itself, as the notice goes. */
 export async function syncNow() {
   await scheduler?.retryNow();

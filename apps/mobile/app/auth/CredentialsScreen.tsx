@@ -1,51 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, signInSchema, signUpSchema } from '@sales-proposal/core';
-import { useState } from 'react';
+import { signInSchema, signUpSchema } from '@sales-proposal/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
+import { PasswordField } from '@/components/account/PasswordField';
+import { useServerSubmit } from '@/components/account/use-server-submit';
+import { Chip } from '@/components/ui/Chip';
 import { EMAIL_INPUT, movesOnTo } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { TopBar } from '@/components/ui/Headers';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { describeError, isWorthRetrying, refusedFields } from '@/lib/describe-error';
 import { authenticate } from '@/stores/session';
 
 export function CredentialsScreen({ route, navigation }: ScreenProps<'SignUp' | 'SignIn'>) {
   const { t } = useTranslation();
   const isNew = route.name === 'SignUp';
   const how = isNew ? 'signUp' : 'signIn';
-  const [revealed, setRevealed] = useState(false);
-  const [failure, setFailure] = useState<{ message: string; retry: boolean }>();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(isNew ? signUpSchema : signInSchema),
     defaultValues: { email: '', password: '' },
   });
-
-  const submit = handleSubmit(async (credentials) => {
-    setFailure(undefined);
-    try {
-      await authenticate(how, credentials);
-    } catch (error) {
-      const { email } = refusedFields(error);
-      if (email) setError('email', { message: email }, { shouldFocus: true });
-      else setFailure({ message: describeError(error), retry: isWorthRetrying(error) });
-    }
-  });
-  const submitOnce = () => !formState.isSubmitting && submit();
+  const { control, setFocus } = form;
+  const { submit, busy, failure } = useServerSubmit(form, (credentials) => authenticate(how, credentials));
 
   return (
     <Screen
       footer={
-        <PillButton
-          label={t(failure?.retry ? 'common.retry' : `auth.${how}`)}
-          busy={formState.isSubmitting}
-          onPress={submitOnce}
-        />
+        <PillButton label={t(failure?.retry ? 'common.retry' : `auth.${how}`)} busy={busy} onPress={submit} />
       }
     >
       <TopBar title={t(`auth.${how}`)} onBack={() => navigation.popTo('Welcome')} />
@@ -65,27 +50,22 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<'SignUp' | 
           {...EMAIL_INPUT}
           {...movesOnTo(() => setFocus('password'))}
         />
-        <FormField
+        <PasswordField
+          isNew={isNew}
           control={control}
           name="password"
           label={t('auth.password')}
-          hint={isNew ? t('auth.passwordHint', { count: LIMITS.passwordMin }) : t('auth.forgotten')}
-          secureTextEntry={!revealed}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete={isNew ? 'new-password' : 'current-password'}
-          returnKeyType="go"
-          onSubmitEditing={submitOnce}
-          trailing={
-            <IconButton
-              kind="bare"
-              icon={revealed ? 'eye-off' : 'eye'}
-              label={t(revealed ? 'auth.hide' : 'auth.reveal')}
-              onPress={() => setRevealed(!revealed)}
-            />
-          }
+          onSubmitEditing={submit}
         />
         {failure && <Notice kind="error" message={failure.message} />}
+        {!isNew && (
+          <Row>
+            <Chip
+              label={t('auth.forgotten')}
+              onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+            />
+          </Row>
+        )}
       </ScreenScroll>
     </Screen>
   );

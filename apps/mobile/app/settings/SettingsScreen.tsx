@@ -1,4 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { showDeletionSheet } from '@/components/account/DeletionSheet';
+import { showExportSheet } from '@/components/account/ExportSheet';
+import { showPasswordSheet } from '@/components/account/PasswordSheet';
+import { showRecoveryCodeSheet } from '@/components/account/RecoveryCodeSheet';
 import { NotificationsBanner } from '@/components/dashboard/NotificationsBanner';
 import { NextNumberRow } from '@/components/proposal/NextNumber';
 import { confirm } from '@/components/sheets/confirm';
@@ -17,7 +21,7 @@ import { useProvider } from '@/stores/account';
 import { saveBrand } from '@/stores/brand';
 import { chooseLanguage, type LanguageChoice, useLanguage } from '@/stores/language';
 import { askToNotify } from '@/stores/notifications';
-import { deleteAccount, holdsUnsentWork, signOut, useSession } from '@/stores/session';
+import { holdsUnsentWork, signOut, useSession } from '@/stores/session';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -38,16 +42,6 @@ export function SettingsScreen() {
       yes: t('settings.signOut'),
     };
     if (!(await holdsUnsentWork()) || (await confirm(question))) await signOut();
-  }
-
-  async function remove() {
-    const question = {
-      title: t('settings.deleteTitle'),
-      text: t('settings.deleteText'),
-      yes: t('settings.deleteYes'),
-      destructive: true,
-    };
-    if (await confirm(question)) await deleteAccount();
   }
 
   return (
@@ -80,6 +74,23 @@ export function SettingsScreen() {
         <Section title={t('settings.account')}>
           <RowsCard>
             <ListRow
+              title={t('password.change')}
+              trailing={<Icon name="lock" />}
+              onPress={showPasswordSheet}
+            />
+            <ListRow
+              title={t('recoveryCode.title')}
+              detail={t('recoveryCode.hint')}
+              trailing={<Icon name="key" />}
+              onPress={showRecoveryCodeSheet}
+            />
+            <ListRow
+              title={t('accountExport.title')}
+              detail={t('accountExport.hint')}
+              trailing={<Icon name="download" />}
+              onPress={showExportSheet}
+            />
+            <ListRow
               title={t('settings.signOut')}
               detail={email}
               trailing={<Icon name="log-out" />}
@@ -89,7 +100,7 @@ export function SettingsScreen() {
               title={t('settings.delete')}
               tone="error"
               trailing={<Icon name="trash-2" tone="error" />}
-              onPress={remove}
+              onPress={showDeletionSheet}
             />
           </RowsCard>
         </Section>

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RecoveryCodeOffer } from '@/components/account/RecoveryCodeOffer';
 import { ComingUp, FoundClients, NeedsYou } from '@/components/dashboard/Glimpses';
 import { ListHeading } from '@/components/dashboard/ListHeading';
 import { MoneyHero } from '@/components/dashboard/MoneyHero';
@@ -56,6 +57,7 @@ export function DashboardScreen() {
       <RecoveryNotice />
       <NotificationsBanner mayAsk={Boolean(overview?.figures.sentCount)} />
       <NewsCard />
+      {Boolean(overview?.figures.sentCount) && <RecoveryCodeOffer />}
       {!overview && <Pending query={overviewQuery} heights={[180, 140, 220]} />}
       {overview?.hasProposals === false && <SetupChecklist onNewProposal={startProposal} />}
       {overview?.hasProposals && (

@@ -15,15 +15,30 @@ interface Props {
   hasChanges: boolean;
   submitLabel: string;
   onSubmit: () => unknown;
+  busy?: boolean;
+  destructive?: boolean;
 }
 
 /** The content of a tall sheet: fields that scroll above a pinned button. */
-export function SheetForm({ hasChanges, submitLabel, onSubmit, children }: PropsWithChildren<Props>) {
+export function SheetForm({
+  hasChanges,
+  submitLabel,
+  onSubmit,
+  busy,
+  destructive,
+  children,
+}: PropsWithChildren<Props>) {
   useUnsaved(hasChanges);
   return (
     <>
       <FormScroll contentContainerStyle={styles.fields}>{children}</FormScroll>
-      <PillButton label={submitLabel} onPress={onSubmit} style={styles.button} />
+      <PillButton
+        kind={destructive ? 'danger' : 'main'}
+        busy={busy}
+        label={submitLabel}
+        onPress={onSubmit}
+        style={styles.button}
+      />
     </>
   );
 }

@@ -13,6 +13,7 @@ import {
   LAST_WRITE_HEADER,
   type List,
   type LostVersion,
+  type PasswordReset,
   type PriceList,
   type PriceListQuery,
   type Provider,
@@ -34,6 +35,7 @@ import { KINDS } from '@/lib/sync/kinds';
 import { seenToSend } from '@/lib/sync/seen';
 import { ApiError, refusalOf } from './api-error';
 import {
+  bearer,
   type Connection,
   createTransport,
   hasField,
@@ -93,7 +95,19 @@ export function createApi(connection: Connection) {
       call<{ standing: Standing }>('POST', '/auth/standing', hasField('standing'), {
         data: { providerId },
       }).then(({ standing }) => standing),
-    deleteAccount: () => call<void>('DELETE', '/account', isEmpty),
+    resetPassword: (data: PasswordReset) =>
+      call<Session>('POST', '/auth/recover', hasField('token'), { data }),
+    account: () => call<{ hasRecoveryCode: boolean }>('GET', '/account', hasField('hasRecoveryCode')),
+    changePassword: (data: { currentPassword: string; newPassword: string }) =>
+      call<void>('PUT', '/account/password', isEmpty, { data }),
+    recoveryCode: (password: string) =>
+      call<{ code: string }>('POST', '/account/recovery-code', hasField('code'), { data: { password } }),
+    /** The export may be too large for memory, so the platform downloads it. */
+    exportSource: {
+      url: `${connection.baseUrl.replace(/\/+$/, '')}/account/export`,
+      headers: bearer(connection.token),
+    },
+    deleteAccount: (password: string) => call<void>('DELETE', '/account', isEmpty, { data: { password } }),
 
     changes: (since: string, limit?: number) =>
       call<FeedPage>('GET', '/changes', hasField('cursor'), { params: { since, limit } }),

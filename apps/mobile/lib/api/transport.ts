@@ -32,13 +32,16 @@ export const isImage: Recogniser = ({ headers }) => {
   return typeof type === 'string' && type.startsWith('image/');
 };
 
+export const bearer = (token?: string): Record<string, string> =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
 /** Gives a function that makes one call and either returns its body or throws an ApiError. */
 export function createTransport({ baseUrl, token, locale, onUnauthorised }: Connection) {
   const http = create({
     baseURL: baseUrl,
     timeout: TRANSFER_WITHIN_MS,
     transitional: { clarifyTimeoutError: true },
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: bearer(token),
   });
 
   return async <Reply>(

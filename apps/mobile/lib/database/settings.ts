@@ -21,6 +21,8 @@ interface Settings {
   recovered: RecoveryNote[];
   /** A first Brand Setup that is yet to be saved: its fields as they were typed. */
   unfinishedBrand: object;
+  /** The Dashboard's offer of a recovery code was closed. */
+  declinedRecoveryCode: true;
   /** What it takes to undo the last import from this phone. */
   lastImport: ImportChange[];
   /** A wizard's loose text. It goes by the session, so that it follows the wizard into a copy. */

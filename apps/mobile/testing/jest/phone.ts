@@ -35,9 +35,23 @@ jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     keychain,
+    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('expo-task-manager', () => {
+  const definedTasks = new Map();
+  return { definedTasks, defineTask: (name, task) => definedTasks.set(name, task) };
+});
+jest.mock('expo-background-task', () => {
+  const registeredTasks = new Map();
+  return {
+    registeredTasks,
+    BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+    registerTaskAsync: async (name, options) => void registeredTasks.set(name, options),
+    unregisterTaskAsync: async (name) => void registeredTasks.delete(name),
   };
 });
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));

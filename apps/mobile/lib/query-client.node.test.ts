@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { queryClient, rerunQueries } from './query-client';
 
-const NOTHING = { provider: [], service: [], proposal: [], events: [] };
+const NOTHING = { provider: [], service: [], proposal: [], events: [], clock: [] };
 
 test.each([
   [{}, []],
@@ -9,6 +9,7 @@ test.each([
   [{ proposal: ['b'] }, ['list']],
   [{ proposal: ['a'] }, ['list', 'detail']],
   [{ events: ['a'] }, ['timeline']],
+  [{ clock: ['2027-01-07T18:00:00.000Z'] }, ['list', 'detail', 'timeline']],
 ])('a write that touches %j reruns %j', async (touched, rerun) => {
   queryClient.clear();
   const queries = { list: { proposal: 'all' }, detail: { proposal: ['a'] }, timeline: { events: ['a'] } };

@@ -19,7 +19,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Any status may turn on the time, so a corrected clock affects every query. */
 const isAffected = (reads: Reads, touched: Touched) =>
+  touched.clock.length > 0 ||
   (Object.keys(reads) as (keyof Touched)[]).some((kind) =>
     touched[kind].some((id) => reads[kind] === 'all' || reads[kind]?.includes(id)),
   );

@@ -12,7 +12,7 @@ import type { Sql } from '@/lib/database/sql';
 import type { Change, Refusal } from '@/lib/sync/change';
 
 /** `events` go by their proposal's id. `copied` are drafts made to keep a conflicting edit, and `recovered` what the server had lost. */
-const TOUCHABLE = [...RECORD_KIND_NAMES, 'provider', 'events', 'copied', 'recovered'] as const;
+const TOUCHABLE = [...RECORD_KIND_NAMES, 'provider', 'events', 'copied', 'recovered', 'clock'] as const;
 
 /** The ids of what one transaction changed. */
 export type Touched = Record<(typeof TOUCHABLE)[number], string[]>;

@@ -26,7 +26,7 @@ test('an amount off that the subtotal falls below waits as text, and returns whe
       mistyped: { discountAmount: { text: '5,000.00', message: 'The discount is more than the subtotal' } },
     },
   });
-  const undone = edit(without, { type: 'restoreLine', line: large, index: 1 });
+  const undone = edit(without, { type: 'addLines', lines: [large], order: [small.id, large.id] });
   expect([undone.offer.discountAmount, undone.typing]).toEqual(['5000.00', NO_TYPING]);
   expect(edit(undone, { type: 'setDiscount', amount: '9100.01' })).toEqual({
     refusal: 'The discount is more than the subtotal',

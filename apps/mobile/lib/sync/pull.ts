@@ -42,6 +42,7 @@ async function applyPage(transaction: Transaction, page: FeedPage, before: FeedS
   const images = [...page.deleted, ...lost].flatMap(({ kind, id }) => (kind === 'image' ? id : []));
   if (images.length > 0) await removeConfirmed(transaction, 'image', images);
   transaction.touch('image', images);
+  if (Math.abs(clockOffset - before.clockOffset) > STALE_MS) transaction.touch('clock', [page.now]);
   await noteNews(transaction, page.proposals, { isFirstSync: before.syncedAt === null });
   await writeSetting(transaction, 'feed', {
     cursor: page.cursor,

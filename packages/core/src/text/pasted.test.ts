@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { field, isEmail, proposalContentSchema, sharingProblems } from '..';
-import { NOW, someContent } from '../testing';
+import { field, isEmail, offerSchema, sharingProblems } from '..';
+import { anOffer, NOW } from '../testing';
 
 it("stores Word's bullets and line breaks as ordinary ones", () => {
   expect(field.optionalText(100).parse('Includes:\v\uf0b7 Tables\v\uf0a7 Chairs\v')).toBe(
@@ -23,12 +23,12 @@ it.each(['ventas@example.com\u200b', '\u202a ventas@example.com \u202c', '\u200e
 );
 
 it("drops the marks from a client's contacts", () => {
-  const content = someContent({
+  const offer = anOffer({
     clientEmail: 'ventas@example.com\u200b',
     clientPhone: '\u202a55 5555 0101\u202c',
   });
-  expect(sharingProblems(content, NOW)).not.toHaveProperty('clientEmail');
-  expect(proposalContentSchema.parse(content)).toMatchObject({
+  expect(sharingProblems(offer, NOW)).not.toHaveProperty('clientEmail');
+  expect(offerSchema.parse(offer)).toMatchObject({
     clientEmail: 'ventas@example.com',
     clientPhone: '55 5555 0101',
   });

@@ -44,7 +44,6 @@ export function TemplateChoice() {
 
   return (
     <>
-      {' '}
       <Section
         title={t('templates.start')}
         aside={

@@ -12,6 +12,7 @@ export const total = (page) => page.locator('[data-total]');
 export const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
 export const quantity = (page, name) => page.getByRole('spinbutton', { name });
 export const button = (page, name) => page.getByRole('button', { name });
+export const signedPdf = (page) => page.getByRole('link', { name: /signed PDF|PDF firmado/ });
 export const nameField = (page) => page.getByLabel(/^(Full name|Nombre completo)$/);
 export const emailField = (page) => page.getByLabel(/^(E-mail|Correo electrónico)$/);
 export const pad = (page) => page.getByRole('img', { name: /^(Signature|Firma)$/ });

@@ -1,5 +1,5 @@
 import { expect, line, test } from '../support/server';
-import { button, expectAccessibleAndContained, sign, submit, tick, total } from './client';
+import { button, expectAccessibleAndContained, sign, signedPdf, submit, tick, total } from './client';
 import { aLogo } from './images';
 
 const CONTACT = { contactPhone: '+52 442 123 4567', contactEmail: 'hola@example.com' };
@@ -90,7 +90,7 @@ test('long texts and a twelve-digit total fit 320 px, in large type too', async 
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   }
   await sign(page, { name: unbroken });
-  await expect(button(page, 'Print')).toBeVisible();
+  await expect(signedPdf(page)).toBeVisible();
   await expectAccessibleAndContained(page);
 });
 

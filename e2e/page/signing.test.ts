@@ -1,10 +1,21 @@
 import { expect, line, test } from '../support/server';
-import { button, draw, emailField, fillIn, nameField, sign, submit, thanks, tick, total } from './client';
+import {
+  button,
+  draw,
+  emailField,
+  fillIn,
+  nameField,
+  sign,
+  signedPdf,
+  submit,
+  thanks,
+  tick,
+  total,
+} from './client';
 
 test('a client signs, and the record stays for later visits and prints', async ({ page, server }) => {
   const provider = await server.signUp({ businessName: 'Fiestas Lulú 🎉' });
   const proposal = await provider.shared({ terms: 'Half in advance.' });
-  await page.addInitScript(() => (window.print = () => (document.title = 'printed')));
   await page.goto(proposal.url);
   await tick(page, 'Bar').uncheck();
   await sign(page, { name: '林美 Núñez', email: 'hola@cañada.example' });
@@ -17,11 +28,10 @@ test('a client signs, and the record stays for later visits and prints', async (
     );
     await expect(page.getByText('Bar')).toHaveCount(0);
     await expect(page.locator('input, canvas')).toHaveCount(0);
-    await button(page, 'Print').click();
-    await expect(page).toHaveTitle('printed');
+    await expect(signedPdf(page)).toHaveAttribute('href', /\/pdf\?copy=\w{32,64}$/);
   }
   await page.emulateMedia({ media: 'print' });
-  await expect(page.getByRole('button')).toHaveCount(0);
+  await expect(page.getByRole('button').or(signedPdf(page))).toHaveCount(0);
   expect((await provider.reload(proposal)).authorisation).toMatchObject({
     signerName: '林美 Núñez',
     signerEmail: 'hola@cañada.example',

@@ -1,5 +1,5 @@
 import { expect, line, test } from '../support/server';
-import { button, sign, SIGNER, submit, thanks, tick, total, watchFaults } from './client';
+import { button, sign, signedPdf, SIGNER, submit, thanks, tick, total, watchFaults } from './client';
 import { aLogo } from './images';
 
 const OUR_NAMES =
@@ -35,7 +35,7 @@ test('nothing that the browser receives names us, leaves our server or holds a p
   await provider.put(`/proposals/${proposal.id}`, { ...proposal, notes: 'Gate two' });
   await sign(page);
   await button(page, 'Confirm').click();
-  await expect(button(page, 'Print')).toBeVisible();
+  await expect(signedPdf(page)).toBeVisible();
   for (const url of [proposal.url, cancelled.url, '/', '/p/unknown', '/p/%zz', '/nothing', '/robots.txt'])
     await page.goto(new URL(url, server.url).href);
 

@@ -25,7 +25,8 @@ async function minified(entry: string): Promise<string> {
 const assets = await Promise.all(
   Object.entries({
     proposalScript: 'src/browser/start-proposal.tsx',
-    recordScript: 'src/browser/record-buttons.ts',
+    recordScript: 'src/browser/start-record.ts',
+    expiredScript: 'src/browser/start-expired.ts',
     pageStyles: 'src/styles/page.css',
     noticeStyles: 'src/styles/notice.css',
   }).map(async ([name, entry]) => `export const ${name} = ${JSON.stringify(await minified(entry))};\n`),

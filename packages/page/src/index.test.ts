@@ -2,7 +2,13 @@ import { createHash } from 'node:crypto';
 import { freezeAgreement, readAgreement } from '@sales-proposal/core';
 import { aLine, aProposal, NOW } from '@sales-proposal/core/testing';
 import { describe, expect, it } from 'vitest';
-import { renderNoticePage, renderPreviewPage, renderProposalPage, renderSignedPage } from '.';
+import {
+  renderExpiredPage,
+  renderNoticePage,
+  renderPreviewPage,
+  renderProposalPage,
+  renderSignedPage,
+} from '.';
 import { contentSecurityPolicy } from './policy';
 import { aBrand, aPublicProposal, LINK } from './testing/samples';
 
@@ -58,7 +64,7 @@ describe('the proposal page', () => {
     [{ contactEmail: 'hola?cc=x@example.com' }, ['mailto:hola%3Fcc%3Dx@example.com']],
     [{}, []],
   ])('links the contact details %j', (brand, links) => {
-    const found = [...withoutCode(proposalPage({}, brand)).matchAll(/<a [^>]*href="([^#"]+)"/g)];
+    const found = [...withoutCode(proposalPage({}, brand)).matchAll(/<a [^>]*href="([^#/"][^"]*)"/g)];
     expect(found.map(([, href]) => href)).toEqual(links);
   });
 });
@@ -68,6 +74,20 @@ it("records the signing in the proposal's time zone, under the business name of 
   expect(text).toContain('Three-course menu $58,200.00 120 × $485 per guest');
   expect(text).toMatch(
     /Issued by Cocina del Sol Signed by Hacienda Norte Signed on January 7, 2027.*12:00 PM/,
+  );
+});
+
+it('numbers the record, and offers WhatsApp only with a number that it can use', () => {
+  const withPhone = (contactPhone) =>
+    signedPage({}, { number: 42, version: 2, brand: aBrand({ contactPhone }) });
+  expect(textOf(withPhone(null))).toContain('Proposal 0042 · Version 2');
+  expect(withPhone('442 123 4567')).not.toContain('wa.me');
+  expect(
+    new URL(withPhone('+52 442 123 4567').match(/https:\/\/wa.me\/524421234567\?[^"]*/)[0]).searchParams.get(
+      'text',
+    ),
+  ).toBe(
+    `Hello. Proposal 0042 · Garden wedding is authorised for $485.00, signed by Hacienda Norte. ${LINK.url}`,
   );
 });
 
@@ -135,6 +155,7 @@ it('says in both languages that a proposal is gone, but not when the server mere
 it.each([
   ['proposal', proposalPage(), aBrand()],
   ['signed', signedPage(), aBrand()],
+  ['expired', renderExpiredPage({ brand: aBrand(), proposal: aPublicProposal(), ...LINK }), aBrand()],
   ['notice', renderNoticePage('retry'), null],
 ])('allows the %s page its own code by hash alone', (_kind, html, brand) => {
   const policy = contentSecurityPolicy(brand && { brand, offer: aPublicProposal() });

@@ -2,6 +2,7 @@ import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { headingFonts } from '#assets';
 import type * as Api from '../types';
+import { ExpiredDocument } from './document/expired-document';
 import { NoticeDocument } from './document/notice-document';
 import { ProposalDocument } from './document/proposal-document';
 import { SignedDocument } from './document/signed-document';
@@ -16,6 +17,9 @@ export const renderPreviewPage: typeof Api.renderPreviewPage = (page) =>
 
 export const renderSignedPage: typeof Api.renderSignedPage = ({ url, previewImageUrl, ...page }) =>
   toHtml(<SignedDocument {...page} link={{ url, previewImageUrl }} />);
+
+export const renderExpiredPage: typeof Api.renderExpiredPage = (page) =>
+  toHtml(<ExpiredDocument {...page} />);
 
 export const renderNoticePage: typeof Api.renderNoticePage = (kind) => toHtml(<NoticeDocument kind={kind} />);
 

@@ -13,6 +13,8 @@ export const ROOT_ID = 'page';
 export const DATA_ID = 'data';
 export const SIGN_FORM_ID = 'sign';
 export const RECORD_ID = 'record';
+export const REPLY_ID = 'reply';
+export const EXPIRED_ID = 'expired';
 
 /** Each date of an offer, as the reader's language writes it. */
 export type WrittenDates = Record<CalendarDate, string>;
@@ -26,7 +28,15 @@ export interface PageData {
   dates: WrittenDates;
   words: Words;
   isPreview: boolean;
+  /** The preview has none. */
+  pdfPath?: string;
 }
+
+/** encodeURIComponent throws on half an emoji, and WhatsApp may show a plus for a space. */
+export const asChatText = (text: string) =>
+  String(new URLSearchParams({ text })).slice('text='.length).replace(/\+/g, '%20');
+
+export const pdfPathOf = (url: string) => `${new URL(url).pathname}/pdf`;
 
 export const writeDates = (
   { eventDate, validUntil, locale }: PublicOffer,

@@ -1,6 +1,6 @@
 // eslint-disable-next-line no-restricted-imports -- Only the server imports this entry point, and hashing needs Node.
 import { createHash } from 'node:crypto';
-import { noticeStyles, pageStyles, proposalScript, recordScript } from '#assets';
+import { expiredScript, noticeStyles, pageStyles, proposalScript, recordScript } from '#assets';
 import type * as Api from '../types/policy';
 import { brandStyles } from './document/brand-styles';
 
@@ -9,7 +9,7 @@ const hashSource = (text: string) => `'sha256-${createHash('sha256').update(text
 const EVERY_PAGE =
   "default-src 'none'; img-src 'self' data:; connect-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 const NOTICE = `${EVERY_PAGE}; style-src ${hashSource(noticeStyles)}`;
-const SCRIPTS = `script-src ${hashSource(proposalScript)} ${hashSource(recordScript)}`;
+const SCRIPTS = `script-src ${[proposalScript, recordScript, expiredScript].map(hashSource).join(' ')}`;
 const PAGE_STYLES = hashSource(pageStyles);
 
 export const contentSecurityPolicy: typeof Api.contentSecurityPolicy = (page) =>

@@ -18,15 +18,21 @@ export interface SignedPage {
   agreement: PublicAgreement;
   /** The proposal's, which is the reference for payments. */
   number?: number | null;
+  version?: number;
   paymentDetails: string | null;
 }
+
+export type ExpiredPage = Pick<ProposalPage, 'brand' | 'proposal'> & Pick<SharedLink, 'url'>;
 
 export type NoticeKind = 'unavailable' | 'retry';
 
 /** The page on which a client chooses and signs. */
 export function renderProposalPage(page: SharedLink & ProposalPage): string;
 
-/** The read-only thanks, how to pay, and the printable record. */
+/** The business's contacts and a way to ask for a new proposal, with nothing of the client or the prices. */
+export function renderExpiredPage(page: ExpiredPage): string;
+
+/** The read-only thanks, how to pay, and the record. */
 export function renderSignedPage(page: SharedLink & SignedPage): string;
 
 /** The same page for the wizard. It works offline, and saves, tracks and signs nothing. */

@@ -1,5 +1,5 @@
 import { publicAgreement, publicBrand, publicProposal } from '@sales-proposal/core';
-import { renderProposalPage, renderSignedPage } from '@sales-proposal/page';
+import { renderExpiredPage, renderProposalPage, renderSignedPage } from '@sales-proposal/page';
 import { contentSecurityPolicy } from '@sales-proposal/page/policy';
 import { LRUCache } from 'lru-cache';
 import type { Context, ProviderContext } from '../context';
@@ -12,9 +12,9 @@ import { encodePage, type Encoding, encodingFor, type Page } from './send-page';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 
-async function renderPage(context: ProviderContext, proposalId: string, encoding: Encoding) {
+async function renderPage(context: ProviderContext, link: Link, encoding: Encoding) {
   const provider = await loadProvider(context);
-  const proposal = await loadProposal(context, proposalId);
+  const proposal = await loadProposal(context, link.id);
   const { agreement } = proposal;
   const { isWhole, ...pictures } = await loadPageImages(context, provider, proposal.offer);
   const common = {
@@ -27,9 +27,12 @@ async function renderPage(context: ProviderContext, proposalId: string, encoding
         ...common,
         agreement: publicAgreement(agreement),
         number: proposal.number,
+        version: proposal.version,
         paymentDetails: provider.paymentDetails,
       })
-    : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
+    : link.isExpired
+      ? renderExpiredPage({ ...common, proposal: publicProposal(proposal) })
+      : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
   const policy = contentSecurityPolicy({ brand: common.brand, offer: (agreement ?? proposal).offer });
   return { page: encodePage(html, policy, encoding), isWhole };
 }
@@ -48,15 +51,11 @@ export function createPageCache(context: Context) {
     const encoding = encodingFor(acceptEncoding);
     const key = [link.providerId, link.id, encoding].join();
     // After a restore the counters repeat, with other contents.
-    const version = `${link.feedEpoch} ${link.seq} ${link.brandSeq}`;
+    const version = `${link.feedEpoch} ${link.seq} ${link.brandSeq} ${link.isExpired}`;
     const cached = cache.get(key);
     if (cached?.version === version) return cached;
 
-    const { page, isWhole } = await renderPage(
-      { ...context, providerId: link.providerId },
-      link.id,
-      encoding,
-    );
+    const { page, isWhole } = await renderPage({ ...context, providerId: link.providerId }, link, encoding);
     // An image's arrival changes neither the proposal nor the brand.
     if (isWhole) cache.set(key, { ...page, version });
     return page;

@@ -42,8 +42,12 @@ export const publicRoutes: Routes = (server, context) => {
     { compress: false, schema: { summary: "The client's page, or 410", params, produces: ['text/html'] } },
     async (request, reply) => {
       const link = await findLink(request.params.token);
-      if (link?.isExpired) return sendNotice(reply, 410);
-      if (link) return sendPage(request, reply, await pageFor(link, request.headers['accept-encoding']));
+      if (link) {
+        const page = await pageFor(link, request.headers['accept-encoding']);
+        return link.isExpired
+          ? reply.code(410).headers(page.headers).send(page.body)
+          : sendPage(request, reply, page);
+      }
       for (const token of tokensMeantBy(request.params.token))
         if (await findLink(token)) return reply.redirect(`/p/${token}`);
       return sendNotice(reply, 410);

@@ -1,8 +1,9 @@
 import type { Receipt } from '@sales-proposal/core';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { type PageData, RECORD_ID } from '../page-data';
+import { EXPIRED_ID, type PageData, RECORD_ID } from '../page-data';
 import { Cover } from '../view/cover';
 import { Thanks } from '../view/thanks';
+import { linkOwnCopy } from './own-copy';
 import { fetchPage, pagePath } from './request';
 
 /** Starts the reader, sighted or not, at the top of what replaced the form. */
@@ -23,6 +24,7 @@ function useSignedRecord() {
     const load = () =>
       void fetchPage().then(({ page }) => {
         const found = page.getElementById(RECORD_ID);
+        linkOwnCopy(page);
         if (found) setRecord((shown) => shown ?? found);
       });
     load();
@@ -74,6 +76,11 @@ export function Signed({ receipt, isKept, proposal, brand, words }: SignedProps)
 
 export function Unavailable({ brand, words }: PageData) {
   const heading = useOpeningHeading();
+  // A link that only expired has a page of its own, with a way forward.
+  useEffect(
+    () => void fetchPage().then(({ page }) => page.getElementById(EXPIRED_ID) && location.reload()),
+    [],
+  );
   return (
     <Cover brand={brand}>
       <h1 ref={heading} class="long" tabIndex={-1}>

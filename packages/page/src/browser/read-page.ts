@@ -1,5 +1,8 @@
 import type { LineChange, PricedLine } from '@sales-proposal/core';
 
+export const isOn = ({ target }: Event, selector: string) =>
+  target instanceof Element && target.closest(selector) !== null;
+
 /** Pairs each row on the page with its line. */
 export const rowsOf = <Line>(lines: Line[]) =>
   [...document.querySelectorAll<HTMLElement>('[data-line]')].flatMap((row) => {

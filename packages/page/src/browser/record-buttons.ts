@@ -10,7 +10,6 @@ async function copy(button: HTMLElement) {
 // Listens on the document, because right after signing the record and its buttons arrive later.
 document.addEventListener('click', ({ target }) => {
   if (!(target instanceof Element)) return;
-  if (target.closest('[data-print]')) print();
   const button = target.closest<HTMLElement>('[data-copy]');
   if (button) void copy(button);
 });

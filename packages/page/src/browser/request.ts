@@ -1,3 +1,5 @@
+import type { ErrorBody } from '@sales-proposal/core';
+
 const TIMEOUT_MS = 15_000;
 
 export const pagePath = () => location.pathname.replace(/\/$/, '');
@@ -25,6 +27,15 @@ export async function request(path: string, init?: RequestInit): Promise<Reply> 
     return { status: 0, text: '' };
   } finally {
     clearTimeout(timer);
+  }
+}
+
+/** A proxy or a Wi-Fi portal may answer in the server's place, with anything. */
+export function bodyOf<Body = object>(text: string): Partial<Body & ErrorBody> {
+  try {
+    return (JSON.parse(text) as (Body & ErrorBody) | null) ?? {};
+  } catch {
+    return {};
   }
 }
 

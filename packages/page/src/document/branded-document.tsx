@@ -3,7 +3,7 @@ import type { ComponentChildren } from 'preact';
 import { pageStyles } from '#assets';
 import type { SharedLink } from '../../types';
 import { DATA_ID, type PageData, ROOT_ID, writePageData } from '../page-data';
-import type { Words } from '../words';
+import type { DocumentWords } from '../words';
 import { brandIcon, brandStyles } from './brand-styles';
 import { Contact } from './contact';
 import { Head } from './head';
@@ -12,15 +12,17 @@ import { LinkPreview } from './link-preview';
 interface Props {
   brand: PublicBrand;
   offer: PublicOffer;
-  words: Words;
+  words: DocumentWords;
   /** Null in the preview. */
   link: SharedLink | null;
   script: string;
   data?: PageData;
+  /** What stands outside the part that the script takes over. */
+  after?: ComponentChildren;
   children: ComponentChildren;
 }
 
-export function BrandedDocument({ brand, offer, words, link, script, data, children }: Props) {
+export function BrandedDocument({ brand, offer, words, link, script, data, after, children }: Props) {
   const business = brand.businessName;
   const title = joinParts([offer.title || words.proposal, business]);
   return (
@@ -38,6 +40,7 @@ export function BrandedDocument({ brand, offer, words, link, script, data, child
       <body>
         <div id={ROOT_ID}>{children}</div>
         <Contact brand={brand} words={words} />
+        {after}
         {data && (
           <script
             id={DATA_ID}

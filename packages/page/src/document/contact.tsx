@@ -1,7 +1,8 @@
 import { fill, type PublicBrand } from '@sales-proposal/core';
+import { asChatText } from '../page-data';
 import { Icon } from '../view/photo';
 import { IN_NEW_TAB } from '../view/prose';
-import type { Words } from '../words';
+import type { DocumentWords } from '../words';
 
 const ICONS = {
   chat: 'M3 21l1.4-4.8a9 9 0 1 1 3.5 3.5z',
@@ -13,15 +14,38 @@ const ICONS = {
 /** "instagram.com/banquetes", which also reads right on paper. */
 const shortAddress = (link: string) => link.replace(/^https?:\/\/(www\.)?|\/?([?#].*)?$/gi, '');
 
-function contactWays({ contactPhone, contactWhatsApp, contactEmail, links }: PublicBrand) {
+const dialled = (phone: string) => phone.replace(/[^\d+]/g, '');
+
+function chatAddress({ contactPhone, contactWhatsApp }: PublicBrand) {
+  const number = dialled(contactPhone ?? '');
+  // WhatsApp would read a local number's first digits as a country code.
+  return contactWhatsApp && number.startsWith('+') ? `https://wa.me/${number.slice(1)}` : null;
+}
+
+interface ChatProps {
+  brand: PublicBrand;
+  message: string;
+  words: DocumentWords;
+}
+
+/** Opens WhatsApp to the business with the message written. Nothing shows without a number that it can use. */
+export function ChatButton({ brand, message, words }: ChatProps) {
+  const address = chatAddress(brand);
+  if (!address) return null;
+  return (
+    <a class="button chat" href={`${address}?text=${asChatText(message)}`} {...IN_NEW_TAB}>
+      <Icon path={ICONS.chat} />
+      {fill(words.tellBusiness, { business: brand.businessName })}
+    </a>
+  );
+}
+
+function contactWays(brand: PublicBrand) {
+  const { contactPhone, contactEmail, links } = brand;
   const ways: { icon: keyof typeof ICONS; label: string; href: string }[] = [];
-  if (contactPhone) {
-    const number = contactPhone.replace(/[^\d+]/g, '');
-    // WhatsApp would read a local number's first digits as a country code.
-    if (contactWhatsApp && number.startsWith('+'))
-      ways.push({ icon: 'chat', label: 'WhatsApp', href: `https://wa.me/${number.slice(1)}` });
-    ways.push({ icon: 'phone', label: contactPhone, href: `tel:${number}` });
-  }
+  const chat = chatAddress(brand);
+  if (chat) ways.push({ icon: 'chat', label: 'WhatsApp', href: chat });
+  if (contactPhone) ways.push({ icon: 'phone', label: contactPhone, href: `tel:${dialled(contactPhone)}` });
   if (contactEmail) {
     const address = contactEmail.split('@').map(encodeURIComponent).join('@');
     ways.push({ icon: 'mail', label: contactEmail, href: `mailto:${address}` });
@@ -30,7 +54,7 @@ function contactWays({ contactPhone, contactWhatsApp, contactEmail, links }: Pub
   return ways;
 }
 
-export function Contact({ brand, words }: { brand: PublicBrand; words: Words }) {
+export function Contact({ brand, words }: { brand: PublicBrand; words: DocumentWords }) {
   const ways = contactWays(brand);
   const { legalName, taxId, address } = brand;
   const business = [legalName, taxId && `${words.taxId} ${taxId}`, address].filter(Boolean).join('\n');

@@ -1,14 +1,14 @@
 import { clabesIn, formatClabe, joinParts, type PaymentRow } from '@sales-proposal/core';
 import { Icon } from '../view/photo';
 import { Prose } from '../view/prose';
-import type { Words } from '../words';
+import type { DocumentWords } from '../words';
 
 interface Props {
   details: string;
   /** The first payment, or the total where there is no schedule. */
   due: Partial<PaymentRow>;
   reference: string | null;
-  words: Words;
+  words: DocumentWords;
 }
 
 /** A CLABE with a wrong check digit stays in the text, and is not offered for copying. */

@@ -1,13 +1,13 @@
 import { fill, type Locale } from '@sales-proposal/core';
 import type { SharedLink } from '../../types';
-import type { Words } from '../words';
+import type { DocumentWords } from '../words';
 
 interface Props {
   link: SharedLink;
   title: string;
   business: string;
   locale: Locale;
-  words: Words;
+  words: DocumentWords;
 }
 
 /** What a chat shows for the link. Others may be reading along, so it holds no price and no client. */

@@ -2,10 +2,11 @@ import { coverOf, formatDate, price, selectionIn } from '@sales-proposal/core';
 import { pick } from 'es-toolkit';
 import { proposalScript } from '#assets';
 import type { ProposalPage, SharedLink } from '../../types';
-import { type PageData, writeDates } from '../page-data';
+import { type PageData, pdfPathOf, writeDates } from '../page-data';
 import { ProposalView } from '../view/proposal-view';
-import { wordsFor } from '../words';
+import { documentWordsFor, wordsFor } from '../words';
 import { BrandedDocument } from './branded-document';
+import { ReplySheet } from './reply-form';
 
 interface Props extends ProposalPage {
   /** Null makes the page a preview. */
@@ -13,7 +14,7 @@ interface Props extends ProposalPage {
 }
 
 export function ProposalDocument({ brand, proposal, images = {}, link }: Props) {
-  const words = wordsFor(proposal.locale);
+  const words = documentWordsFor(proposal.locale);
   const selection = selectionIn(proposal);
   const breakdown = price(proposal, selection);
   const data: PageData = {
@@ -22,8 +23,9 @@ export function ProposalDocument({ brand, proposal, images = {}, link }: Props) 
     coverId: coverOf(brand, proposal)?.id ?? null,
     images,
     dates: writeDates(proposal, breakdown, formatDate),
-    words,
+    words: wordsFor(proposal.locale),
     isPreview: link === null,
+    pdfPath: link ? pdfPathOf(link.url) : undefined,
   };
   return (
     <BrandedDocument
@@ -33,6 +35,7 @@ export function ProposalDocument({ brand, proposal, images = {}, link }: Props) 
       link={link}
       script={proposalScript}
       data={data}
+      after={link && <ReplySheet brand={brand} proposal={proposal} words={words} />}
     >
       <ProposalView {...data} selection={selection} breakdown={breakdown} />
     </BrandedDocument>

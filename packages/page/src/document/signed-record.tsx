@@ -1,18 +1,23 @@
 import {
+  fill,
   formatDate,
   formatInstant,
   formatMoney,
   formatNumber,
+  joinParts,
   lineInWords,
   type PricedLine,
   type PublicOffer,
   sectionsOf,
 } from '@sales-proposal/core';
 import type { SignedPage } from '../../types';
-import { RECORD_ID, writeDates } from '../page-data';
+import { pdfPathOf, RECORD_ID, writeDates } from '../page-data';
+import { versionOf } from '../view/cover';
 import { Ledger, Payments, paymentsOf } from '../view/ledger';
+import { PdfLink } from '../view/pdf-link';
 import { Prose, PROSE_FIELDS, ProseSection } from '../view/prose';
-import type { Words } from '../words';
+import type { DocumentWords } from '../words';
+import { ChatButton } from './contact';
 import { Facts } from './facts';
 import { HowToPay } from './how-to-pay';
 
@@ -32,31 +37,38 @@ function SignedLine({ priced, offer }: { priced: PricedLine; offer: PublicOffer 
   );
 }
 
-interface Props extends Omit<SignedPage, 'brand'> {
-  words: Words;
+interface Props extends SignedPage {
+  url: string;
+  words: DocumentWords;
 }
 
-export function SignedRecord({ agreement, paymentDetails, number, words }: Props) {
+export function SignedRecord({ brand, agreement, paymentDetails, number, version = 1, url, words }: Props) {
   const { offer, breakdown, selection } = agreement;
   const { currency, locale, timeZone, eventDate, headcount } = offer;
   const dates = writeDates(offer, breakdown, formatDate);
   const reference = number ? formatNumber(number) : null;
   const sections = sectionsOf(breakdown.lines, currency);
-  const [due = { value: formatMoney(breakdown.total, currency) }] = paymentsOf(offer, breakdown, dates);
+  const total = formatMoney(breakdown.total, currency);
+  const [due = { value: total }] = paymentsOf(offer, breakdown, dates);
+  const news = fill(words.signedChat, {
+    reference: joinParts([reference, offer.title]),
+    total,
+    name: agreement.signerName,
+    url,
+  });
   return (
     <div id={RECORD_ID} class="column layout record">
       <div class="side next-steps">
         {paymentDetails && (
           <HowToPay details={paymentDetails} due={due} reference={reference} words={words} />
         )}
-        <button type="button" class="button quiet" data-print>
-          {words.print}
-        </button>
+        <ChatButton brand={brand} message={news} words={words} />
+        <PdfLink path={pdfPathOf(url)} label={words.downloadPdf} />
       </div>
       {/* Before the lines, so that no page break can part the signer from what was signed. */}
       <Facts
         facts={[
-          [words.proposal, reference],
+          [words.proposal, joinParts([reference, versionOf(version, words)])],
           [words.issuedBy, agreement.businessName],
           [words.signedBy, agreement.signerName],
           [words.signedOn, formatInstant(agreement.signedAt, timeZone, locale, 'record')],

@@ -66,12 +66,13 @@
     }
 
     .ledger-total ~ div,
-    .button,
+    .bar .button,
+    .other-steps,
     .validity {
       order: 1;
     }
 
-    .button {
+    .bar .button {
       margin-top: 14px;
     }
 

@@ -8,6 +8,7 @@
 @import './line-controls.css';
 @import './summary.css';
 @import './sign.css';
+@import './reply.css';
 @import './record.css';
 @import './desktop.css';
 @import './print.css';

@@ -62,6 +62,10 @@ h2 {
   stroke-linejoin: round;
 }
 
+[hidden] {
+  display: none !important;
+}
+
 ul {
   list-style: none;
 }
@@ -71,7 +75,9 @@ fieldset {
 }
 
 button,
-input {
+input,
+select,
+textarea {
   border: 0;
   background: none;
   color: inherit;

@@ -105,6 +105,7 @@
   .line .stepper,
   .stepper button,
   button.button,
+  [data-pdf],
   summary {
     display: none;
   }

@@ -34,13 +34,22 @@
     font-weight: 600;
   }
 
-  input {
+  input,
+  select,
+  textarea {
     width: 100%;
     min-height: 50px;
     padding: 0 14px;
   }
 
+  textarea {
+    padding-block: 12px;
+    resize: vertical;
+  }
+
   input,
+  select,
+  textarea,
   .pad {
     border: 1px solid var(--outline);
     border-radius: min(var(--radius), 14px);

@@ -11,6 +11,18 @@ body {
   padding: 14px 16px;
 }
 
+.other-steps {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 12px;
+
+  .button {
+    flex: auto;
+    padding-inline: 10px;
+  }
+}
+
 .validity {
   margin-top: 12px;
 }

@@ -13,6 +13,9 @@ export const clientOf = (offer: PublicOffer) => joinParts([offer.clientName, off
 export const addressedTo = (offer: PublicOffer, words: Words) =>
   clientOf(offer) && fill(words.preparedFor, { client: clientOf(offer) });
 
+/** A first version goes by its number alone. */
+export const versionOf = (n: number, words: Words) => n > 1 && fill(words.version, { n });
+
 /** Sized in the HTML, so nothing moves when the image arrives. */
 function logoSize(shape: PageData['brand']['logoShape']) {
   if (!shape) return { height: LOGO_BOX.height };

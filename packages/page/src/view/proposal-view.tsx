@@ -10,10 +10,11 @@ import {
 import { useMemo } from 'preact/hooks';
 import { type PageData, SIGN_FORM_ID } from '../page-data';
 import type { Controls } from './controls';
-import { addressedTo, Cover } from './cover';
+import { addressedTo, Cover, versionOf } from './cover';
 import { HeadcountControl } from './headcount';
 import { Ledger, Payments } from './ledger';
 import { LiveText } from './live-text';
+import { PdfLink } from './pdf-link';
 import { Prose, ProseSection, Updated } from './prose';
 import { Sections } from './sections';
 import { Showcase } from './showcase';
@@ -27,6 +28,7 @@ function ProposalCover({ brand, proposal, coverId, images, dates, words }: PageD
   const { title, number, eventDate, location } = proposal;
   const eyebrow = joinParts([
     title && (number ? `${words.proposal} ${formatNumber(number)}` : words.proposal),
+    versionOf(proposal.version, words),
     addressedTo(proposal, words),
   ]);
   const occasion = joinParts([eventDate && dates[eventDate], location]);
@@ -104,6 +106,12 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
             <a class="button" href={`#${SIGN_FORM_ID}`} onClick={controls?.sign.onJump}>
               {words.authorise}
             </a>
+          </div>
+          <div class="other-steps">
+            <button type="button" class="button quiet" disabled={isPreview} data-reply>
+              {words.openReply}
+            </button>
+            <PdfLink path={page.pdfPath} label="PDF" />
           </div>
           <p class="muted validity">
             <LiveText text={fill(words.validThrough, { date: dates[proposal.validUntil] ?? '' })} />

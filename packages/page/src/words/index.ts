@@ -1,5 +1,6 @@
 import { describeProblem, inLanguage, type Locale, SIGNER_NAME_MIN } from '@sales-proposal/core';
 import { mapValues } from 'es-toolkit';
+import { DOCUMENT_TEXTS } from './document-texts';
 import { TEXTS } from './texts';
 
 /** One language's words. They travel with the page, so the script itself holds none. */
@@ -16,3 +17,10 @@ export const wordsFor = (locale: Locale) => ({
 });
 
 export type Words = ReturnType<typeof wordsFor>;
+
+export const documentWordsFor = (locale: Locale) => ({
+  ...wordsFor(locale),
+  ...mapValues(DOCUMENT_TEXTS, (pair) => inLanguage(pair, locale)),
+});
+
+export type DocumentWords = ReturnType<typeof documentWordsFor>;

@@ -1,8 +1,9 @@
 import type { Pair } from '@sales-proposal/core';
 
+/** What the script may need. Every text here adds to the size of every proposal's page. */
 export const TEXTS = {
   proposal: ['Proposal', 'Propuesta'],
-  linkSummary: ['A proposal from {business}', 'Una propuesta de {business}'],
+  version: ['Version {n}', 'Versión {n}'],
   preparedFor: ['For {client}', 'Para {client}'],
   eventDate: ['Date', 'Fecha'],
   location: ['Location', 'Lugar'],
@@ -10,11 +11,9 @@ export const TEXTS = {
   validThrough: ['Valid until {date}', 'Vigente hasta el {date}'],
   notes: ['Notes', 'Notas'],
   terms: ['Terms', 'Términos y condiciones'],
-  contact: ['Questions? Contact {business}', '¿Tienes dudas? Contacta a {business}'],
   ourWork: ['Our work', 'Nuestro trabajo'],
   about: ['About {business}', 'Acerca de {business}'],
   payments: ['Payments', 'Pagos'],
-  taxId: ['Tax ID', 'RFC'],
 
   services: ['Services', 'Servicios'],
   chooseServices: ['Choose your services', 'Elige tus servicios'],
@@ -35,6 +34,7 @@ export const TEXTS = {
   quantityInvalid: ['Enter a whole number from {min} to {max}', 'Escribe un número entero de {min} a {max}'],
   summary: ['Summary', 'Resumen'],
   total: ['Total', 'Total'],
+  openReply: ['Questions or changes', 'Dudas o cambios'],
 
   photosOf: ['Photos of {name}', 'Fotos de {name}'],
   photoNumber: ['Photo {n} of {count}', 'Foto {n} de {count}'],
@@ -116,14 +116,4 @@ export const TEXTS = {
   ],
   openAgreement: ['See what was signed', 'Ver lo que se firmó'],
   openRecord: ['See what you signed', 'Ver lo que firmaste'],
-  signedServices: ['What was agreed', 'Lo acordado'],
-  issuedBy: ['Issued by', 'Emitida por'],
-  signedBy: ['Signed by', 'Firmada por'],
-  signedOn: ['Signed on', 'Fecha de firma'],
-  howToPay: ['How to pay', 'Cómo pagar'],
-  amountDue: ['Amount due', 'Importe a pagar'],
-  reference: ['Reference', 'Referencia'],
-  copy: ['Copy', 'Copiar'],
-  copied: ['Copied', 'Copiada'],
-  print: ['Print or save as PDF', 'Imprimir o guardar en PDF'],
 } satisfies Record<string, Pair>;

@@ -1,5 +1,4 @@
 import {
-  type ErrorBody,
   type PublicProposal,
   type Receipt,
   type Signing,
@@ -7,7 +6,7 @@ import {
 } from '@sales-proposal/core';
 import type { SignProblems } from '../../view/controls';
 import type { Words } from '../../words';
-import { post, type Reply } from '../request';
+import { bodyOf, post, type Reply } from '../request';
 
 export type Outcome =
   | { kind: 'signed'; receipt: Receipt; isKept: boolean }
@@ -19,19 +18,8 @@ interface Refusal {
   problems: SignProblems;
 }
 
-type Body = Partial<Receipt & ErrorBody & { proposal: PublicProposal }>;
-
-/** A proxy or a Wi-Fi portal may answer in the server's place, with anything. */
-function bodyOf(text: string): Body {
-  try {
-    return (JSON.parse(text) as Body | null) ?? {};
-  } catch {
-    return {};
-  }
-}
-
 export function readSigningReply({ status, text, headers }: Reply, words: Words): Outcome | Refusal {
-  const body = bodyOf(text);
+  const body = bodyOf<Receipt & { proposal: PublicProposal }>(text);
   const isKept = headers?.get(SIGNING_OUTCOME_HEADER) !== 'discarded';
   if (status === 200 && body.signedAt) return { kind: 'signed', receipt: body as Receipt, isKept };
   if (status === 409 && body.proposal) return { kind: 'changed', proposal: body.proposal };

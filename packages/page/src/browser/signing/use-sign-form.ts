@@ -2,6 +2,7 @@ import { cleanContact, type Signing, stateSelection } from '@sales-proposal/core
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import type { PageData } from '../../page-data';
 import type { SignControls, SignField, SignProblems } from '../../view/controls';
+import { ownCopyKey } from '../own-copy';
 import type { Visit } from '../tracking/visit';
 import type { Chosen } from '../use-choices';
 import { checkSigning, nameProblem } from './check-signing';
@@ -78,7 +79,7 @@ export function useSignForm(
 
     setSending(true);
     await Promise.race([flush(), new Promise((resolve) => setTimeout(resolve, EVENTS_HEAD_START_MS))]);
-    const reply = await sendSigning(signing, words);
+    const reply = await sendSigning({ ...signing, copyKey: ownCopyKey() }, words);
     setSending(false);
     if (reply.kind === 'changed') hold();
     if (reply.kind === 'refused') show(reply.problems);

@@ -1,0 +1,4 @@
+import { linkOwnCopy } from './own-copy';
+import './record-buttons';
+
+linkOwnCopy(document);

@@ -20,6 +20,10 @@ const SELECTORS = {
   submit: 'form [type=submit]',
   readySubmit: 'form [type=submit]:not([aria-disabled])',
   changes: 'form .callout',
+  openReply: '[data-reply]',
+  askForChange: '.sheet [value=change]',
+  message: '#message',
+  send: '.sheet [type=submit]',
 };
 const MIDDLE = [[0.5, 0.5]];
 const SQUIGGLE = [
@@ -86,6 +90,12 @@ export function clientPage(browser: Browser) {
     nextPhoto: () => tap(SELECTORS.nextPhoto),
     closePhotos: () => tap(SELECTORS.closePhotos),
     shownPhoto: () => read(SELECTORS.shownPhoto, 'textContent'),
+    async askForChange(text) {
+      await tap(SELECTORS.openReply);
+      await tap(SELECTORS.askForChange);
+      await typeInto(SELECTORS.message, text);
+      await tap(SELECTORS.send);
+    },
     async fillInForm() {
       await typeInto(SELECTORS.name, 'Hacienda Norte');
       await typeInto(SELECTORS.email, 'firma@example.com');

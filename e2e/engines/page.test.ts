@@ -118,6 +118,15 @@ inEachEngine((test) => {
       .toEqual(['120', true, '$1,200.00']);
   });
 
+  test('a client asks for a change', async ({ engine, provider }) => {
+    const proposal = await provider.shared();
+    const page = clientPage(engine);
+    await page.open(proposal.url);
+    await page.askForChange('No bar');
+    await expect.poll(page.text).toContain('has your message');
+    expect((await provider.reload(proposal)).lastReply).toMatchObject({ kind: 'change', message: 'No bar' });
+  });
+
   test('Back brings no form back on a cancelled proposal', async ({ engine, provider }) => {
     const proposal = await provider.shared();
     const page = clientPage(engine);

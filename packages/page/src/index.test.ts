@@ -64,7 +64,11 @@ describe('the proposal page', () => {
     [{ contactEmail: 'hola?cc=x@example.com' }, ['mailto:hola%3Fcc%3Dx@example.com']],
     [{}, []],
   ])('links the contact details %j', (brand, links) => {
-    const found = [...withoutCode(proposalPage({}, brand)).matchAll(/<a [^>]*href="([^#/"][^"]*)"/g)];
+    const found = [
+      ...withoutCode(proposalPage({}, brand))
+        .replace(/<template.*<\/template>/s, '')
+        .matchAll(/<a [^>]*href="([^#/"][^"]*)"/g),
+    ];
     expect(found.map(([, href]) => href)).toEqual(links);
   });
 });

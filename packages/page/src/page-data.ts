@@ -1,11 +1,14 @@
-import type {
-  CalendarDate,
-  Locale,
-  PageImages,
-  PublicBrand,
-  PublicOffer,
-  PublicProposal,
-  Totals,
+import {
+  type CalendarDate,
+  type Locale,
+  type PageImages,
+  price,
+  type PublicBrand,
+  type PublicOffer,
+  type PublicProposal,
+  type Selection,
+  selectionIn,
+  type Totals,
 } from '@sales-proposal/core';
 import type { Words } from './words';
 
@@ -19,6 +22,17 @@ export const EXPIRED_ID = 'expired';
 /** Each date of an offer, as the reader's language writes it. */
 export type WrittenDates = Record<CalendarDate, string>;
 
+export const priced = (proposal: PublicProposal, selection: Selection) => ({
+  proposal,
+  selection,
+  breakdown: price(proposal, selection),
+});
+
+export const asServed = (proposal: PublicProposal) => priced(proposal, selectionIn(proposal));
+
+/** The offer with the client's choices so far, and what they come to. */
+export type Chosen = ReturnType<typeof priced>;
+
 /** All that the script needs to carry on from the server's HTML. */
 export interface PageData {
   brand: Pick<PublicBrand, 'businessName' | 'logoUrl' | 'logoShape' | 'about' | 'galleryIds'>;
@@ -30,6 +44,10 @@ export interface PageData {
   isPreview: boolean;
   /** The preview has none. */
   pdfPath?: string;
+  /** On a revision: what the provider changed, which no later choice alters. */
+  revised?: { version: number; sentences: string[]; total: string };
+  /** On an amendment: what was signed, which every choice is compared with. */
+  amended?: Pick<PageData, 'proposal' | 'dates'>;
 }
 
 /** encodeURIComponent throws on half an emoji, and WhatsApp may show a plus for a space. */

@@ -11,6 +11,10 @@ export interface ProposalPage {
   brand: PublicBrand;
   proposal: PublicProposal;
   images?: PageImages;
+  /** On a revision: the earlier version, and this one as it stood when it took over the link. */
+  revised?: { before: PublicProposal; after: PublicProposal };
+  /** On an amendment: the signed proposal. */
+  amended?: PublicProposal;
 }
 
 export interface SignedPage {

@@ -7,6 +7,7 @@ import { loadPageImages } from '../images/page-images';
 import { pathOf } from '../images/store';
 import { loadProposal } from '../proposals/store';
 import { loadProvider } from '../provider/store';
+import { earlierVersionOf } from './earlier-version';
 import type { Link } from './links';
 import { encodePage, type Encoding, encodingFor, type Page } from './send-page';
 
@@ -32,7 +33,11 @@ async function renderPage(context: ProviderContext, link: Link, encoding: Encodi
       })
     : link.isExpired
       ? renderExpiredPage({ ...common, proposal: publicProposal(proposal) })
-      : renderProposalPage({ ...common, proposal: publicProposal(proposal) });
+      : renderProposalPage({
+          ...common,
+          proposal: publicProposal(proposal),
+          ...(await earlierVersionOf(context, proposal)),
+        });
   const policy = contentSecurityPolicy({ brand: common.brand, offer: (agreement ?? proposal).offer });
   return { page: encodePage(html, policy, encoding), isWhole };
 }

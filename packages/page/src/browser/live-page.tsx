@@ -1,12 +1,12 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import { type PageData, writeDates } from '../page-data';
 import type { EditSummary } from '../view/controls';
+import { describeChanges } from '../view/describe-changes';
 import type { Album } from '../view/photo';
 import { ProposalView } from '../view/proposal-view';
 import { Signed, Unavailable } from './endings';
 import { checkOnReturn } from './history';
 import type { EarlyInput } from './read-page';
-import { describeChanges } from './signing/describe-changes';
 import type { Outcome } from './signing/send-signing';
 import { useSignForm } from './signing/use-sign-form';
 import { watchLines } from './tracking/attention';

@@ -1,12 +1,11 @@
 import { hydrate } from 'preact';
-import { readPageData, ROOT_ID } from '../page-data';
+import { asServed, readPageData, ROOT_ID } from '../page-data';
 import { cameFromHistory } from './history';
 import { LivePage } from './live-page';
 import './record-buttons';
 import { isOn, readEarlyInput } from './read-page';
 import { offerReplySheet } from './reply';
 import { startVisit } from './tracking/visit';
-import { asServed } from './use-choices';
 
 const root = document.getElementById(ROOT_ID);
 const data = readPageData(document);

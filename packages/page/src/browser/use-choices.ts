@@ -1,29 +1,16 @@
 import {
   choose,
   exceedsTotalLimit,
-  price,
   type PublicProposal,
-  type Selection,
   type SelectionChange,
-  selectionIn,
   subjectOf,
 } from '@sales-proposal/core';
 import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks';
+import { asServed, type Chosen, priced } from '../page-data';
 import type { LineControls } from '../view/controls';
 import type { Album } from '../view/photo';
 import { type EarlyInput, showChoices } from './read-page';
 import type { Visit } from './tracking/visit';
-
-const priced = (proposal: PublicProposal, selection: Selection) => ({
-  proposal,
-  selection,
-  breakdown: price(proposal, selection),
-});
-
-export const asServed = (proposal: PublicProposal) => priced(proposal, selectionIn(proposal));
-
-/** The offer with the client's choices so far, and what they come to. */
-export type Chosen = ReturnType<typeof priced>;
 
 /** The page after one choice, or why it is refused. */
 function applyChoice({ proposal, selection }: Chosen, change: SelectionChange) {

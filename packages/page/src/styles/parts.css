@@ -174,7 +174,9 @@ button[aria-disabled] {
   border-radius: 12px;
   font-size: var(--small);
 
+  h2,
   h3 {
+    margin-bottom: 6px;
     font-size: 1rem;
     line-height: 1.3;
   }

@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef } from 'preact/hooks';
 import type { Words } from '../words';
 import type { EditSummary } from './controls';
 import { LiveText } from './live-text';
+import { Prose } from './prose';
 
 interface Props {
   changes: EditSummary;
@@ -12,7 +13,43 @@ interface Props {
   words: Words;
 }
 
-export function ChangesNotice({ changes, total, currency, words }: Props) {
+export function compareTotals({ changes, total, currency, words }: Props) {
+  // Many currencies share a sign.
+  const write = (amount: Amount, code: string) =>
+    formatMoney(amount, code) + (currency === changes.currencyBefore ? '' : ` ${code}`);
+  const before = write(changes.totalBefore, changes.currencyBefore);
+  const after = write(total, currency);
+  return fill(before === after ? words.totalUnchanged : words.totalChanged, { before, after });
+}
+
+export function ChangeList({
+  note,
+  sentences,
+  total,
+}: {
+  note: string | null;
+  sentences: string[];
+  total: string;
+}) {
+  return (
+    <>
+      {note && <Prose key={note} text={note} />}
+      <ul>
+        {sentences.map((sentence) => (
+          <li>
+            <LiveText text={sentence} />
+          </li>
+        ))}
+      </ul>
+      <strong>
+        <LiveText text={total} />
+      </strong>
+    </>
+  );
+}
+
+export function ChangesNotice(props: Props) {
+  const { changes, words } = props;
   const notice = useRef<HTMLDivElement>(null);
   // Taking the focus off the button also keeps a second Enter from confirming unread changes.
   useLayoutEffect(() => {
@@ -20,26 +57,10 @@ export function ChangesNotice({ changes, total, currency, words }: Props) {
     notice.current?.scrollIntoView();
   }, [changes]);
 
-  // Many currencies share a sign.
-  const write = (amount: Amount, code: string) =>
-    formatMoney(amount, code) + (currency === changes.currencyBefore ? '' : ` ${code}`);
-  const before = write(changes.totalBefore, changes.currencyBefore);
-  const after = write(total, currency);
   return (
     <div ref={notice} class="callout" role="alert" tabIndex={-1}>
       <h3>{words.proposalChanged}</h3>
-      <ul>
-        {changes.sentences.map((sentence) => (
-          <li>
-            <LiveText text={sentence} />
-          </li>
-        ))}
-      </ul>
-      <strong>
-        <LiveText
-          text={fill(before === after ? words.totalUnchanged : words.totalChanged, { before, after })}
-        />
-      </strong>
+      <ChangeList note={changes.note} sentences={changes.sentences} total={compareTotals(props)} />
     </div>
   );
 }

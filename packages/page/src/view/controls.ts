@@ -13,6 +13,8 @@ export interface LineControls {
 /** What the provider changed while the client had the page open. */
 export interface EditSummary {
   sentences: string[];
+  /** The provider's words on a new version. */
+  note: string | null;
   /** The total that the client last tried to sign. */
   totalBefore: Amount;
   currencyBefore: string;

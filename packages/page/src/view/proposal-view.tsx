@@ -20,6 +20,7 @@ import { Sections } from './sections';
 import { Showcase } from './showcase';
 import { SignForm } from './sign-form';
 import { Total } from './total';
+import { amendedTotals, VersionNotice } from './version-notice';
 
 /** Past these lengths, a title and a greeting are set smaller. */
 const LONG = { title: 28, greeting: 320 };
@@ -88,6 +89,7 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
     <>
       {cover}
       <main class="column layout">
+        <VersionNotice {...page} selection={selection} breakdown={breakdown} />
         {greeting}
         {headcount && heads && (
           <HeadcountControl headcount={headcount} value={heads} words={words} controls={controls} />
@@ -130,6 +132,7 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
           currency={currency}
           words={words}
           isPreview={isPreview}
+          amendment={amendedTotals(proposal, breakdown.total, words)}
           controls={controls}
         />
       </main>

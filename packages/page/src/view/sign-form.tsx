@@ -11,10 +11,12 @@ interface Props {
   currency: string;
   words: Words;
   isPreview: boolean;
+  /** How the total differs from the one already signed. */
+  amendment: string | null;
   controls: Controls | undefined;
 }
 
-export function SignForm({ total, currency, words, isPreview, controls }: Props) {
+export function SignForm({ total, currency, words, isPreview, amendment, controls }: Props) {
   const { sign, changes } = controls ?? {};
   const action = changes ? words.confirm : words.submit;
   return (
@@ -34,6 +36,11 @@ export function SignForm({ total, currency, words, isPreview, controls }: Props)
         <TextField field="signerEmail" words={words} controls={sign} />
         <SignatureField words={words} controls={sign} />
         {changes && <ChangesNotice changes={changes} total={total} currency={currency} words={words} />}
+        {amendment && (
+          <p class="callout">
+            <LiveText text={amendment} />
+          </p>
+        )}
         <p class="muted">
           <LiveText text={fill(words.consent, { total: formatMoney(total, currency) })} />
         </p>

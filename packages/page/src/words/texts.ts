@@ -103,6 +103,12 @@ export const TEXTS = {
   ],
   totalChanged: ['The total was {before} and is now {after}', 'El total era {before} y ahora es {after}'],
   totalUnchanged: ['The total is still {after}', 'El total sigue siendo {after}'],
+  revision: ['Updated', 'Actualizada'],
+  amendment: ['Amendment', 'Modificación'],
+  amendedTotals: [
+    'You signed for {before}. The total is now {after} ({difference}).',
+    'Firmaste por {before}. El total ahora es {after} ({difference}).',
+  ],
 
   thanks: ['Thank you, {name}', 'Gracias, {name}'],
   received: [

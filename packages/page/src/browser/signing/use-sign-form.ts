@@ -1,10 +1,9 @@
 import { cleanContact, type Signing, stateSelection } from '@sales-proposal/core';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
-import type { PageData } from '../../page-data';
+import type { Chosen, PageData } from '../../page-data';
 import type { SignControls, SignField, SignProblems } from '../../view/controls';
 import { ownCopyKey } from '../own-copy';
 import type { Visit } from '../tracking/visit';
-import type { Chosen } from '../use-choices';
 import { checkSigning, nameProblem } from './check-signing';
 import { createPad, type Pad } from './pad';
 import { type Outcome, sendSigning } from './send-signing';

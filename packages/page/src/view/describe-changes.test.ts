@@ -1,10 +1,9 @@
 import { formatDate } from '@sales-proposal/core';
 import { aLine } from '@sales-proposal/core/testing';
 import { expect, it } from 'vitest';
-import { writeDates } from '../../page-data';
-import { aPublicProposal } from '../../testing/samples';
-import { wordsFor } from '../../words';
-import { asServed } from '../use-choices';
+import { asServed, writeDates } from '../page-data';
+import { aPublicProposal } from '../testing/samples';
+import { wordsFor } from '../words';
 import { describeChanges } from './describe-changes';
 
 const UNCHANGED = 'The services, prices and terms are the same. Only details outside this page changed.';

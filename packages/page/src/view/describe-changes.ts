@@ -1,10 +1,9 @@
 import { changesBetween, fill } from '@sales-proposal/core';
-import type { PageData } from '../../page-data';
-import type { EditSummary } from '../../view/controls';
-import type { Words } from '../../words';
-import type { Chosen } from '../use-choices';
+import type { Chosen, PageData } from '../page-data';
+import type { EditSummary } from './controls';
+import type { Words } from '../words';
 
-type Version = Chosen & Pick<PageData, 'dates'>;
+export type Version = Chosen & Pick<PageData, 'dates'>;
 
 const compared = ({ proposal: offer, selection, breakdown, dates }: Version) => ({
   offer,
@@ -13,7 +12,7 @@ const compared = ({ proposal: offer, selection, breakdown, dates }: Version) => 
   writeDate: (date: string) => dates[date] ?? date,
 });
 
-/** Says in plain sentences how the server's version differs from the one that the client meant to sign. */
+/** Says in plain sentences how a version differs from the one that the client saw. */
 export function describeChanges(seen: Version, current: Version, words: Words): EditSummary {
   const changes = changesBetween(compared(seen), compared(current), words);
   const sentences = changes.map(({ kind, name, before = '', after = '' }) =>
@@ -21,6 +20,7 @@ export function describeChanges(seen: Version, current: Version, words: Words): 
   );
   return {
     sentences: sentences.length > 0 ? sentences : [words.nothingChanged],
+    note: seen.proposal.version === current.proposal.version ? null : current.proposal.versionNote,
     totalBefore: seen.breakdown.total,
     currencyBefore: seen.proposal.currency,
     marked: [...new Set(changes.flatMap(({ place }) => place ?? []))],

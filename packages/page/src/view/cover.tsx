@@ -14,7 +14,7 @@ export const addressedTo = (offer: PublicOffer, words: Words) =>
   clientOf(offer) && fill(words.preparedFor, { client: clientOf(offer) });
 
 /** A first version goes by its number alone. */
-export const versionOf = (n: number, words: Words) => n > 1 && fill(words.version, { n });
+export const versionOf = (n: number, words: Words) => (n > 1 ? fill(words.version, { n }) : null);
 
 /** Sized in the HTML, so nothing moves when the image arrives. */
 function logoSize(shape: PageData['brand']['logoShape']) {

@@ -20,7 +20,7 @@ import { Sections } from './sections';
 import { Showcase } from './showcase';
 import { SignForm } from './sign-form';
 import { Total } from './total';
-import { amendedTotals, VersionNotice } from './version-notice';
+import { amendmentIn, VersionNotice } from './version-notice';
 
 /** Past these lengths, a title and a greeting are set smaller. */
 const LONG = { title: 28, greeting: 320 };
@@ -29,7 +29,7 @@ function ProposalCover({ brand, proposal, coverId, images, dates, words }: PageD
   const { title, number, eventDate, location } = proposal;
   const eyebrow = joinParts([
     title && (number ? `${words.proposal} ${formatNumber(number)}` : words.proposal),
-    versionOf(proposal.version, words),
+    versionOf(proposal.version, words)?.replace(' ', '\u00a0'),
     addressedTo(proposal, words),
   ]);
   const occasion = joinParts([eventDate && dates[eventDate], location]);
@@ -63,9 +63,10 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
   const isUpdated = (part: string) => controls?.changes?.marked.includes(part);
 
   // No choice changes these, so a tap does not draw them again.
-  const { cover, greeting, showcase, terms } = useMemo(
+  const { cover, news, greeting, showcase, terms } = useMemo(
     () => ({
       cover: <ProposalCover {...page} />,
+      news: <VersionNotice {...page} />,
       greeting: notes && (
         <div class={notes.length > LONG.greeting ? undefined : 'greeting'}>
           <Prose text={notes} />
@@ -89,7 +90,7 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
     <>
       {cover}
       <main class="column layout">
-        <VersionNotice {...page} selection={selection} breakdown={breakdown} />
+        {news}
         {greeting}
         {headcount && heads && (
           <HeadcountControl headcount={headcount} value={heads} words={words} controls={controls} />
@@ -132,7 +133,7 @@ export function ProposalView({ selection, breakdown, controls, ...page }: Props)
           currency={currency}
           words={words}
           isPreview={isPreview}
-          amendment={amendedTotals(proposal, breakdown.total, words)}
+          amendment={amendmentIn({ ...page, selection, breakdown })}
           controls={controls}
         />
       </main>

@@ -1,7 +1,7 @@
 import { type Amount, fill, formatMoney } from '@sales-proposal/core';
 import { SIGN_FORM_ID } from '../page-data';
 import type { Words } from '../words';
-import { ChangesNotice } from './changes-notice';
+import { ChangeList, ChangesNotice } from './changes-notice';
 import type { Controls } from './controls';
 import { LiveText } from './live-text';
 import { Problem, SignatureField, TextField } from './sign-fields';
@@ -11,8 +11,8 @@ interface Props {
   currency: string;
   words: Words;
   isPreview: boolean;
-  /** How the total differs from the one already signed. */
-  amendment: string | null;
+  /** How the choices differ from what was already signed. */
+  amendment: { sentences: string[]; total: string } | null;
   controls: Controls | undefined;
 }
 
@@ -37,9 +37,9 @@ export function SignForm({ total, currency, words, isPreview, amendment, control
         <SignatureField words={words} controls={sign} />
         {changes && <ChangesNotice changes={changes} total={total} currency={currency} words={words} />}
         {amendment && (
-          <p class="callout">
-            <LiveText text={amendment} />
-          </p>
+          <div class="callout">
+            <ChangeList {...amendment} note={null} />
+          </div>
         )}
         <p class="muted">
           <LiveText text={fill(words.consent, { total: formatMoney(total, currency) })} />

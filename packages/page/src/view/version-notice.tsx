@@ -13,7 +13,7 @@ import { versionOf } from './cover';
 import { describeChanges } from './describe-changes';
 
 /** Null unless the offer amends a signed one. */
-export function amendedTotals({ amendedTotal, currency }: PublicOffer, total: Amount, words: Words) {
+function amendedTotals({ amendedTotal, currency }: PublicOffer, total: Amount, words: Words) {
   if (amendedTotal === null) return null;
   const added = sumAmounts([total, `-${amendedTotal}`], currency);
   return fill(words.amendedTotals, {
@@ -34,7 +34,8 @@ function agreedPart({ proposal, selection, breakdown }: Chosen) {
   };
 }
 
-function amendmentIn(page: PageData & Chosen) {
+/** How the choices differ from what was signed. Null on any other page. */
+export function amendmentIn(page: PageData & Chosen) {
   const { amended, proposal, breakdown, dates, words } = page;
   const total = amendedTotals(proposal, breakdown.total, words);
   if (!amended || !total) return null;
@@ -46,11 +47,16 @@ function amendmentIn(page: PageData & Chosen) {
   return { sentences, total };
 }
 
-/** Opens a later version with how it differs from the one that the client knew. */
-export function VersionNotice(page: PageData & Chosen) {
+/**
+ * Opens a later version with how it differs from the one that the client knew.
+ * It follows no choice, since growing would move the rows under the client's finger.
+ */
+export function VersionNotice(page: PageData) {
   const { proposal, revised, words } = page;
   // A still later version may have arrived while the page stood open. The form tells of that one.
-  const changes = amendmentIn(page) ?? (revised?.version === proposal.version && revised);
+  const changes = page.amended
+    ? amendmentIn({ ...page, ...asServed(proposal) })
+    : revised?.version === proposal.version && revised;
   if (!changes) return null;
   const heading = joinParts([
     page.amended ? words.amendment : words.revision,

@@ -1,4 +1,5 @@
 import {
+  type Breakdown,
   type CalendarDate,
   type Locale,
   type PageImages,
@@ -22,7 +23,7 @@ export const EXPIRED_ID = 'expired';
 /** Each date of an offer, as the reader's language writes it. */
 export type WrittenDates = Record<CalendarDate, string>;
 
-export const priced = (proposal: PublicProposal, selection: Selection) => ({
+export const priced = (proposal: PublicProposal, selection: Selection): Chosen => ({
   proposal,
   selection,
   breakdown: price(proposal, selection),
@@ -31,7 +32,11 @@ export const priced = (proposal: PublicProposal, selection: Selection) => ({
 export const asServed = (proposal: PublicProposal) => priced(proposal, selectionIn(proposal));
 
 /** The offer with the client's choices so far, and what they come to. */
-export type Chosen = ReturnType<typeof priced>;
+export interface Chosen {
+  proposal: PublicProposal;
+  selection: Selection;
+  breakdown: Breakdown;
+}
 
 /** All that the script needs to carry on from the server's HTML. */
 export interface PageData {

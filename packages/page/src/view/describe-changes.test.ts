@@ -89,6 +89,7 @@ it('gives the earlier total and marks what to read again', () => {
 it('sees no change in line endings that HTML does not keep', () => {
   expect(changesAfter({ terms: 'Half now.\r\nHalf later.' })).toEqual({
     sentences: [UNCHANGED],
+    note: null,
     totalBefore: '1000.00',
     currencyBefore: 'MXN',
     marked: [],

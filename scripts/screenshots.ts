@@ -11,9 +11,13 @@ const SCALE = 1.5;
 const [WIDTH, HEIGHT, GAP] = [viewport.width * SCALE, viewport.height * SCALE, 30];
 const BACKGROUND = '#D1D0CA';
 const ROUND_CORNERS = `@media (height: ${viewport.height}px) { html::after { content: ''; position: fixed; inset: 0; z-index: 99; border-radius: 24px; box-shadow: 0 0 0 24px ${BACKGROUND} } }`;
+const IMAGES_SETTLE_MS = 5000;
+let lastImageAt = 0;
 
 async function shoot(page: Page) {
-  await page.waitForTimeout(1000);
+  // Photos load a few at a time, and a preview is drawn after the last.
+  do await page.waitForTimeout(1000);
+  while (Date.now() - lastImageAt < IMAGES_SETTLE_MS);
   return page.screenshot({ style: ROUND_CORNERS });
 }
 
@@ -35,6 +39,9 @@ const context = await browser.newContext({
   permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
 });
 const page = await context.newPage();
+page.on('requestfinished', (request) => {
+  if (request.url().includes('/i/')) lastImageAt = Date.now();
+});
 const tap = (name: string | RegExp, role: 'button' | 'tab' | 'radio' = 'button') =>
   page.getByRole(role, { name, exact: true }).click();
 
@@ -50,6 +57,7 @@ const catalogue = await shoot(page);
 await tap('Settings', 'tab');
 await tap(/^Your brand/);
 await page.getByRole('heading', { name: 'Your page' }).evaluate((heading) => heading.scrollIntoView());
+await page.getByRole('figure').frameLocator('iframe').locator('.cover picture').waitFor();
 const brand = await shoot(page);
 await tap('Back');
 

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -11,27 +12,17 @@ import { showSheet } from '@/lib/feedback/sheets';
 import { useProvider, workspace } from '@/stores/account';
 import { useServices } from '@/stores/catalogue';
 
-/** The page loads anew for each change, so it waits for a pause in the typing. */
-const PAUSE_MS = 350;
+const PAUSE_MS = 300;
 const HEIGHT = 224;
 const SCALE = 0.625;
 
-function useSettledValues(form: BrandForm) {
-  const [settled, setSettled] = useState(() => form.getValues());
+/** The page loads anew for each change, so it waits for a pause in the typing. */
+function useSettled<Value>(value: Value) {
+  const [settled, setSettled] = useState(value);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const unsubscribe = form.subscribe({
-      formState: { values: true },
-      callback: () => {
-        clearTimeout(timer);
-        timer = setTimeout(() => setSettled({ ...form.getValues() }), PAUSE_MS);
-      },
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [form]);
+    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
   return settled;
 }
 
@@ -40,7 +31,7 @@ export function LivePage({ form }: { form: BrandForm }) {
   const { t } = useTranslation();
   const saved = useProvider();
   const services = useServices();
-  const typed = useSettledValues(form);
+  const typed = useSettled(useWatch({ control: form.control, compute: (values) => ({ ...values }) }));
   const page = useMemo(() => {
     const provider = brandAsTyped(saved, typed);
     const offer = sampleOffer(provider, services, workspace().now());

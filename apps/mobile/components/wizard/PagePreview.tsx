@@ -8,7 +8,8 @@ import {
   publicProposal,
 } from '@sales-proposal/core';
 import { renderPreviewPage } from '@sales-proposal/page';
-import { useDeferredValue, useMemo } from 'react';
+import { useIsFetching } from '@tanstack/react-query';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +18,15 @@ import { useImage, usePageImages } from '@/hooks/images';
 import { useProvider, workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { PageFrame } from './PageFrame';
+
+/** Photos arrive one by one, and each would load the page anew, so they are held until the last is in. */
+function usePhotosTogether(provider: Provider, offer: Offer) {
+  const arrived = usePageImages(photosOnPage(provider, offer), coverOf(provider, offer)?.id);
+  const areMoreComing = useIsFetching({ queryKey: ['image'] }) > 0;
+  const [shown, setShown] = useState(arrived);
+  if (!areMoreComing && shown !== arrived) setShown(arrived);
+  return shown;
+}
 
 interface Props {
   id: string;
@@ -29,7 +39,7 @@ interface Props {
 /** The client's real page, drawn on the phone by the code that the server uses. */
 export function OfferPage({ id, provider, offer, title, style }: Props) {
   const logo = useImage(provider.logoId, 'large');
-  const images = usePageImages(photosOnPage(provider, offer), coverOf(provider, offer)?.id);
+  const images = usePhotosTogether(provider, offer);
   const html = useMemo(() => {
     const draft = createDraft({ id, providerId: provider.id, publicToken: null }, offer, workspace().now());
     const brand = publicBrand({ ...provider, logoShape: logo?.shape ?? null }, logo?.uri ?? null);

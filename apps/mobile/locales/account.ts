@@ -121,7 +121,7 @@ export const ACCOUNT_TEXTS = {
     title: ['Recovery code', 'Código de recuperación'],
     hint: ['In case you forget your password', 'Por si olvidas tu contraseña'],
     offer: [
-      'Forget your password one day, and a recovery code gets you back in.',
+      'If you ever forget your password, a recovery code gets you back in.',
       'Si un día olvidas tu contraseña, un código de recuperación te deja entrar.',
     ],
     get: ['Get a code', 'Obtener código'],
@@ -165,6 +165,7 @@ export const ACCOUNT_TEXTS = {
       'The export is ready. Check that you have saved it.',
       'La exportación está lista. Revisa que la hayas guardado.',
     ],
+    notYetDone: ['Wait for the export to finish first.', 'Primero espera a que termine la exportación.'],
     connect: ['Connect to export your data', 'Conéctate para exportar tus datos'],
     failed: [
       'The export did not finish. Check your connection and free space, then try again in a minute.',

@@ -3,9 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 import { device, signIn } from '@/testing/jest/device';
+import { PASSWORD } from '@/testing/jest/elsewhere';
 import { WAYS } from '@/testing/sync/network';
 import { exportEverything } from './export';
-import { signOut } from './session';
+import { deleteAccount, signOut } from './session';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -21,7 +22,9 @@ it("hands the server's zip to the share sheet, and leaves no copy after signing 
     onProgress({ bytesWritten: zip.length, totalBytes: -1 });
     return file;
   });
-  await exportEverything(watch);
+  const exporting = exportEverything(watch);
+  await expect(deleteAccount(PASSWORD)).rejects.toThrow('Wait for the export');
+  await exporting;
   expect(Object.keys(unzipSync(zip))).toContain('proposals.csv');
   expect(watch.onProgress).toHaveBeenCalledWith(zip.length);
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/proposals-[\d-]{10}\.zip$/), {

@@ -1,9 +1,10 @@
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { needingConnection, UserFacingError } from '@/lib/describe-error';
 import { type DownloadWatch, downloadFile } from '@/lib/platform/downloads';
 import { workspace } from './account';
 
-export async function exportEverything(watch: DownloadWatch) {
+async function saveExport(watch: DownloadWatch) {
   const { api, now } = workspace();
   // A download cannot tell a missing connection, a Wi-Fi portal or an ended session from any other failure.
   await needingConnection(t('accountExport.connect'), api.account());
@@ -13,3 +14,9 @@ export async function exportEverything(watch: DownloadWatch) {
   });
   await handOver();
 }
+
+const exporting = new Mutex();
+
+export const exportEverything = (watch: DownloadWatch) => exporting.runExclusive(() => saveExport(watch));
+
+export const isExporting = () => exporting.isLocked();

@@ -22,6 +22,7 @@ import { queryClient } from '@/lib/query-client';
 import { openWorkspace, type Workspace } from '@/lib/workspace';
 import { loadAccount, reloadTouched, workspace } from './account';
 import { dismissErased, endLater, forgetKept, noteKept, settleDepartures } from './departures';
+import { isExporting } from './export';
 import { startImages } from './images';
 import { connectNotifier, recallUnseenNews } from './notifications';
 import { startSync } from './sync';
@@ -155,6 +156,7 @@ async function deleteOnServer({ api, providerId }: Workspace, password: string) 
 }
 
 export async function deleteAccount(password: string) {
+  if (isExporting()) throw new UserFacingError(t('accountExport.notYetDone'));
   const opened = workspace();
   // Holding the exchange keeps a poll from meeting a 401 first, which would keep the waiting changes.
   const deleting = opened.exchange.runExclusive(async () => {

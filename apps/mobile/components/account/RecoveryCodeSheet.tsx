@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { showSheet } from '@/lib/feedback/sheets';
+import { raiseShield } from '@/lib/feedback/shield';
 import { copyText } from '@/lib/platform/clipboard';
 import { makeRecoveryCode, useHasRecoveryCode } from '@/stores/credentials';
 import { PasswordField } from './PasswordField';
@@ -19,7 +20,11 @@ function AskForCode({ onCode }: { onCode: (code: string) => void }) {
   const hasCode = useHasRecoveryCode();
   const form = useForm({ resolver: zodResolver(passwordProofSchema), defaultValues: { password: '' } });
   const { submit, busy, failure } = useServerSubmit(form, ({ password }) =>
-    makeRecoveryCode(password).then(onCode),
+    makeRecoveryCode(password).then((code) => {
+      // The button that closes the code takes this one's place, under a second tap.
+      raiseShield();
+      onCode(code);
+    }),
   );
   return (
     <SheetForm

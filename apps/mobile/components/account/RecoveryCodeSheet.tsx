@@ -10,7 +10,6 @@ import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { showSheet } from '@/lib/feedback/sheets';
-import { raiseShield } from '@/lib/feedback/shield';
 import { copyText } from '@/lib/platform/clipboard';
 import { makeRecoveryCode, useHasRecoveryCode } from '@/stores/credentials';
 import { PasswordField } from './PasswordField';
@@ -20,11 +19,7 @@ function AskForCode({ onCode }: { onCode: (code: string) => void }) {
   const hasCode = useHasRecoveryCode();
   const form = useForm({ resolver: zodResolver(passwordProofSchema), defaultValues: { password: '' } });
   const { submit, busy, failure } = useServerSubmit(form, ({ password }) =>
-    makeRecoveryCode(password).then((code) => {
-      // The button that closes the code takes this one's place, under a second tap.
-      raiseShield();
-      onCode(code);
-    }),
+    makeRecoveryCode(password).then(onCode),
   );
   return (
     <SheetForm
@@ -46,22 +41,22 @@ function AskForCode({ onCode }: { onCode: (code: string) => void }) {
   );
 }
 
+/** Copy takes the place of the button that made the code, so a double tap cannot close it unread. */
 function ShownCode({ code, close }: { code: string; close: () => void }) {
   const [copied, setCopied] = useState<boolean>();
   return (
-    <SheetForm hasChanges={!copied} submitLabel={t('recoveryCode.kept')} onSubmit={() => close()}>
+    <SheetForm
+      hasChanges={!copied}
+      submitLabel={t('recoveryCode.copy')}
+      onSubmit={() => copyText(Promise.resolve(code)).then(setCopied)}
+    >
       <Text tone="secondary">{t('recoveryCode.shownOnce')}</Text>
       <Card>
         <Text variant="mono" tone="text" centred selectable style={styles.code}>
           {code}
         </Text>
       </Card>
-      <PillButton
-        kind="quiet"
-        icon="copy"
-        label={t('recoveryCode.copy')}
-        onPress={() => copyText(Promise.resolve(code)).then(setCopied)}
-      />
+      <PillButton kind="quiet" label={t('recoveryCode.kept')} onPress={() => close()} />
       {copied === true && <Notice icon="check" message={t('recoveryCode.copied')} />}
       {copied === false && <Notice kind="error" message={t('recoveryCode.notCopied')} />}
     </SheetForm>

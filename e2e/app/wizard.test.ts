@@ -87,7 +87,7 @@ test('Review warns of a past event, and a draft deleted elsewhere says so and ca
   await onServer(provider, '/proposals').toMatchObject([{ title: 'Garden wedding', total: '1740.00' }]);
 });
 
-test('an unfinished edit to a signed proposal offers a new draft, not Resume', async ({
+test('an unfinished edit to a signed proposal offers an amendment, not Resume', async ({
   app,
   provider,
   server,
@@ -101,7 +101,7 @@ test('an unfinished edit to a signed proposal offers a new draft, not Resume', a
   await server.visit(sent).sign();
   await app.sees(/^This proposal can no longer be changed/);
   await expect(app.button('Resume')).toBeHidden();
-  await app.tap('Keep as a new draft');
+  await app.tap('Keep as an amendment');
   await expect(app.field('Client name')).toHaveValue('Hacienda Sur');
 });
 

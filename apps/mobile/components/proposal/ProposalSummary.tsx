@@ -24,7 +24,7 @@ export function ProposalSummary({ proposal, deal }: { proposal: Proposal; deal: 
     offer.clientName,
     offer.clientCompany,
     offer.eventDate && formatDate(offer.eventDate, currentLocale(), 'short'),
-    headcount && `${selection.headcount ?? headcount.value} ${headcount.label}`,
+    headcount && `${selection.headcount ?? headcount.value}\u00a0${headcount.label}`,
   ]);
   const notes = compact([
     before &&

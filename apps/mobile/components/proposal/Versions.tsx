@@ -35,7 +35,7 @@ export function versionName({ sentAt, version, offer }: Proposal) {
 
 /** A replaced version is stored as cancelled, which is not what became of it. */
 export function VersionStatus({ proposal, bare }: { proposal: Proposal; bare?: boolean }) {
-  if (proposal.replacedBy) return <Text variant="label">{t('deal.replaced')}</Text>;
+  if (proposal.replacedBy) return <StatusChip status="draft" label={t('deal.replaced')} bare={bare} />;
   return <StatusChip status={proposal.status} bare={bare} />;
 }
 

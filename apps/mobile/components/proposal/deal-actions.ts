@@ -15,13 +15,16 @@ import { toast, whileWaiting } from '@/lib/feedback/toasts';
 import { currentLocale, problemText } from '@/lib/i18n';
 import { type Deal, findDeal } from '@/lib/proposals/deal';
 import { beginNextVersion, extendProposal, followInstead } from '@/lib/proposals/next-version';
+import { STEPS } from '@/lib/proposals/wizard-steps';
 import { workspace } from '@/stores/account';
 import { findProposal, share } from '@/stores/proposals';
 import { handOverLink } from './sharing';
 
 /** Opens the wizard on the next version: a revision, or an amendment once the client has signed. */
 export async function revise(proposal: Proposal, navigation: Stack) {
-  navigation.navigate('Wizard', { id: await beginNextVersion(workspace(), proposal) });
+  // Most new versions change a price or a line.
+  const id = await beginNextVersion(workspace(), proposal, STEPS.indexOf('services'));
+  navigation.navigate('Wizard', { id });
 }
 
 /** A deal has one open amendment at most, so that one is shown instead. */

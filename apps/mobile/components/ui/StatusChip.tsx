@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-export function StatusChip({ status, bare }: { status: Status; bare?: boolean }) {
+export function StatusChip({ status, bare, label }: { status: Status; bare?: boolean; label?: string }) {
   const palette = usePalette();
   return (
     <Row
@@ -15,7 +15,7 @@ export function StatusChip({ status, bare }: { status: Status; bare?: boolean })
     >
       <View style={[styles.dot, { backgroundColor: palette[status] }]} />
       <Text variant="label" tone={status} style={styles.text}>
-        {t(`status.${status}`)}
+        {label ?? t(`status.${status}`)}
       </Text>
     </Row>
   );

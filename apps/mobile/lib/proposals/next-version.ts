@@ -19,10 +19,9 @@ import { keepAsNewDraft } from '@/lib/sync/refused';
 import type { Workspace } from '@/lib/workspace';
 import { findDeal, freshValidity, keptEdit, readDeal } from './deal';
 import { addDraft, deleteDraft, findProposals, shareProposal } from './moves';
-import { STEPS } from './wizard-steps';
 
 /** Gives the id of the draft that revises a version, or amends it if it is signed. One already begun is resumed. */
-export const beginNextVersion = (workspace: Workspace, shown: Proposal) =>
+export const beginNextVersion = (workspace: Workspace, shown: Proposal, step = 0) =>
   workspace.write(async (transaction) => {
     const { versions, drafts } = await readDeal(transaction, workspace, shown.id);
     const proposal = versions.find(({ id }) => id === shown.id) ?? shown;
@@ -37,10 +36,14 @@ export const beginNextVersion = (workspace: Workspace, shown: Proposal) =>
     );
     const id = randomUUID();
     await transaction.queue([proposalCreation(id, { ...next, conflictsWith: null })]);
-    // Most new versions change a price or a line, so the wizard opens there.
+    const session = randomUUID();
     await saveWizard(transaction, {
-      ...{ session: randomUUID(), proposalId: id, step: STEPS.indexOf('services') },
-      ...{ revision: 1, status: 'draft', content: null },
+      session,
+      proposalId: id,
+      step,
+      revision: 1,
+      status: 'draft',
+      content: null,
     });
     return id;
   });

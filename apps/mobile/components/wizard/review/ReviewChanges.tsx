@@ -2,7 +2,6 @@ import {
   type CalendarDate,
   changesBetween,
   formatDate,
-  formatPriceChange,
   initialSelection,
   LIMITS,
   type Offer,
@@ -71,11 +70,7 @@ function ChangeList({ followed }: { followed: Proposal }) {
       {!sameAmount(from, to) && (
         <>
           <Hairline />
-          <LedgerLine
-            label={t('proposal.total')}
-            detail={describeDifference(from, to, offer.currency)}
-            value={formatPriceChange(from, to, offer.currency)}
-          />
+          <LedgerLine label={t('proposal.total')} value={describeDifference(from, to, offer.currency)} />
         </>
       )}
     </Card>

@@ -45,7 +45,7 @@ for (const [width, locale, primaryColor, accentColor] of [
     await expectAccessibleAndContained(page);
 
     await submit(page);
-    await expect(button(page, /PDF/)).toBeVisible();
+    await expect(signedPdf(page)).toBeVisible();
     await expectAccessibleAndContained(page);
 
     await page.goto(`${server.url}/p/unknown`);

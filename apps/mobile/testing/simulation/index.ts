@@ -18,6 +18,8 @@ function reachOf({ phones, model, story }) {
     copies: phones.flatMap((phone) => phone.copies).length,
     deletions: model.deleted.size,
     signatures: model.signed.size,
+    laterVersions: delivered.filter(({ path, reply }) => path.endsWith('/share') && reply?.version > 1)
+      .length,
     fieldConflicts: delivered.filter(({ reply }) => reply?.code === 'field_conflict').length,
     refusedDeletions: model.spared.size,
     timesGoneBack: model.timesGoneBack,

@@ -20,6 +20,8 @@ export const gistOf = (record) => [...marksOf(record), ...valuesOf(record)].join
 
 export function createModel() {
   let marks = 0;
+  /** They hold nothing typed, so the app deletes one that cannot be shared. */
+  const extensions = new Set();
 
   const model = {
     owedMarks: new Set(),
@@ -63,6 +65,7 @@ export function createModel() {
   };
 
   function contentArrived(id, sent, { revision, sentAt, notes }) {
+    if (sent.replaces && !sent.holdsClientChoices) extensions.add(id);
     // A creation finds its proposal there already if another phone has sent it back.
     if (notes !== sent.notes) return;
     const { landings, marks } = model.onServer;
@@ -70,7 +73,9 @@ export function createModel() {
     const earlier = landings.get(mark) ?? {};
     if (id in earlier) return expect(revision, `${mark} was applied twice`).toBe(earlier[id]);
     // A save whose reply was lost can land in one history, and become a second version in another.
-    if (model.timesGoneBack === 0) expect(earlier, `${mark} was applied twice`).toEqual({});
+    // A revision or an amendment starts with the marks of the version that it follows.
+    if (model.timesGoneBack === 0 && !(sent.replaces ?? sent.amends))
+      expect(earlier, `${mark} was applied twice`).toEqual({});
     landings.set(mark, { ...earlier, [id]: revision });
     expect(marksOf(sent), 'a save overwrote one that it had not seen').toEqual(
       expect.arrayContaining(marks.get(id)?.filter((each) => model.owedMarks.has(each)) ?? []),
@@ -81,7 +86,7 @@ export function createModel() {
   }
 
   function deletionArrived(id) {
-    expect(model.askedToDelete.has(id), 'nobody asked for this deletion').toBe(true);
+    expect(model.askedToDelete.has(id) || extensions.has(id), 'nobody asked for this deletion').toBe(true);
     model.onServer.marks.delete(id);
     model.deleted.add(id);
   }

@@ -2,11 +2,12 @@
 import { expect } from 'vitest';
 import { ApiError } from '@/lib/api/api-error';
 import { cancelProposal, shareProposal } from '@/lib/proposals/moves';
+import { extendProposal } from '@/lib/proposals/next-version';
 import { pull } from '@/lib/sync/pull';
 import { push } from '@/lib/sync/push';
 import { Killed } from '../expo-sqlite';
 import { marksOf } from './model';
-import { proposalOffering } from './provider-actions';
+import { nextVersion, proposalOffering } from './provider-actions';
 
 /** A failed call and a killed app are part of the story. Any other error is a fault. */
 export function expectedFailure(error) {
@@ -32,6 +33,14 @@ export const ONLINE_ACTIONS = {
     for (let tries = 0; tries < 3; tries++) await push(phone).catch(expectedFailure);
   },
   share: async (world, phone) => shareAsSeen(world, phone, await proposalOffering('share', world, phone)),
+  async publish(world, phone) {
+    const id = (await nextVersion('amend', world, phone)) ?? (await nextVersion('revise', world, phone));
+    if (id) await shareAsSeen(world, phone, await phone.proposal(id));
+  },
+  async extend(world, phone) {
+    const proposal = await proposalOffering('extend', world, phone);
+    if (proposal) await extendProposal(phone, proposal.id);
+  },
   async cancel(world, phone) {
     const proposal = await proposalOffering('cancel', world, phone);
     if (proposal) await cancelProposal(phone, proposal.id);

@@ -26,6 +26,12 @@ export const OUTSIDE_ACTIONS = {
     world.page = await account.reload(page);
   },
 
+  async clientReplies(world) {
+    if (!world.page) await clientLoads(world);
+    const kind = world.random.pick(['question', 'change', 'decline', 'renew']);
+    if (world.page) await world.server.visit(world.page).reply(kind, `Step ${world.steps}`);
+  },
+
   /** Signs the page as it was loaded, which may be several edits ago. */
   async clientSigns(world) {
     if (!world.page) await clientLoads(world);

@@ -1,25 +1,34 @@
 // What a provider does without a connection. Each action takes only the choices that the screens offer.
 import { randomUUID } from 'node:crypto';
-import { addDays, allowedActions, duplicateOffer, statusAt } from '@sales-proposal/core';
+import {
+  addDays,
+  allowedActions,
+  currentVersion,
+  duplicateOffer,
+  followedIdOf,
+  statusAt,
+  whyNotNext,
+} from '@sales-proposal/core';
 import { aLine } from '@sales-proposal/core/testing';
 import { compact, omit, pick } from 'es-toolkit';
+import { findDeal } from '@/lib/proposals/deal';
 import { discardUnfinishedEdit } from '@/lib/proposals/editing';
-import { addDraft, deleteDraft } from '@/lib/proposals/moves';
+import { addDraft, deleteDraft, findProposals } from '@/lib/proposals/moves';
+import { beginNextVersion, followInstead, keepRefusedEdit } from '@/lib/proposals/next-version';
 import { findRivals, settleRivals } from '@/lib/proposals/rivals';
 import { isFixable } from '@/lib/sync/change';
 import { retryStuck } from '@/lib/sync/push';
-import {
-  deleteAnyway,
-  discardRefused,
-  keepAsNewDraft,
-  keepAsNewRecord,
-  settleFields,
-} from '@/lib/sync/refused';
+import { deleteAnyway, discardRefused, keepAsNewRecord, settleFields } from '@/lib/sync/refused';
 import { aService } from '../sync/setup';
 import { gistOf, MARKED_FIELDS, marksOf } from './model';
 
+/** A new version starts with the notes of the one that it follows. */
+const madeAt = ({ createdAt, sentAt, validUntil, replaces }) =>
+  `${createdAt} ${sentAt} ${validUntil} ${!replaces}`;
+
 /** Ids are random, so choices are made in an order that does not depend on them. */
-export const inOrderOf = (field, records) => records.toSorted((a, b) => a[field].localeCompare(b[field]));
+export const inOrderOf = (field, records) =>
+  records.toSorted((a, b) => a[field].localeCompare(b[field]) || madeAt(a).localeCompare(madeAt(b)));
 
 export async function proposalOffering(action, { random }, phone) {
   const offering = (await phone.proposals()).filter((proposal) =>
@@ -83,6 +92,29 @@ async function copy(action, world, phone) {
   if (action === 'renew') world.model.askedToDelete.set(original.id, gistOf(original));
 }
 
+export async function nextVersion(action, world, phone) {
+  const shown = await proposalOffering(action, world, phone);
+  const [proposal] = shown ? await findProposals(phone, [shown.id]) : [];
+  const id = proposal && (await beginNextVersion(phone, proposal));
+  await openAndType(world, phone, id);
+  return id;
+}
+
+/** Takes a way forward for a draft whose deal has moved on without it. */
+async function followAnother(world, phone) {
+  const { random, model } = world;
+  const following = (await phone.proposals()).filter((each) => !each.sentAt && followedIdOf(each));
+  const shown = random.pick(inOrderOf('notes', following));
+  const { versions, drafts } = shown ? await findDeal(phone, shown.id) : { drafts: [] };
+  const draft = drafts.find(({ id }) => id === shown.id);
+  if (!draft || !whyNotNext(draft.offer, versions)) return;
+  const mark = model.newMark();
+  const marked = { ...draft, offer: withMark(draft.offer, mark) };
+  await followInstead(phone, marked, random.chance(0.7) ? currentVersion(versions) : undefined);
+  model.owedMarks.add(mark);
+  model.askedToDelete.set(draft.id, gistOf(shown));
+}
+
 /** Sets one field of each record, in one save. */
 async function saveField(kind, records, world, phone) {
   const field = world.random.pick(MARKED_FIELDS[kind]);
@@ -131,7 +163,7 @@ async function settleRefused(world, phone) {
     return [pick(shown, own), omit(body, own)].forEach(model.gaveUpFields);
   }
   if (insists && body && !isFixable(entry))
-    return settle(kind === 'proposal' ? keepAsNewDraft : keepAsNewRecord);
+    return kind === 'proposal' ? keepRefusedEdit(phone, entry) : settle(keepAsNewRecord);
   await settle(discardRefused);
   model.gaveUpContent(body);
   model.gaveUpFields(body);
@@ -172,6 +204,9 @@ export const PROVIDER_ACTIONS = {
     phone.wizard ? saveInWizard(world, phone, world.random.chance(0.3)) : PROVIDER_ACTIONS.edit(world, phone),
   duplicate: (world, phone) => copy('duplicate', world, phone),
   renew: (world, phone) => copy('renew', world, phone),
+  revise: (world, phone) => nextVersion('revise', world, phone),
+  amend: (world, phone) => nextVersion('amend', world, phone),
+  followAnother,
 
   async deleteDraft(world, phone) {
     const draft = await proposalOffering('delete', world, phone);

@@ -71,8 +71,10 @@ async function setFieldsAside(transaction: Transaction, entry: Entry, refusal: R
 /** Keeps an entry that the server refused, where it holds up nothing else. */
 export async function setAside(transaction: Transaction, entry: Entry, refusal: Refusal) {
   const { change } = entry;
-  if (!('body' in change) && refusal.status === 404) return acknowledge(transaction, entry, null);
+  if (change.action === 'delete' && refusal.status === 404) return acknowledge(transaction, entry, null);
   transaction.touch(change.kind, [change.id]);
+  // It tells of no deletion: the draft's creation may have been refused.
+  if (change.action === 'cancel' && refusal.status === 404) return removeEntries(transaction, [entry]);
 
   const [follower] = await followersOf(transaction, entry);
   if (follower && follower.change.action !== 'cancel') {

@@ -31,7 +31,7 @@ export default {
     },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single' },
   locales: {
     en: { ios: { CFBundleDisplayName: 'Proposals', NSPhotoLibraryUsageDescription: photosPermission } },
     es: {

@@ -88,7 +88,7 @@ test('plain http away from localhost gets a clear screen', async ({ app, context
   await context.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('an open tab picks up a new build with its work kept, and its service worker leaves public pages alone', async ({
+test('the app is installable, an open tab picks up a new build with its work kept, and public pages are left alone', async ({
   page,
 }, { outputDir }) => {
   cpSync('dist/app', outputDir, { recursive: true, filter: (file) => !/sw\.js\.\w+$/.test(file) });
@@ -96,6 +96,15 @@ test('an open tab picks up a new build with its work kept, and its service worke
   const [app, provider] = [appOn(page, server.url), await server.signUp()];
   await app.openAs(provider);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  const devTools = await page.context().newCDPSession(page);
+  expect(await devTools.send('Page.getAppManifest')).toMatchObject({
+    errors: [],
+    manifest: { scope: `${server.url}/app`, startUrl: `${server.url}/app` },
+  });
+  // Every test's window is a private one, which is the only obstacle left.
+  const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+  expect(installabilityErrors.map(({ errorId }) => errorId)).toEqual(['in-incognito']);
 
   appendFileSync(`${outputDir}/sw.js`, '\n// A newer build.');
   await app.tap('New proposal');
@@ -107,6 +116,7 @@ test('an open tab picks up a new build with its work kept, and its service worke
 
   await page.goto((await provider.shared()).url);
   expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();
+  expect((await devTools.send('Page.getAppManifest')).url).toBe('');
   await server.stop();
   rmSync(outputDir, { recursive: true });
 });

@@ -3,10 +3,20 @@ import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import sharp from 'sharp';
 import { filesUnder } from '../lib/files';
 import { EXPO_ENVIRONMENT, MOBILE, ROOT, run } from '../lib/run';
 
 const OUTPUT = join(ROOT, 'dist/app');
+
+/** The sides that `public/index.html` and the web manifest ask for. */
+const ICON_SIDES = [180, 192, 512];
+
+const drawIcon = (side: number) =>
+  sharp(join(MOBILE, 'assets/icon.png'))
+    .resize(side)
+    .png({ palette: true })
+    .toFile(join(OUTPUT, `icon-${side}.png`));
 
 async function precompress(file: string) {
   const bytes = await readFile(file);
@@ -22,11 +32,12 @@ export async function buildWebApp() {
   });
   rmSync(OUTPUT, { recursive: true, force: true });
   cpSync(join(MOBILE, 'dist/web'), OUTPUT, { recursive: true });
+  await Promise.all(ICON_SIDES.map(drawIcon));
 
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: OUTPUT,
-    globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,wasm,ttf,png,webmanifest}'],
     // Fonts and SQLite are exported under a folder named node_modules, which is passed over by default.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

@@ -14,12 +14,14 @@ import { queryClient } from '@/lib/query-client';
 import { startApp, useStartup } from '@/stores/startup';
 import { CrashBoundary, ObstacleScreen } from './ObstacleScreen';
 import { RootNavigator } from './RootNavigator';
+import { useAccountScreens } from './use-account-screens';
 
 void preventAutoHideAsync();
 
 export function App() {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   const phase = useStartup((startup) => startup.phase);
+  const screens = useAccountScreens(phase === 'ready');
   useEffect(() => void startApp().then(hideAsync), []);
 
   return (
@@ -33,7 +35,7 @@ export function App() {
                 <CrashBoundary>
                   <Overlays>
                     {phase === 'ready' ? (
-                      <RootNavigator />
+                      <RootNavigator screens={screens} />
                     ) : (
                       phase !== 'starting' && <ObstacleScreen obstacle={phase} />
                     )}

@@ -14,19 +14,8 @@ import { ConnectingScreen } from './auth/ConnectingScreen';
 import { CredentialsScreen } from './auth/CredentialsScreen';
 import { ResetPasswordScreen } from './auth/ResetPasswordScreen';
 import { WelcomeScreen } from './auth/WelcomeScreen';
-import { ImportScreen } from './catalogue/ImportScreen';
-import { ServiceEditorScreen } from './catalogue/ServiceEditorScreen';
-import { ServicePhotosScreen } from './catalogue/ServicePhotosScreen';
-import { AgendaScreen } from './dashboard/AgendaScreen';
-import { ClientScreen } from './dashboard/ClientScreen';
-import { NeedsYouScreen } from './dashboard/NeedsYouScreen';
-import { BrandScreen } from './onboarding/BrandScreen';
-import { StartersScreen } from './onboarding/StartersScreen';
-import { DetailScreen } from './proposal/DetailScreen';
-import { WizardScreen } from './proposal/WizardScreen';
 import { LINKING, type Routes, type TabRoutes } from './routes';
-import { InsightsScreen } from './tabs/InsightsScreen';
-import { TabNavigator } from './tabs/TabNavigator';
+import type { useAccountScreens } from './use-account-screens';
 
 // In the browser this is off by default, which leaves hidden tabs within reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
@@ -48,7 +37,7 @@ function useStage() {
   return stages;
 }
 
-export function RootNavigator() {
+export function RootNavigator({ screens }: { screens: ReturnType<typeof useAccountScreens> }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { stage, previous } = useStage();
@@ -62,6 +51,9 @@ export function RootNavigator() {
       proposalId: route?.name === 'Detail' ? route.params.id : undefined,
     });
   }
+
+  // The navigator reads the address once, so it waits for the screen that the address may name.
+  if (stage !== 'signedOut' && !screens) return <ConnectingScreen />;
 
   return (
     <NavigationContainer
@@ -89,23 +81,27 @@ export function RootNavigator() {
           </>
         )}
         {stage === 'connecting' && <Stack.Screen name="Connecting" component={ConnectingScreen} />}
-        {stage === 'brandSetup' && <Stack.Screen name="BrandSetup" component={BrandScreen} />}
-        {stage === 'ready' && (
+        {stage === 'brandSetup' && screens && (
+          <Stack.Screen name="BrandSetup" component={screens.BrandScreen} />
+        )}
+        {stage === 'ready' && screens && (
           <>
             <Stack.Screen name="Tabs">
-              {() => <TabNavigator firstTab={previous === 'brandSetup' ? 'Catalogue' : 'Dashboard'} />}
+              {() => (
+                <screens.TabNavigator firstTab={previous === 'brandSetup' ? 'Catalogue' : 'Dashboard'} />
+              )}
             </Stack.Screen>
-            <Stack.Screen name="Brand" component={BrandScreen} />
-            <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
-            <Stack.Screen name="ServicePhotos" component={ServicePhotosScreen} />
-            <Stack.Screen name="Starters" component={StartersScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Wizard" component={WizardScreen} />
-            <Stack.Screen name="Detail" component={DetailScreen} />
-            <Stack.Screen name="Insights" component={InsightsScreen} />
-            <Stack.Screen name="NeedsYou" component={NeedsYouScreen} />
-            <Stack.Screen name="Agenda" component={AgendaScreen} />
-            <Stack.Screen name="Client" component={ClientScreen} />
+            <Stack.Screen name="Brand" component={screens.BrandScreen} />
+            <Stack.Screen name="ServiceEditor" component={screens.ServiceEditorScreen} />
+            <Stack.Screen name="ServicePhotos" component={screens.ServicePhotosScreen} />
+            <Stack.Screen name="Starters" component={screens.StartersScreen} />
+            <Stack.Screen name="Import" component={screens.ImportScreen} />
+            <Stack.Screen name="Wizard" component={screens.WizardScreen} />
+            <Stack.Screen name="Detail" component={screens.DetailScreen} />
+            <Stack.Screen name="Insights" component={screens.InsightsScreen} />
+            <Stack.Screen name="NeedsYou" component={screens.NeedsYouScreen} />
+            <Stack.Screen name="Agenda" component={screens.AgendaScreen} />
+            <Stack.Screen name="Client" component={screens.ClientScreen} />
           </>
         )}
       </Stack.Navigator>

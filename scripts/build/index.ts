@@ -33,12 +33,20 @@ function fingerprint(sources: string[]) {
   return hash.digest('hex');
 }
 
+const stale = PARTS.map((part) => ({
+  ...part,
+  stamp: join(STAMPS, part.name),
+  current: fingerprint([...SHARED, ...part.sources]),
+})).filter(
+  ({ output, stamp, current }) =>
+    !existsSync(join(ROOT, output)) || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== current,
+);
+
 mkdirSync(STAMPS, { recursive: true });
-for (const { name, sources, output, build } of PARTS) {
-  const [stamp, current] = [join(STAMPS, name), fingerprint([...SHARED, ...sources])];
-  if (existsSync(join(ROOT, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current)
-    continue;
-  announce(`Building the ${name}`);
+for (const [index, { name, build, stamp, current }] of stale.entries()) {
+  announce(`Building the ${name} (${index + 1} of ${stale.length})`);
+  const start = performance.now();
   await build();
   writeFileSync(stamp, current);
+  console.log(`Done in ${Math.ceil((performance.now() - start) / 1000)} s`);
 }

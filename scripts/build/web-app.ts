@@ -34,6 +34,7 @@ export async function buildWebApp() {
   cpSync(join(MOBILE, 'dist/web'), OUTPUT, { recursive: true });
   await Promise.all(ICON_SIDES.map(drawIcon));
 
+  console.log('Compressing it, and making its service worker');
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: OUTPUT,

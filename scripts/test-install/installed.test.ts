@@ -48,7 +48,10 @@ test('the app boots with its fonts and database, and reopens offline', async ({ 
   await expect(businessName).toBeVisible();
 });
 
-test('a client sees a photo and signs, and the provider gets a PDF and an export', async ({ page, request }) => {
+test('a client sees a photo and signs, and the provider gets a PDF and an export', async ({
+  page,
+  request,
+}) => {
   const { token } = await (await request.post('/auth/signup', { data: newAccount() })).json();
   const headers = { authorization: `Bearer ${token}` };
   const send = (method: string, path: string, data?: object) =>
@@ -58,7 +61,13 @@ test('a client sees a photo and signs, and the provider gets a PDF and an export
 
   const coverId = randomUUID();
   await call('PUT', `/images/${coverId}`, await drawPicture('garden', 0));
-  await call('PUT', '/provider', { businessName: 'Banquetes del Sol', taxRate: '0.16', locale: 'en-US', typeStyle: 'classic', coverId });
+  await call('PUT', '/provider', {
+    businessName: 'Banquetes del Sol',
+    taxRate: '0.16',
+    locale: 'en-US',
+    typeStyle: 'classic',
+    coverId,
+  });
   const { id } = await call('POST', '/proposals', {
     clientName: 'Hacienda Norte',
     title: 'Garden wedding',

@@ -73,10 +73,16 @@ describe('picking a recent client', () => {
 });
 
 test('starting from an earlier proposal takes its discount, deposit and terms, unless they were set here', () => {
-  const earlier = { lines: [aLine()], discountRate: '0.1', depositRate: '0.5', terms: 'Half in advance.' };
+  const earlier = {
+    lines: [aLine()],
+    discountRate: '0.1',
+    depositRate: '0.5',
+    instalments: [],
+    terms: 'Half in advance.',
+  };
   const start = (fields) =>
     editOffer(
-      { lines: [], discountRate: null, depositRate: null, terms: 'Usual', ...fields },
+      { lines: [], discountRate: null, depositRate: null, instalments: [], terms: 'Usual', ...fields },
       { type: 'startFromEarlier', earlier, defaultTerms: 'Usual' },
     );
   expect(start()).toEqual(earlier);
@@ -84,6 +90,17 @@ test('starting from an earlier proposal takes its discount, deposit and terms, u
     ...earlier,
     terms: 'Typed',
     depositRate: '0.3',
+  });
+});
+
+test('starting from an earlier proposal takes its included tax, service charge, amount off and payments', () => {
+  const pricing = { pricesIncludeTax: true, serviceRate: '0.1', discountAmount: '50.00', depositRate: '0.3' };
+  const instalments = [{ label: null, rate: '0.4', dueDate: '2027-03-10' }];
+  const earlier = { ...pricing, instalments, lines: [aLine()], eventDate: '2027-03-20' };
+  const offer = { lines: [], instalments: [], pricesIncludeTax: false };
+  expect(editOffer(offer, { type: 'startFromEarlier', earlier, defaultTerms: null })).toMatchObject({
+    ...pricing,
+    instalments: [{ rate: '0.4', dueDate: null, daysFromEvent: -10 }],
   });
 });
 

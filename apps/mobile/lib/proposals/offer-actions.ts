@@ -1,4 +1,12 @@
-import { type Amount, groupOf, type Headcount, type Line, type Offer } from '@sales-proposal/core';
+import {
+  type Amount,
+  groupOf,
+  type Headcount,
+  type Line,
+  type Offer,
+  templateOf,
+} from '@sales-proposal/core';
+import { pick } from 'es-toolkit';
 import { type Client, fillClient } from './clients';
 import { withOwnPrice } from './line-form';
 import { sameUnitLines, untied, withMeasure } from './line-quantities';
@@ -105,6 +113,24 @@ function editLines(lines: Line[], action: LineAction): Line[] {
   }
 }
 
+/** Takes an earlier proposal's lines and pricing. What the provider has already set for this one stays. */
+function startedFrom(source: Offer, offer: Offer, defaultTerms: string | null): Offer {
+  const earlier = templateOf(source, source.title);
+  const discount = (offer.discountRate ?? offer.discountAmount) ? offer : earlier;
+  const service = offer.serviceRate ? offer : earlier;
+  const payments = offer.depositRate || offer.instalments.length > 0 ? offer : earlier;
+  return {
+    ...offer,
+    // The lines' prices mean what they did only with the tax in or out as it was.
+    ...pick(earlier, ['lines', 'pricesIncludeTax']),
+    ...pick(discount, ['discountRate', 'discountAmount']),
+    ...pick(service, ['serviceRate', 'serviceLabel']),
+    ...pick(payments, ['depositRate', 'instalments']),
+    headcount: offer.headcount ?? earlier.headcount,
+    terms: offer.terms === defaultTerms ? (earlier.terms ?? offer.terms) : offer.terms,
+  };
+}
+
 /** The offer after one edit. Lines that the edit leaves alone keep their identity. */
 export function editOffer(offer: Offer, action: OfferAction): Offer {
   switch (action.type) {
@@ -116,18 +142,8 @@ export function editOffer(offer: Offer, action: OfferAction): Offer {
       return { ...offer, headcount: null, lines: offer.lines.map(untied) };
     case 'pickClient':
       return { ...offer, ...fillClient(offer, action.client, action.untyped) };
-    case 'startFromEarlier': {
-      // What the provider has already set for this proposal stays.
-      const { lines, headcount, discountRate, depositRate, terms } = action.earlier;
-      return {
-        ...offer,
-        lines,
-        headcount: offer.headcount ?? headcount,
-        discountRate: offer.discountRate ?? discountRate,
-        depositRate: offer.depositRate ?? depositRate,
-        terms: offer.terms === action.defaultTerms ? (terms ?? offer.terms) : offer.terms,
-      };
-    }
+    case 'startFromEarlier':
+      return startedFrom(action.earlier, offer, action.defaultTerms);
     default:
       return { ...offer, lines: editLines(offer.lines, action) };
   }

@@ -113,7 +113,7 @@ describe('a section', () => {
 test('metres are measured from the start, and other units are counted', () => {
   const isMeasured = (unitLabel) => measuredIfDue(aLine({ unitLabel })).measure !== null;
   expect(
-    ['per m²', 'M2', 'por metro lineal', '/m³', 'sq ft', 'per square metre'].filter(
+    ['per m²', 'M2', 'el m2', 'por metro lineal', '/m³', 'sq ft', 'per square metre'].filter(
       (unit) => !isMeasured(unit),
     ),
   ).toEqual([]);

@@ -10,7 +10,7 @@ export const providerRange = (line: Line) =>
 const unitOf = ({ unitLabel }: Line) =>
   fold(unitLabel ?? '')
     .replace(/^(p\/?p|pax)$/, 'persona')
-    .replace(/^((por|per|x) |p?\/ ?)|s$/g, '');
+    .replace(/^((por|per|x|el|la|cada) |p?\/ ?)|s$/g, '');
 
 /** The counted lines in the same unit as this one that have another quantity. */
 export function sameUnitLines(lines: Line[], line: Line) {

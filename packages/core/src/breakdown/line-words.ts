@@ -15,7 +15,8 @@ type Terms = Pick<PublicOffer, 'currency' | 'headcount'>;
 export const headsIn = (label: string) => label.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase());
 
 /** "per m²" names the unit "m²". */
-export const bareUnit = (unitLabel: string | null) => (unitLabel ?? '').replace(/^(per |por |\/ ?)/i, '');
+export const bareUnit = (unitLabel: string | null) =>
+  (unitLabel ?? '').replace(/^(per |por |el |la |x |\/ ?)/i, '');
 
 const spaced = (...parts: (string | number | null)[]) =>
   parts.flatMap((part) => (part ? isolate(String(part)) : [])).join(' ');
@@ -49,7 +50,9 @@ export function lineArithmetic(
 export function lineInWords(priced: { line: PublicLine; quantity: number }, terms: Terms, locale: Locale) {
   const { line, quantity } = priced;
   const arithmetic = lineArithmetic(priced, terms);
-  const rule = lineRule(line, terms, locale);
+  // Past its minimum, a line that is one for each head would read "At least 50 = 150 × $485".
+  const isPastMinimum = line.perHeads === 1 && quantity > (line.minQuantity ?? 1);
+  const rule = isPastMinimum ? null : lineRule(line, terms, locale);
   // With neither a rule nor a unit, nothing else would say that the line is tied.
   if (!rule && line.perHeads && terms.headcount && !line.unitLabel)
     return spaced(

@@ -53,6 +53,8 @@ it.each([
   [{ perHeads: 1, unitLabel: 'per guest' }, '150 × $350 per guest'],
   [{ perHeads: 1 }, '150 guests × $350'],
   [{ perHeads: 1, minQuantity: 160 }, 'At least 160 = 160 × $350'],
+  [{ perHeads: 1, minQuantity: 140 }, '150 guests × $350'],
+  [{ measure: { amount: '2', rate: '150.00' }, unitLabel: 'el m2' }, '2 m2 × $150'],
   [{ measure: { amount: '12.500', rate: '380.00' }, unitLabel: 'per m²' }, '12.5 m² × $380'],
   [{ quantity: 2, unitPrice: '99.50' }, '2 × $99.50'],
   [{}, null],

@@ -162,6 +162,8 @@ test('12. Catalogue edits spare old proposals', async ({ app, provider, server }
 
   await app.openTab('Dashboard');
   await app.tap(/^Garden wedding/);
-  await app.sees('1 × $1,000.00');
+  await app.openTab('Services');
+  await app.sees('$1,000.00');
+  await expect(app.text('$1,200.00')).toBeHidden();
   expect((await provider.reload(signed)).lines).toMatchObject([{ unitPrice: '1000.00' }]);
 });

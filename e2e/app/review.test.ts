@@ -248,3 +248,19 @@ test('a copy for another client has nothing of the first, and templates are rena
   await app.goOnline();
   await onServer(provider, '/templates').toMatchObject([{ name: 'Brunch' }]);
 });
+
+test('Review ties a price per person that counts one, and the headcount follows the language', async ({
+  app,
+  provider,
+}) => {
+  await reviewDraft(app, provider, { lines: [line('Tacos', '165', { unitLabel: 'x persona' })] });
+  await app.sees('Priced per person, but counted for one: Tacos');
+  await app.tap('Tie to the guests');
+  await app.fill({ 'Quantity of Guests': '100' });
+  // 100 × 165, and 16% of tax.
+  await app.tap('Review $19,140.00');
+  await expect(app.text(/^Priced per person/)).toBeHidden();
+
+  await app.fromMenu(/^Language of the client's page/, 'Español');
+  await onServer(provider, '/proposals').toMatchObject([{ headcount: { label: 'Invitados', value: 100 } }]);
+});

@@ -4,6 +4,11 @@ export const REVIEW_TEXTS = {
   review: {
     seePage: ['See it as the client will', 'Mírala como tu cliente'],
     seePageHint: ['The real page, full screen', 'La página real, en pantalla completa'],
+    forOnePerson: [
+      'Priced per person, but counted for one: {{names}}',
+      'Con precio por persona, pero solo para una: {{names}}',
+    ],
+    tieToGuests: ['Tie to the guests', 'Ligar a los invitados'],
     closePreview: ['Close the preview', 'Cerrar la vista previa'],
     discountLeftOut: [
       "At today's prices the discount is more than the subtotal, so it is left out.",

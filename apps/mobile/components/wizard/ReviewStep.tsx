@@ -1,4 +1,4 @@
-import { chosenLines, formatDate } from '@sales-proposal/core';
+import { chosenLines, formatDate, type Locale } from '@sales-proposal/core';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,9 +19,11 @@ import { useProvider } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { EventDateWarning } from './EventDateWarning';
 import { PagePreview } from './PagePreview';
+import { PerPersonWarning } from './review/PerPersonWarning';
 import { ReviewChanges } from './review/ReviewChanges';
 import { ReviewHero } from './review/ReviewHero';
 import { ReviewLedger } from './review/ReviewLedger';
+import { USUAL_LABELS } from './services/HeadcountSheet';
 
 const chevron = <Icon name="chevron-right" size={16} tone="secondary" />;
 
@@ -40,15 +42,27 @@ function PageThumbnail() {
 function PageSettings() {
   const { t } = useTranslation();
   const wizard = useWizard();
-  const { currency, exchange, locale } = useWizardState(({ offer }) => offer);
+  const { currency, exchange, locale, headcount } = useWizardState(({ offer }) => offer);
   const isFixed = useWizardState(({ isSent, offer }) => isSent || (offer.replaces ?? offer.amends) !== null);
+
+  function setLanguage(next: Locale) {
+    wizard.dispatch({ type: 'setDetails', details: { locale: next } });
+    // A label of ours follows the page's language. One that the provider typed stays.
+    const usual = USUAL_LABELS.find((name) => t(`headcount.${name}`, { lng: locale }) === headcount?.label);
+    if (headcount && usual)
+      wizard.dispatch({
+        type: 'setHeadcount',
+        headcount: { ...headcount, label: t(`headcount.${usual}`, { lng: next }) },
+      });
+  }
+
   const chooseLanguage = () =>
     showMenu(
       { title: t('common.pageLanguage') },
       LANGUAGES.map(({ value, label }) => ({
         label,
         selected: value === locale,
-        onPress: () => wizard.dispatch({ type: 'setDetails', details: { locale: value } }),
+        onPress: () => setLanguage(value),
       })),
     );
   return (
@@ -118,6 +132,7 @@ export function ReviewStep() {
   return (
     <ScreenScroll>
       <EventDateWarning onlyIfPassed />
+      <PerPersonWarning />
       <ReviewHero />
       <ReviewChanges />
       <RowsCard>

@@ -21,6 +21,13 @@ export function sameUnitLines(lines: Line[], line: Line) {
   );
 }
 
+/** Priced by the person, yet counted for only one. */
+export const isForOnePerson = (line: Line) =>
+  /^(persona|person|invitado|guest|comensal|head|cabeza)$/.test(unitOf(line)) &&
+  line.quantity === 1 &&
+  !line.perHeads &&
+  !line.measure;
+
 export const withMeasure = (line: Line, amount: string): Line => ({
   ...line,
   measure: { amount, rate: listedPriceOf(line) },

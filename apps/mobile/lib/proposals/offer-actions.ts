@@ -49,6 +49,7 @@ type LineAction =
   | { type: 'setPrice'; id: string; price: Amount; listed: Amount | undefined }
   | { type: 'setQuantity'; id: string; quantity: number }
   | { type: 'copyQuantityToSameUnit'; line: Line }
+  | { type: 'tieLines'; ids: string[] }
   | { type: 'offerLines'; ids: string[]; as: PlainOffering }
   | { type: 'groupLines'; ids: string[]; name: string }
   | { type: 'recommend'; group: string; id: string | null }
@@ -94,6 +95,10 @@ function editLines(lines: Line[], action: LineAction): Line[] {
       const followers = new Set(sameUnitLines(lines, action.line));
       return lines.map((line) => (followers.has(line) ? { ...line, quantity: action.line.quantity } : line));
     }
+    case 'tieLines':
+      return lines.map((line) =>
+        action.ids.includes(line.id) ? { ...line, perHeads: 1, maxQuantity: null } : line,
+      );
     case 'offerLines':
       return offerLines(lines, action.ids, action.as);
     case 'groupLines':

@@ -23,7 +23,7 @@ import type { Wizard } from '@/stores/wizard';
 import { RangeFields } from './RangeFields';
 import { offerIn } from './selectors';
 
-const USUAL_LABELS = ['guests', 'people', 'days'] as const;
+export const USUAL_LABELS = ['guests', 'people', 'days'] as const;
 
 interface Props {
   wizard: Wizard;

@@ -33,7 +33,12 @@ export function Notice({
         </Text>
       </Row>
       <PaletteContext value={{ ...palette, control: palette.dark ? palette.page : palette.card }}>
-        {children}
+        {/* Together, so that one action is never left alone on the next line. */}
+        {children && (
+          <Row wrap style={styles.actions}>
+            {children}
+          </Row>
+        )}
       </PaletteContext>
     </Row>
   );
@@ -47,4 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   message: { flexGrow: 1, flexBasis: 170, paddingVertical: 9 },
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -103,5 +103,7 @@ test("an amendment follows the client's choices against what was signed, and onl
   expect(own).toContain(SIGNER.email);
   expect(anyones).toContain(SIGNER.name);
   expect(anyones).not.toContain(SIGNER.email);
+  await stranger.goto(first.url);
+  await expect(stranger.getByText('A later version was signed')).toBeVisible();
   await stranger.close();
 });

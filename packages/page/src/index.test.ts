@@ -117,6 +117,18 @@ describe('how to pay', () => {
     expect(textOf(html)).toContain('Amount due $485.00');
     expect(withoutCode(html)).not.toContain('data-copy');
   });
+
+  it('asks for nothing once a signed amendment stands in for the agreement', () => {
+    const text = textOf(signedPage({}, { paymentDetails: CLABE, isAmended: true }));
+    expect(text).toContain('A later version was signed');
+    expect(text).not.toContain('How to pay');
+  });
+
+  it('reminds only the signer of an amendment of what was already paid', () => {
+    const page = (fields) => textOf(signedPage(fields, { paymentDetails: CLABE }));
+    expect(page({ amendedTotal: '400.00' })).toContain('Subtract anything you already paid');
+    expect(page({})).not.toContain('already paid');
+  });
 });
 
 it("shows the proposal's cover at its focal point, and no frame for a photo that has not arrived", () => {

@@ -24,6 +24,8 @@ export interface SignedPage {
   number?: number | null;
   version?: number;
   paymentDetails: string | null;
+  /** A signed amendment stands in for this agreement. */
+  isAmended?: boolean;
 }
 
 export type ExpiredPage = Pick<ProposalPage, 'brand' | 'proposal'> & Pick<SharedLink, 'url'>;

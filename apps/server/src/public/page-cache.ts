@@ -29,6 +29,7 @@ async function renderPage(context: ProviderContext, link: Link, encoding: Encodi
         agreement: publicAgreement(agreement),
         number: proposal.number,
         version: proposal.version,
+        isAmended: proposal.amendedBy !== null,
         paymentDetails: provider.paymentDetails,
       })
     : link.isExpired

@@ -8,11 +8,13 @@ interface Props {
   /** The first payment, or the total where there is no schedule. */
   due: Partial<PaymentRow>;
   reference: string | null;
+  /** An amendment's payments cover the whole job, of which part may be paid. */
+  isAmendment: boolean;
   words: DocumentWords;
 }
 
 /** A CLABE with a wrong check digit stays in the text, and is not offered for copying. */
-export function HowToPay({ details, due, reference, words }: Props) {
+export function HowToPay({ details, due, reference, isAmendment, words }: Props) {
   const clabes = clabesIn(details).filter(({ isValid }) => isValid);
   return (
     <section class="how-to-pay">
@@ -21,6 +23,7 @@ export function HowToPay({ details, due, reference, words }: Props) {
         <span class="muted">{joinParts([due.label ?? words.amountDue, due.when])} </span>
         <strong>{due.value}</strong>
       </p>
+      {isAmendment && <p class="muted">{words.lessPaid}</p>}
       <Prose text={details} />
       {reference && (
         <p>

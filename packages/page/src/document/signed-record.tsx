@@ -42,7 +42,8 @@ interface Props extends SignedPage {
   words: DocumentWords;
 }
 
-export function SignedRecord({ brand, agreement, paymentDetails, number, version = 1, url, words }: Props) {
+export function SignedRecord(props: Props) {
+  const { brand, agreement, paymentDetails, number, version = 1, isAmended, url, words } = props;
   const { offer, breakdown, selection } = agreement;
   const { currency, locale, timeZone, eventDate, headcount } = offer;
   const dates = writeDates(offer, breakdown, formatDate);
@@ -59,10 +60,17 @@ export function SignedRecord({ brand, agreement, paymentDetails, number, version
   return (
     <div id={RECORD_ID} class="column layout record">
       <div class="side next-steps">
-        {paymentDetails && (
-          <HowToPay details={paymentDetails} due={due} reference={reference} words={words} />
+        {isAmended && <p class="callout">{words.amendedLater}</p>}
+        {!isAmended && paymentDetails && (
+          <HowToPay
+            details={paymentDetails}
+            due={due}
+            reference={reference}
+            isAmendment={offer.amendedTotal !== null}
+            words={words}
+          />
         )}
-        <ChatButton brand={brand} message={news} words={words} />
+        {!isAmended && <ChatButton brand={brand} message={news} words={words} />}
         <PdfLink path={pdfPathOf(url)} label={words.downloadPdf} />
       </div>
       {/* Before the lines, so that no page break can part the signer from what was signed. */}

@@ -49,7 +49,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 0 8px;
+  gap: 4px 8px;
   padding-top: 12px;
   border-top: 1px solid var(--hairline);
 

@@ -9,8 +9,16 @@ export const DOCUMENT_TEXTS = {
   issuedBy: ['Issued by', 'Emitida por'],
   signedBy: ['Signed by', 'Firmada por'],
   signedOn: ['Signed on', 'Fecha de firma'],
+  amendedLater: [
+    'A later version was signed and stands in for this one. Its link has the current total and payments.',
+    'Se firmó una versión posterior que sustituye a esta. En su enlace están el total y los pagos vigentes.',
+  ],
   howToPay: ['How to pay', 'Cómo pagar'],
   amountDue: ['Amount due', 'Importe a pagar'],
+  lessPaid: [
+    'Subtract anything you already paid for this proposal.',
+    'Descuenta lo que ya hayas pagado de esta propuesta.',
+  ],
   reference: ['Reference', 'Referencia'],
   copy: ['Copy', 'Copiar'],
   copied: ['Copied', 'Copiada'],

@@ -8,7 +8,9 @@ async function openImport(app, provider) {
 }
 const giveList = (app, bytes, name = 'precios.csv') =>
   app.giveFile(/^Choose a file/, name, 'application/octet-stream', bytes);
-const catalogueOf = async (provider) => (await provider.get('/services')).items;
+/** Without the marks of who wrote what, which every write changes. */
+const catalogueOf = async (provider) =>
+  (await provider.get('/services')).items.map(({ lineage, ...service }) => service);
 
 test('chat lines are previewed and corrected, an update shows old and new, and the import is undone', async ({
   app,

@@ -9,6 +9,7 @@ async function signFor(client, app, amount) {
   await expect(thanks(client)).toBeVisible();
   await app.sees(/^Signed total/);
   await app.sees(amount);
+  await app.openTab('Services');
 }
 
 async function reviewDraft(app, provider, fields?) {

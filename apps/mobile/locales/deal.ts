@@ -107,7 +107,7 @@ export const DEAL_TEXTS = {
     notesChanged: ['Opening message', 'Mensaje inicial'],
     termsChanged: ['Terms', 'Términos y condiciones'],
     quantity: ['Quantity', 'Cantidad'],
-    rates: ['Charges and discounts', 'Cargos y descuentos'],
+    rates: ['Pricing and payments', 'Precio y pagos'],
     location: ['Location', 'Lugar'],
     none: ['none', 'sin indicar'],
     headcountRange: ['{min} to {max}', '{min} a {max}'],

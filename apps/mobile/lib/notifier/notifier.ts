@@ -15,6 +15,14 @@ export const keyOf = ({ event, proposal }: Announcement) =>
 const isLatestReply = ({ event, proposal }: Announcement) =>
   event.type !== 'replied' || event.occurredAt === proposal.lastReply?.at;
 
+/** A later version of its deal stands in for this one. A proposal that was read earlier does not know that yet. */
+const isSuperseded = ({ proposal }: Announcement, news: Announcement[]) =>
+  (proposal.replacedBy ?? proposal.amendedBy) !== null ||
+  news.some(
+    ({ proposal: { offer, authorisedAt } }) =>
+      offer.replaces === proposal.id || (authorisedAt && offer.amends === proposal.id),
+  );
+
 /** Each once, by kind and then the latest first. An opening is no news beside anything else that its client did. */
 export function inOrderOfImportance(news: Announcement[]) {
   const wentFurther = new Set(
@@ -23,7 +31,7 @@ export function inOrderOfImportance(news: Announcement[]) {
   return orderBy(
     uniqBy(news, keyOf)
       .filter(({ event, proposal }) => event.type !== 'opened' || !wentFurther.has(proposal.id))
-      .filter(isLatestReply),
+      .filter((item) => isLatestReply(item) && !isSuperseded(item, news)),
     [({ event }) => NEWS_TYPES.indexOf(event.type), ({ event }) => event.occurredAt],
     ['asc', 'desc'],
   );

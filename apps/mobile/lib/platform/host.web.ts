@@ -1,6 +1,10 @@
+import { InteractionManager } from 'react-native';
 import { logged } from '@/lib/log';
 import { onForeground } from './foreground';
 import type * as Native from './host';
+
+// Without a deadline, lists draw further rows only when the browser is idle, and stay blank on a busy device.
+InteractionManager.setDeadline(50);
 
 export const apiUrl = () => location.origin;
 

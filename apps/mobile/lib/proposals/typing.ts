@@ -44,7 +44,8 @@ function shownOn(line: Line, field: string) {
 
 function valueAt(offer: Offer, path: string) {
   const [name, , field] = path.split('.');
-  if (name !== 'lines' || !field) return offer[name as keyof Offer];
+  if (!field) return offer[name as keyof Offer];
+  // Rows of other lists go by position and have no line, so their text stays until their sheet moves it.
   const line = lineAt(offer, path);
   return line && shownOn(line, field);
 }

@@ -10,7 +10,7 @@ it('reaches only the provider, once, as text, and changes no status', async () =
   const sent = await provider.shared();
   const visitor = server.visit(sent);
   const message = '<b>Can the bar cost less?</b>';
-  for (const _retry of [1, 2])
+  for (let tries = 0; tries < 2; tries++)
     expect((await visitor.reply('change', message, { lineId: sent.lines[1].id })).status).toBe(204);
 
   expect(await eventsOf(sent)).toMatchObject([{ type: 'replied', kind: 'change', message, lineName: 'Bar' }]);

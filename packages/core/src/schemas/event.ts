@@ -73,5 +73,5 @@ export const toFlatEvent = (event: ViewEvent): FlatEvent => ({
 const knownEventSchema = viewEventSchema.optional().catch(undefined);
 
 /** Gives nothing for an event of a type that only a later release knows. */
-export const readEvent = (stored: unknown) =>
-  upgrade('event', knownEventSchema, stored) as ViewEvent | undefined;
+export const readEvent = (stored: unknown): ViewEvent | undefined =>
+  upgrade('event', knownEventSchema, stored);

@@ -30,7 +30,7 @@ it.each([
   ['New service: \u2068زهور\u2069, for $485.00', { lines: [menu, aLine({ nameSnapshot: 'زهور' })] }],
   [UNCHANGED, { clientPhone: '+52 55 5555 0101' }],
   ['No longer offered: Menu', { lines: [] }],
-  ['Charges and discounts: was none, now IVA 16% · Deposit 50%', { taxRate: '0.16', depositRate: '0.5' }],
+  ['Pricing and payments: was none, now IVA 16% · Deposit 50%', { taxRate: '0.16', depositRate: '0.5' }],
   ['Date: was none, now March 20, 2027', { eventDate: '2027-03-20' }],
   ['Title: was Garden wedding, now Beach wedding', { title: 'Beach wedding' }],
   ['The terms changed', { terms: 'All now.' }],
@@ -58,16 +58,16 @@ it.each([
   [['Menu: the price was 12.5 m² × $380 and is now 14 m² × $380'], floor('12.5'), floor('14')],
   [['Menu: the details changed'], {}, menuWith({ section: 'Food' })],
   [
-    ['Charges and discounts: was Discount $50.00, now Discount $20.00'],
+    ['Pricing and payments: was Discount $50.00, now Discount $20.00'],
     { discountAmount: '50.00' },
     { discountAmount: '20.00' },
   ],
   [
-    ['Charges and discounts: was none, now Service 10% · ISR 10%'],
+    ['Pricing and payments: was none, now Service 10% · ISR 10%'],
     {},
     { serviceRate: '0.1', ...withheld('net') },
   ],
-  [['Charges and discounts: the details changed'], withheld('net'), withheld('tax')],
+  [['Pricing and payments: the details changed'], withheld('net'), withheld('tax')],
   [['Currency: was MXN, now USD'], {}, { currency: 'USD' }],
   [
     ['Payments: was Rest · 100% · 7 days before the event, now Rest · 100% · The day after the event'],

@@ -93,7 +93,7 @@ export const TEXTS = {
   none: ['none', 'sin indicar'],
   title: ['Title', 'Título'],
   client: ['Client', 'Cliente'],
-  rates: ['Charges and discounts', 'Cargos y descuentos'],
+  rates: ['Pricing and payments', 'Precio y pagos'],
   currency: ['Currency', 'Moneda'],
   notesChanged: ['The opening message changed', 'Cambió el mensaje inicial'],
   termsChanged: ['The terms changed', 'Cambiaron los términos y condiciones'],

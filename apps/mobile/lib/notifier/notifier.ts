@@ -17,7 +17,7 @@ const isLatestReply = ({ event, proposal }: Announcement) =>
 
 /** A later version of its deal stands in for this one. A proposal that was read earlier does not know that yet. */
 const isSuperseded = ({ proposal }: Announcement, news: Announcement[]) =>
-  (proposal.replacedBy ?? proposal.amendedBy) !== null ||
+  Boolean(proposal.replacedBy ?? proposal.amendedBy) ||
   news.some(
     ({ proposal: { offer, authorisedAt } }) =>
       offer.replaces === proposal.id || (authorisedAt && offer.amends === proposal.id),

@@ -137,15 +137,16 @@ it.each([
 });
 
 it('keeps every word of texts at their limits', async () => {
+  // Letters that the link's random token cannot hold.
   const sent = await provider.shared({
-    title: 'W'.repeat(120),
+    title: 'Ж'.repeat(120),
     terms: `${'Clause after clause. '.repeat(370)}Last clause.`,
     lines: [
-      line('Menu', '999999999.99', { quantity: 800, descriptionSnapshot: `${'ox\n'.repeat(160)}Last.` }),
+      line('Menu', '999999999.99', { quantity: 800, descriptionSnapshot: `${'ñu\n'.repeat(160)}Last.` }),
     ],
   });
   const { text } = await publicCopy(sent);
-  expect([text.match(/W/g).length, text.match(/after/g).length, text.match(/ox/g).length]).toEqual([
+  expect([text.match(/Ж/g).length, text.match(/after/g).length, text.match(/ñu/g).length]).toEqual([
     120, 370, 160,
   ]);
   expect(text).toMatch(/\$799,999,999,992\.00.*Last\..*Last clause\./);

@@ -7,6 +7,7 @@ import {
   PLAIN_KIND_NAMES,
   PLAIN_KINDS,
   type Proposal,
+  type Provider,
   toCsv,
   toFlat,
   toFlatEvent,
@@ -16,7 +17,6 @@ import { Refusal } from '../http/refusal';
 import { fileOf, loadImages } from '../images/store';
 import { pdfName, proposalPdf } from '../pdf/proposal-pdf';
 import { loadProposals } from '../proposals/store';
-import { loadProvider } from '../provider/store';
 import { loadEvents } from '../public/event-log';
 import { loadRecords } from '../records/store';
 
@@ -121,9 +121,11 @@ async function* photos(context: ProviderContext): AsyncGenerator<ExportedFile> {
   }
 }
 
-export async function* exportedFiles(context: ProviderContext): AsyncGenerator<ExportedFile> {
+export async function* exportedFiles(
+  context: ProviderContext,
+  provider: Provider,
+): AsyncGenerator<ExportedFile> {
   const json = (value: object) => `${JSON.stringify(value, null, 2)}\n`;
-  const provider = await loadProvider(context);
   yield { name: 'brand.json', content: json(provider) };
   for (const kind of PLAIN_KIND_NAMES)
     yield { name: `${PLAIN_KINDS[kind].plural}.json`, content: json(await loadRecords(context, kind)) };

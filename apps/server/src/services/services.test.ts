@@ -120,7 +120,7 @@ describe('an import', () => {
       { name: 'Carpa' },
     ]);
     expect(await provider.get(`/changes?since=${cursor}`)).toMatchObject({
-      services: [menu],
+      services: [{ ...menu, lineage: {} }],
       deleted: [{ id: changes[2].id }],
     });
     expect(await provider.post('/services/import/undo', { changes })).toEqual({

@@ -70,13 +70,13 @@ export function createModel() {
     if (notes !== sent.notes) return;
     const { landings, marks } = model.onServer;
     const mark = marksOf(sent).at(-1);
-    const earlier = landings.get(mark) ?? {};
+    // A revision or an amendment starts with the marks of the version that it follows, and may arrive before them.
+    const save = (sent.replaces ?? sent.amends) ? `${mark} in ${id}` : mark;
+    const earlier = landings.get(save) ?? {};
     if (id in earlier) return expect(revision, `${mark} was applied twice`).toBe(earlier[id]);
     // A save whose reply was lost can land in one history, and become a second version in another.
-    // A revision or an amendment starts with the marks of the version that it follows.
-    if (model.timesGoneBack === 0 && !(sent.replaces ?? sent.amends))
-      expect(earlier, `${mark} was applied twice`).toEqual({});
-    landings.set(mark, { ...earlier, [id]: revision });
+    if (model.timesGoneBack === 0) expect(earlier, `${mark} was applied twice`).toEqual({});
+    landings.set(save, { ...earlier, [id]: revision });
     expect(marksOf(sent), 'a save overwrote one that it had not seen').toEqual(
       expect.arrayContaining(marks.get(id)?.filter((each) => model.owedMarks.has(each)) ?? []),
     );

@@ -50,6 +50,8 @@ it.runIf(onPostgres)(
     await shell(exampleWith('pg_restore'), restored);
     const phone = (await startProcess(restored)).as(provider);
     expect(await allRecords(phone)).toEqual(await allRecords(provider));
+    // A phone that has seen work from after the backup must read everything again.
+    await provider.draft();
     expect((await phone.get(`/changes?since=${(await provider.get('/changes')).cursor}`)).reset).toBe(true);
   },
 );

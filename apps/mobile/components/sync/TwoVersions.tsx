@@ -19,7 +19,8 @@ import { fieldName } from '@/lib/sync/field-words';
 import { chooseVersion, wasOvertakenHere } from '@/stores/conflicts';
 import { FieldValue } from './FieldValue';
 
-type Choice = Side | 'both';
+/** What to keep, of the versions as they were shown. */
+type Decision = { shown: Rivals; keep: Side | 'both' };
 
 const BOOKKEEPING = ['duplicateOf', 'conflictsWith'];
 
@@ -30,15 +31,17 @@ const compared = ({ offer, breakdown }: Proposal, other: Proposal): Fields => ({
 });
 
 function Comparison({
-  rivals,
+  opened,
   here,
   onChoose,
 }: {
-  rivals: Rivals;
+  opened: Rivals;
   here: Side;
-  onChoose: (choice: Choice) => void;
+  onChoose: (decision: Decision) => void;
 }) {
   const { t } = useTranslation();
+  // The other phone's edit may arrive after the sheet has opened.
+  const rivals = useRivals(opened[here].id).data ?? opened;
   const there = here === 'copy' ? 'original' : 'copy';
   const [own, other] = [compared(rivals[here], rivals[there]), compared(rivals[there], rivals[here])];
   const names = difference(Object.keys(own), BOOKKEEPING).filter(
@@ -53,7 +56,7 @@ function Comparison({
       text: t('conflict.dropText'),
       yes: t('conflict.dropYes'),
     };
-    if (await confirm({ ...question, destructive: true })) onChoose(side);
+    if (await confirm({ ...question, destructive: true })) onChoose({ shown: rivals, keep: side });
   }
 
   return (
@@ -71,7 +74,11 @@ function Comparison({
       {canKeep(there) && (
         <PillButton kind="quiet" label={t('conflict.keepOther')} onPress={() => keepOnly(there)} />
       )}
-      <PillButton kind="quiet" label={t('conflict.keepBoth')} onPress={() => onChoose('both')} />
+      <PillButton
+        kind="quiet"
+        label={t('conflict.keepBoth')}
+        onPress={() => onChoose({ shown: rivals, keep: 'both' })}
+      />
     </>
   );
 }
@@ -95,11 +102,11 @@ export function TwoVersions({ id }: { id: string }) {
   const [here, other] =
     rivals.copy.id === id ? (['copy', rivals.original] as const) : (['original', rivals.copy] as const);
 
-  async function compare(shown: Rivals) {
-    const choice = await showSheet<Choice>({ title: t('conflict.versionsTitle') }, (close) => (
-      <Comparison rivals={shown} here={here} onChoose={close} />
+  async function compare(opened: Rivals) {
+    const decision = await showSheet<Decision>({ title: t('conflict.versionsTitle') }, (close) => (
+      <Comparison opened={opened} here={here} onChoose={close} />
     ));
-    const keptId = choice && (await chooseVersion(shown, choice));
+    const keptId = decision && (await chooseVersion(decision.shown, decision.keep));
     if (keptId) navigation.setParams({ id: keptId });
   }
 

@@ -11,7 +11,8 @@ import { earlierVersionOf } from './earlier-version';
 import type { Link } from './links';
 import { encodePage, type Encoding, encodingFor, type Page } from './send-page';
 
-const CACHE_BYTES = 32 * 1024 * 1024;
+/** Room for about 1,600 compressed pages. */
+const CACHE_BYTES = 64 * 1024 * 1024;
 
 async function renderPage(context: ProviderContext, link: Link, encoding: Encoding) {
   const provider = await loadProvider(context);

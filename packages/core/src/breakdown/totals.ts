@@ -49,8 +49,8 @@ function scheduleOf(total: Amount, { depositRate, instalments, eventDate, curren
   );
   const { take, rest } = portionsOf(total, currency);
   return due.map((payment, index) => ({
-    ...payment,
     amount: index === due.length - 1 ? rest() : take(shareOf(total, payment.rate)),
+    ...payment,
   }));
 }
 

@@ -38,6 +38,18 @@ it('counts days across a month end', () => {
   expect(addDays(dayOf('2028-02-16T03:00:00.000Z', 'America/Mexico_City'), 15)).toBe('2028-03-01');
 });
 
+it('remembers a date apart for each zone, language and style', () => {
+  const evening = '2027-03-21T03:00:00.000Z';
+  expect([dayOf(evening, 'America/Mexico_City'), dayOf(evening, 'UTC')]).toEqual([
+    '2027-03-20',
+    '2027-03-21',
+  ]);
+  expect([formatDate('2027-03-20', 'en-US'), formatDate('2027-03-20', 'en-US', 'short')]).toEqual([
+    'March 20, 2027',
+    'Mar 20',
+  ]);
+});
+
 it("bounds periods in the provider's zone", () => {
   const newYearsEve = '2027-01-01T03:00:00.000Z';
   const span = (period) => Object.values(periodSpan(period, newYearsEve, 'America/Mexico_City'));

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Locale } from '../locale';
-import { type CalendarDate, type Instant, inZone } from './calendar';
+import { type CalendarDate, type Instant, inZone, remembered } from './calendar';
 
 const STYLES = {
   full: { weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' },
@@ -24,12 +24,11 @@ const STYLES = {
 
 type Style = keyof typeof STYLES;
 
-export const formatDate = (date: CalendarDate, locale: Locale, style: Style = 'long') =>
-  DateTime.fromISO(date, { zone: 'utc', locale }).toLocaleString(STYLES[style]);
+export const formatDate = remembered((date: CalendarDate, locale: Locale, style: Style = 'long') =>
+  DateTime.fromISO(date, { zone: 'utc', locale }).toLocaleString(STYLES[style]),
+);
 
-export const formatInstant = (
-  instant: Instant,
-  timeZone: string,
-  locale: Locale,
-  style: Style = 'dateAndTime',
-) => inZone(instant, timeZone).toLocaleString(STYLES[style], { locale });
+export const formatInstant = remembered(
+  (instant: Instant, timeZone: string, locale: Locale, style: Style = 'dateAndTime') =>
+    inZone(instant, timeZone).toLocaleString(STYLES[style], { locale }),
+);

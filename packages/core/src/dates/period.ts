@@ -1,5 +1,4 @@
-import type { DateTime } from 'luxon';
-import { type CalendarDate, type Instant, inZone, toInstant } from './calendar';
+import { type CalendarDate, dayOf, type Instant, startOfDay, toInstant } from './calendar';
 
 export const PERIODS = ['all', 'thisMonth', 'lastMonth', 'thisYear'] as const;
 export type Period = (typeof PERIODS)[number];
@@ -12,16 +11,20 @@ export interface Span {
 
 const ALL_TIME: Span = { from: '0000-01-01T00:00:00.000Z', to: '9999-01-01T00:00:00.000Z' };
 
-const spanAround = (moment: DateTime, unit: 'month' | 'year'): Span => ({
-  from: toInstant(moment.startOf(unit).toMillis()),
-  to: toInstant(moment.endOf(unit).toMillis() + 1),
+/** The first day of the month that lies so many months from a date's own. */
+const monthFrom = (date: CalendarDate, months: number): CalendarDate =>
+  toInstant(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months)).slice(0, 10);
+
+const spanOf = (firstDay: CalendarDate, months: number, timeZone: string): Span => ({
+  from: startOfDay(firstDay, timeZone),
+  to: startOfDay(monthFrom(firstDay, months), timeZone),
 });
 
 export function periodSpan(period: Period, now: Instant, timeZone: string): Span {
   if (period === 'all') return ALL_TIME;
-  const moment = inZone(now, timeZone);
-  if (period === 'thisYear') return spanAround(moment, 'year');
-  return spanAround(period === 'lastMonth' ? moment.minus({ months: 1 }) : moment, 'month');
+  const today = dayOf(now, timeZone);
+  if (period === 'thisYear') return spanOf(`${today.slice(0, 4)}-01-01`, 12, timeZone);
+  return spanOf(monthFrom(today, period === 'lastMonth' ? -1 : 0), 1, timeZone);
 }
 
 /** The last `count` calendar months, oldest first, ending with the current one. */
@@ -30,9 +33,9 @@ export function recentMonths(
   now: Instant,
   timeZone: string,
 ): (Span & { firstDay: CalendarDate })[] {
-  const current = inZone(now, timeZone);
+  const today = dayOf(now, timeZone);
   return Array.from({ length: count }, (_, index) => {
-    const month = current.minus({ months: count - 1 - index });
-    return { ...spanAround(month, 'month'), firstDay: month.startOf('month').toISODate() ?? '' };
+    const firstDay = monthFrom(today, index + 1 - count);
+    return { ...spanOf(firstDay, 1, timeZone), firstDay };
   });
 }

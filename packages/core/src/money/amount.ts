@@ -9,13 +9,21 @@ export type Rate = string;
 /** The one rate that no decimal can state. Mexico withholds this share of the IVA. */
 export const TWO_THIRDS = '2/3';
 
+/** By a currency's digits. Most amounts are already so written, and need no arithmetic. */
+const ROUNDED = { 0: /^(0|[1-9]\d*)$/, 2: /^(0|[1-9]\d*)\.\d\d$/ };
+
 export function roundAmount(value: Amount | Big, currency: string): Amount {
-  return new Big(value).toFixed(currencyDigits(currency), Big.roundHalfUp);
+  const digits = currencyDigits(currency);
+  if (typeof value === 'string' && ROUNDED[digits].test(value)) return value;
+  return new Big(value).toFixed(digits, Big.roundHalfUp);
 }
 
-export const sameAmount = (a: Amount, b: Amount) => new Big(a).eq(b);
+export const multiplyAmount = (amount: Amount, factor: number | string, currency: string) =>
+  roundAmount(factor === 1 ? amount : new Big(amount).times(factor), currency);
 
-export const isZero = (value: Amount | null) => value === null || sameAmount(value, '0');
+export const sameAmount = (a: Amount, b: Amount) => a === b || new Big(a).eq(b);
+
+export const isZero = (value: Amount | null) => value === null || !/[1-9]/.test(value);
 
 export function sumAmounts(amounts: readonly Amount[], currency: string): Amount {
   return roundAmount(

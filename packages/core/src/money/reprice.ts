@@ -10,4 +10,6 @@ export const changeByRate = (price: Amount, rate: Rate, currency: string) =>
 export const removeTax = (price: Amount, taxRate: Rate, currency: string) =>
   roundAmount(new Big(price).div(new Big(taxRate).plus(1)), currency);
 
-export const exceedsPriceLimit = (price: Amount) => new Big(price).gt(LIMITS.unitPrice);
+const PRICE_LIMIT = /* @__PURE__ */ new Big(LIMITS.unitPrice);
+
+export const exceedsPriceLimit = (price: Amount) => PRICE_LIMIT.lt(price);

@@ -1,10 +1,10 @@
 // Outside the code, in HTTP and on disk, a proposal is one flat record with the specification's names.
-import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { type Authorisation, authorisationSchema, readAgreement } from '../agreement/agreement';
 import { price } from '../breakdown/price';
 import { totalsSchema } from '../breakdown/schema';
 import {
+  type Line,
   lineSchema,
   offerChangeSchema,
   publicLineSchema,
@@ -12,7 +12,7 @@ import {
   termsSchema,
 } from '../offer/offer';
 import { pickFields } from '../records/fields';
-import { formatField, upgrade, withFormat } from '../records/upgrade';
+import { FORMAT, formatField, upgrade } from '../records/upgrade';
 import * as field from '../schemas/fields';
 import { choiceOn, HEADCOUNT, selectionIn } from '../selection/selection';
 import { historySchema, type Proposal } from './proposal';
@@ -42,31 +42,40 @@ export const flatProposalSchema = writtenSchema.extend({
 });
 export type FlatProposal = z.infer<typeof flatProposalSchema>;
 
-export function toFlat(proposal: Proposal): FlatProposal {
-  const { offer, selection } = proposal;
-  const resets = proposal.resetAtRevision;
-  return withFormat({
-    ...pickFields(proposal, historySchema.shape),
-    ...offer,
-    clientHeadcount: selection.headcount,
-    ...pickFields(proposal.breakdown, totalsSchema.shape),
-    ...(resets[HEADCOUNT] && { headcountResetAtRevision: resets[HEADCOUNT] }),
-    lines: offer.lines.map((line) => ({
-      ...line,
-      clientSelected: choiceOn(selection, line).selected,
-      clientQuantity: choiceOn(selection, line).quantity,
-      proposalId: proposal.id,
-      clientReviewed: proposal.reviewedLineIds.includes(line.id),
-      ...(resets[line.id] && { resetAtRevision: resets[line.id] }),
-    })),
-    status: proposal.status,
-    authorisation: proposal.agreement?.frozen ?? null,
+// These run for every record that is read or written, so they use Object.assign: V8 takes ten times as long to add
+// fields to an object that began as a spread.
+
+function flatLine(line: Line, { id, selection, reviewedLineIds, resetAtRevision: resets }: Proposal) {
+  const { selected, quantity } = choiceOn(selection, line);
+  return Object.assign({}, line, {
+    clientSelected: selected,
+    clientQuantity: quantity,
+    proposalId: id,
+    clientReviewed: reviewedLineIds.includes(line.id),
+    ...(resets[line.id] && { resetAtRevision: resets[line.id] }),
   });
 }
 
+function writtenPart(proposal: Proposal): z.infer<typeof writtenSchema> {
+  const { offer, selection, resetAtRevision: resets } = proposal;
+  return Object.assign(pickFields(proposal, historySchema.shape), pickFields(offer, termsSchema.shape), {
+    format: FORMAT,
+    clientHeadcount: selection.headcount,
+    ...(resets[HEADCOUNT] && { headcountResetAtRevision: resets[HEADCOUNT] }),
+    lines: offer.lines.map((line) => flatLine(line, proposal)),
+  });
+}
+
+export const toFlat = (proposal: Proposal): FlatProposal =>
+  Object.assign(writtenPart(proposal), pickFields(proposal.breakdown, totalsSchema.shape), {
+    status: proposal.status,
+    authorisation: proposal.agreement?.frozen ?? null,
+  });
+
+const storedSchema = writtenSchema.omit({ url: true, seal: true });
+
 /** The flat record without what is derived at each read, or kept apart. */
-export const toStored = (proposal: Proposal) =>
-  omit(pickFields(toFlat(proposal), writtenSchema.shape), ['url', 'seal']);
+export const toStored = (proposal: Proposal) => pickFields(writtenPart(proposal), storedSchema.shape);
 
 // An authorisation is taken as it stands. It is checked as its agreement is read.
 const readSchema = writtenSchema.extend({ authorisation: z.custom<Authorisation>().nullable() });
@@ -74,15 +83,13 @@ const readSchema = writtenSchema.extend({ authorisation: z.custom<Authorisation>
 /** Reads a flat record of any format. Its status takes no account of the clock until `asOf` is applied. */
 export function fromFlat(stored: unknown): Proposal {
   const flat = upgrade('proposal', readSchema, stored);
-  const offer = {
-    ...pickFields(flat, termsSchema.shape),
+  const offer = Object.assign(pickFields(flat, termsSchema.shape), {
     lines: flat.lines.map((line) => pickFields(line, lineSchema.shape)),
-  };
+  });
   const selection = selectionIn(flat);
   const agreement = flat.authorisation && readAgreement(flat.authorisation);
   const resets = [...flat.lines, { id: HEADCOUNT, resetAtRevision: flat.headcountResetAtRevision }];
-  return {
-    ...pickFields(flat, historySchema.shape),
+  return Object.assign(pickFields(flat, historySchema.shape), {
     status: stageOf(flat),
     offer,
     selection,
@@ -92,7 +99,7 @@ export function fromFlat(stored: unknown): Proposal {
     resetAtRevision: Object.fromEntries(
       resets.flatMap(({ id, resetAtRevision }) => (resetAtRevision ? [[id, resetAtRevision]] : [])),
     ),
-  };
+  });
 }
 
 export const publicProposalSchema = publicTermsSchema.extend({
@@ -105,7 +112,7 @@ export type PublicProposal = z.infer<typeof publicProposalSchema>;
 
 /** What the client's page is given. */
 export function publicProposal(proposal: Proposal): PublicProposal {
-  const flat = toFlat(proposal);
+  const flat = writtenPart(proposal);
   return {
     ...pickFields(flat, publicProposalSchema.shape),
     lines: flat.lines.map((line) => pickFields(line, publicProposalSchema.shape.lines.element.shape)),

@@ -18,16 +18,16 @@ export const FORMAT = STEPS.length + 1;
 
 export const formatField = z.int().describe('The format that the record is written in.');
 
-const jsonSchema = z.looseObject({ format: formatField.default(1) });
+const formattedSchema = z.object({ format: formatField.default(1) });
 
 export const withFormat = <Value extends object>(value: Value) => ({ ...value, format: FORMAT });
 
 /** Reads what any release stored or sent, on the server or the phone. Fields that `schema` lacks are passed over. */
 export function upgrade<Schema extends z.ZodType>(subject: Subject, schema: Schema, stored: unknown) {
-  const written = jsonSchema.parse(stored);
-  const current = STEPS.slice(written.format - 1).reduce<Json>(
+  const { format } = formattedSchema.parse(stored);
+  const current = STEPS.slice(format - 1).reduce(
     (json, step) => step[subject]?.(json) ?? json,
-    written,
+    stored as Json,
   );
-  return storedForm(schema).parse(withFormat(current));
+  return storedForm(schema).parse(format === FORMAT ? current : withFormat(current));
 }

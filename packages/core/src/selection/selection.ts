@@ -77,7 +77,8 @@ export function choose(offer: Choosable, selection: Selection, change: Selection
   if (selected && group !== null)
     for (const rival of offer.lines.filter((line) => groupOf(line) === group))
       lines[rival.id] = { ...choiceOn(selection, rival), selected: false };
-  return { ...selection, lines: { ...lines, [target.id]: { selected, quantity } } };
+  lines[target.id] = { selected, quantity };
+  return { ...selection, lines };
 }
 
 /** The chosen lines and the headcount, as a signing request states them. */

@@ -18,8 +18,12 @@ export function fold(text: string): string {
 const WORD_BY_ITSELF = /[^\p{L}\p{M}\p{N}\s]|[\u3040-\u9fff]/gu;
 
 /** The form in which texts are searched: folded, with a space between each two words. */
-export const foldAll = (...texts: (string | null)[]) =>
-  fold(texts.join(' ')).replace(WORD_BY_ITSELF, ' $& ').replace(/ +/g, ' ').trim();
+export function foldAll(...texts: (string | null)[]) {
+  const folded = fold(texts.filter(Boolean).join(' '));
+  // The test of Unicode's classes is slow, and most names do without it.
+  if (/^[a-z\d ]*$/.test(folded)) return folded;
+  return folded.replace(WORD_BY_ITSELF, ' $& ').replace(/ +/g, ' ').trim();
+}
 
 /** A query's words, each of which must begin a word of the text: "ana" finds Anabel, and not Mariana. */
 export const searchWords = (query: string) =>

@@ -15,9 +15,11 @@ import { MUTED, prose, RULED, SECTION_GAP, small, text } from './parts';
 import type { PdfContent } from './proposal-pdf';
 import { wordsIn } from './words';
 
-pdfmake.setFonts({ body: FONT_FILES });
+pdfmake.setFonts(FONT_FILES);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(FONT_FILES).includes(path));
+pdfmake.setLocalAccessPolicy((path) =>
+  Object.values(FONT_FILES).some(({ normal, bold }) => path === normal || path === bold),
+);
 
 const MARGIN = 48;
 const PAGE_WIDTHS = { LETTER: 612, A4: 595.28 };
@@ -136,7 +138,7 @@ export async function drawPdf(content: PdfContent): Promise<Uint8Array> {
       creator: brand.businessName,
       producer: brand.businessName,
     },
-    defaultStyle: { font: 'body', fontSize: 10, color: '#1A1A1A' },
+    defaultStyle: { font: 'latin', fontSize: 10, color: '#1A1A1A' },
     ...(mark === 'draft' && { watermark: { text: say('draft').toUpperCase(), opacity: 0.06, bold: true } }),
     footer: (page, pages) =>
       text(joinParts([reference, mark && say(mark), say('page', { page, pages })]), {

@@ -1,12 +1,21 @@
 import type { Content, ContentText, CustomTableLayout } from 'pdfmake/interfaces';
-import { printable } from './fonts';
+import { inFonts } from './fonts';
+import { inPageOrder } from './right-to-left';
 
 export const MUTED = '#5C5C5C';
 const HAIRLINE = '#D9D9D9';
 
+/** Leaves one kind of line break and of space, and no control characters but the joiners of emoji and scripts. */
+const plain = (value: string) =>
+  value
+    .normalize('NFC')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[^\P{Zs}\u00a0]|\t/gu, ' ')
+    .replace(/(?![\n\u200c\u200d])[\p{Cf}\p{Cc}]/gu, '');
+
 /** Every text enters a document through here. */
 export const text = (value: string, look: Omit<ContentText, 'text'> = {}): ContentText => ({
-  text: printable(value),
+  text: inFonts(inPageOrder(plain(value))),
   ...look,
 });
 

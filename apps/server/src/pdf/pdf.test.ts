@@ -125,15 +125,21 @@ it('marks a draft, an empty one too, and gives a closed link none', async () => 
 
 it.each([
   ['₹1 ₡2 ₲3 ₦4', '₹1 ₡2 ₲3 ₦4'],
-  ['林美 Núñez', '\ufffd\ufffd Núñez'],
-  ['Lulú 🎉 y 👩🏽‍🍳 Cía', 'Lulú y Cía'],
-  ['زهور office', '\ufffd\ufffd\ufffd\ufffd office'],
+  ['林美 Núñez さくら 김민준 Ωμέγα Łódź', '林美 Núñez さくら 김민준 Ωμέγα Łódź'],
+  ['Lulú 🎉 y Cía', 'Lulú 🎉 y Cía'],
+  ['Aa \u{13000}\u200f Bb', 'Aa \ufffd Bb'],
   ['<b>{n}</b> \\ (x)', '<b>{n}</b> \\ (x)'],
 ])('prints %s as %s', async (typed, printed) => {
   const sent = await provider.shared({ clientName: typed, lines: [line(typed, '485')] });
   const { text } = await publicCopy(sent);
   expect(text).toContain(`Client ${printed} `);
   expect(text).toContain(`${printed} $485.00`);
+});
+
+// Poppler reads right-to-left text back by where it stands on the page.
+it.each(['دار الورد', 'דוד בן יוסף'])('sets the words of %s from right to left', async (clientName) => {
+  const { text } = await publicCopy(await provider.shared({ clientName }));
+  expect(text.normalize('NFKC')).toContain(clientName);
 });
 
 it('keeps every word of texts at their limits', async () => {

@@ -77,6 +77,19 @@ export function looksLikePrice(cell: Cell = ''): boolean {
   return problem === undefined || problem === 'price_decimals';
 }
 
+/** Multipliers, names of money, and zeros typed as letters. */
+const AMOUNT_WORDS =
+  /(?<!\p{L})(k|mil|mill[oó]n(es)?|million|thousand|pesos|d[oó]lares|dollars|dll?s|mxn|usd|(?<=\d)o+)(?!\p{L})/giu;
+const JOINING_WORDS = /\b(a|to|hasta|y|and|or?|de|entre|between|app?rox\w*)\b/gi;
+
+/** "7 mil" and "4.5k por hora" are meant as prices, though neither can be read. "50 personas" and "50 a 100" may not be. */
+export function isSpelledPrice(cell: Cell): boolean {
+  if (typeof cell === 'number' || !/\d/.test(cell)) return false;
+  const { figure } = splitWording(cell, takeUnit);
+  const rest = figure.replace(AMOUNT_WORDS, '');
+  return rest !== figure && !/\p{L}/u.test(rest.replace(JOINING_WORDS, '')) && !looksLikePrice(cell);
+}
+
 /** A sign or cents tell a price from a count or a code. */
 export const looksLikeMoney = (cell: Cell) =>
   looksLikePrice(cell) && /\p{Sc}|[.,]\d\d$/u.test(cellText(cell));

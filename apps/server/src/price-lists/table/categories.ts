@@ -42,7 +42,7 @@ function repeatsNames(rows: GridRow[], name: number | null): boolean {
  * Words without a price may also be a service that lacks one, so a heading must stand out from the names,
  * or the table must show that it has headings.
  */
-export function findHeadings({ rows }: Table, mapping: Mapping): Map<GridRow, string | null> {
+export function findCategoryRows({ rows }: Table, mapping: Mapping): Map<GridRow, string | null> {
   const name = mapping.name ?? -1;
   const priced = rows.filter(hasFigures).slice(0, SAMPLE_ROWS);
   const isUsual = (test: (row: GridRow) => boolean | undefined) =>

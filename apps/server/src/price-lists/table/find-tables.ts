@@ -4,6 +4,7 @@ import { filledColumns, type GridRow, hasFigures, isWording, type Table, toGridR
 import {
   areOneHeader,
   findHeader,
+  hasSpelledPrices,
   headerStrength,
   headsByNumbers,
   headsByShape,
@@ -45,7 +46,13 @@ function splitStacked(rows: GridRow[]): Table[] {
     if (row && hasFigures(row) && !headsByNumbers(row)) next = row;
   }
   const headerAt = firstHeader(rows);
-  const start = headerAt >= 0 ? headerAt : Math.max(0, rows.findIndex(offersSomething));
+  const start =
+    headerAt >= 0
+      ? headerAt
+      : Math.max(
+          0,
+          rows.findIndex((row) => offersSomething(row) || hasSpelledPrices(row)),
+        );
   let table: Table = { lead: rows.slice(0, start), headerRows: [], headings: [], rows: [] };
   let shape = new Shape();
   const tables = [table];

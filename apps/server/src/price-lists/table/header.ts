@@ -1,5 +1,5 @@
 import { best } from '../best';
-import { looksLikePrice } from '../rows/price';
+import { isSpelledPrice, looksLikePrice } from '../rows/price';
 import { type Cell, cellText, filledCells, SAMPLE_ROWS, type SheetRow } from '../sheet';
 import { filledColumns, type GridRow, hasFigures, isWording } from './columns';
 import {
@@ -12,6 +12,7 @@ import {
   isPriceHeading,
   isQuantityHeading,
   nameRank,
+  namesNoService,
   unitRank,
 } from './headings';
 
@@ -31,9 +32,15 @@ const standsInForPrice = (words: string) =>
     words,
   );
 
+/** "DJ, 7 mil, 8 mil" is a service with prices that cannot be read. In "Productos, 1 mil, 2 mil" they are print runs. */
+export const hasSpelledPrices = ({ cells }: SheetRow) =>
+  cells.some(isSpelledPrice) &&
+  !cells.map(headingWords).some((words) => isPlainNameHeading(words) || namesNoService(words));
+
 /** 2 for a row that heads both names and prices, 1 for a doubtful header, 0 for any other row. */
-export function headerStrength({ cells }: SheetRow): number {
-  const filled = filledCells(cells);
+export function headerStrength(row: SheetRow): number {
+  if (hasSpelledPrices(row)) return 0;
+  const filled = filledCells(row.cells);
   const mayHeadByYear = filled.length > 2;
   if (filled.length < 2 || filled.some((cell) => looksLikePrice(cell) && !(mayHeadByYear && isYear(cell))))
     return 0;
@@ -84,19 +91,12 @@ function wordsOver(row: GridRow, below: GridRow | undefined): string[] {
     .map((column) => headingWords(row.cells[column]));
   // Nor does a figure that is no price, such as a percentage or a date.
   const isValue = (text: string) => standsInForPrice(text) || /^[\d %]+$/.test(text);
-  return hasFigures(row) || words.some(isValue) ? [] : words;
+  return hasFigures(row) || hasSpelledPrices(row) || words.some(isValue) ? [] : words;
 }
 
 /** Whatever its words, a row heads a first table when they stand over all of its figures. */
 export const headsByShape = (row: GridRow, below: GridRow) =>
   wordsOver(row, below).length === below.figures.length;
-
-/** "Paquete" and "Equipo" may head a column or name a service. These words only head. */
-const namesNoService = (words: string) =>
-  isCountHeading(words) ||
-  /^(servicios|services|productos?|products?|conceptos?|nombre|name|paquetes|packages|items?|articulos?)$/.test(
-    words,
-  );
 
 /**
  * A later header needs more proof than the first, so that "Menú, Costo extra" stays a row: a heading that is plain

@@ -131,3 +131,10 @@ export const isAttributeHeading = (words: string) =>
   isSizeHeading(words) ||
   isCurrencyHeading(words) ||
   /\b(proveedor|supplier|vendor|marca|brand|tipo|type|color|estado|status)\b/.test(words);
+
+/** "Paquete" and "Equipo" may head a column or name a service. These words only head. */
+export const namesNoService = (words: string) =>
+  isCountHeading(words) ||
+  /^(servicios|services|productos?|products?|conceptos?|nombre|name|paquetes|packages|items?|articulos?)$/.test(
+    words,
+  );

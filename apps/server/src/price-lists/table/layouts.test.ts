@@ -253,3 +253,34 @@ it('reads the same with other separators, cases and empty rows', async () => {
     { ...SEEDED, numRuns: 300 },
   );
 });
+
+it.each([
+  ['7 mil', '8 mil'],
+  ['7k', '8.5k'],
+  ['desde 7 mil', '8 mil pesos'],
+  ['de 3 a 5 mil', '600 o 700 pesos'],
+  ['7 mil por hora', '8 mil + IVA'],
+  ['45OO', '55OO'],
+])('keeps a row whose prices are written %s and %s as a row, wherever it stands', async (low, high) => {
+  const spelled = `DJ,,${low},${high}`;
+  const others = ['Carpa,Blanca,1500,2000', 'Mesa,Redonda,100,120', 'Silla,Plegable,15,20'];
+  for (const place of [0, 1, 2]) {
+    const lines = others.toSpliced(place, 0, spelled);
+    for (const header of [['Servicio,Descripción,Costo,Precio'], []]) {
+      const { rows, skipped } = await read([...header, ...lines].join('\n'), { chosen: { unitPrice: 3 } });
+      expect(rows.map(({ name, unitPrice }) => [name, unitPrice])).toEqual(
+        [
+          ['Carpa', '2000.00'],
+          ['Mesa', '120.00'],
+          ['Silla', '20.00'],
+        ].toSpliced(place, 0, ['DJ', null]),
+      );
+      expect(skipped).toHaveLength(header.length);
+    }
+  }
+});
+
+it('still takes print runs over the prices for a header', async () => {
+  const { columns } = await read('Producto,1 mil,2 mil\nVolantes,450,800\nTarjetas,300,520');
+  expect(columns.map(({ heading }) => heading)).toEqual(['Producto', '1 mil', '2 mil']);
+});

@@ -1,7 +1,7 @@
 import { chosenPrices, fold, NO_COLUMN, type PriceListColumn } from '@sales-proposal/core';
 import type { Draft, Reading } from '../rows/draft';
 import { asTextLine, cellText, checkLineCount, rowText, type SheetRow } from '../sheet';
-import { doubtSums, findHeadings, tableTitle } from './categories';
+import { doubtSums, findCategoryRows, tableTitle } from './categories';
 import { type Column, columnsOf, type Table, toGridRow } from './columns';
 import { exportColumns, isExport } from './export-settings';
 import { findTables } from './find-tables';
@@ -75,7 +75,7 @@ function readTable(
   const readRow = rowReader(table, layout.columns, mapping, options);
   if (isExport(table.headings)) return { drafts: table.rows.map(readRow), headings: [] };
 
-  const headings = findHeadings(table, mapping);
+  const headings = findCategoryRows(table, mapping);
   const hasCategories = [...headings.values()].some(Boolean);
   // Above a lone table, a title is the name of the list or the business.
   let category =

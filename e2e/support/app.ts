@@ -156,7 +156,11 @@ export const CATERING = [
   { name: 'Late-night tacos', unitPrice: '95', unitLabel: 'per guest' },
 ];
 
-export const stock = (provider, services = CATERING) => provider.post('/services/import', { services });
+/** Exactly these services: an import alone would tie those priced per guest to the headcount. */
+export const stock = (provider, services = CATERING) =>
+  provider.post('/services/import', {
+    services: services.map((service) => ({ perHeads: null, ...service })),
+  });
 
 /** Waits until what the server gives for a path matches. Lists are matched by their items. */
 export const onServer = (provider, path) =>

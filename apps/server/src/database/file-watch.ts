@@ -47,7 +47,7 @@ export function watchFiles(database: Sqlite.Database) {
   let isReported = false;
 
   return {
-    assertInPlace() {
+    assertInPlace: () => {
       if (!isOverwritten() && !isMoved()) return void (isReported = false);
       if (!isReported)
         console.error(
@@ -59,7 +59,7 @@ export function watchFiles(database: Sqlite.Database) {
       throw Object.assign(new Error('The database file was replaced'), { code: 'SQLITE_READONLY_DBMOVED' });
     },
 
-    closeDatabase() {
+    closeDatabase: () => {
       // SQLite would leave the log behind, where it would damage the file that has taken this one's place.
       if (isMoved()) database.pragma('wal_checkpoint(truncate)');
       database.close();

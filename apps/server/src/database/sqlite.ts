@@ -3,23 +3,23 @@ import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { watchFiles } from './file-watch';
 import { migrate } from './migrate';
+import { DialectWithReader } from './sqlite-dialect';
 import type { Database } from './tables';
 
-/** The connection as Kysely uses it. */
-function forKysely(database: Sqlite.Database): SqliteDatabase {
+/** A connection as Kysely uses it. */
+function forKysely(database: Sqlite.Database, assertInPlace: () => void, close: () => void): SqliteDatabase {
   // Kysely prepares each query anew, which costs more than running it.
   const statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: 100_000,
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => database.prepare(sql),
   });
-  const files = watchFiles(database);
   return {
     prepare(sql) {
-      if (!database.inTransaction || sql === 'commit') files.assertInPlace();
+      if (!database.inTransaction || sql === 'commit') assertInPlace();
       return statements.memo(sql);
     },
-    close: () => files.closeDatabase(),
+    close,
     get inTransaction() {
       return database.inTransaction;
     },
@@ -33,11 +33,18 @@ export async function connectSqlite(file: string): Promise<Database> {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  const db: Database = new Kysely({ dialect: new SqliteDialect({ database: forKysely(database) }) });
+  const { assertInPlace, closeDatabase } = watchFiles(database);
+  const writer = forKysely(database, assertInPlace, closeDatabase);
 
   // Kysely migrates SQLite outside a transaction, so a crash or a second process could leave half of the tables.
   database.exec('begin immediate');
-  await migrate(db, 'blob');
+  await migrate(new Kysely({ dialect: new SqliteDialect({ database: writer }) }), 'blob');
   database.exec('commit');
+
+  const readOnly = new Sqlite(file, { readonly: true });
+  const reader = forKysely(readOnly, assertInPlace, () => readOnly.close());
+  const db: Database = new Kysely({ dialect: new DialectWithReader(reader, writer) });
+  // Kysely closes only connections that it has used.
+  await db.selectFrom('installation').select('feedEpoch').execute();
   return db;
 }

@@ -1,5 +1,6 @@
-import { chunk, difference } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
+import { inSlices } from '../heavy-work/slices';
 import type { Database, Tables } from './tables';
 
 /** Keeps a statement under both databases' limits on parameters. */
@@ -12,11 +13,11 @@ export async function upsert(db: Database, table: keyof typeof KEYS, rows: Table
   const newValues = difference(Object.keys(rows[0] ?? {}), KEYS[table]).map(
     (column) => [column, sql.ref(`excluded.${column}`)] as const,
   );
-  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
-    await db
+  await inSlices(rows, (some) =>
+    db
       .insertInto(table)
       .values(some)
       .onConflict((conflict) => conflict.columns(KEYS[table]).doUpdateSet(Object.fromEntries(newValues)))
-      .execute();
-  }
+      .execute(),
+  );
 }

@@ -34,9 +34,9 @@ async function startPool(filename: string) {
 export function inThreads(script: string, deadlineMs = 12_000): HeavyWork {
   let pool: Promise<Piscina> | undefined;
   // Tasks wait here and not in the pool, so that the wait is no part of their deadline.
-  const inTurn = pLimit(THREADS);
+  const whenThreadFree = pLimit(THREADS);
   return (name, input) =>
-    inTurn(async () => {
+    whenThreadFree(async () => {
       const threads = await (pool ??= startPool(script));
       const signal = AbortSignal.timeout(deadlineMs);
       return threads.run(input, { name, signal }).catch((error: NodeJS.ErrnoException) => {

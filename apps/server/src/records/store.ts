@@ -11,6 +11,7 @@ import { refuseMissing } from '../changes/deletions';
 import type { Write } from '../changes/write';
 import type { ProviderContext } from '../context';
 import { upsert } from '../database/upsert';
+import { mapInSlices } from '../heavy-work/slices';
 
 const selectRecords = ({ db, providerId }: ProviderContext, kind: PlainKind) =>
   db.selectFrom('records').select('record').where('providerId', '=', providerId).where('kind', '=', kind);
@@ -22,7 +23,8 @@ export async function loadRecords<Kind extends PlainKind>(
   narrow = (query: RecordQuery) => query,
 ) {
   const rows = await narrow(selectRecords(context, kind)).execute();
-  return rows.map(
+  return mapInSlices(
+    rows,
     ({ record }) => upgrade(kind, PLAIN_KINDS[kind].record, JSON.parse(record)) as RecordOf<Kind>,
   );
 }
@@ -37,11 +39,15 @@ export const loadRecord = async <Kind extends PlainKind>(context: ProviderContex
 export const sortOrderOf = (record: { id: string; sortOrder?: number }) => record.sortOrder ?? 0;
 
 /** Each record takes the next place in the feed, from `seq` on. */
-const storeRecords = ({ db, providerId, seq }: Write, kind: PlainKind, records: RecordOf<PlainKind>[]) =>
+const storeRecords = async (
+  { db, providerId, seq }: Write,
+  kind: PlainKind,
+  records: RecordOf<PlainKind>[],
+) =>
   upsert(
     db,
     'records',
-    records.map((record, index) => ({
+    await mapInSlices(records, (record, index) => ({
       providerId,
       kind,
       id: record.id,
@@ -51,11 +57,15 @@ const storeRecords = ({ db, providerId, seq }: Write, kind: PlainKind, records: 
     })),
   );
 
-export const saveRecords = <Kind extends PlainKind>(write: Write, kind: Kind, records: RecordOf<Kind>[]) =>
+export const saveRecords = async <Kind extends PlainKind>(
+  write: Write,
+  kind: Kind,
+  records: RecordOf<Kind>[],
+) =>
   storeRecords(
     write,
     kind,
-    records.map((record) => ({ ...record, lineage: afterEdit(record.lineage, write.name) })),
+    await mapInSlices(records, (record) => ({ ...record, lineage: afterEdit(record.lineage, write.name) })),
   );
 
 /** Saves an edit. With `unedited`, nothing new was typed, and the record descends from that lineage. */

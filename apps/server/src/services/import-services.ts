@@ -3,6 +3,7 @@ import {
   type ImportedService,
   type ImportResult,
   LAST_SORT_ORDER,
+  isPerPerson,
   matchServices,
   SERVICE_DEFAULTS,
   serviceIdentity,
@@ -12,6 +13,7 @@ import {
 import { refuseIfFull } from '../changes/account-limit';
 import { deletedIds } from '../changes/deletions';
 import { raiseCounter, type Write } from '../changes/write';
+import { mapInSlices } from '../heavy-work/slices';
 import { Refusal, refuseProblems } from '../http/refusal';
 import { loadRecords, saveRecords } from '../records/store';
 
@@ -21,9 +23,9 @@ export async function placesAtEnd(write: Write) {
   return (place: number) => Math.min((last?.sortOrder ?? 0) + SORT_ORDER_STEP * place, LAST_SORT_ORDER);
 }
 
-function refuseRepeats(imported: ImportedService[]): void {
+async function refuseRepeats(imported: ImportedService[]) {
   const seen = new Set<string>();
-  imported.forEach((input, index) => {
+  await mapInSlices(imported, (input, index) => {
     const key = input.id ?? serviceIdentity(input);
     if (seen.has(key))
       refuseProblems(
@@ -35,9 +37,16 @@ function refuseRepeats(imported: ImportedService[]): void {
   });
 }
 
+/** A new service that is priced by the person follows the headcount, unless its row gives a rule for the quantity. */
+export const asAdded = <Row extends Partial<ImportedService>>(row: Row) => ({
+  ...SERVICE_DEFAULTS,
+  ...(isPerPerson(row.unitLabel) && row.quantityFixed === undefined && { perHeads: 1 }),
+  ...row,
+});
+
 /** Adds the services, or updates those of the same id or name, in the write's one transaction. */
 export async function importServices(write: Write, imported: ImportedService[]): Promise<ImportResult> {
-  refuseRepeats(imported);
+  await refuseRepeats(imported);
   const given = new Set(imported.map(({ id }) => id));
   if ((await deletedIds(write, 'service')).some((id) => given.has(id))) throw new Refusal(409, 'deleted');
 
@@ -48,20 +57,18 @@ export async function importServices(write: Write, imported: ImportedService[]):
     stored.filter(({ id }) => !given.has(id)),
   ).values();
   const sortOrderOf = await placesAtEnd(write);
-  const blank = withFormat(SERVICE_DEFAULTS);
   let created = 0;
 
-  const services = imported.map((input) => {
+  const services = await mapInSlices(imported, (input) => {
     const existing = input.id ? byId.get(input.id) : byName.next().value;
     // A service on today's price list is on offer again, unless the file says that it is archived.
     if (existing) return { ...existing, archived: false, ...input, id: existing.id };
-    const place = {
+    return withFormat({
+      ...asAdded(input),
       id: input.id ?? randomUUID(),
       providerId: write.providerId,
       sortOrder: sortOrderOf(++created),
-    };
-    // The bundle turns a spread into a slow loop, which thousands of rows would feel.
-    return Object.assign({}, blank, input, place);
+    });
   });
 
   await refuseIfFull(write, 'service', created);

@@ -11,6 +11,7 @@ import { writeOnce } from '../changes/write';
 import { mayBeGzipped, type Routes } from '../http/routes';
 import { addRecordRoutes } from '../records/routes';
 import { importServices, placesAtEnd } from './import-services';
+import { checkedByHandler, parseRows } from './parse-rows';
 import { undoImport } from './undo-import';
 
 // As JSON, each row of the largest price list also carries its id and its field names.
@@ -30,6 +31,7 @@ export const serviceRoutes: Routes = (server) => {
     '/services/import',
     {
       bodyLimit: IMPORT_BYTES,
+      ...checkedByHandler,
       ...mayBeGzipped,
       schema: {
         summary: 'Add many services, or update those of the same id or name, all or nothing',
@@ -37,13 +39,17 @@ export const serviceRoutes: Routes = (server) => {
         response: { 200: importResultSchema },
       },
     },
-    (request) => writeOnce(request, (write) => importServices(write, request.body.services)),
+    async (request) => {
+      const services = await parseRows(serviceImportSchema, 'services', request.body);
+      return writeOnce(request, (write) => importServices(write, services));
+    },
   );
 
   server.post(
     '/services/import/undo',
     {
       bodyLimit: 2 * IMPORT_BYTES,
+      ...checkedByHandler,
       ...mayBeGzipped,
       schema: {
         summary: 'Take an import back, keeping any edit made since',
@@ -51,6 +57,9 @@ export const serviceRoutes: Routes = (server) => {
         response: { 200: undoResultSchema },
       },
     },
-    (request) => writeOnce(request, (write) => undoImport(write, request.body.changes)),
+    async (request) => {
+      const changes = await parseRows(importUndoSchema, 'changes', request.body);
+      return writeOnce(request, (write) => undoImport(write, changes));
+    },
   );
 };

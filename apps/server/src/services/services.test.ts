@@ -162,3 +162,25 @@ describe('an import', () => {
     );
   });
 });
+
+it('ties a new service that is priced by the person to the headcount, and leaves every stated rule alone', async () => {
+  const provider = await server.signUp();
+  await provider.post('/services', { name: 'Untied', unitPrice: '1', unitLabel: 'por persona' });
+  const rows = [
+    ...['p/p', 'P.P.', 'por persona', 'x persona', 'persona', 'per guest', 'pax'].map((unitLabel) => ({
+      name: unitLabel,
+      unitLabel,
+    })),
+    ...['50 personas', 'por hora', 'c/u'].map((unitLabel) => ({ name: unitLabel, unitLabel })),
+    { name: 'Exported', unitLabel: 'por persona', perHeads: null },
+    { name: 'Fixed', unitLabel: 'por persona', quantityFixed: true },
+  ].map((row) => ({ ...row, id: randomUUID(), unitPrice: '100' }));
+  await provider.post('/services/import', {
+    services: [...rows, { name: 'Untied', unitPrice: '2', unitLabel: 'p/p' }],
+  });
+
+  const tied = (await provider.get('/services')).items.filter(({ perHeads }) => perHeads === 1);
+  expect(tied.map(({ id }) => id)).toEqual(rows.slice(0, 7).map(({ id }) => id));
+  const changes = rows.map(({ id, ...after }) => ({ id, before: null, after }));
+  expect(await provider.post('/services/import/undo', { changes })).toMatchObject({ removed: 12, kept: 0 });
+});

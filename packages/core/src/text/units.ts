@@ -1,0 +1,10 @@
+import { fold } from './fold';
+
+/** Price lists write one unit in many ways: "por persona", "x persona", "p/p". */
+export const plainUnit = (unitLabel?: string | null) =>
+  fold(unitLabel ?? '')
+    .replace(/^(p[/.]?p\.?|(por |per |x )?pax)$/, 'persona')
+    .replace(/^((por|per|x|el|la|cada|an?) |p?\/ ?)|s$/g, '');
+
+export const isPerPerson = (unitLabel?: string | null) =>
+  /^(persona|person|invitado|guest|comensal|head|cabeza)$/.test(plainUnit(unitLabel));

@@ -6,7 +6,7 @@ import manifest from '../../package.json' with { type: 'json' };
 const root = join(import.meta.dirname, '../..');
 
 /** These hold compiled code, or read or start files of their own, so they are installed beside the bundle. */
-const NATIVE_PACKAGES = Object.keys(manifest.dependencies);
+const INSTALLED_BESIDE = Object.keys(manifest.dependencies);
 
 /** Bundled CommonJS packages still ask for Node's own modules with `require`, which an ES module lacks. */
 const DEFINE_REQUIRE =
@@ -30,9 +30,7 @@ export async function buildServerBundle(outdir = join(root, 'dist/server')): Pro
     minifySyntax: true,
     lineLimit: 200,
     legalComments: 'linked',
-    // Node 20's own object spread leaves long-lived garbage: 35 MB more memory after drawing 1,000 pages.
-    supported: { 'object-rest-spread': false },
-    external: NATIVE_PACKAGES,
+    external: INSTALLED_BESIDE,
     banner: { js: DEFINE_REQUIRE },
   });
 }

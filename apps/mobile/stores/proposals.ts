@@ -2,7 +2,7 @@ import {
   type Cancellation,
   duplicateOffer,
   followedIdOf,
-  formatNumber,
+  pdfName,
   type Proposal,
   type Offer,
   sharingProblems,
@@ -45,14 +45,10 @@ export const openPage = ({ id }: Proposal) =>
     ),
   );
 
-export async function sharePdf({ id, number, version, offer: { locale: lng } }: Proposal) {
-  const fetching = needingConnection(t('deal.connectForPdf'), moves.fetchPdf(workspace(), id));
+export async function sharePdf(proposal: Proposal) {
+  const fetching = needingConnection(t('deal.connectForPdf'), moves.fetchPdf(workspace(), proposal.id));
   const bytes = await whileWaiting(t('deal.makingPdf'), fetching);
-  const name =
-    number === null
-      ? t('status.draft', { lng })
-      : `${t('proposal.title', { lng })}-${formatNumber(number)}-v${version}`;
-  await exportFile(`${name}.pdf`, 'pdf', bytes);
+  await exportFile(pdfName(proposal), 'pdf', bytes);
 }
 
 export const copyOf = (proposal: Proposal) =>

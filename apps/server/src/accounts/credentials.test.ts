@@ -31,6 +31,19 @@ it('changes the password, and signs out the other devices only', async () => {
   ]);
 });
 
+it('takes the retry of a password change whose reply was lost, but no other use of the old password', async () => {
+  const provider = await server.signUp();
+  const changeTo = async (password) =>
+    (await provider.send('PUT', '/account/password', { currentPassword: PASSWORD, newPassword: password }))
+      .status;
+  expect([
+    await changeTo(newPassword),
+    await changeTo(newPassword),
+    await changeTo('a third long password'),
+  ]).toEqual([204, 204, 403]);
+  expect((await signIn(provider, newPassword)).status).toBe(200);
+});
+
 it('resets a forgotten password with the latest code, however it is typed, and only once', async () => {
   const provider = await server.signUp();
   const issue = (password = PASSWORD) => provider.send('POST', '/account/recovery-code', { password });

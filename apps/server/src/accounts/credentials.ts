@@ -5,7 +5,7 @@ import { chunk } from 'es-toolkit';
 import { write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
 import type { Visitor } from '../http/visitors';
-import { Refusal } from '../http/refusal';
+import { Refusal, unauthorised } from '../http/refusal';
 import { hashToken } from '../tokens';
 import { countGuess, forgetGuesses } from './guesses';
 import { hashPassword, passwordMatches } from './passwords';
@@ -29,18 +29,24 @@ export const loadAccount = ({ db, providerId }: ProviderContext) =>
     .selectFrom('accounts')
     .selectAll()
     .where('providerId', '=', providerId)
-    .executeTakeFirstOrThrow(() => new Refusal(401, 'unauthorised'));
+    .executeTakeFirstOrThrow(unauthorised);
 
 interface Proof {
   password: string;
+  /** When the reply to a change is lost, its retry finds this one already in force. */
+  newPassword?: string;
   visitor: Visitor;
 }
 
 /** Gives the update of the account's row, which holds only while the password that was checked is still its own. */
-async function checkPassword(context: ProviderContext, { password, visitor }: Proof, field = 'password') {
+async function checkPassword(context: ProviderContext, { password, newPassword, visitor }: Proof) {
+  const field = newPassword === undefined ? 'password' : 'currentPassword';
   const { email, passwordHash } = await loadAccount(context);
-  if (context.settings.rateLimit) await countGuess(context, email, visitor);
-  if (!(await passwordMatches(passwordHash, password))) throw wrongPassword(field);
+  await countGuess(context, email, visitor);
+  const isKnown =
+    (await passwordMatches(passwordHash, password)) ||
+    (newPassword !== undefined && (await passwordMatches(passwordHash, newPassword)));
+  if (!isKnown) throw wrongPassword(field);
   await forgetGuesses(context, email, visitor.address);
   return ({ db }: Context, columns: { passwordHash: string } | { recoveryHash: string }) =>
     db
@@ -51,16 +57,14 @@ async function checkPassword(context: ProviderContext, { password, visitor }: Pr
       .executeTakeFirstOrThrow(() => wrongPassword(field));
 }
 
-const accountGone = () => new Refusal(401, 'unauthorised');
-
 /** Ends every session but the one that asks. */
 export async function changePassword(
   context: ProviderContext,
-  { newPassword, token, ...proof }: Proof & { newPassword: string; token: string },
+  { token, ...proof }: Proof & { newPassword: string; token: string },
 ) {
-  const update = await checkPassword(context, proof, 'currentPassword');
-  const passwordHash = await hashPassword(newPassword);
-  await write(context, accountGone, async (current) => {
+  const update = await checkPassword(context, proof);
+  const passwordHash = await hashPassword(proof.newPassword);
+  await write(context, unauthorised, async (current) => {
     await update(current, { passwordHash });
     await current.db
       .deleteFrom('sessions')
@@ -86,7 +90,7 @@ export async function recoverAccount(
   { email, code, newPassword, visitor }: PasswordReset & { visitor: Visitor },
 ) {
   const wrongCode = () => new Refusal(401, 'wrong_recovery_code');
-  if (context.settings.rateLimit) await countGuess(context, email, visitor);
+  await countGuess(context, email, visitor);
   const recoveryHash = hashCode(code);
   const account = (await findAccounts(context.db, email)).find((each) => each.recoveryHash === recoveryHash);
   if (!account) throw wrongCode();

@@ -22,10 +22,11 @@ const addressKey = (secret: string, address: string) => keyedHash(secret, `guess
 
 /** Counts a try before its password is checked, and in the database, so that tries sent at once all count. */
 export async function countGuess(
-  { db, now, secret }: Context,
+  { db, now, secret, settings }: Context,
   email: string,
   { address, isHearsay }: Visitor,
 ) {
+  if (!settings.rateLimit) return;
   const account = accountKey(secret, email);
   await db.deleteFrom('guesses').where('account', '=', account).where('expiresAt', '<=', now()).execute();
   const { tries, expiresAt } = await db

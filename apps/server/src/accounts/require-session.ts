@@ -1,5 +1,5 @@
 import type { ProviderContext } from '../context';
-import { Refusal } from '../http/refusal';
+import { unauthorised } from '../http/refusal';
 import type { Routes } from '../http/routes';
 import { bearerToken, findSession, renewSession } from './sessions';
 
@@ -18,7 +18,7 @@ export const requireSession: Routes = (scope, context) => {
   });
   scope.addHook('onRequest', async (request) => {
     const session = await findSession(context, bearerToken(request));
-    if (!session) throw new Refusal(401, 'unauthorised');
+    if (!session) throw unauthorised();
     // A database that takes no writes, as on a full disk, can still be read.
     await renewSession(context, session).catch((err: Error) =>
       request.log.warn({ err }, 'session_not_renewed'),

@@ -32,9 +32,6 @@ export async function findSession({ db, now }: Context, token: string) {
     .executeTakeFirst();
 }
 
-export const providerOfSession = async (context: Context, token: string) =>
-  (await findSession(context, token))?.providerId;
-
 /** Renews at most daily, so that a polling phone causes no writes. */
 export async function renewSession({ db, now }: Context, { tokenHash, expiresAt }: Tables['sessions']) {
   if (expiresAt >= later(now(), IDLE_MS - DAY_MS)) return;

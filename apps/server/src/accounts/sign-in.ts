@@ -19,7 +19,7 @@ async function accountOpenedBy({ db }: Context, { email, password }: Credentials
 }
 
 export async function signIn(context: Context, { email, password }: Credentials, visitor: Visitor) {
-  if (context.settings.rateLimit) await countGuess(context, email, visitor);
+  await countGuess(context, email, visitor);
   const { providerId, passwordHash } = await accountOpenedBy(context, { email, password });
   return write({ ...context, providerId }, wrongCredentials, async (current) => {
     // Checking took a while. This locks the account, so a reset either refuses us here or ends the new session.

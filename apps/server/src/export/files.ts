@@ -4,6 +4,7 @@ import {
   catalogueCsv,
   type FlatEvent,
   type FlatProposal,
+  pdfName,
   PLAIN_KIND_NAMES,
   PLAIN_KINDS,
   type Proposal,
@@ -14,8 +15,8 @@ import {
 } from '@sales-proposal/core';
 import type { ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
-import { fileOf, loadImages } from '../images/store';
-import { pdfName, proposalPdf } from '../pdf/proposal-pdf';
+import { fileOf, loadImages, readImageFile } from '../images/store';
+import { proposalPdf } from '../pdf/proposal-pdf';
 import { loadProposals } from '../proposals/store';
 import { loadEvents } from '../public/event-log';
 import { loadRecords } from '../records/store';
@@ -112,12 +113,8 @@ async function* photos(context: ProviderContext): AsyncGenerator<ExportedFile> {
     loadImages(context, (query) => query.where('id', '>', after).orderBy('id').limit(PAGE)),
   );
   for await (const { id, url } of images) {
-    const largest = await context.db
-      .selectFrom('imageFiles')
-      .select('bytes')
-      .where('file', '=', fileOf(url))
-      .executeTakeFirst();
-    if (largest) yield { name: `photos/${id}${url.slice(url.lastIndexOf('.'))}`, content: largest.bytes };
+    const largest = await readImageFile(context.db, fileOf(url));
+    if (largest) yield { name: `photos/${id}${url.slice(url.lastIndexOf('.'))}`, content: largest };
   }
 }
 

@@ -14,3 +14,6 @@ export class Refusal extends Error {
 export function refuseProblems(fields: FieldProblems) {
   if (Object.keys(fields).length > 0) throw new Refusal(400, 'invalid', { fields });
 }
+
+/** For a request with no session, or whose account has gone since its session was checked. */
+export const unauthorised = () => new Refusal(401, 'unauthorised');

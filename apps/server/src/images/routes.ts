@@ -6,7 +6,7 @@ import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { fileBody, idParams, type Routes } from '../http/routes';
 import { addImage, prepareInTurn } from './add-image';
-import { findImage } from './store';
+import { findImage, readImageFile } from './store';
 
 const response = { 200: imageSchema };
 
@@ -48,11 +48,7 @@ export const imageFileRoutes: Routes = (server, { db }) => {
       schema: { summary: 'One size of an image', params: z.object({ file: z.string().regex(/^[\w.-]+$/) }) },
     },
     async ({ params: { file } }, reply) => {
-      const image = await db
-        .selectFrom('imageFiles')
-        .select('bytes')
-        .where('file', '=', file)
-        .executeTakeFirst();
+      const image = await readImageFile(db, file);
       if (!image) throw new Refusal(404, 'not_found');
       return reply
         .type(imageTypeOf(file))
@@ -60,7 +56,7 @@ export const imageFileRoutes: Routes = (server, { db }) => {
           'cache-control': 'private, max-age=31536000, immutable',
           'cross-origin-resource-policy': 'cross-origin',
         })
-        .send(image.bytes);
+        .send(image);
     },
   );
 };

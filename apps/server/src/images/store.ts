@@ -1,8 +1,10 @@
 // Images live in the database, so that one backup holds everything and server processes keep no files.
 import { type ImageRecord, imageSchema, NO_LINEAGE, upgrade, withFormat } from '@sales-proposal/core';
 import { sumBy } from 'es-toolkit';
+import { removeDeletion } from '../changes/deletions';
 import { raiseCounter, type Write } from '../changes/write';
 import type { ProviderContext } from '../context';
+import type { Database } from '../database/tables';
 import { randomToken } from '../tokens';
 import type { PreparedImage } from './prepare';
 
@@ -35,6 +37,9 @@ export const findImages = async (context: ProviderContext, ids: string[]) =>
 
 export const findImage = async (context: ProviderContext, id: string) => (await findImages(context, [id]))[0];
 
+export const readImageFile = async (db: Database, file: string) =>
+  (await db.selectFrom('imageFiles').select('bytes').where('file', '=', file).executeTakeFirst())?.bytes;
+
 /** A write that changes several rows takes a further place in the feed for each. */
 async function nextPlace(write: Write) {
   return (await raiseCounter(write, 1))?.changeCounter ?? write.seq;
@@ -58,10 +63,7 @@ export async function saveImage(write: Write, id: string, { sizes, linkPreview, 
     .values(files.map(({ ending, bytes }) => ({ providerId, imageId: id, file: `${name}.${ending}`, bytes })))
     .execute();
   // A phone that still uses a swept image sends it again.
-  await db
-    .deleteFrom('deletions')
-    .where((row) => row.and({ providerId, kind: 'image', id }))
-    .execute();
+  await removeDeletion(write, 'image', id);
   return toImage(write, record);
 }
 

@@ -2,7 +2,7 @@ import { DAY_MS, idsIn, type Instant, later } from '@sales-proposal/core';
 import { chunk } from 'es-toolkit';
 import { write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
-import { Refusal } from '../http/refusal';
+import { unauthorised } from '../http/refusal';
 import { deleteImage } from './store';
 
 /** A phone may have uploaded an image for an edit that it has yet to send. */
@@ -10,7 +10,7 @@ const UNUSED_KEPT_MS = 30 * DAY_MS;
 const ROWS_AT_ONCE = 200;
 
 /** The tables whose JSON may name an image, each with a column by which it can be read in stretches. */
-const USERS = [
+const TABLES_NAMING_IMAGES = [
   ['records', 'seq'],
   ['proposals', 'seq'],
   ['authorisations', 'proposalId'],
@@ -27,7 +27,7 @@ export async function idsInUse({ db, providerId }: ProviderContext) {
     .execute();
   const used = new Set(idsIn(JSON.stringify(brands)));
 
-  for (const [table, column] of USERS) {
+  for (const [table, column] of TABLES_NAMING_IMAGES) {
     const all = db
       .selectFrom(table)
       .select(['record', `${column} as place`])
@@ -66,8 +66,7 @@ export async function sweepImagesOf(context: ProviderContext, keptMs: number) {
 
   const since = later(now(), -keptMs);
   if ((await notSeenInUseSince(context, since)).length === 0) return;
-  const accountGone = () => new Refusal(401, 'unauthorised');
-  await write(context, accountGone, async (current) => {
+  await write(context, unauthorised, async (current) => {
     // Read again under the provider's lock, since a save may have named one meanwhile.
     const stillUsed = await idsInUse(current);
     for (const { id } of await notSeenInUseSince(current, since))

@@ -1,6 +1,5 @@
 import {
   businessCountry,
-  formatNumber,
   isOpen,
   price,
   type Proposal,
@@ -10,21 +9,16 @@ import {
 } from '@sales-proposal/core';
 import { pick } from 'es-toolkit';
 import type { ProviderContext } from '../context';
-import { fileOf } from '../images/store';
+import { fileOf, readImageFile } from '../images/store';
 import { loadProvider } from '../provider/store';
-import { wordsIn } from './words';
 
 const LETTER_COUNTRIES = 'BZ CA CL CO CR DO GT MX NI PA PH PR SV US VE'.split(' ');
 
 async function logoAsDataUri({ db }: ProviderContext, { logoUrl }: Provider) {
   if (!logoUrl) return null;
-  const logo = await db
-    .selectFrom('imageFiles')
-    .select('bytes')
-    .where('file', '=', fileOf(logoUrl))
-    .executeTakeFirst();
+  const logo = await readImageFile(db, fileOf(logoUrl));
   const type = /\.(png|jpg)$/.exec(logoUrl)?.[1]?.replace('jpg', 'jpeg');
-  return logo && type ? `data:image/${type};base64,${logo.bytes.toString('base64')}` : null;
+  return logo && type ? `data:image/${type};base64,${logo.toString('base64')}` : null;
 }
 
 function markOf({ status, sentAt, replacedBy, amendedBy }: Proposal) {
@@ -74,10 +68,4 @@ export async function proposalPdf(context: ProviderContext, copy: Copy) {
   const content = await contentOf(context, copy);
   const bytes = await context.inTurn(context.providerId, () => context.heavyWork('drawPdf', content));
   return Buffer.from(bytes);
-}
-
-/** "Propuesta-0042-v2.pdf". It holds nobody's text, so it is safe in a header and on any disk. */
-export function pdfName({ number, version, offer }: Proposal) {
-  const noun = wordsIn(offer.locale)(number === null ? 'draft' : 'proposal');
-  return number === null ? `${noun}.pdf` : `${noun}-${formatNumber(number)}-v${version}.pdf`;
 }

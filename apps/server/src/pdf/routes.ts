@@ -1,4 +1,4 @@
-import type { Proposal } from '@sales-proposal/core';
+import { pdfName, type Proposal } from '@sales-proposal/core';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { RATE_LIMITS } from '../http/rate-limits';
@@ -6,7 +6,7 @@ import { idParams, type Routes } from '../http/routes';
 import { findProposal, loadProposal } from '../proposals/store';
 import { linkFinder, unavailable } from '../public/links';
 import { hashToken } from '../tokens';
-import { pdfName, proposalPdf } from './proposal-pdf';
+import { proposalPdf } from './proposal-pdf';
 
 const produces = ['application/pdf'];
 

@@ -15,7 +15,7 @@ import {
 import type { Write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
 import type { Tables } from '../database/tables';
-import { Refusal } from '../http/refusal';
+import { unauthorised } from '../http/refusal';
 import { fileOf, findImage } from '../images/store';
 
 export const toProvider = (
@@ -37,7 +37,7 @@ export async function loadProvider(context: ProviderContext) {
     .selectFrom('providers')
     .selectAll()
     .where('id', '=', context.providerId)
-    .executeTakeFirstOrThrow(() => new Refusal(401, 'unauthorised'));
+    .executeTakeFirstOrThrow(unauthorised);
   return toProvider(row, context);
 }
 

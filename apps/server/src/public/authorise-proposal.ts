@@ -23,7 +23,7 @@ import {
 } from '@sales-proposal/core';
 import { isEqual, sortBy } from 'es-toolkit';
 import type { Write } from '../changes/write';
-import { Refusal } from '../http/refusal';
+import { Refusal, refuseProblems } from '../http/refusal';
 import { loadProposal, saveProposal } from '../proposals/store';
 import { hashToken, keyedHash } from '../tokens';
 import { saveWithEvents } from './event-log';
@@ -81,8 +81,7 @@ export async function authoriseProposal(
   const selection = chooseExactly(proposal.offer, proposal.selection, signing);
   if (!selection) throw new Refusal(400, 'invalid', { fields: { lines: 'choice_not_allowed' } });
   const signed = { ...withSelection(proposal, selection), authorisedAt: write.now() };
-  if (exceedsTotalLimit(signed.breakdown))
-    throw new Refusal(400, 'invalid', { fields: { lines: 'total_too_large' } });
+  if (exceedsTotalLimit(signed.breakdown)) refuseProblems({ lines: 'total_too_large' });
   if (!sameAmount(signed.breakdown.total, signing.expectedTotal)) throw askAgain(proposal, signing);
 
   const frozen = freezeAgreement(

@@ -1,6 +1,6 @@
 import { later } from '@sales-proposal/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { bearerToken, providerOfSession } from '../accounts/sessions';
+import { bearerToken, findSession } from '../accounts/sessions';
 import type { Context, ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
 import { loadProposal } from '../proposals/store';
@@ -49,5 +49,5 @@ export async function redeemOwnerTicket(context: Context, reply: FastifyReply, t
 
 export async function isOwnerVisit(context: Context, request: FastifyRequest, providerId: string) {
   if (request.cookies[ownerCookieName(context, providerId)]) return true;
-  return (await providerOfSession(context, bearerToken(request))) === providerId;
+  return (await findSession(context, bearerToken(request)))?.providerId === providerId;
 }

@@ -9,7 +9,7 @@ import { loadProposal } from '../proposals/store';
 import { loadProvider } from '../provider/store';
 import { earlierVersionOf } from './earlier-version';
 import type { Link } from './links';
-import { encodePage, type Encoding, encodingFor, type Page } from './send-page';
+import { compressedPage, type Encoding, encodingFor, gunzipped, type Page } from './send-page';
 
 /** Room for about 1,600 compressed pages. */
 const CACHE_BYTES = 64 * 1024 * 1024;
@@ -41,7 +41,7 @@ async function renderPage(context: ProviderContext, link: Link, encoding: Encodi
           ...(await earlierVersionOf(context, proposal)),
         });
   const policy = contentSecurityPolicy({ brand: common.brand, offer: (agreement ?? proposal).offer });
-  return { page: encodePage(html, policy, encoding), isWhole };
+  return { page: await compressedPage(Buffer.from(html), policy, encoding), isWhole };
 }
 
 /**
@@ -54,8 +54,7 @@ export function createPageCache(context: Context) {
     sizeCalculation: (page) => page.body.buffer.byteLength,
   });
 
-  return async (link: Link, acceptEncoding = ''): Promise<Page> => {
-    const encoding = encodingFor(acceptEncoding);
+  async function pageIn(encoding: Encoding, link: Link): Promise<Page> {
     const key = [link.providerId, link.id, encoding].join();
     // After a restore the counters repeat, with other contents.
     const version = `${link.feedEpoch} ${link.seq} ${link.brandSeq} ${link.isExpired}`;
@@ -66,5 +65,11 @@ export function createPageCache(context: Context) {
     // An image's arrival changes neither the proposal nor the brand.
     if (isWhole) cache.set(key, { ...page, version });
     return page;
+  }
+
+  return async (link: Link, acceptEncoding = '') => {
+    const encoding = encodingFor(acceptEncoding);
+    // No browser asks for a plain page, and each one kept would push out four compressed ones.
+    return encoding ? pageIn(encoding, link) : gunzipped(await pageIn('gzip', link));
   };
 }

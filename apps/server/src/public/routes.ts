@@ -33,6 +33,11 @@ const changedSchema = errorSchema.extend({
 
 export const publicRoutes: Routes = (server, context) => {
   const findLink = linkFinder(context);
+  async function requireLink(token: string) {
+    const link = await findLink(token);
+    if (!link) throw unavailable();
+    return link;
+  }
   const pageFor = createPageCache(context);
 
   server.get('/', { schema: { hide: true } }, (_request, reply) => sendNotice(reply, 404));
@@ -66,8 +71,7 @@ export const publicRoutes: Routes = (server, context) => {
       },
     },
     async (request, reply) => {
-      const link = await findLink(request.params.token);
-      if (!link) throw unavailable();
+      const link = await requireLink(request.params.token);
       const isClient =
         !isRobot(request.headers['user-agent']) && !(await isOwnerVisit(context, request, link.providerId));
       const isExpired = isClient
@@ -94,8 +98,7 @@ export const publicRoutes: Routes = (server, context) => {
       },
     },
     async (request, reply) => {
-      const link = await findLink(request.params.token);
-      if (!link) throw unavailable();
+      const link = await requireLink(request.params.token);
       await writeAsVisitor(context, link, (write, proposal) =>
         recordReply(write, { ...request.body, proposal }),
       );
@@ -115,8 +118,7 @@ export const publicRoutes: Routes = (server, context) => {
       },
     },
     async (request, reply) => {
-      const link = await findLink(request.params.token);
-      if (!link) throw unavailable();
+      const link = await requireLink(request.params.token);
       const { receipt, isKept } = await writeAsVisitor(context, link, (write, proposal) =>
         authoriseProposal(write, { proposal, signing: request.body, address: request.ip }),
       );

@@ -3,12 +3,9 @@ import {
   describeProblem,
   LIMITS,
   priceListQuerySchema,
-  type PriceListRow,
   priceListSchema,
   type ProblemCode,
 } from '@sales-proposal/core';
-import { omit } from 'es-toolkit';
-import type { ProviderContext } from '../context';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
 import { fileBody, localeOf, mayBeGzipped, type Routes } from '../http/routes';
@@ -27,19 +24,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   price_list_not_workbook: 415,
 };
 
-/** An export names photos by id, which means nothing in another account or once they have been swept. */
-async function withOwnPhotos({ db, providerId }: ProviderContext, rows: PriceListRow[]) {
-  if (!rows.some(({ settings }) => settings?.photoIds)) return rows;
-  const images = await db.selectFrom('images').select('id').where('providerId', '=', providerId).execute();
-  const held = new Set(images.map(({ id }) => id));
-  return rows.map((row) =>
-    row.settings?.photoIds?.some((id) => !held.has(id))
-      ? { ...row, settings: omit(row.settings, ['photoIds']) }
-      : row,
-  );
-}
-
-export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
+export const priceListRoutes: Routes = (server, { db, heavyWork, inTurn }) => {
   server.post(
     '/price-lists/read',
     {
@@ -53,19 +38,27 @@ export const priceListRoutes: Routes = (server, { heavyWork, inTurn }) => {
         response: { 200: priceListSchema },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const provider = await loadProvider(request.account);
       const locale = localeOf(request);
-      const outcome = await inTurn(request.account.providerId, () =>
+      const images = await db
+        .selectFrom('images')
+        .select('id')
+        .where('providerId', '=', provider.id)
+        .execute();
+      const outcome = await inTurn(provider.id, () =>
         heavyWork('readPriceList', {
           file: request.body,
+          imageIds: images.map(({ id }) => id),
           currency: provider.currency,
           tax: brandTaxOf(provider),
           locale,
           chosen: request.query,
         }),
       );
-      if ('rows' in outcome) return { ...outcome, rows: await withOwnPhotos(request.account, outcome.rows) };
+      // Fastify sends bytes as they are, though its types here expect the schema's object.
+      if ('json' in outcome)
+        return reply.type('application/json; charset=utf-8').send(Buffer.from(outcome.json) as never);
       const message = describeProblem(outcome.code, locale, outcome.figure);
       throw new Refusal(STATUSES[outcome.code] ?? 400, outcome.code, { body: { message } });
     },

@@ -4,6 +4,7 @@ import { brotliCompress, constants, gunzipSync, gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { omit } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 
 /** Compressing takes longer than drawing, so it is left to Node's threads. */
 const COMPRESSORS = {
@@ -11,6 +12,9 @@ const COMPRESSORS = {
   br: (html: Buffer) => promisify(brotliCompress)(html, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
   gzip: (html: Buffer) => promisify(gzip)(html),
 };
+/** A compressor holds megabytes from its start, so a crowd of visitors must not start one each. */
+const twoAtOnce = pLimit(2);
+
 export type Encoding = keyof typeof COMPRESSORS;
 
 /** The smallest encoding that a request accepts, if any. */
@@ -23,7 +27,7 @@ export interface Page {
 }
 
 export const compressedPage = async (html: Buffer, policy: string, encoding: Encoding): Promise<Page> => ({
-  body: await COMPRESSORS[encoding](html),
+  body: await twoAtOnce(COMPRESSORS[encoding], html),
   headers: {
     'content-type': 'text/html; charset=utf-8',
     'content-security-policy': policy,

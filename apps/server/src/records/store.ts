@@ -65,7 +65,9 @@ export const saveRecords = async <Kind extends PlainKind>(
   storeRecords(
     write,
     kind,
-    await mapInSlices(records, (record) => ({ ...record, lineage: afterEdit(record.lineage, write.name) })),
+    await mapInSlices(records, (record) =>
+      Object.assign({}, record, { lineage: afterEdit(record.lineage, write.name) }),
+    ),
   );
 
 /** Saves an edit. With `unedited`, nothing new was typed, and the record descends from that lineage. */

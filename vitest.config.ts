@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -12,6 +13,30 @@ const serverTests = {
   // Each file has a server and database of its own, and loading the modules anew would add a third to the run.
   isolate: false,
 };
+
+const asOnPhone = {
+  alias: { '@': MOBILE, 'expo-sqlite': `${MOBILE}/testing/expo-sqlite.ts`, 'expo-crypto': 'node:crypto' },
+};
+
+/** SEEDS lists seeds and ranges, such as `7,201-300`. */
+const seeds = (process.env.SEEDS ?? '1-200').split(',').flatMap((range) => {
+  const [first = 1, last = first] = range.split('-').map(Number);
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+});
+const workers = Math.min(Number(process.env.WORKERS ?? availableParallelism()), seeds.length);
+
+/** A test file runs on one core, so the simulation's file is a project for each worker. */
+const simulations = Array.from({ length: workers }, (_, worker) => ({
+  resolve: asOnPhone,
+  test: {
+    ...timeouts,
+    name: `simulation-${worker + 1}`,
+    include: ['apps/mobile/testing/simulation/*.node.test.ts'],
+    provide: { seeds: seeds.filter((_seed, index) => index % workers === worker) },
+    // A history makes much short-lived garbage, which a larger young generation collects less often.
+    execArgv: ['--min-semi-space-size=64', '--max-semi-space-size=64'],
+  },
+}));
 
 export default defineConfig({
   test: {
@@ -29,16 +54,8 @@ export default defineConfig({
           exclude: ['**/*.sqlite.test.ts', `${SERVER}/price-lists/*/**/*.test.ts`],
         },
       },
-      {
-        resolve: {
-          alias: {
-            '@': MOBILE,
-            'expo-sqlite': `${MOBILE}/testing/expo-sqlite.ts`,
-            'expo-crypto': 'node:crypto',
-          },
-        },
-        test: { ...timeouts, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] },
-      },
+      { resolve: asOnPhone, test: { ...timeouts, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] } },
+      ...simulations,
     ],
   },
 });

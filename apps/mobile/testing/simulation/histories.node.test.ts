@@ -1,9 +1,10 @@
 import { startTestServer } from '@sales-proposal/server/testing';
-import { afterAll, test } from 'vitest';
+import { afterAll, expect, inject, test } from 'vitest';
 import { serverWithPhones } from '../sync/setup';
 import { playHistory } from './history';
 
-const HISTORIES = Number(process.env.HISTORIES ?? 200);
+// vitest.config.ts runs this file once for each worker, with that worker's share of the seeds.
+const seeds = inject('seeds');
 
 /** How much of what is hard a history met, so that a run which proves little is seen to. */
 function reachOf({ phones, model, story }) {
@@ -30,23 +31,23 @@ function reachOf({ phones, model, story }) {
   };
 }
 
-/** Declares a test for every second seed. Two files share the seeds, since a file runs on one core. */
-export async function simulateFrom(firstSeed) {
-  const empty = await startTestServer();
-  afterAll(empty.stop);
-  const server = { ...(await serverWithPhones()), emptyUrl: empty.url };
-  const reach = {};
-  if (process.env.HISTORIES) afterAll(() => console.log(reach));
+const empty = await startTestServer();
+afterAll(empty.stop);
+const server = { ...(await serverWithPhones()), emptyUrl: empty.url };
+const reach = {};
+if (process.env.SEEDS) afterAll(() => console.log(reach));
 
-  for (let seed = firstSeed; seed <= HISTORIES; seed += 2) {
-    test(`seed ${seed} loses, doubles and revives nothing`, async () => {
-      const story = [];
-      const world = await playHistory(server, seed, story).catch((error) => {
-        console.log(`${story.join('\n')}\nReplay with: npm run simulate -- -t "seed ${seed} "`);
-        throw error;
-      });
-      for (const [name, count] of Object.entries(reachOf(world))) reach[name] = (reach[name] ?? 0) + count;
-    });
-  }
-  return server;
-}
+test.each(seeds)('seed %i loses, doubles and revives nothing', async (seed) => {
+  const story = [];
+  const world = await playHistory(server, seed, story).catch((error) => {
+    console.log(`${story.join('\n')}\n${error.message}\nReplay with: SEEDS=${seed} npm run simulate`);
+    throw error;
+  });
+  for (const [name, count] of Object.entries(reachOf(world))) reach[name] = (reach[name] ?? 0) + count;
+});
+
+test('a history is the same when played again, but for its ids', async () => {
+  const play = async () =>
+    (await playHistory(server, seeds[0], [])).story.join('\n').replace(/[\w-]{32,}/g, 'id');
+  expect(await play()).toBe(await play());
+});

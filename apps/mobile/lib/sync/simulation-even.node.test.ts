@@ -1,3 +1,0 @@
-import { simulateFrom } from '@/testing/simulation';
-
-await simulateFrom(2);

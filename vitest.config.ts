@@ -54,7 +54,10 @@ export default defineConfig({
           exclude: ['**/*.sqlite.test.ts', `${SERVER}/price-lists/*/**/*.test.ts`],
         },
       },
-      { resolve: asOnPhone, test: { ...timeouts, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] } },
+      {
+        resolve: asOnPhone,
+        test: { ...timeouts, name: 'sync', include: ['apps/mobile/lib/**/*.node.test.ts'] },
+      },
       ...simulations,
     ],
   },

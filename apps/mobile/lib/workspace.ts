@@ -19,6 +19,8 @@ export type Touched = Record<(typeof TOUCHABLE)[number], string[]>;
 
 export interface Transaction extends Sql {
   touch(kind: keyof Touched, ids: string[]): void;
+  /** By id, the proposals that it has stored as the server gave them. */
+  received: Map<string, object>;
   /** Queues changes of one kind. The queue entry is the change, so neither can be saved without the other. */
   queue(changes: Change[]): Promise<void>;
 }
@@ -59,8 +61,9 @@ export async function openWorkspace({
           );
         return enqueue(sql, await withSeen(sql, providerId, changes), now());
       };
-      const outcome = await work({ ...sql, touch, queue });
-      await refreshDerived(sql, providerId, touched.proposal);
+      const received = new Map<string, object>();
+      const outcome = await work({ ...sql, touch, queue, received });
+      await refreshDerived(sql, providerId, touched.proposal, received);
       await refreshMarks(sql, providerId, touched.mark);
       return outcome;
     });

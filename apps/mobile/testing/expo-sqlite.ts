@@ -28,17 +28,23 @@ export async function openDatabaseAsync(name) {
     throw new Killed();
   }
 
-  const statements = new Map();
-  function prepared(source) {
-    alive();
-    if (!statements.has(source)) statements.set(source, database.prepare(source));
-    return statements.get(source);
+  function prepare(source) {
+    let statement;
+    return {
+      async executeAsync(values) {
+        alive();
+        statement ??= database.prepare(source);
+        if (!statement.reader) statement.run(...values);
+        const rows = statement.reader ? Array.from(statement.all(...values), (row) => ({ ...row })) : [];
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    };
   }
 
   return {
     execAsync: async (source) => void alive().exec(source),
-    runAsync: async (source, values) => prepared(source).run(...values),
-    getAllAsync: async (source, values) => [...prepared(source).all(...values)].map((row) => ({ ...row })),
+    prepareAsync: async (source) => prepare(source),
     closeAsync: async () => void database.close(),
     async withTransactionAsync(task) {
       alive().exec('BEGIN');

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { MIGRATIONS } from './migrations';
-import { clause, type Sql } from './sql';
+import type { Sql } from './sql';
+import { keepStatements } from './statements';
 
 /** A later release wrote the database. This one would misread it, so it leaves it as it is. */
 export class NewerDatabaseError extends Error {}
@@ -9,14 +10,7 @@ export class NewerDatabaseError extends Error {}
 /** `afterMigrating` runs in the migrations' transaction, so either all of an upgrade is kept or none. */
 export async function openDatabase(name: string, afterMigrating: (sql: Sql) => Promise<void>) {
   const sqlite = await openDatabaseAsync(name);
-  const bound = (...template: Parameters<Sql['run']>) => {
-    const { sql: statement, values } = clause(...template);
-    return [statement, values as SQLiteBindValue[]] as const;
-  };
-  const sql: Sql = {
-    run: (...template) => sqlite.runAsync(...bound(...template)),
-    all: (...template) => sqlite.getAllAsync(...bound(...template)),
-  };
+  const { sql, close } = keepStatements(sqlite);
   // There is one connection, so a statement run during another's transaction would become part of it.
   const turn = new Mutex();
 
@@ -32,7 +26,7 @@ export async function openDatabase(name: string, afterMigrating: (sql: Sql) => P
   const [stored] = await sql.all<{ user_version: number }>`PRAGMA user_version`;
   const version = stored?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
-    await sqlite.closeAsync();
+    await close();
     throw new NewerDatabaseError();
   }
   await sqlite.execAsync(
@@ -53,7 +47,7 @@ export async function openDatabase(name: string, afterMigrating: (sql: Sql) => P
     close: ({ erase }: { erase: boolean | ((sql: Sql) => Promise<boolean>) }) =>
       turn.runExclusive(async () => {
         const mustErase = typeof erase === 'boolean' ? erase : await erase(sql);
-        await sqlite.closeAsync();
+        await close();
         if (mustErase) await deleteDatabaseAsync(name);
       }),
   };

@@ -1,6 +1,7 @@
 import { chunk, difference } from 'es-toolkit';
+import { KINDS } from '@/lib/sync/kinds';
 import { refreshMarks } from './marks';
-import { readProposals } from './records';
+import { readConfirmed, withQueued } from './records';
 import { clause, inList, type Sql } from './sql';
 import { saveSummaries } from './summaries';
 
@@ -14,10 +15,23 @@ const DEPENDENT_ROWS = [
   clause`wizards WHERE content IS NULL AND proposalId`,
 ];
 
-/** Brings all that is kept about some proposals in line with the proposals as the provider now sees them. */
-export async function refreshDerived(sql: Sql, providerId: string, ids: string[]) {
+/**
+ * Brings all that is kept about some proposals in line with the proposals as the provider now sees them. Those that
+ * the transaction has just `received` from the server need not be read back.
+ */
+export async function refreshDerived(
+  sql: Sql,
+  providerId: string,
+  ids: string[],
+  received = new Map<string, object>(),
+) {
   if (ids.length === 0) return;
-  const proposals = await readProposals(sql, providerId, ids);
+  const others = ids.filter((id) => !received.has(id));
+  const confirmed = [
+    ...(others.length > 0 ? await readConfirmed(sql, 'proposal', others) : []),
+    ...[...received.values()].map(KINDS.proposal.read),
+  ];
+  const proposals = await withQueued(sql, 'proposal', providerId, confirmed, ids);
   await saveSummaries(sql, proposals);
 
   const gone = difference(

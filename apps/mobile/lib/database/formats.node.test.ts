@@ -12,7 +12,7 @@ import { readNeeds } from './needs-you';
 import { MIGRATIONS } from './migrations';
 import { readUnannounced } from './news';
 import { listProposals } from './proposal-list';
-import { saveConfirmed } from './records';
+import { saveHeld } from './held';
 import { readFeedState, writeSetting } from './settings';
 import { insertRows } from './sql';
 
@@ -160,7 +160,9 @@ test('a field that the app does not know is kept for the release that will', asy
   const { account, phone } = await server.provider();
   const service = await account.post('/services', { name: 'Menu', unitPrice: '100' });
   await phone.write((transaction) =>
-    saveConfirmed(transaction, 'service', [withFormat({ ...service, later: 7 })]),
+    saveHeld(transaction, 'service', [
+      { id: service.id, record: withFormat({ ...service, later: 7 }), doubt: null },
+    ]),
   );
   expect(await phone.services()).toEqual([service]);
   expect((await phone.rows('confirmed')).map(({ record }) => JSON.parse(record).later)).toContain(7);

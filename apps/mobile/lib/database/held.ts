@@ -1,7 +1,8 @@
 // What the phone knows of each record that the server gave it, deleted ones included, and whether the server still does.
 import type { Lineage, LostVersion } from '@sales-proposal/core';
+import { chunk } from 'es-toolkit';
 import type { SyncedKind } from '@/lib/sync/kinds';
-import { clause, empty, inList, insertRows, type Sql } from './sql';
+import { clause, empty, inList, join, type Sql } from './sql';
 
 /**
  * `unconfirmed`: a reply gave it, and the feed has yet to. `afresh`: the feed has started again, and has yet to bring it.
@@ -37,21 +38,22 @@ export async function lastWriteTo(sql: Sql, kind: SyncedKind, id: string) {
   return held?.deleted ? undefined : held?.lineage?.writes.at(-1);
 }
 
+const SAVED_AT_ONCE = 100;
+
 /** Keeps records just as the server gave them, so that a later release finds the fields that this one passes over. */
-export const saveHeld = (
+export async function saveHeld(
   sql: Sql,
   kind: SyncedKind,
   versions: { id: string; record?: object; deletion?: Lineage; doubt: Doubt }[],
-) =>
-  insertRows(
-    sql,
-    'confirmed',
-    versions.map(({ id, record, deletion, doubt }) => ({
-      ...{ kind, id, doubt },
-      deleted: !record,
-      record: record ?? { lineage: deletion },
-    })),
+) {
+  // Each record is bound as text of its own, since `insertRows` would have SQLite parse it.
+  const rows = versions.map(
+    ({ id, record, deletion, doubt }) =>
+      clause`(${kind}, ${id}, ${doubt}, ${Number(!record)}, ${JSON.stringify(record ?? { lineage: deletion })})`,
   );
+  for (const some of chunk(rows, SAVED_AT_ONCE))
+    await sql.run`INSERT OR REPLACE INTO confirmed (kind, id, doubt, deleted, record) VALUES ${join(some)}`;
+}
 
 export const setDoubt = (sql: Sql, kind: SyncedKind, ids: string[], doubt: Doubt) =>
   sql.run`UPDATE confirmed SET doubt = ${doubt} WHERE kind = ${kind} AND id ${inList(ids)}`;

@@ -1,7 +1,6 @@
 import { type Change, type ChangedKind, isShown } from '@/lib/sync/change';
 import { KINDS, type Records, type SyncedKind } from '@/lib/sync/kinds';
 import { contentOf, mergesByField } from '@/lib/sync/seen';
-import { saveHeld } from './held';
 import { readEntries } from './queue';
 import { clause, empty, inList, type Sql } from './sql';
 
@@ -11,24 +10,25 @@ export async function readConfirmed<Kind extends SyncedKind>(sql: Sql, kind: Kin
   return rows.map((row): Records[Kind] => KINDS[kind].read(JSON.parse(row.record)));
 }
 
-export const saveConfirmed = (sql: Sql, kind: SyncedKind, records: { id: string }[]) =>
-  saveHeld(
-    sql,
-    kind,
-    records.map((record) => ({ id: record.id, record, doubt: null })),
-  );
-
 export const removeConfirmed = (sql: Sql, kind: SyncedKind, ids: string[]) =>
   sql.run`DELETE FROM confirmed WHERE kind = ${kind} AND id ${inList(ids)}`;
 
 /** Reads records as the provider sees them, with this phone's queued changes. */
-export async function readRecords<Kind extends ChangedKind>(
+export const readRecords = async <Kind extends ChangedKind>(
   sql: Sql,
   kind: Kind,
   providerId: string,
   ids?: string[],
+) => withQueued(sql, kind, providerId, await readConfirmed(sql, kind, ids), ids);
+
+export async function withQueued<Kind extends ChangedKind>(
+  sql: Sql,
+  kind: Kind,
+  providerId: string,
+  confirmed: Records[Kind][],
+  ids?: string[],
 ) {
-  const records = new Map((await readConfirmed(sql, kind, ids)).map((record) => [record.id, record]));
+  const records = new Map(confirmed.map((record) => [record.id, record]));
   for (const entry of (await readEntries(sql, kind, ids)).filter(isShown)) {
     const changed = KINDS[kind].overlay(records.get(entry.change.id), entry, providerId);
     if (changed) records.set(changed.id, changed);

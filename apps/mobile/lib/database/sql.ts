@@ -1,4 +1,4 @@
-import clause, { join, raw, type RawValue } from 'sql-template-tag';
+import clause, { raw, type RawValue } from 'sql-template-tag';
 
 export { clause };
 export { empty, join } from 'sql-template-tag';
@@ -22,7 +22,10 @@ export async function insertRows(
 ) {
   const columns = Object.keys(rows[0] ?? {});
   if (columns.length === 0) return;
+  const lists = JSON.stringify(rows.map((row) => columns.map((column) => row[column as keyof object])));
+  // Without the first step, SQLite would write out and parse a row's JSON again for each of its columns.
   await sql.run`
-    INSERT OR ${raw(onConflict)} INTO ${raw(table)} (${join(columns.map(raw))})
-    SELECT ${join(columns.map((column) => clause`value ->> ${column}`))} FROM json_each(${JSON.stringify(rows)})`;
+    WITH given AS MATERIALIZED (SELECT jsonb(value) AS list FROM json_each(${lists}))
+    INSERT OR ${raw(onConflict)} INTO ${raw(table)} (${raw(columns.join())})
+    SELECT ${raw(columns.map((_, index) => `list ->> ${index}`).join())} FROM given`;
 }

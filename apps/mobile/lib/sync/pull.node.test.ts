@@ -32,6 +32,21 @@ test('a first sync is paged, reports its progress, and carries on after a restar
   expect(await phone.services()).toHaveLength(600);
 });
 
+test('a first sync brings the newest proposals with its first page, and announces none of them', async () => {
+  const account = await server.signUp();
+  await importServices(account, 300);
+  const newest = await account.shared();
+  await server.visit(newest).sign();
+  const phone = await server.newPhone(account);
+  await pullOnePage(phone);
+  expect(await phone.rows('summaries')).toMatchObject([{ id: newest.id, stage: 'authorised' }]);
+
+  await phone.sync();
+  expect(await phone.proposals()).toEqual([await account.reload(newest)]);
+  expect(await phone.rows('news')).toMatchObject([{ announced: 1 }]);
+  expect(phone.network.delivered.map(({ method }) => method)).not.toContain('POST');
+});
+
 test('an idle poll is one request and no write', async () => {
   server.setTime('2027-03-20T12:00:00Z');
   const { phone } = await server.provider();

@@ -16,6 +16,11 @@ import { asArrivals, receive } from './receive';
 /** An idle poll writes nothing unless the stored time or clock is off by more than this. */
 const STALE_MS = 60_000;
 
+/** The first page is small, so that something shows soon. Each page redraws the screens, so the others are large. */
+const PAGE_SIZES = { first: 250, later: 1000 };
+/** How long a reading keeps other requests, such as a share, waiting. */
+const STRETCH_MS = 2500;
+
 /** An update that knows more than the release before it reads the feed again, for what that one passed over. */
 const KNOWN = [FORMAT, 'seals', ...RECORD_KIND_NAMES].join();
 
@@ -24,9 +29,9 @@ export interface Progress {
   total: number;
 }
 
-/** An older server has no list for a newer kind. */
-const listIn = (page: Partial<FeedPage>, kind: RecordKind): { id: string }[] =>
-  page[RECORD_KINDS[kind].plural] ?? [];
+/** An older server lacks the newer lists. */
+const listIn = (page: Partial<FeedPage>, list: RecordKind | 'newest'): { id: string }[] =>
+  page[list === 'newest' ? list : RECORD_KINDS[list].plural] ?? [];
 
 async function applyPage(transaction: Transaction, page: FeedPage, before: FeedState, clockOffset: number) {
   // Records stay in sight while the feed is read again, since that may take long or be cut off.
@@ -37,6 +42,8 @@ async function applyPage(transaction: Transaction, page: FeedPage, before: FeedS
     const deletions = deleted.map(({ id, lineage }) => ({ id, deletion: lineage }));
     await receive(transaction, kind, [...asArrivals(listIn(page, kind)), ...deletions], 'feed');
   }
+  // These are ahead of the cursor, so the feed has yet to confirm them.
+  await receive(transaction, 'proposal', asArrivals(listIn(page, 'newest')), 'reply');
   const lost = page.remaining === 0 ? await markAwaitedLost(transaction) : [];
   // An image is not sent back as a record. Once it is off this list, its bytes are uploaded again if they are in use.
   const images = [...page.deleted, ...lost].flatMap(({ kind, id }) => (kind === 'image' ? id : []));
@@ -52,31 +59,53 @@ async function applyPage(transaction: Transaction, page: FeedPage, before: FeedS
   });
 }
 
-async function pullPage(workspace: Workspace, pageSize?: number) {
-  const before = await workspace.read(readFeedState);
-  const page = await workspace.api.changes(before.known === KNOWN ? before.cursor : '', pageSize);
-  const clockOffset = Date.parse(page.now) - Date.now();
-  workspace.clock.offset = clockOffset;
+async function fetchPage({ api, clock }: Workspace, cursor: string, size: number) {
+  const page = await api.changes(cursor, size);
+  clock.offset = Date.parse(page.now) - Date.now();
+  return page;
+}
 
+async function storePage({ read, write, clock }: Workspace, page: FeedPage, before: FeedState) {
   const drift = Math.max(
-    Math.abs(clockOffset - before.clockOffset),
+    Math.abs(clock.offset - before.clockOffset),
     before.syncedAt ? Date.parse(page.now) - Date.parse(before.syncedAt) : Infinity,
   );
-  if (page.reset || page.cursor !== before.cursor || drift > STALE_MS || (await workspace.read(awaitsFeed)))
-    await workspace.write((transaction) => applyPage(transaction, page, before, clockOffset));
-  return page;
+  if (page.reset || page.cursor !== before.cursor || drift > STALE_MS || (await read(awaitsFeed)))
+    await write((transaction) => applyPage(transaction, page, before, clock.offset));
+}
+
+/** Reads pages for a short while, each as the one before it is being stored. Says whether the feed has more. */
+async function pullStretch(workspace: Workspace, size: number, onMore: (page: FeedPage) => void) {
+  const endsAt = performance.now() + STRETCH_MS;
+  let before = await workspace.read(readFeedState);
+  let page = await fetchPage(workspace, before.known === KNOWN ? before.cursor : '', size);
+  for (;;) {
+    const hasMore = page.remaining > 0;
+    // The progress shows first, so that no part of a history passes for the whole.
+    if (hasMore) onMore(page);
+    const storing = storePage(workspace, page, before);
+    if (!hasMore || performance.now() > endsAt) return storing.then(() => hasMore);
+    [page] = await Promise.all([
+      fetchPage(workspace, page.cursor, Math.max(size, PAGE_SIZES.later)),
+      storing,
+    ]).finally(() => storing);
+    before = await workspace.read(readFeedState);
+  }
 }
 
 /** Reads the change feed to its end. Each page is stored with its cursor, so an interrupted sync carries on from there. */
 export async function pull(
   workspace: Workspace,
   onProgress?: (progress: Progress) => void,
-  pageSize?: number,
+  firstSize = PAGE_SIZES.first,
 ) {
-  for (let done = 0; ;) {
-    const page = await workspace.exchange.runExclusive(() => pullPage(workspace, pageSize));
-    if (page.remaining === 0) return;
+  let done = 0;
+  function report(page: FeedPage) {
     done += sumBy(RECORD_KIND_NAMES, (kind) => listIn(page, kind).length) + page.deleted.length;
     onProgress?.({ done, total: done + page.remaining });
   }
+  const stretch = (size: number) =>
+    workspace.exchange.runExclusive(() => pullStretch(workspace, size, report));
+  let hasMore = await stretch(firstSize);
+  while (hasMore) hasMore = await stretch(PAGE_SIZES.later);
 }

@@ -82,6 +82,10 @@ export async function receive(
     taken.map((arrival) => ({ ...arrival, doubt: doubtOf(arrival) })),
   );
   transaction.touch(kind, idsOf(taken));
+  for (const { id, record } of kind === 'proposal' ? taken : []) {
+    if (record) transaction.received.set(id, record);
+    else transaction.received.delete(id);
+  }
   if (source === 'feed' && passedOver.length > 0)
     await setDoubt(transaction, kind, idsOf(passedOver), 'lost');
 

@@ -11,8 +11,9 @@ import { noteNews, readUnannounced } from '@/lib/database/news';
 import { readLosses, readWins } from '@/lib/database/outcomes';
 import { latestPerClient, listOfClient, listProposals, readListed } from '@/lib/database/proposal-list';
 import { enqueue } from '@/lib/database/queue';
-import { readProposals, saveConfirmed } from '@/lib/database/records';
+import { readProposals } from '@/lib/database/records';
 import { proposalEdit } from '@/lib/sync/change';
+import { asArrivals, receive } from '@/lib/sync/receive';
 import { openWorkspace } from '@/lib/workspace';
 
 const BRAND = { currency: 'MXN', timeZone: 'America/Mexico_City' };
@@ -74,12 +75,8 @@ export async function openLongHistory() {
     };
   });
   await workspace.write(async (transaction) => {
-    await saveConfirmed(transaction, 'proposal', proposals);
-    await noteNews(transaction, proposals, { announced: true });
-    transaction.touch(
-      'proposal',
-      proposals.map(({ id }) => id),
-    );
+    await receive(transaction, 'proposal', asArrivals(proposals), 'feed');
+    await noteNews(transaction, proposals, { isFirstSync: true });
   });
   return workspace;
 }

@@ -1,5 +1,5 @@
 import { startTestServer } from '@sales-proposal/server/testing';
-import { afterAll, expect, inject, test } from 'vitest';
+import { afterAll, expect, inject, test, vi } from 'vitest';
 import { serverWithPhones } from '../sync/setup';
 import { playHistory } from './history';
 
@@ -34,6 +34,8 @@ function reachOf({ phones, model, story }) {
 const empty = await startTestServer();
 afterAll(empty.stop);
 const server = { ...(await serverWithPhones()), emptyUrl: empty.url };
+// Failures are part of every history, and the app logs each.
+vi.spyOn(console, 'warn').mockReturnValue();
 const reach = {};
 if (process.env.SEEDS) afterAll(() => console.log(reach));
 

@@ -1,14 +1,16 @@
-import { type FeedPage, readWriteName } from '@sales-proposal/core';
+import { type FeedPage, readWriteName, toFlat } from '@sales-proposal/core';
 import { sql } from 'kysely';
 import type { ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
+import { loadProposals } from '../proposals/store';
 import { loadProvider } from '../provider/store';
 import { readDeletion } from './deletions';
 import { holdsWrite, latestEra } from './eras';
 import { between, EMPTY_LISTS, FEED_TABLES, loadLists } from './kinds';
 
 const PAGE_SIZE = 250;
-const NO_CHANGES = { ...EMPTY_LISTS, reset: false, remaining: 0, provider: null, deleted: [] };
+const NEWEST_AT_ONCE = 30;
+const NO_CHANGES = { ...EMPTY_LISTS, reset: false, remaining: 0, provider: null, deleted: [], newest: [] };
 
 /** Where the page that starts after `after` ends, and how many changes lie beyond it. */
 async function pageEnd({ db, providerId }: ProviderContext, after: number, head: number, limit: number) {
@@ -44,6 +46,11 @@ async function locate(context: ProviderContext, since: string) {
   return { reset, after: reset ? 0 : readWriteName(since).counter, head, brandSeq };
 }
 
+const loadNewest = async (context: ProviderContext, ahead: ReturnType<typeof between>) =>
+  (
+    await loadProposals(context, (query) => query.where(ahead).orderBy('seq', 'desc').limit(NEWEST_AT_ONCE))
+  ).map(toFlat);
+
 async function readPage(context: ProviderContext, since: string, limit: number): Promise<FeedPage> {
   const { db, providerId } = context;
   const { reset, after, head, brandSeq } = await locate(context, since);
@@ -59,6 +66,7 @@ async function readPage(context: ProviderContext, since: string, limit: number):
     provider: brandSeq > after ? await loadProvider(context) : null,
     ...(await loadLists(context, inPage)),
     deleted: deleted.map(readDeletion),
+    newest: reset && remaining > 0 ? await loadNewest(context, between(providerId, upTo, head)) : [],
   };
 }
 

@@ -39,5 +39,8 @@ export const feedPageSchema = z.object({
   cursor: z.string().describe('Pass this as `since` next time.'),
   remaining: z.int().describe('How many changes wait beyond this page.'),
   now: field.instant.describe("The server's clock, by which proposals expire."),
+  newest: z
+    .array(flatProposalSchema)
+    .describe('On the first of several pages, the latest proposals. Each comes again in its place.'),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { vi } from 'vitest';
 import { retryStuck } from '@/lib/sync/push';
 import { killAfter } from '../expo-sqlite';
@@ -47,6 +48,21 @@ const MEANWHILE = {
     world.unfinished.push(shareAsSeen(world, phone, seen).catch((error) => error));
   },
 };
+
+/** Enough of a request or a reply to follow a failing history by. */
+function gistOfBody(body) {
+  const { id, code, outcome, record, revision, notes, name, items } = body ?? {};
+  const parts = [
+    code,
+    outcome,
+    id,
+    revision && `r${revision}`,
+    notes,
+    name?.slice(0, 5),
+    record && gistOfBody(record),
+  ];
+  return items ? items.map(gistOfBody).join(', ') : compact(parts).join(' ');
+}
 
 const unreliably = (world, phone) => async (deliver, request) => {
   const { random, story } = world;
@@ -105,9 +121,15 @@ export async function playHistory(server, seed, story) {
       vi.setSystemTime(world.time + phone.clockError);
     },
   };
+  function onDelivery(exchange) {
+    const { method, path, sent, reply } = exchange;
+    if (method !== 'GET')
+      story.push(`      ${method} ${path} arrives: ${gistOfBody(sent)} -> ${gistOfBody(reply)}`);
+    model.observe(exchange);
+  }
   try {
     for (const name of ['A', 'B']) {
-      const phone = await startPhone(server.url, account, { onDelivery: model.observe });
+      const phone = await startPhone(server.url, account, { onDelivery });
       const clockError = random.pick(odds.CLOCK_ERRORS_MS);
       const lossChance = random.pick(odds.LOST_WRITE_REPLY_CHANCES);
       world.phones.push(

@@ -8,7 +8,7 @@ import { refreshMarks } from '@/lib/database/marks';
 import { enqueue } from '@/lib/database/queue';
 import { withSeen } from '@/lib/database/records';
 import { readFeedState } from '@/lib/database/settings';
-import type { Sql } from '@/lib/database/sql';
+import { idsOf, type Sql } from '@/lib/database/sql';
 import type { Change, Refusal } from '@/lib/sync/change';
 
 /** `events` go by their proposal's id. `copied` are drafts made to keep a conflicting edit, and `recovered` what the server had lost. */
@@ -54,11 +54,7 @@ export async function openWorkspace({
 
     const result = await database.transaction(async (sql) => {
       const queue = async (changes: Change[]) => {
-        if (changes[0])
-          touch(
-            changes[0].kind,
-            changes.map((change) => change.id),
-          );
+        if (changes[0]) touch(changes[0].kind, idsOf(changes));
         return enqueue(sql, await withSeen(sql, providerId, changes), now());
       };
       const received = new Map<string, object>();

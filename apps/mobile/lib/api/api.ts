@@ -82,7 +82,11 @@ const pathOf = (change: Change) => KINDS[change.kind].path(change.id);
 /** What the author of a change had seen. */
 const basisOf = (change: Change) => ('base' in change ? change.base : seenToSend(change));
 
-const after = (lastWrite?: string) => (lastWrite ? { [LAST_WRITE_HEADER]: lastWrite } : {});
+/** By a record's id, the latest write to the phone's copy of it. */
+type LastWrites = Map<string, string>;
+
+const lastWriteHeader = (lastWrites: LastWrites) =>
+  lastWrites.size > 0 ? { [LAST_WRITE_HEADER]: [...lastWrites.values()].join() } : {};
 
 export function createApi(connection: Connection) {
   const call = createTransport(connection);
@@ -114,16 +118,21 @@ export function createApi(connection: Connection) {
     events: (id: string, cursor: number) =>
       call<List<FlatEvent>>('GET', `/proposals/${id}/events`, hasField('items'), { params: { cursor } }),
     /** If only the reply is lost, the move was still made. So after a failure the proposal is read to find out. */
-    move: (id: string, move: keyof typeof AFTER_MOVE, lastWrite?: string, data: Partial<Cancellation> = {}) =>
+    move: (
+      id: string,
+      move: keyof typeof AFTER_MOVE,
+      lastWrites: LastWrites,
+      data: Partial<Cancellation> = {},
+    ) =>
       call<FlatProposal>('POST', `/proposals/${id}/${move}`, isRecord, {
-        headers: after(lastWrite),
+        headers: lastWriteHeader(lastWrites),
         data,
       }).catch(async (error: unknown) => {
         if (!(error instanceof ApiError) || error.refusal || error.endsSession) throw error;
         const proposal = await call<FlatProposal>('GET', `/proposals/${id}`, isRecord).catch(
           logged('Reading a proposal'),
         );
-        const isOurs = descendsFrom(proposal?.lineage, { writes: compact([lastWrite]), edit: null });
+        const isOurs = descendsFrom(proposal?.lineage, { writes: compact([lastWrites.get(id)]), edit: null });
         if (proposal && isOurs && AFTER_MOVE[move].includes(proposal.status)) return proposal;
         throw error;
       }),
@@ -167,8 +176,8 @@ export function createApi(connection: Connection) {
     },
 
     /** Sends one queued write, and gives the record as that write left it: none after a deletion. */
-    send({ key, change }: Entry, lastWrite?: string): Promise<ServerRecord | null> {
-      const headers = { 'Idempotency-Key': key, ...after(lastWrite) };
+    send({ key, change }: Entry, lastWrites: LastWrites): Promise<ServerRecord | null> {
+      const headers = { 'Idempotency-Key': key, ...lastWriteHeader(lastWrites) };
       if (change.action === 'delete')
         return call('DELETE', pathOf(change), isEmpty, { headers, data: basisOf(change) }).then(() => null);
       if (change.action === 'cancel')
@@ -182,7 +191,7 @@ export function createApi(connection: Connection) {
     },
 
     /** Sends edits to many plain records at once, and gives the records that took theirs. */
-    sendEdits(entries: Entry[], lastWrites: Map<string, string | undefined>) {
+    sendEdits(entries: Entry[], lastWrites: LastWrites) {
       const edits = entries.map(({ key, change }) => ({
         ...{ key, kind: change.kind, id: change.id, lastWrite: lastWrites.get(change.id) },
         body: { ...('body' in change && change.body), ...basisOf(change) },

@@ -1,8 +1,17 @@
 // The part of a proposal's summary that speaks of its deal.
-import { dealOf, isSuperseded, marginOf, price, type Proposal, toHundredths } from '@sales-proposal/core';
+import {
+  dealOf,
+  isSuperseded,
+  marginOf,
+  price,
+  type Proposal,
+  toHundredths,
+  truncate,
+} from '@sales-proposal/core';
 import { compact } from 'es-toolkit';
 
-const REPLY_SHOWN = 160;
+/** How much of a client's message a list or a notification shows. */
+export const REPLY_SHOWN = 160;
 
 /** A deal holds its day once. Until an amendment is signed, what it amends holds the day. */
 function bookingOf(proposal: Proposal) {
@@ -19,7 +28,7 @@ function callOf({ lastReply, lastLateVisitAt, authorisedAt, cancelledAt }: Propo
     calledAt: authorisedAt || cancelledAt ? null : (latest ?? null),
     repliedAt: lastReply?.at ?? null,
     replyKind: lastReply?.kind ?? null,
-    replyText: lastReply && [...lastReply.message].slice(0, REPLY_SHOWN).join(''),
+    replyText: lastReply && truncate(lastReply.message, REPLY_SHOWN),
   };
 }
 

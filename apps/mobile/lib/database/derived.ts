@@ -2,7 +2,7 @@ import { chunk, difference } from 'es-toolkit';
 import { KINDS } from '@/lib/sync/kinds';
 import { refreshMarks } from './marks';
 import { readConfirmed, withQueued } from './records';
-import { clause, inList, type Sql } from './sql';
+import { clause, idsOf, inList, type Sql } from './sql';
 import { saveSummaries } from './summaries';
 
 const REBUILT_AT_ONCE = 500;
@@ -34,10 +34,7 @@ export async function refreshDerived(
   const proposals = await withQueued(sql, 'proposal', providerId, confirmed, ids);
   await saveSummaries(sql, proposals);
 
-  const gone = difference(
-    ids,
-    proposals.map(({ id }) => id),
-  );
+  const gone = difference(ids, idsOf(proposals));
   if (gone.length === 0) return;
   for (const rows of DEPENDENT_ROWS) await sql.run`DELETE FROM ${rows} ${inList(gone)}`;
 }
@@ -47,10 +44,5 @@ export async function rebuildDerived(sql: Sql, providerId: string) {
   await refreshMarks(sql, providerId);
   const rows = await sql.all<{ id: string }>`
     SELECT id FROM confirmed WHERE kind = 'proposal' UNION SELECT id FROM queue WHERE kind = 'proposal'`;
-  for (const some of chunk(rows, REBUILT_AT_ONCE))
-    await refreshDerived(
-      sql,
-      providerId,
-      some.map(({ id }) => id),
-    );
+  for (const some of chunk(rows, REBUILT_AT_ONCE)) await refreshDerived(sql, providerId, idsOf(some));
 }

@@ -2,7 +2,7 @@
 import type { Lineage, LostVersion } from '@sales-proposal/core';
 import { chunk } from 'es-toolkit';
 import type { SyncedKind } from '@/lib/sync/kinds';
-import { clause, empty, inList, join, type Sql } from './sql';
+import { among, clause, inList, join, type Sql } from './sql';
 
 /**
  * `unconfirmed`: a reply gave it, and the feed has yet to. `afresh`: the feed has started again, and has yet to bring it.
@@ -32,10 +32,15 @@ export async function readHeld(sql: Sql, kind: SyncedKind, ids: string[]) {
   );
 }
 
-/** The latest write to the phone's copy of a record. A server that lacks it must not take a change made on top of it. */
-export async function lastWriteTo(sql: Sql, kind: SyncedKind, id: string) {
-  const held = (await readHeld(sql, kind, [id])).get(id);
-  return held?.deleted ? undefined : held?.lineage?.writes.at(-1);
+/** By id, the latest write to the phone's copy of each record. A server that lacks it must take no change made on top of it. */
+export async function lastWritesTo(sql: Sql, kind: SyncedKind, ids: string[]) {
+  const held = await readHeld(sql, kind, ids);
+  return new Map(
+    ids.flatMap((id): [string, string][] => {
+      const last = held.get(id)?.deleted ? undefined : held.get(id)?.lineage?.writes.at(-1);
+      return last ? [[id, last]] : [];
+    }),
+  );
 }
 
 const SAVED_AT_ONCE = 100;
@@ -76,7 +81,7 @@ export const markAwaitedLost = (sql: Sql) =>
 export const listLost = (sql: Sql, ids?: string[]) =>
   sql.all<{ kind: SyncedKind; id: string; size: number }>`
     SELECT kind, id, length(record) + (SELECT total(length(record)) FROM events WHERE proposalId = id) AS size
-    FROM confirmed WHERE doubt = 'lost' ${ids ? clause`AND id ${inList(ids)}` : empty}
+    FROM confirmed WHERE doubt = 'lost' ${among(ids)}
     ORDER BY coalesce(record ->> 'authorisedAt', record ->> 'cancelledAt') IS NULL, kind, record ->> 'createdAt'`;
 
 export async function readLost(sql: Sql, ids: string[]): Promise<LostVersion[]> {

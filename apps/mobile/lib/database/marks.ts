@@ -1,9 +1,9 @@
-import { type Mark, type MarkContent } from '@sales-proposal/core';
+import type { Mark, MarkContent } from '@sales-proposal/core';
 import { pick } from 'es-toolkit';
 import { readRecords } from './records';
 import { inList, insertRows, type Sql } from './sql';
 
-export type ListedMark = MarkContent & Pick<Mark, 'id'>;
+type ListedMark = MarkContent & Pick<Mark, 'id'>;
 
 /** Copies marks, queued ones included, to the table that is searched by proposal. Without `ids` it copies all. */
 export async function refreshMarks(sql: Sql, providerId: string, ids?: string[]) {

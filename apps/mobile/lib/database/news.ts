@@ -5,7 +5,7 @@ import { inList, insertRows, type Sql } from './sql';
 /** The most important first. A further kind needs its line in `newsOf`, and its texts under `notifications`. */
 export const NEWS_TYPES = ['authorised', 'replied', 'opened'] as const;
 
-export type NewsType = (typeof NEWS_TYPES)[number];
+type NewsType = (typeof NEWS_TYPES)[number];
 
 export interface NewsItem {
   proposalId: string;

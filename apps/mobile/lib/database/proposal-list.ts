@@ -1,7 +1,7 @@
 import { type Instant, searchWords, type Span, type Status, STATUSES, statusOf } from '@sales-proposal/core';
 import { OTHERS_SIGNED } from './agenda';
 import { datedIn } from './figures';
-import { clause, empty, join, type Sql } from './sql';
+import { clause, empty, idsOf, join, type Sql } from './sql';
 import type { Summary } from './summaries';
 
 const WHEN_LAPSED = join(
@@ -67,8 +67,6 @@ const selectListed = (now: Instant) => clause`
 /** Each word of the search must start a word of the text. */
 export const matching = (text: ReturnType<typeof clause>, search: string) =>
   join([empty, ...searchWords(search).map((word) => clause`AND instr(' ' || ${text}, ${` ${word}`})`)], ' ');
-
-const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 
 /** Latest activity first. A negative limit means all. */
 export const listProposals = (

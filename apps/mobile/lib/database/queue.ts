@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { RawValue } from 'sql-template-tag';
 import { canMerge, type Change, combine, type Entry, standsApart } from '@/lib/sync/change';
 import { KINDS, type SyncedKind } from '@/lib/sync/kinds';
-import { clause, empty, inList, insertRows, type Sql } from './sql';
+import { among, clause, idsOf, inList, insertRows, type Sql } from './sql';
 
 type QueueRow = Omit<Entry, 'change' | 'sent' | 'refusal'> & {
   change: string;
@@ -31,8 +31,6 @@ async function selectEntries(sql: Sql, narrowing: RawValue): Promise<Entry[]> {
     refusal: JSON.parse(row.refusal ?? 'null') as Entry['refusal'],
   }));
 }
-
-const among = (ids?: string[]) => (ids ? clause`AND id ${inList(ids)}` : empty);
 
 /** The queued changes to some records of a kind, or to all of them, oldest first. */
 export const readEntries = (sql: Sql, kind: SyncedKind, ids?: string[]) =>
@@ -88,9 +86,8 @@ export const waitingEntry = (change: Change, madeAt: Instant, position: number |
 /** Queues changes of one kind, each to a different record. Each merges into its record's last entry where it may. */
 export async function enqueue(sql: Sql, changes: Change[], madeAt: Instant) {
   if (!changes[0]) return;
-  const ids = changes.map((change) => change.id);
   const lastEntries = new Map(
-    (await readEntries(sql, changes[0].kind, ids))
+    (await readEntries(sql, changes[0].kind, idsOf(changes)))
       .filter((entry) => !standsApart(entry))
       .map((entry) => [entry.change.id, entry]),
   );
@@ -99,7 +96,7 @@ export async function enqueue(sql: Sql, changes: Change[], madeAt: Instant) {
   const fresh = changes.flatMap((made) => {
     const last = lastEntries.get(made.id);
     if (!last || !canMerge(last, made)) return waitingEntry(made, madeAt);
-    const merged = combine(last.change, made);
+    const merged = combine(last, made);
     if (!merged) cancelled.push(last);
     return merged ? waitingEntry(merged, madeAt, last.position) : [];
   });

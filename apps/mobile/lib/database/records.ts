@@ -2,11 +2,11 @@ import { type Change, type ChangedKind, isShown } from '@/lib/sync/change';
 import { KINDS, type Records, type SyncedKind } from '@/lib/sync/kinds';
 import { contentOf, mergesByField } from '@/lib/sync/seen';
 import { readEntries } from './queue';
-import { clause, empty, inList, type Sql } from './sql';
+import { among, inList, type Sql } from './sql';
 
 export async function readConfirmed<Kind extends SyncedKind>(sql: Sql, kind: Kind, ids?: string[]) {
   const rows = await sql.all<{ record: string }>`
-    SELECT record FROM confirmed WHERE kind = ${kind} AND NOT deleted ${ids ? clause`AND id ${inList(ids)}` : empty}`;
+    SELECT record FROM confirmed WHERE kind = ${kind} AND NOT deleted ${among(ids)}`;
   return rows.map((row): Records[Kind] => KINDS[kind].read(JSON.parse(row.record)));
 }
 

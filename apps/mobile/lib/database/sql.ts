@@ -1,4 +1,4 @@
-import clause, { raw, type RawValue } from 'sql-template-tag';
+import clause, { empty, raw, type RawValue } from 'sql-template-tag';
 
 export { clause };
 export { empty, join } from 'sql-template-tag';
@@ -12,6 +12,11 @@ export interface Sql {
 /** Binds a list of any length as one value: `WHERE id ${inList(ids)}`. */
 export const inList = (values: readonly (string | number)[]) =>
   clause`IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+
+/** Narrows a `WHERE` to some ids, if any are given. */
+export const among = (ids?: string[]) => (ids ? clause`AND id ${inList(ids)}` : empty);
+
+export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 /** Writes many rows in one statement, since each statement is a round trip to another thread. Nested values become JSON. */
 export async function insertRows(

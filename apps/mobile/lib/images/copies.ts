@@ -42,7 +42,7 @@ export const dropOldLargeCopies = (sql: Sql, kept: number) => sql.run`
     ORDER BY keptAt DESC LIMIT -1 OFFSET ${kept})`;
 
 /** Those that the server had and no longer has, after a sweep or a restore. */
-export const readLost = (sql: Sql) => sql.all<{ id: string; keptAt: Instant }>`
+export const readLostImages = (sql: Sql) => sql.all<{ id: string; keptAt: Instant }>`
   SELECT id, keptAt FROM imageCopies
   WHERE size = 'large' AND NOT ${isOnServer} AND id NOT IN (SELECT id FROM uploads)`;
 
@@ -68,7 +68,7 @@ export async function readIdsInUse(sql: Sql) {
   return new Set(rows.flatMap(({ json }) => idsIn(json)));
 }
 
-export interface Upload {
+interface Upload {
   id: string;
   refusal: Refusal | null;
 }

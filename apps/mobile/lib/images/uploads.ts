@@ -3,7 +3,7 @@ import { DAY_MS, type ImagePurpose, type ImageShape, later } from '@sales-propos
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { ApiError, refusalOf } from '@/lib/api/api-error';
+import { ApiError } from '@/lib/api/api-error';
 import { asArrivals, receive } from '@/lib/sync/receive';
 import type { Workspace } from '@/lib/workspace';
 import {
@@ -11,7 +11,7 @@ import {
   type ImageFile,
   readCopy,
   readIdsInUse,
-  readLost,
+  readLostImages,
   readUploads,
   removeCopies,
   removeUploads,
@@ -42,11 +42,11 @@ export async function addImage({ write, now }: Workspace, { files, ...image }: N
 }
 
 /** Lines up again what the server has lost and this phone still uses. A form that is open may use a recent one. */
-async function recoverLost({ read, write, now }: Workspace) {
-  if ((await read(readLost)).length === 0) return;
+async function lineUpLostImages({ read, write, now }: Workspace) {
+  if ((await read(readLostImages)).length === 0) return;
   await write(async (transaction) => {
     const used = await readIdsInUse(transaction);
-    for (const { id, keptAt } of await readLost(transaction)) {
+    for (const { id, keptAt } of await readLostImages(transaction)) {
       if (used.has(id) || keptAt > later(now(), -DAY_MS))
         await saveUpload(transaction, { id, refusal: null });
       else await removeCopies(transaction, [id]);
@@ -74,7 +74,7 @@ async function upload({ read, write, api }: Workspace, id: string) {
     // One that the server fails on goes last, so that it holds up no other.
     if (error instanceof ApiError && error.status)
       await settle((transaction) => saveUpload(transaction, { id, refusal: error.refusal }));
-    refusalOf(error);
+    if (!(error instanceof ApiError && error.refusal)) throw error;
   } finally {
     useUploadProgress.setState({}, true);
   }
@@ -82,14 +82,14 @@ async function upload({ read, write, api }: Workspace, id: string) {
 
 /** Uploads all that waits. A refused image is set aside with its reason, and any other failure is thrown. */
 export async function uploadWaiting(workspace: Workspace) {
-  await recoverLost(workspace);
+  await lineUpLostImages(workspace);
   for (const { id, refusal } of await workspace.read(readUploads))
     if (!refusal) await oneAtATime.runExclusive(() => upload(workspace, id));
 }
 
 /** Sends these images ahead of the others, also those that were refused before, and fails if one is refused now. */
 export async function uploadNow(workspace: Workspace, ids: string[]) {
-  await recoverLost(workspace);
+  await lineUpLostImages(workspace);
   const unsent = () => workspace.read((sql) => readUploads(sql, ids));
   await Promise.all(
     (await unsent()).map(({ id }) => oneAtATime.runExclusive(() => upload(workspace, id), 1)),

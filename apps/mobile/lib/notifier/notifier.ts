@@ -1,4 +1,4 @@
-import type { Proposal } from '@sales-proposal/core';
+import { isSuperseded, type Proposal } from '@sales-proposal/core';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { NEWS_TYPES, type NewsItem } from '@/lib/database/news';
 
@@ -16,8 +16,8 @@ const isLatestReply = ({ event, proposal }: Announcement) =>
   event.type !== 'replied' || event.occurredAt === proposal.lastReply?.at;
 
 /** A later version of its deal stands in for this one. A proposal that was read earlier does not know that yet. */
-const isSuperseded = ({ proposal }: Announcement, news: Announcement[]) =>
-  Boolean(proposal.replacedBy ?? proposal.amendedBy) ||
+const hasLaterVersion = ({ proposal }: Announcement, news: Announcement[]) =>
+  isSuperseded(proposal) ||
   news.some(
     ({ proposal: { offer, authorisedAt } }) =>
       offer.replaces === proposal.id || (authorisedAt && offer.amends === proposal.id),
@@ -31,7 +31,7 @@ export function inOrderOfImportance(news: Announcement[]) {
   return orderBy(
     uniqBy(news, keyOf)
       .filter(({ event, proposal }) => event.type !== 'opened' || !wentFurther.has(proposal.id))
-      .filter((item) => isLatestReply(item) && !isSuperseded(item, news)),
+      .filter((item) => isLatestReply(item) && !hasLaterVersion(item, news)),
     [({ event }) => NEWS_TYPES.indexOf(event.type), ({ event }) => event.occurredAt],
     ['asc', 'desc'],
   );

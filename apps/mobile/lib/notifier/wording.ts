@@ -1,6 +1,7 @@
 import { formatMoney, isolate, joinParts, type Proposal, truncate } from '@sales-proposal/core';
 import { countBy, uniq } from 'es-toolkit';
 import { t } from 'i18next';
+import { REPLY_SHOWN } from '@/lib/database/deal-facts';
 import { NEWS_TYPES } from '@/lib/database/news';
 import type { Announcement } from './notifier';
 
@@ -14,8 +15,6 @@ export const describeReply = (
   reason: reason && t(`loss.${reason}`),
   quote: quoted(message),
 });
-
-const REPLY_SHOWN = 160;
 
 export function describeAnnouncement({ event, proposal }: Announcement) {
   const { clientName: client, title, currency } = proposal.offer;

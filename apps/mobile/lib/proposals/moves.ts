@@ -10,7 +10,7 @@ import {
 import { compact, isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/lib/api/api-error';
-import { lastWriteTo } from '@/lib/database/held';
+import { lastWritesTo } from '@/lib/database/held';
 import { readRivalId } from '@/lib/database/proposal-list';
 import { readEntries } from '@/lib/database/queue';
 import { readProposals, readProvider } from '@/lib/database/records';
@@ -72,19 +72,29 @@ export async function addDraft({ write, providerId }: Workspace, offer: Offer, r
 export const deleteDraft = ({ write, providerId }: Workspace, draft: Proposal) =>
   write(async (transaction) => transaction.queue([await deletionOf(transaction, providerId, draft)]));
 
-function moveOnServer(workspace: Workspace, id: string, move: 'share' | 'cancel', loss?: Cancellation) {
+/** `builtOn` are the proposals that the server must hold as this phone does. */
+function moveOnServer(
+  workspace: Workspace,
+  id: string,
+  builtOn: string[],
+  move: 'share' | 'cancel',
+  loss?: Cancellation,
+) {
   return workspace.exchange.runExclusive(async () => {
-    const lastWrite = await workspace.read((sql) => lastWriteTo(sql, 'proposal', id));
-    const proposal = await workspace.api.move(id, move, lastWrite, loss);
+    const lastWrites = await workspace.read((sql) => lastWritesTo(sql, 'proposal', builtOn));
+    const proposal = await workspace.api.move(id, move, lastWrites, loss);
     await workspace.write((transaction) => receive(transaction, 'proposal', asArrivals([proposal]), 'reply'));
     return fromFlat(proposal);
   });
 }
 
-async function imagesShownWith(workspace: Workspace, id: string) {
-  const [[proposal], brand] = [await findProposals(workspace, [id]), await workspace.read(readProvider)];
+async function imagesShownWith(workspace: Workspace, proposal: Proposal | undefined) {
+  const brand = await workspace.read(readProvider);
   return proposal && brand ? compact([brand.logoId, ...photosOnPage(brand, proposal.offer)]) : [];
 }
+
+const hasOtherOffer = (shared: Proposal, shown: Proposal | undefined) =>
+  shared.lineage?.edit !== shown?.lineage?.edit && !isEqual(shared.offer, shown?.offer);
 
 /** Whether another version, which the provider may be taking this one for, still waits for their choice. */
 async function hasUnsettledCopy(workspace: Workspace, id: string) {
@@ -98,12 +108,16 @@ export async function shareProposal(workspace: Workspace, id: string) {
   const known = workspace.lastRefusals.get(id);
   const [proposal] = await findProposals(workspace, [id]);
   const followedId = proposal && !proposal.sentAt ? followedIdOf(proposal.offer) : null;
+  const builtOn = compact([id, followedId]);
   try {
-    return await despiteRestore(workspace, { kind: 'proposal', id }, async () => {
+    return await despiteRestore(workspace, 'proposal', builtOn, async () => {
       if (followedId) await push(workspace, [followedId]);
-      await sendWaiting(workspace, id, known);
+      const sent = await sendWaiting(workspace, id, known);
       if (await hasUnsettledCopy(workspace, id)) throw new ApiError(409, localRefusal(409, 'two_versions'));
-      return moveOnServer(workspace, id, 'share');
+      const shared = await moveOnServer(workspace, id, builtOn, 'share');
+      // Another phone's edit or recovery came first. Its offer now shows, and the next tap gives the link.
+      if (hasOtherOffer(shared, sent)) throw new ApiError(409, localRefusal(409, 'revision_conflict'));
+      return shared;
     });
   } finally {
     // Only the feed tells what became of the version that it follows, which may also be why it was refused.
@@ -117,6 +131,7 @@ export async function fetchPdf(workspace: Workspace, id: string) {
   return workspace.api.pdf(id);
 }
 
+/** Gives the proposal as this phone then shows it. */
 async function sendWaiting(workspace: Workspace, id: string, known: Refusal | undefined) {
   const { providerId, lastRefusals } = workspace;
   await push(workspace, [providerId, id]);
@@ -128,7 +143,9 @@ async function sendWaiting(workspace: Workspace, id: string, known: Refusal | un
   const conflict = latest !== known && latest?.status === 409 ? latest : undefined;
   const refusal = left.find((entry) => entry.refusal)?.refusal ?? conflict;
   if (refusal) throw new ApiError(refusal.status, refusal);
-  await uploadNow(workspace, await imagesShownWith(workspace, id));
+  const [proposal] = await findProposals(workspace, [id]);
+  await uploadNow(workspace, await imagesShownWith(workspace, proposal));
+  return proposal;
 }
 
 /**
@@ -154,9 +171,9 @@ export async function cancelProposal(workspace: Workspace, id: string, loss?: Ca
     await workspace.queue([{ kind: 'proposal', action: 'cancel', id, label: proposalLabel(proposal.offer) }]);
     await reachesServer(workspace, id, 'cancel');
   } else {
-    await despiteRestore(workspace, { kind: 'proposal', id }, async () => {
+    await despiteRestore(workspace, 'proposal', [id], async () => {
       await push(workspace, [id]);
-      await moveOnServer(workspace, id, 'cancel', loss);
+      await moveOnServer(workspace, id, [id], 'cancel', loss);
     });
   }
 }

@@ -86,7 +86,8 @@ export async function extendProposal(workspace: Workspace, id: string) {
   return shareProposal(workspace, draftId).catch(async (error: unknown) => {
     // It holds nothing that was typed, so a refused one is not worth keeping.
     const [draft] = await findProposals(workspace, [draftId]);
-    if (draft && error instanceof ApiError && error.refusal) await deleteDraft(workspace, draft);
+    if (draft && !draft.sentAt && error instanceof ApiError && error.refusal)
+      await deleteDraft(workspace, draft);
     throw error;
   });
 }

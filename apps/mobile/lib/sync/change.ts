@@ -10,7 +10,7 @@ import type {
   Proposal,
   RecordKind,
 } from '@sales-proposal/core';
-import { omit, pick } from 'es-toolkit';
+import { compact, omit, pick } from 'es-toolkit';
 
 /** Images are uploaded beside the queue, and never changed. */
 export type ChangedKind = Exclude<RecordKind, 'image'>;
@@ -28,6 +28,8 @@ export type Change = {
   label: string;
   /** The brand or plain record as its author saw it. A form gives it as it was opened; otherwise it is as shown now. */
   seen?: Fields;
+  /** On a creation that was edited after a try that may have arrived: what that try held. */
+  firstTried?: Fields;
 } & (
   | { kind: 'provider'; action: 'update'; body: Partial<Brand> }
   | { [Kind in PlainKind]: PlainChange<Kind> }[PlainKind]
@@ -92,6 +94,12 @@ export const proposalDeletion = ({ id, offer, revision, status }: Proposal): Cha
 /** The revision that a save of a proposal began from. A new proposal gets the first. */
 export const baseRevision = (change: Change) => ('base' in change ? change.base.revision : 1);
 
+/** The records that a change builds on: its own, and for a new version of a deal the one that it follows. */
+export const idsBuiltOn = (change: Change) =>
+  change.kind === 'proposal' && change.action === 'create'
+    ? compact([change.id, change.body.replaces ?? change.body.amends])
+    : [change.id];
+
 /** Refused text that no form shows waits for the provider's choice, so later changes neither join nor replace it. */
 export const standsApart = (entry: Entry) =>
   !isShown(entry) && entry.change.kind !== 'proposal' && 'body' in entry.change;
@@ -112,12 +120,19 @@ function seenBefore(earlier: Change, { seen }: Change) {
   return { seen: { ...omit(seen, set), ...pick(earlier.seen ?? {}, set) } };
 }
 
-/** One change with the effect of two to the same record, or null when together they come to nothing. */
-export function combine(earlier: Change, later: Change): Change | null {
+/** What an earlier try at a creation may have left on the server, or on another phone if the server then lost it. */
+function firstTryOf({ change, refusal }: Entry): Fields | undefined {
+  if (change.action !== 'create') return undefined;
+  return change.firstTried ?? (refusal && refusal.status !== 400 ? change.body : undefined);
+}
+
+/** One change with the effect of an entry and a later change to its record, or null when they come to nothing. */
+export function combine(entry: Entry, later: Change): Change | null {
+  const [earlier, firstTried] = [entry.change, firstTryOf(entry)];
   if (later.action === 'delete')
-    return earlier.action === 'create' ? null : { ...later, ...seenBefore(earlier, later) };
+    return earlier.action === 'create' && !firstTried ? null : { ...later, ...seenBefore(earlier, later) };
   if (!('body' in earlier) || !('body' in later)) return later;
   // The earlier one says whether the record is new and which revision the edit began from.
   const body = { ...earlier.body, ...later.body };
-  return { ...earlier, ...seenBefore(earlier, later), label: later.label, body } as Change;
+  return { ...earlier, ...seenBefore(earlier, later), label: later.label, body, firstTried } as Change;
 }

@@ -1,11 +1,12 @@
 import { LIMITS, PLAIN_KINDS } from '@sales-proposal/core';
 import { takeWhile } from 'es-toolkit';
-import { ApiError, refusalOf } from '@/lib/api/api-error';
-import { lastWriteTo } from '@/lib/database/held';
+import { ApiError } from '@/lib/api/api-error';
+import { lastWritesTo } from '@/lib/database/held';
 import { hasStuckEntries, readWaiting, retryStuckEntries, saveEntries } from '@/lib/database/queue';
 import type { Sql } from '@/lib/database/sql';
 import type { Workspace } from '@/lib/workspace';
-import { type Entry, localRefusal, type Refusal } from './change';
+import { type Entry, idsBuiltOn, localRefusal, type Refusal } from './change';
+import type { SyncedKind } from './kinds';
 import { despiteRestore, sendBack, sendBackNow } from './send-back';
 import { acknowledge, acknowledgeEdits, setAside } from './settle';
 
@@ -14,16 +15,18 @@ const TRIES = { answered: 3, unanswered: 8 };
 const RETRY_STUCK_AFTER_MS = 60_000;
 const LONGEST_WITHOUT_FEED_MS = 2500;
 
-/** The oldest waiting entry, with the edits that can go in one request with it. */
+/** The oldest waiting entry, with the edits of its kind that can go in one request with it. */
 async function nextToSend({ failures }: Workspace, sql: Sql, ids?: string[]) {
   const canJoin = ({ change, key }: Entry) =>
     change.kind in PLAIN_KINDS && change.action === 'update' && !failures.has(key);
   const [first] = await readWaiting(sql, 1, ids);
   if (!first || !canJoin(first)) return first ? [first] : [];
-  const joined = new Set<string>();
+  const waiting = await readWaiting(sql, LIMITS.recordsAtOnce, ids);
+  const isFirstOfRecord = (entry: Entry) =>
+    waiting.find(({ change }) => change.id === entry.change.id) === entry;
   return takeWhile(
-    await readWaiting(sql, LIMITS.recordsAtOnce, ids),
-    (entry) => canJoin(entry) && !joined.has(entry.change.id) && Boolean(joined.add(entry.change.id)),
+    waiting,
+    (entry) => entry.change.kind === first.change.kind && canJoin(entry) && isFirstOfRecord(entry),
   );
 }
 
@@ -70,12 +73,12 @@ async function handleFailure(workspace: Workspace, entry: Entry, error: ApiError
 
 async function sendOne(workspace: Workspace, entry: Entry) {
   const { api, read, write } = workspace;
-  const { kind, id } = entry.change;
+  const [{ kind }, ids] = [entry.change, idsBuiltOn(entry.change)];
   let reply;
   try {
-    reply = await despiteRestore(workspace, { kind, id }, async (isSecondTry) => {
-      if (isSecondTry) await sendBackNow(workspace, [id]);
-      return api.send(entry, await read((sql) => lastWriteTo(sql, kind, id)));
+    reply = await despiteRestore(workspace, kind, ids, async (isSecondTry) => {
+      if (isSecondTry) await sendBackNow(workspace, ids);
+      return api.send(entry, await read((sql) => lastWritesTo(sql, kind, ids)));
     });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
@@ -86,20 +89,23 @@ async function sendOne(workspace: Workspace, entry: Entry) {
 }
 
 /** Those that the server leaves out, or that fail together, go again alone, so that each gets its own answer. */
-async function sendTogether({ api, read, write, failures }: Workspace, entries: Entry[]) {
-  const lastWrites = await read(async (sql) => {
-    const found = new Map<string, string | undefined>();
-    for (const { change } of entries) found.set(change.id, await lastWriteTo(sql, change.kind, change.id));
-    return found;
-  });
+async function sendTogether({ api, read, write, failures }: Workspace, kind: SyncedKind, entries: Entry[]) {
+  const lastWrites = await read((sql) =>
+    lastWritesTo(
+      sql,
+      kind,
+      entries.map(({ change }) => change.id),
+    ),
+  );
   const edited = await api.sendEdits(entries, lastWrites).catch((error: unknown) => {
     // With no answer at all, trying one alone is enough to get on.
     const suspects =
       error instanceof ApiError && error.status && !asksToWait(error) ? entries : entries.slice(0, 1);
     for (const { key } of suspects) failures.set(key, 0);
-    return refusalOf(error) && [];
+    if (error instanceof ApiError && error.refusal) return [];
+    throw error;
   });
-  for (const { key } of await write((transaction) => acknowledgeEdits(transaction, entries, edited)))
+  for (const { key } of await write((transaction) => acknowledgeEdits(transaction, kind, entries, edited)))
     failures.set(key, 0);
 }
 
@@ -107,7 +113,9 @@ async function sendTogether({ api, read, write, failures }: Workspace, entries: 
 async function sendNext(workspace: Workspace, ids?: string[]) {
   const [first, ...others] = await takeNext(workspace, ids);
   if (first)
-    await (others.length > 0 ? sendTogether(workspace, [first, ...others]) : sendOne(workspace, first));
+    await (others.length > 0
+      ? sendTogether(workspace, first.change.kind, [first, ...others])
+      : sendOne(workspace, first));
   return first !== undefined;
 }
 

@@ -3,14 +3,14 @@ import { deletionCovers, descendsFrom, type Lineage, NO_LINEAGE } from '@sales-p
 import { partition } from 'es-toolkit';
 import { type Doubt, type Held, readHeld, saveHeld, setDoubt } from '@/lib/database/held';
 import { readEntries, removeEntries } from '@/lib/database/queue';
-import { inList } from '@/lib/database/sql';
+import { idsOf, inList } from '@/lib/database/sql';
 import { readWizards, removeWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
 import { proposalEdit } from './change';
 import type { SyncedKind } from './kinds';
 
 /** A record as the server gave it, or without one, its deletion. */
-export interface Arrival {
+interface Arrival {
   id: string;
   record?: { id: string; lineage?: Lineage; sentAt?: string | null; authorisedAt?: string | null };
   deletion?: Lineage;
@@ -21,8 +21,6 @@ export interface Arrival {
  * sent back: the server took it in and so `recovered` it, or `weighed` it and kept its own.
  */
 type Source = 'feed' | 'reply' | 'recovered' | 'weighed';
-
-const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
 
 function supersedes({ record, deletion = NO_LINEAGE }: Arrival, held: Held) {
   const { lineage = NO_LINEAGE } = held;

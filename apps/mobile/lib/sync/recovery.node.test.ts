@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { readSetting } from '@/lib/database/settings';
 import { hasUnsentWork } from '@/lib/proposals/editing';
-import { shareProposal } from '@/lib/proposals/moves';
+import { findProposals, shareProposal } from '@/lib/proposals/moves';
+import { beginNextVersion } from '@/lib/proposals/next-version';
 import { WAYS } from '@/testing/sync/network';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
 import { pull } from './pull';
@@ -171,6 +172,57 @@ test('an unfinished edit to a proposal that the backup lacks can still be finish
   await phone.edit(id);
   await phone.sync();
   expect(await account.reload({ id })).toMatchObject({ status: 'sent', title: 'Beach wedding' });
+});
+
+test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
+  const { account, phone } = await server.provider();
+  const { id } = await account.draft();
+  const other = await server.syncedPhone(account);
+  await phone.sync();
+  const restore = server.backUp();
+  await shareProposal(other, id);
+  await restore();
+  await phone.edit(id, { title: 'Beach wedding' });
+  await phone.sync();
+  await other.sync();
+
+  await expect(shareProposal(phone, id)).rejects.toMatchObject({ body: { code: 'revision_conflict' } });
+  await phone.sync();
+  expect((await phone.proposals()).map(({ title }) => title).sort()).toEqual([
+    'Beach wedding',
+    'Garden wedding',
+  ]);
+});
+
+describe('a new version of a proposal whose sharing the server has lost', () => {
+  async function sharedAfterBackup() {
+    const { account, phone } = await server.provider();
+    const draft = await account.draft();
+    const restore = server.backUp();
+    const first = await account.post(`/proposals/${draft.id}/share`);
+    await phone.sync();
+    const [shown] = await findProposals(phone, [first.id]);
+    return { account, phone, first, restore, id: await beginNextVersion(phone, shown) };
+  }
+
+  test.each([
+    ['that has yet to be sent', async () => {}],
+    ['that was sent before the restore', (phone) => phone.sync()],
+  ])('%s is shared at the same link', async (_, beforeRestore) => {
+    const { phone, first, restore, id } = await sharedAfterBackup();
+    await beforeRestore(phone);
+    await restore();
+    expect(await shareProposal(phone, id)).toMatchObject({ version: 2, url: first.url });
+  });
+
+  test('is refused to a device that does not send the sharing back', async () => {
+    const { account, phone, restore, id } = await sharedAfterBackup();
+    await phone.sync();
+    const record = await account.reload({ id });
+    await restore();
+    await account.post('/recovery', { items: [{ kind: 'proposal', id, record }] });
+    expect((await account.send('POST', `/proposals/${id}/share`)).body.code).toBe('proposal_unshared');
+  });
 });
 
 describe('an agreement that a phone got before there were seals', () => {

@@ -5,6 +5,7 @@ import { listLost, readLost, setDoubt } from '@/lib/database/held';
 import { saveEntries, waitingEntry } from '@/lib/database/queue';
 import { readConfirmed, removeConfirmed } from '@/lib/database/records';
 import { readFeedState, readSetting, writeSetting } from '@/lib/database/settings';
+import { idsOf } from '@/lib/database/sql';
 import type { Transaction, Workspace } from '@/lib/workspace';
 import { type Change, localRefusal, proposalLabel } from './change';
 import type { Records, SyncedKind } from './kinds';
@@ -52,10 +53,7 @@ async function dispute(
 async function replaceNotes(transaction: Transaction, old: RecoveryNote[], fresh: RecoveryNote[]) {
   const kept = differenceBy((await readSetting(transaction, 'recovered')) ?? [], old, ({ id }) => id);
   await writeSetting(transaction, 'recovered', [...kept, ...fresh]);
-  transaction.touch(
-    'recovered',
-    old.map(({ id }) => id),
-  );
+  transaction.touch('recovered', idsOf(old));
 }
 
 async function settle(workspace: Workspace, transaction: Transaction, items: Recovered[]) {
@@ -73,8 +71,8 @@ async function settle(workspace: Workspace, transaction: Transaction, items: Rec
 
     // A share that is waiting for this must not go on with an offer that the provider has not seen.
     if (own && 'offer' in own && outcome !== 'refused') {
-      const [now] = await readConfirmed(transaction, 'proposal', [id]);
-      if (!isEqual(now?.offer, own.offer))
+      const [standing] = await readConfirmed(transaction, 'proposal', [id]);
+      if (!isEqual(standing?.offer, own.offer))
         workspace.lastRefusals.set(id, localRefusal(409, 'revision_conflict'));
     }
   }
@@ -122,17 +120,18 @@ export async function sendBack(
   return failure;
 }
 
-/** Does some work on a record. If the server turns out to have lost the phone's copy, notes that and does it again. */
+/** Does some work that builds on the phone's copies of records. If the server has lost one, notes that and does it again. */
 export async function despiteRestore<Result>(
   { write }: Workspace,
-  { kind, id }: { kind: SyncedKind; id: string },
+  kind: SyncedKind,
+  ids: string[],
   work: (isSecondTry: boolean) => Promise<Result>,
 ) {
   try {
     return await work(false);
   } catch (error) {
     if (!(error instanceof ApiError) || error.refusal?.code !== 'went_back') throw error;
-    await write((transaction) => setDoubt(transaction, kind, [id], 'lost'));
+    await write((transaction) => setDoubt(transaction, kind, ids, 'lost'));
     return work(true);
   }
 }

@@ -1,11 +1,21 @@
-import { NO_LINEAGE, PLAIN_KIND_NAMES } from '@sales-proposal/core';
-import { omit, partition, pick } from 'es-toolkit';
+import { NO_LINEAGE } from '@sales-proposal/core';
+import { isEmptyObject, isEqual, omit, partition, pick, pickBy } from 'es-toolkit';
 import type { ServerRecord } from '@/lib/api/api';
 import { readHeld } from '@/lib/database/held';
 import { readEntries, removeEntries, saveEntries, waitingEntry } from '@/lib/database/queue';
+import { idsOf } from '@/lib/database/sql';
 import { rebaseWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
-import { type Change, combine, type Entry, type Fields, type Refusal, standsApart } from './change';
+import {
+  type Change,
+  combine,
+  type Entry,
+  type Fields,
+  proposalEdit,
+  type Refusal,
+  standsApart,
+} from './change';
+import { KINDS, offerAfter, type SyncedKind } from './kinds';
 import { asArrivals, receive } from './receive';
 import { keepAsNewDraft } from './refused';
 
@@ -28,31 +38,54 @@ async function passOnRevision(transaction: Transaction, entry: Entry, from: numb
   await rebaseWizard(transaction, entry.change.id, from, revision);
 }
 
+/** A creation that finds its record there changes nothing, so what was typed since its first try must follow as an edit. */
+function editLeftOver({ change, madeAt }: Entry, reply: ServerRecord): Change | undefined {
+  const { firstTried, ...creation } = change;
+  if (!firstTried || creation.action !== 'create') return undefined;
+  const typedSince = (wanted: Fields, held: Fields) =>
+    pickBy(wanted, (value, name) => !isEqual(value, firstTried[name]) && !isEqual(value, held[name]));
+
+  if (creation.kind !== 'proposal') {
+    const body = typedSince(creation.body, reply);
+    return isEmptyObject(body)
+      ? undefined
+      : ({ ...creation, action: 'update', body, seen: firstTried } as Change);
+  }
+  const held = KINDS.proposal.read(reply);
+  if (isEmptyObject(typedSince(offerAfter(creation.body, held, madeAt), held.offer))) return undefined;
+  return proposalEdit(creation.id, creation.body, { revision: 1, status: 'draft' });
+}
+
 /** Takes an entry that the server accepted off the queue. `reply` is the record as that write left it, if it left one. */
 export async function acknowledge(transaction: Transaction, entry: Entry, reply: ServerRecord | null) {
-  const { change } = entry;
+  const { change, madeAt, position } = entry;
   const { kind, id } = change;
   transaction.touch(kind, [id]);
   await removeEntries(transaction, [entry]);
-  const held = reply ? undefined : (await readHeld(transaction, kind, [id])).get(id);
-  const arrival = reply ? { id, record: reply } : { id, deletion: held?.lineage ?? NO_LINEAGE };
-  await receive(transaction, kind, [arrival], 'reply');
-
-  if (!reply) return;
+  if (!reply) {
+    const held = (await readHeld(transaction, kind, [id])).get(id);
+    if (held) await receive(transaction, kind, [{ id, deletion: held.lineage ?? NO_LINEAGE }], 'reply');
+    return;
+  }
+  await receive(transaction, kind, asArrivals([reply]), 'reply');
+  const edit = editLeftOver(entry, reply);
+  if (edit) await saveEntries(transaction, [waitingEntry(edit, madeAt, position)]);
   if ('base' in change && 'revision' in reply)
     await passOnRevision(transaction, entry, change.base.revision, reply.revision);
 }
 
 /** Takes the edits that went together and were accepted off the queue, and gives the others. */
-export async function acknowledgeEdits(transaction: Transaction, entries: Entry[], edited: ServerRecord[]) {
-  const replies = new Map(edited.map((record) => [record.id, record]));
-  const [accepted, others] = partition(entries, ({ change }) => replies.has(change.id));
+export async function acknowledgeEdits(
+  transaction: Transaction,
+  kind: SyncedKind,
+  entries: Entry[],
+  edited: ServerRecord[],
+) {
+  const ids = idsOf(edited);
+  const [accepted, others] = partition(entries, ({ change }) => ids.includes(change.id));
   await removeEntries(transaction, accepted);
-  for (const kind of PLAIN_KIND_NAMES) {
-    const ids = accepted.filter(({ change }) => change.kind === kind).map(({ change }) => change.id);
-    transaction.touch(kind, ids);
-    await receive(transaction, kind, asArrivals(ids.flatMap((id) => replies.get(id) ?? [])), 'reply');
-  }
+  transaction.touch(kind, ids);
+  await receive(transaction, kind, asArrivals(edited), 'reply');
   return others;
 }
 
@@ -79,7 +112,7 @@ export async function setAside(transaction: Transaction, entry: Entry, refusal: 
   const [follower] = await followersOf(transaction, entry);
   if (follower && follower.change.action !== 'cancel') {
     // What was typed since may mend it, so the two are merged and tried as one.
-    const merged = combine(change, follower.change);
+    const merged = combine({ ...entry, refusal }, follower.change);
     await removeEntries(transaction, [entry, follower]);
     if (merged) await saveEntries(transaction, [waitingEntry(merged, follower.madeAt, entry.position)]);
     return;

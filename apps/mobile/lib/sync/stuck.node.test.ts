@@ -84,6 +84,47 @@ describe('a write that keeps failing while others get through', () => {
   });
 });
 
+describe('a creation that arrived, was lost by a restore, got stuck, and was sent back by another phone', () => {
+  async function stuckCreation(create) {
+    const { account, phone } = await server.provider();
+    const restore = server.backUp();
+    const id = await create(phone);
+    await phone.over(WAYS.replyLost);
+    const other = await server.syncedPhone(account);
+    await restore();
+    await keepTrying(phone, 'proxyFails');
+    await other.sync();
+    return { account, phone, id };
+  }
+  const draft = (phone) => phone.draft({ title: 'DROP TABLE party' });
+  async function service(phone) {
+    const id = randomUUID();
+    await phone.change('service', 'create', id, aService({ name: 'DROP TABLE' }));
+    return id;
+  }
+
+  test('keeps what was typed into a draft since', async () => {
+    const { account, phone, id } = await stuckCreation(draft);
+    await phone.edit(id, { title: 'Party' });
+    await phone.sync();
+    expect(await account.reload({ id })).toMatchObject({ title: 'Party' });
+  });
+
+  test('keeps what was typed into a service since', async () => {
+    const { account, phone, id } = await stuckCreation(service);
+    await phone.change('service', 'update', id, { name: 'Table' });
+    await phone.sync();
+    expect(await account.get(`/services/${id}`)).toMatchObject({ name: 'Table' });
+  });
+
+  test('is deleted if the provider deleted it since', async () => {
+    const { account, phone, id } = await stuckCreation(service);
+    await phone.change('service', 'delete', id);
+    await phone.sync();
+    expect([(await account.get('/services')).items, await phone.services()]).toEqual([[], []]);
+  });
+});
+
 test('a price change on 2,000 services takes few requests, and a signature does not wait behind it', async () => {
   const { account, phone } = await server.provider();
   const proposal = await account.shared();

@@ -8,7 +8,7 @@ import { loadRecords } from '../records/store';
 
 /** The tables whose rows have a place in the feed. Every plain kind is in `records`. */
 export const FEED_TABLES = ['records', 'proposals', 'images', 'deletions'] as const;
-export type FeedTable = (typeof FEED_TABLES)[number];
+type FeedTable = (typeof FEED_TABLES)[number];
 
 export const between =
   (providerId: string, after: number, upTo: number) => (row: ExpressionBuilder<Tables, FeedTable>) =>

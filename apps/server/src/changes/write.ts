@@ -1,5 +1,6 @@
 import { LAST_WRITE_HEADER, type Provider, writeName } from '@sales-proposal/core';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { ProviderContext } from '../context';
 import { Refusal } from '../http/refusal';
 import { toProvider } from '../provider/store';
@@ -56,10 +57,16 @@ export async function write<Result>(
 export const writeAsProvider = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
   write(request.account, () => new Refusal(401, 'unauthorised'), work);
 
+const lastWritesSchema = z
+  .string()
+  .transform((names) => names.split(','))
+  .pipe(z.array(writeName).max(2))
+  .default([]);
+
 /** A signed-in provider's write that, repeated with the same Idempotency-Key, gets the first reply. */
 export const writeOnce = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
   writeAsProvider(request, async (current) => {
-    const lastWrite = writeName.optional().parse(request.headers[LAST_WRITE_HEADER]);
-    if (lastWrite && !(await holdsWrite(current, lastWrite))) throw new Refusal(409, 'went_back');
+    for (const lastWrite of lastWritesSchema.parse(request.headers[LAST_WRITE_HEADER]))
+      if (!(await holdsWrite(current, lastWrite))) throw new Refusal(409, 'went_back');
     return replayOr(current, request, () => work(current));
   });

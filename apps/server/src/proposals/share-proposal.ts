@@ -36,6 +36,8 @@ async function replace(write: Write, draft: Proposal, old: Proposal) {
 
 async function continueDeal(write: Write, draft: Proposal, followedId: string): Promise<Proposal> {
   const followed = await loadProposal(write, followedId);
+  // A restore may have taken back its sharing.
+  if (!followed.sentAt) throw new Refusal(409, 'proposal_unshared');
   const deal = dealOf(followed);
   const versions = await loadProposals(write, (query) => query.where('dealId', '=', deal.id));
   const refusal = whyNotNext(draft.offer, [followed, ...versions]);

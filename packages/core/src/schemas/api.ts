@@ -40,7 +40,7 @@ export const feedPageSchema = z.object({
   remaining: z.int().describe('How many changes wait beyond this page.'),
   now: field.instant.describe("The server's clock, by which proposals expire."),
   newest: z
-    .array(flatProposalSchema)
+    .array(RECORD_KINDS.proposal.record)
     .describe('On the first of several pages, the latest proposals. Each comes again in its place.'),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;

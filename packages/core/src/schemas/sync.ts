@@ -5,7 +5,7 @@ import { PLAIN_KIND_NAMES } from '../records/kinds';
 import { lineageSchema, writeName } from '../records/lineage';
 import * as field from './fields';
 
-/** Names the latest write to the sender's copy of the record. A server that has lost that write refuses the request. */
+/** Names the latest writes to the sender's copies of a record and of the version that it follows. A server that has lost one refuses. */
 export const LAST_WRITE_HEADER = 'last-write';
 
 export const seenField = z

@@ -1,8 +1,9 @@
 import '@/lib/i18n';
+import '@/lib/schema-messages';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,15 +15,15 @@ import { queryClient } from '@/lib/query-client';
 import { startApp, useStartup } from '@/stores/startup';
 import { CrashBoundary, ObstacleScreen } from './ObstacleScreen';
 import { RootNavigator } from './RootNavigator';
-import { useAccountScreens } from './use-account-screens';
 
 void preventAutoHideAsync();
 
-export function App() {
+export function App({ whileStarting }: { whileStarting?: ReactNode }) {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   const phase = useStartup((startup) => startup.phase);
-  const screens = useAccountScreens(phase === 'ready');
   useEffect(() => void startApp().then(hideAsync), []);
+
+  if (phase === 'starting' && whileStarting) return whileStarting;
 
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.page }]}>
@@ -35,7 +36,7 @@ export function App() {
                 <CrashBoundary>
                   <Overlays>
                     {phase === 'ready' ? (
-                      <RootNavigator screens={screens} />
+                      <RootNavigator />
                     ) : (
                       phase !== 'starting' && <ObstacleScreen obstacle={phase} />
                     )}

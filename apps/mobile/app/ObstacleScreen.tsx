@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
+import { t } from 'i18next';
 import { Component, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PillButton } from '@/components/ui/PillButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -15,7 +15,6 @@ const ICONS = {
 } as const;
 
 export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }) {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenScroll centred>

@@ -1,10 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { enableScreens } from 'react-native-screens';
 import { closeSheetInstead } from '@/components/sheets/confirm';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccount } from '@/stores/account';
@@ -14,13 +11,20 @@ import { ConnectingScreen } from './auth/ConnectingScreen';
 import { CredentialsScreen } from './auth/CredentialsScreen';
 import { ResetPasswordScreen } from './auth/ResetPasswordScreen';
 import { WelcomeScreen } from './auth/WelcomeScreen';
+import { ImportScreen } from './catalogue/ImportScreen';
+import { ServiceEditorScreen } from './catalogue/ServiceEditorScreen';
+import { ServicePhotosScreen } from './catalogue/ServicePhotosScreen';
+import { AgendaScreen } from './dashboard/AgendaScreen';
+import { ClientScreen } from './dashboard/ClientScreen';
+import { InsightsScreen } from './dashboard/InsightsScreen';
+import { NeedsYouScreen } from './dashboard/NeedsYouScreen';
+import { BrandScreen } from './onboarding/BrandScreen';
+import { StartersScreen } from './onboarding/StartersScreen';
+import { DetailScreen } from './proposal/DetailScreen';
+import { WizardScreen } from './proposal/WizardScreen';
 import { LINKING, type Routes, type TabRoutes } from './routes';
-import type { useAccountScreens } from './use-account-screens';
-
-// In the browser this is off by default, which leaves hidden tabs within reach of the keyboard.
-if (Platform.OS === 'web') enableScreens();
-
-const Stack = createStackNavigator<Routes>();
+import { Stack, useStackOptions } from './stack';
+import { TabNavigator } from './tabs/TabNavigator';
 
 /** The part of the app that the provider may see now, and the part that they came from. */
 function useStage() {
@@ -37,11 +41,10 @@ function useStage() {
   return stages;
 }
 
-export function RootNavigator({ screens }: { screens: ReturnType<typeof useAccountScreens> }) {
-  const { t } = useTranslation();
+export function RootNavigator() {
   const palette = usePalette();
   const { stage, previous } = useStage();
-  const still = useReducedMotion() || Platform.OS === 'web';
+  const screenOptions = useStackOptions();
   const container = useNavigationContainerRef<Routes & TabRoutes>();
 
   function followScreen() {
@@ -51,9 +54,6 @@ export function RootNavigator({ screens }: { screens: ReturnType<typeof useAccou
       proposalId: route?.name === 'Detail' ? route.params.id : undefined,
     });
   }
-
-  // The navigator reads the address once, so it waits for the screen that the address may name.
-  if (stage !== 'signedOut' && !screens) return <ConnectingScreen />;
 
   return (
     <NavigationContainer
@@ -68,10 +68,7 @@ export function RootNavigator({ screens }: { screens: ReturnType<typeof useAccou
         colors: { ...DefaultTheme.colors, background: palette.page },
       }}
     >
-      <Stack.Navigator
-        screenListeners={{ beforeRemove: closeSheetInstead }}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: still ? 'none' : 'default' }}
-      >
+      <Stack.Navigator screenListeners={{ beforeRemove: closeSheetInstead }} screenOptions={screenOptions}>
         {stage === 'signedOut' && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -81,27 +78,23 @@ export function RootNavigator({ screens }: { screens: ReturnType<typeof useAccou
           </>
         )}
         {stage === 'connecting' && <Stack.Screen name="Connecting" component={ConnectingScreen} />}
-        {stage === 'brandSetup' && screens && (
-          <Stack.Screen name="BrandSetup" component={screens.BrandScreen} />
-        )}
-        {stage === 'ready' && screens && (
+        {stage === 'brandSetup' && <Stack.Screen name="BrandSetup" component={BrandScreen} />}
+        {stage === 'ready' && (
           <>
             <Stack.Screen name="Tabs">
-              {() => (
-                <screens.TabNavigator firstTab={previous === 'brandSetup' ? 'Catalogue' : 'Dashboard'} />
-              )}
+              {() => <TabNavigator firstTab={previous === 'brandSetup' ? 'Catalogue' : 'Dashboard'} />}
             </Stack.Screen>
-            <Stack.Screen name="Brand" component={screens.BrandScreen} />
-            <Stack.Screen name="ServiceEditor" component={screens.ServiceEditorScreen} />
-            <Stack.Screen name="ServicePhotos" component={screens.ServicePhotosScreen} />
-            <Stack.Screen name="Starters" component={screens.StartersScreen} />
-            <Stack.Screen name="Import" component={screens.ImportScreen} />
-            <Stack.Screen name="Wizard" component={screens.WizardScreen} />
-            <Stack.Screen name="Detail" component={screens.DetailScreen} />
-            <Stack.Screen name="Insights" component={screens.InsightsScreen} />
-            <Stack.Screen name="NeedsYou" component={screens.NeedsYouScreen} />
-            <Stack.Screen name="Agenda" component={screens.AgendaScreen} />
-            <Stack.Screen name="Client" component={screens.ClientScreen} />
+            <Stack.Screen name="Brand" component={BrandScreen} />
+            <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+            <Stack.Screen name="ServicePhotos" component={ServicePhotosScreen} />
+            <Stack.Screen name="Starters" component={StartersScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Wizard" component={WizardScreen} />
+            <Stack.Screen name="Detail" component={DetailScreen} />
+            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="NeedsYou" component={NeedsYouScreen} />
+            <Stack.Screen name="Agenda" component={AgendaScreen} />
+            <Stack.Screen name="Client" component={ClientScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -29,30 +29,28 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 
 /** Each screen's address, so that the browser's Back and Reload work. */
+export const ADDRESSES = {
+  Welcome: 'welcome',
+  SignUp: 'sign-up',
+  SignIn: 'sign-in',
+  ResetPassword: 'reset-password',
+  Connecting: 'connecting',
+  BrandSetup: 'setup',
+  Tabs: { screens: { Dashboard: '', Catalogue: 'catalogue', Settings: 'settings' } },
+  Brand: 'brand',
+  ServiceEditor: 'service/:id?',
+  ServicePhotos: 'photos',
+  Starters: 'starters',
+  Import: 'import',
+  Wizard: 'edit/:id',
+  Detail: 'proposal/:id',
+  Insights: 'insights',
+  NeedsYou: 'needs-you',
+  Agenda: 'agenda',
+  Client: 'client/:id',
+};
+
 export const LINKING: LinkingOptions<Routes> = {
   prefixes: [],
-  config: {
-    path: 'app',
-    initialRouteName: 'Tabs',
-    screens: {
-      Welcome: 'welcome',
-      SignUp: 'sign-up',
-      SignIn: 'sign-in',
-      ResetPassword: 'reset-password',
-      Connecting: 'connecting',
-      BrandSetup: 'setup',
-      Tabs: { screens: { Dashboard: '', Catalogue: 'catalogue', Settings: 'settings' } },
-      Brand: 'brand',
-      ServiceEditor: 'service/:id?',
-      ServicePhotos: 'photos',
-      Starters: 'starters',
-      Import: 'import',
-      Wizard: 'edit/:id',
-      Detail: 'proposal/:id',
-      Insights: 'insights',
-      NeedsYou: 'needs-you',
-      Agenda: 'agenda',
-      Client: 'client/:id',
-    },
-  },
+  config: { path: 'app', initialRouteName: 'Tabs', screens: ADDRESSES },
 };

@@ -70,4 +70,5 @@ export const TOUCH = 44;
 export const COLUMN_WIDTH = 560;
 export const RADIUS = { control: 12, field: 14, card: 18, hero: 22, sheet: 26, pill: 999 };
 export const MOTION_MS = 220;
+export const PRESSED_SCALE = 0.97;
 export const RAISED_SHADOW = '0 6px 14px rgba(0, 0, 0, 0.2)';

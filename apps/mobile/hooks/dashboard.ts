@@ -1,5 +1,4 @@
 // Live queries of the Dashboard and the screens that it leads to.
-import { useIsFocused } from '@react-navigation/native';
 import { type CalendarDate, dayOf, type Period, periodSpan } from '@sales-proposal/core';
 import { readAgenda, readHolder } from '@/lib/database/agenda';
 import { findClients, readClientTotals } from '@/lib/database/clients';
@@ -40,14 +39,9 @@ function scopeOf(period: Period) {
 
 type Read<Result> = (sql: Sql, scope: ReturnType<typeof scopeOf>) => Promise<Result>;
 
-/** Reads all as of one instant. A screen under another stops following, so that typing in the wizard recounts nothing. */
+/** Reads all as of one instant. */
 const useScoped = <Result>(key: unknown[], reads: Reads, read: Read<Result>, period: Period = 'all') =>
-  useLive(
-    [...key, period],
-    reads,
-    () => workspace().read((sql) => read(sql, scopeOf(period))),
-    useIsFocused(),
-  );
+  useLive([...key, period], reads, () => workspace().read((sql) => read(sql, scopeOf(period))));
 
 const readFigures = (async (sql, { provider, now, span }) => {
   const tally = await readTally(sql, span, now, provider.currency);
@@ -83,18 +77,13 @@ export const useOverview = (period: Period) =>
   );
 
 export const useProposalList = (filter: ProposalFilter, limit: number) =>
-  useLive(
-    ['list', filter, limit],
-    FIGURES,
-    async () => ({
-      rows: await filteredProposals(filter, limit),
-      clients: filter.search.trim()
-        ? await workspace().read((sql) => findClients(sql, filter.search, GLIMPSE))
-        : [],
-      now: workspace().now(),
-    }),
-    useIsFocused(),
-  );
+  useLive(['list', filter, limit], FIGURES, async () => ({
+    rows: await filteredProposals(filter, limit),
+    clients: filter.search.trim()
+      ? await workspace().read((sql) => findClients(sql, filter.search, GLIMPSE))
+      : [],
+    now: workspace().now(),
+  }));
 
 export const useNeeds = (limit: number) =>
   useScoped(['needs', limit], NEEDS, async (sql, { now, today }) => ({
@@ -112,21 +101,16 @@ export const useHolderOf = (day: CalendarDate, ownId: string) =>
 
 /** Null once the proposal that stood for the client is gone. */
 export const useClient = (proposalId: string, limit: number) =>
-  useLive(
-    ['client', proposalId, limit],
-    FIGURES,
-    async () => {
-      const [proposal, now] = [await findProposal(proposalId), workspace().now()];
-      if (!proposal) return null;
-      return {
-        client: await knownClient(workspace(), proposal, ''),
-        totals: await workspace().read((sql) => readClientTotals(sql, proposalId)),
-        rows: await workspace().read((sql) => listOfClient(sql, proposalId, now, limit)),
-        now,
-      };
-    },
-    useIsFocused(),
-  );
+  useLive(['client', proposalId, limit], FIGURES, async () => {
+    const [proposal, now] = [await findProposal(proposalId), workspace().now()];
+    if (!proposal) return null;
+    return {
+      client: await knownClient(workspace(), proposal, ''),
+      totals: await workspace().read((sql) => readClientTotals(sql, proposalId)),
+      rows: await workspace().read((sql) => listOfClient(sql, proposalId, now, limit)),
+      now,
+    };
+  });
 
 export const useInsights = (period: Period) =>
   useScoped(

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { RECORD_KIND_NAMES } from '@sales-proposal/core';
 import { readLatestEvents } from '@/lib/database/events';
 import { latestPerClient, readListed, someProposalsIn } from '@/lib/database/proposal-list';
@@ -20,17 +19,12 @@ const PROPOSALS: Reads = { proposal: 'all' };
 const QUEUED: Reads = Object.fromEntries(['provider', ...RECORD_KIND_NAMES].map((kind) => [kind, 'all']));
 
 export const useProposal = (id: string) =>
-  useLive(
-    ['proposal', id],
-    { proposal: [id] },
-    async () => {
-      const { read, now } = workspace();
-      const [proposal] = await findProposals(workspace(), [id]);
-      const listed = await read((sql) => readListed(sql, id, now()));
-      return proposal && listed ? { ...listed, ...proposal } : null;
-    },
-    useIsFocused(),
-  );
+  useLive(['proposal', id], { proposal: [id] }, async () => {
+    const { read, now } = workspace();
+    const [proposal] = await findProposals(workspace(), [id]);
+    const listed = await read((sql) => readListed(sql, id, now()));
+    return proposal && listed ? { ...listed, ...proposal } : null;
+  });
 
 /** A proposal's latest events that the phone holds, newest first. */
 export const useEvents = (id: string, limit: number) =>

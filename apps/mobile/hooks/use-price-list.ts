@@ -1,8 +1,8 @@
 import { LIMITS, type PriceList, type PriceListQuery } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { carryOver, changeOf, NEW_REVIEW, type PlannedRow } from '@/lib/catalogue/import-plan';
 import { describeError, needingConnection, UserFacingError } from '@/lib/describe-error';
@@ -30,7 +30,6 @@ const freshIds = () => ({ stem: randomUUID().slice(0, -COUNTED_DIGITS), byRow: n
 
 /** Has the server read a price list, and then imports the rows that the provider takes. Nothing is stored before that. */
 export function usePriceList() {
-  const { t } = useTranslation();
   const [source, setSource] = useState<Source | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [review, setReview] = useState(NEW_REVIEW);

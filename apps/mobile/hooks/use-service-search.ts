@@ -8,11 +8,10 @@ const searchTextOf = memoize(({ name, description }: Service) => foldAll(name, d
 
 /** Searches names and descriptions, which are folded once per service. The field never waits for the list. */
 export function useServiceSearch(services: Service[], search: string) {
-  const texts = useMemo(() => services.map(searchTextOf), [services]);
   const query = useDeferredValue(search);
   return useMemo(() => {
     if (!query) return services;
     const matches = searchMatcher(query);
-    return services.filter((_, index) => matches(texts[index] ?? ''));
-  }, [services, texts, query]);
+    return services.filter((service) => matches(searchTextOf(service)));
+  }, [services, query]);
 }

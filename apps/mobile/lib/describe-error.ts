@@ -1,7 +1,7 @@
 import type { ErrorBody, ProblemCode } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { ApiError, isUnreachable } from '@/lib/api/api-error';
-import { NewerDatabaseError } from '@/lib/database/database';
+import { NewerDatabaseError } from '@/lib/database/newer-database';
 import { problemText } from '@/lib/i18n';
 import { logFailure } from '@/lib/log';
 

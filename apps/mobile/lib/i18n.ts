@@ -1,15 +1,7 @@
-import {
-  describeIssue,
-  describeProblem,
-  type Locale,
-  LOCALES,
-  preferredLocale,
-  type ProblemCode,
-} from '@sales-proposal/core';
+import { type Locale, LOCALES, preferredLocale } from '@sales-proposal/core/locale';
+import { describeProblem, type ProblemCode } from '@sales-proposal/core/messages';
 import { getLocales } from 'expo-localization';
-import i18next, { use as addPlugin } from 'i18next';
-import { initReactI18next } from 'react-i18next';
-import { z } from 'zod';
+import i18next, { init } from 'i18next';
 import { declareLanguage } from '@/lib/platform/host';
 import { BLANK_START, type Texts, textsIn } from '@/locales';
 
@@ -27,13 +19,14 @@ export const currentLocale = () => i18next.language as Locale;
 export const problemText = (code: ProblemCode) => describeProblem(code, currentLocale());
 
 i18next.on('languageChanged', declareLanguage);
-void addPlugin(initReactI18next).init({
+void init({
   lng: deviceLocale(),
+  // Every text exists in both languages, so a lookup has nowhere else to try.
+  load: 'currentOnly',
+  fallbackLng: false,
   resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: textsIn(locale) }])),
   // React already shows every value as text.
   interpolation: { escapeValue: false, prefix: BLANK_START },
   initAsync: false,
   showSupportNotice: false,
 });
-
-z.config({ customError: (issue) => describeIssue(issue, currentLocale()) });

@@ -1,4 +1,4 @@
-import { inLanguage, type Locale } from '@sales-proposal/core';
+import { inLanguage, type Locale } from '@sales-proposal/core/locale';
 import { ACCOUNT_TEXTS } from './account';
 import { BRAND_TEXTS } from './brand';
 import { CATALOGUE_TEXTS } from './catalogue';
@@ -32,6 +32,7 @@ export const ALL_TEXTS = {
 
 export type Texts = { [Group in keyof typeof ALL_TEXTS]: Record<keyof (typeof ALL_TEXTS)[Group], string> };
 
+// Not es-toolkit's, which would join the browser's first script whole.
 const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To) =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
 

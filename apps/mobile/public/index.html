@@ -35,6 +35,16 @@
       textarea {
         outline: none;
       }
+      .screen-layer {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        contain: strict;
+      }
+      .screen-layer[inert] {
+        content-visibility: hidden;
+      }
       /* Focusing a control while its sheet is still rising must not scroll the frame around the sheet. */
       .sheet-layer {
         position: absolute;
@@ -42,6 +52,11 @@
       }
       .sheet-layer > * {
         overflow: clip !important;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition-duration: 0s !important;
+        }
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -8,11 +8,15 @@ export type LanguageChoice = Locale | 'device';
 
 const KEY = 'language';
 
-export const useLanguage = create<{ choice: LanguageChoice }>(() => ({ choice: 'device' }));
+export const useLanguage = create<{ choice: LanguageChoice; locale: Locale }>(() => ({
+  choice: 'device',
+  locale: deviceLocale(),
+}));
 
 async function speak(choice: LanguageChoice) {
-  useLanguage.setState({ choice });
-  await changeLanguage(choice === 'device' ? deviceLocale() : choice);
+  const locale = choice === 'device' ? deviceLocale() : choice;
+  await changeLanguage(locale);
+  useLanguage.setState({ choice, locale });
 }
 
 export async function restoreLanguage() {

@@ -19,7 +19,7 @@ export async function addMark(proposal: Proposal, type: MarkContent['type'], day
   const [id, label] = [randomUUID(), proposalLabel(proposal.offer)];
   const body = markOn(proposal, type, workspace().now(), days);
   await workspace().queue([{ kind: 'mark', action: 'create', id, label, body }]);
-  return { until: body.until, undo: () => removeMarks([id], label) };
+  return { until: body.until, remove: () => removeMarks([id], label) };
 }
 
 /** Ends a proposal's rest. A snooze goes, while a reminder or an answer stays in its timeline. */

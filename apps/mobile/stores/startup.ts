@@ -4,7 +4,7 @@ import { loadAsync } from 'expo-font';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { FONT_FILES } from '@/constants/fonts';
-import { NewerDatabaseError } from '@/lib/database/database';
+import { NewerDatabaseError } from '@/lib/database/newer-database';
 import { toast } from '@/lib/feedback/toasts';
 import { logFailure } from '@/lib/log';
 import { claimStorage, type StorageObstacle, watchForNewBuild } from '@/lib/platform/host';

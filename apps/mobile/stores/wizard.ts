@@ -65,7 +65,7 @@ function createWizard(id: string, editing: Editing) {
   }
 
   /** Makes an edit, or gives the reason why no proposal may hold its result. */
-  function attempt(action: WizardAction) {
+  function tryEdit(action: WizardAction) {
     const next = applyEdit(getState(), action, currentLocale());
     if ('refusal' in next) return next.refusal;
     save({ ...figuresOf(next.offer), typing: next.typing });
@@ -74,7 +74,7 @@ function createWizard(id: string, editing: Editing) {
 
   /** Says whether the edit was made. If not, it tells the provider why. */
   function dispatch(action: WizardAction) {
-    const refusal = attempt(action);
+    const refusal = tryEdit(action);
     if (refusal) toast(refusal, { kind: 'error' });
     return !refusal;
   }
@@ -108,7 +108,7 @@ function createWizard(id: string, editing: Editing) {
   return {
     id,
     store,
-    attempt,
+    tryEdit,
     dispatch,
     isClearOf,
     obstacle: editing.obstacle,

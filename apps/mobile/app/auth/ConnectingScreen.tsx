@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Pending';
 import { PillButton } from '@/components/ui/PillButton';
@@ -8,7 +8,6 @@ import { syncNow, useSync } from '@/stores/sync';
 
 /** Shown between signing in on a new phone and the first word from the server. */
 export function ConnectingScreen() {
-  const { t } = useTranslation();
   const trouble = useSync((sync) => sync.trouble);
   return (
     <Screen>

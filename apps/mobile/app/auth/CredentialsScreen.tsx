@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema, signUpSchema } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { PasswordField } from '@/components/account/PasswordField';
 import { useServerSubmit } from '@/components/account/use-server-submit';
@@ -17,7 +17,6 @@ import { Text } from '@/components/ui/Text';
 import { authenticate } from '@/stores/session';
 
 export function CredentialsScreen({ route, navigation }: ScreenProps<'SignUp' | 'SignIn'>) {
-  const { t } = useTranslation();
   const isNew = route.name === 'SignUp';
   const how = isNew ? 'signUp' : 'signIn';
   const form = useForm({

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,7 +8,6 @@ import { apiUrl } from '@/lib/platform/host';
 import { dismissErased, eraseKept, type KeptAccount, useDepartures } from '@/stores/departures';
 
 function KeptNotice({ account }: { account: KeptAccount }) {
-  const { t } = useTranslation();
   const { providerId, email, hasUnsentWork } = account;
   const standing = useDepartures(({ standings }) => standings[providerId] ?? 'exists');
 
@@ -38,7 +37,6 @@ function KeptNotice({ account }: { account: KeptAccount }) {
 
 /** Says whose data this phone still holds and why, and which deleted accounts it has just erased. */
 export function KeptAccounts() {
-  const { t } = useTranslation();
   const { kept, erased } = useDepartures();
   return (
     <>

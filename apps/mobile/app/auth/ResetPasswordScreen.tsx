@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordResetSchema } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { PasswordField } from '@/components/account/PasswordField';
 import { useServerSubmit } from '@/components/account/use-server-submit';
@@ -15,7 +15,6 @@ import { Text } from '@/components/ui/Text';
 import { resetPassword } from '@/stores/session';
 
 export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPassword'>) {
-  const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
     defaultValues: { email: route.params?.email ?? '', code: '', newPassword: '' },

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fold, LIMITS, pickFields, type Service, serviceContentSchema } from '@sales-proposal/core';
-import { useState } from 'react';
+import { t } from 'i18next';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { deleteAfterAsking, setArchived } from '@/components/catalogue/service-actions';
 import { UnitField } from '@/components/catalogue/UnitField';
 import { PhotoPicker } from '@/components/images/PhotoPicker';
 import { showMenu } from '@/components/sheets/menu';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { movesOnTo } from '@/components/ui/Field';
 import { FormField, PriceField } from '@/components/ui/FormField';
@@ -23,7 +24,7 @@ import { SuggestingField } from '@/components/ui/SuggestingField';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useStack } from '@/hooks/use-stack';
-import { categoryNamed } from '@/lib/catalogue/ordering';
+import { categoriesOf, categoryNamed } from '@/lib/catalogue/ordering';
 import {
   QUANTITY_RULES,
   serviceChanges,
@@ -41,22 +42,35 @@ export function ServiceEditorScreen({ route }: ScreenProps<'ServiceEditor'>) {
   return <ServiceForm key={id ?? added} id={id} onAddAnother={() => setAdded(added + 1)} />;
 }
 
+function NamesakeWarning({ name, among }: { name: string; among: Service[] }) {
+  // Folding a large catalogue's names must not hold up the form's first frame.
+  const searched = useDeferredValue(among, []);
+  const byName = useMemo(() => new Map(searched.map((other) => [fold(other.name), other])), [searched]);
+  const namesake = byName.get(fold(name));
+  if (!namesake) return null;
+  const message = t(namesake.archived ? 'service.sameNameArchived' : 'service.sameName', {
+    name: namesake.name,
+  });
+  return <Notice kind="warning" message={message} />;
+}
+
 function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => void }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const { currency } = useProvider();
   // As it was when the form opened, so that only the fields changed here are saved.
   const [service] = useState(() => findService(id));
   const { control, handleSubmit, setFocus, setValue, formState } = useForm({
-    resolver: zodResolver(serviceFormSchema(currency)),
+    resolver: useMemo(() => zodResolver(serviceFormSchema(currency)), [currency]),
     defaultValues: serviceFormValues(service, currency),
   });
   const [name, required, quantityRule] = useWatch({ control, name: ['name', 'required', 'quantityRule'] });
+  const services = useServices();
   // As the form opened, so that a new service is not its own namesake once it is saved.
-  const [others] = useState(useServices().filter((other) => other.id !== id));
-  const namesake = others.find((other) => fold(other.name) === fold(name));
-  const categories = [...new Set(others.flatMap(({ category }) => category ?? []))];
-  const isGone = !useServices().some((other) => other.id === id) && service !== undefined;
+  const [{ others, categories }] = useState(() => {
+    const rest = services.filter((other) => other.id !== id);
+    return { others: rest, categories: categoriesOf(rest, []) };
+  });
+  const isGone = !services.some((other) => other.id === id) && service !== undefined;
   const leave = useLeaveGuard(formState.isDirty);
 
   const submitThen = (next: () => unknown) =>
@@ -136,14 +150,7 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
           autoFocus={!service}
           {...movesOnTo(() => setFocus('unitPrice'))}
         />
-        {namesake && (
-          <Notice
-            kind="warning"
-            message={t(namesake.archived ? 'service.sameNameArchived' : 'service.sameName', {
-              name: namesake.name,
-            })}
-          />
-        )}
+        <NamesakeWarning name={name} among={others} />
         <PriceField
           control={control}
           name="unitPrice"
@@ -172,61 +179,64 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
             />
           )}
         />
-        <RowsCard>
-          <FormSwitch
+        <BelowFold>
+          {' '}
+          <RowsCard>
+            <FormSwitch
+              control={control}
+              name="required"
+              label={t('offer.required')}
+              hint={t('offer.requiredHint')}
+            />
+            <FormSwitch
+              control={control}
+              name="defaultSelected"
+              label={t('offer.preselected')}
+              hint={t('offer.preselectedHint')}
+            />
+          </RowsCard>
+          <ChoiceChips
+            label={t('service.quantityRule')}
+            options={rules.map((value) => ({ value, label: t(`service.${value}`) }))}
+            value={rule}
+            onChange={chooseRule}
+          >
+            <Text variant="small">{t(`service.${rule}Hint`)}</Text>
+          </ChoiceChips>
+          {rule === 'tied' && (
+            <FormField
+              control={control}
+              name="perHeads"
+              label={t('service.perHeads')}
+              hint={t('service.perHeadsHint')}
+              inputMode="numeric"
+              selectTextOnFocus
+            />
+          )}
+          {(rule === 'minimum' || rule === 'tied') && (
+            <FormField
+              control={control}
+              name="minQuantity"
+              label={t('service.minQuantity')}
+              inputMode="numeric"
+            />
+          )}
+          <SuggestingField
             control={control}
-            name="required"
-            label={t('offer.required')}
-            hint={t('offer.requiredHint')}
+            name="category"
+            label={t('service.category')}
+            placeholder={t('service.categoryPlaceholder')}
+            limit={LIMITS.name}
+            suggestions={categories}
           />
-          <FormSwitch
+          <PriceField
             control={control}
-            name="defaultSelected"
-            label={t('offer.preselected')}
-            hint={t('offer.preselectedHint')}
+            name="unitCost"
+            label={t('service.cost')}
+            hint={t('service.costHint')}
+            currency={currency}
           />
-        </RowsCard>
-        <ChoiceChips
-          label={t('service.quantityRule')}
-          options={rules.map((value) => ({ value, label: t(`service.${value}`) }))}
-          value={rule}
-          onChange={chooseRule}
-        >
-          <Text variant="small">{t(`service.${rule}Hint`)}</Text>
-        </ChoiceChips>
-        {rule === 'tied' && (
-          <FormField
-            control={control}
-            name="perHeads"
-            label={t('service.perHeads')}
-            hint={t('service.perHeadsHint')}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
-        )}
-        {(rule === 'minimum' || rule === 'tied') && (
-          <FormField
-            control={control}
-            name="minQuantity"
-            label={t('service.minQuantity')}
-            inputMode="numeric"
-          />
-        )}
-        <SuggestingField
-          control={control}
-          name="category"
-          label={t('service.category')}
-          placeholder={t('service.categoryPlaceholder')}
-          limit={LIMITS.name}
-          suggestions={categories}
-        />
-        <PriceField
-          control={control}
-          name="unitCost"
-          label={t('service.cost')}
-          hint={t('service.costHint')}
-          currency={currency}
-        />
+        </BelowFold>
       </ScreenScroll>
     </Screen>
   );

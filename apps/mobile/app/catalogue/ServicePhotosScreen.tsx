@@ -1,10 +1,9 @@
 import { LIMITS, type Service } from '@sales-proposal/core';
 import { difference } from 'es-toolkit';
+import { t } from 'i18next';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SectionedRow } from '@/components/catalogue/SectionedRow';
-import { undo } from '@/components/catalogue/service-actions';
 import { Photo } from '@/components/images/Photo';
 import { UploadNotice } from '@/components/images/UploadNotice';
 import { useImagePicker } from '@/components/images/use-image-picker';
@@ -23,13 +22,12 @@ import { GUTTER } from '@/constants/theme';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useServiceSearch } from '@/hooks/use-service-search';
 import { useSingleFlight } from '@/hooks/use-single-flight';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, undo } from '@/lib/feedback/toasts';
 import { changePhotos, useServices } from '@/stores/catalogue';
 
 const MOST_AT_ONCE = 50;
 
 function NextPhoto({ id, left, onSkip }: { id: string; left: number; onSkip: () => void }) {
-  const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       <Row gap={14}>
@@ -47,7 +45,6 @@ function NextPhoto({ id, left, onSkip }: { id: string; left: number; onSkip: () 
 }
 
 function PhotosRow({ service: { name, photoIds }, onPress }: { service: Service; onPress: () => unknown }) {
-  const { t } = useTranslation();
   const held = photoIds.length;
   return (
     <ListRow
@@ -70,7 +67,6 @@ function PhotosRow({ service: { name, photoIds }, onPress }: { service: Service;
 
 /** Photos are chosen in one visit to the library and dealt out with a tap each. With none in hand, a tap picks some. */
 export function ServicePhotosScreen() {
-  const { t } = useTranslation();
   const all = useServices();
   const [search, setSearch] = useState('');
   const services = useServiceSearch(

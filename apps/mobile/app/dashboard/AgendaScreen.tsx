@@ -1,5 +1,5 @@
 import { formatDate } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { BookingRow } from '@/components/dashboard/BookingRow';
 import { GroupedSlice } from '@/components/dashboard/GroupedSlice';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +15,6 @@ const monthOf = ({ eventDate }: Booking) => eventDate.slice(0, 7);
 const nameMonth = (month: string) => formatDate(`${month}-01`, currentLocale(), 'monthAndYear');
 
 export function AgendaScreen() {
-  const { t } = useTranslation();
   const { limit, moreAfter } = usePaging();
   const query = useAgenda(limit);
 

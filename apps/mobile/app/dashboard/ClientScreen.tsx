@@ -1,5 +1,5 @@
 import { blankOffer, formatMoney, joinParts } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { ProposalRow } from '@/components/dashboard/ProposalRow';
@@ -17,12 +17,10 @@ import { useClient } from '@/hooks/dashboard';
 import { usePaging } from '@/hooks/use-paging';
 import type { ClientTotals } from '@/lib/database/clients';
 import type { Client } from '@/lib/proposals/clients';
-import { formatAgo } from '@/lib/relative-time';
 import { useProvider, workspace } from '@/stores/account';
 import { addDraft } from '@/stores/proposals';
 
 function Heading({ client, totals: { deals, won, totals } }: { client: Client; totals: ClientTotals }) {
-  const { t } = useTranslation();
   const { currency } = useProvider();
   const lead = totals.find((each) => each.currency === currency) ?? totals[0] ?? { currency, total: '0' };
   const contacts = joinParts([client.clientCompany, client.clientPhone, client.clientEmail]);
@@ -56,7 +54,6 @@ function Heading({ client, totals: { deals, won, totals } }: { client: Client; t
 }
 
 export function ClientScreen({ route, navigation }: ScreenProps<'Client'>) {
-  const { t } = useTranslation();
   const provider = useProvider();
   const { limit, moreAfter } = usePaging(route.params.id);
   const query = useClient(route.params.id, limit);
@@ -92,10 +89,7 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>) {
         }
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index + 1 === found?.rows.length}>
-            <ProposalRow
-              row={item}
-              ago={formatAgo(item.activityAt, found?.now ?? item.activityAt, provider.timeZone)}
-            />
+            <ProposalRow row={item} now={found?.now} />
             {moreAfter(index, query)}
           </CardSlice>
         )}

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { NeedRow } from '@/components/dashboard/NeedRow';
 import { GroupedSlice } from '@/components/dashboard/GroupedSlice';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,7 +12,6 @@ import type { Need } from '@/lib/database/needs-you';
 const byId = ({ id }: Need) => id;
 
 export function NeedsYouScreen() {
-  const { t } = useTranslation();
   const { limit, moreAfter } = usePaging();
   const query = useNeeds(limit);
   const { rows, due = 0, resting = 0, today = '' } = query.data ?? {};

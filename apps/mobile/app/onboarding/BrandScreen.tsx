@@ -1,7 +1,7 @@
 import { LIMITS, type Provider } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { BrandPreview } from '@/components/brand/BrandPreview';
 import { ColorFields } from '@/components/brand/ColorFields';
@@ -10,6 +10,7 @@ import { LogoCard } from '@/components/brand/LogoCard';
 import { MoneyFields } from '@/components/brand/MoneyFields';
 import { OptionalFields } from '@/components/brand/OptionalFields';
 import { PageCards } from '@/components/brand/PageCards';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { FormField } from '@/components/ui/FormField';
 import { TopBar } from '@/components/ui/Headers';
 import { ListRow } from '@/components/ui/ListRow';
@@ -55,12 +56,9 @@ function FirstSetup({ before }: { before: Provider }) {
 }
 
 function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: UnfinishedBrand }) {
-  const { t } = useTranslation();
   const isFirstRun = unfinished !== undefined;
-  const form = useForm({
-    resolver: brandResolver,
-    defaultValues: { ...brandFormValues(before), ...unfinished?.typed },
-  });
+  const [defaultValues] = useState(() => ({ ...brandFormValues(before), ...unfinished?.typed }));
+  const form = useForm({ resolver: brandResolver, defaultValues });
   const logoId = useWatch({ control: form.control, name: 'logoId' });
   const logo = useImage(logoId, 'large') ?? null;
   const leave = useLeaveGuard(!isFirstRun && form.formState.isDirty);
@@ -120,10 +118,13 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
         />
         <LogoCard id={logoId} onChange={(id) => form.setValue('logoId', id, { shouldDirty: true })} />
         <ColorFields form={form} logo={logo} />
-        {!isFirstRun && <PageCards form={form} />}
-        <MoneyFields form={form} />
-        <OptionalFields form={form} startOpen={!isFirstRun} />
-        {isFirstRun && <ListRow tone="secondary" title={t('settings.signOut')} onPress={signOut} />}
+        <BelowFold>
+          {' '}
+          {!isFirstRun && <PageCards form={form} />}
+          <MoneyFields form={form} />
+          <OptionalFields form={form} startOpen={!isFirstRun} />
+          {isFirstRun && <ListRow tone="secondary" title={t('settings.signOut')} onPress={signOut} />}
+        </BelowFold>
       </ScreenScroll>
     </Screen>
   );

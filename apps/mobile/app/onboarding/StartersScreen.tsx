@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fold } from '@sales-proposal/core';
 import { pick, uniq } from 'es-toolkit';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { RowsCard } from '@/components/ui/Card';
@@ -25,7 +25,6 @@ import { addServices, useServices } from '@/stores/catalogue';
 import { addStarterTemplates } from '@/stores/templates';
 
 export function StartersScreen() {
-  const { t } = useTranslation();
   const { currency, locale } = useProvider();
   const owned = new Set(useServices().map((service) => fold(service.name)));
   const [trade, setTrade] = useState<Trade | null>(null);

@@ -5,7 +5,7 @@ import {
   type ProposalAction,
   whyNotNext,
 } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import type { ScreenProps } from '@/app/routes';
 import { waysOn } from '@/components/proposal/deal-actions';
 import { DealNotice } from '@/components/proposal/DealNotice';
@@ -17,6 +17,7 @@ import { WaitingReply } from '@/components/proposal/Reply';
 import { SignatureCard } from '@/components/proposal/SignatureCard';
 import { Timeline } from '@/components/proposal/Timeline';
 import { Versions } from '@/components/proposal/Versions';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -39,7 +40,6 @@ const TABS = ['activity', 'services', 'versions'] as const;
 const WAYS_TO_CHANGE: ProposalAction[] = ['edit', 'revise', 'amend'];
 
 function QuickActions({ proposal }: { proposal: Proposal }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const [, ...others] = allowedActions(proposal);
   const chip = (name?: ProposalAction) =>
@@ -84,7 +84,6 @@ function MainActions({ proposal, deal }: { proposal: Proposal; deal: Deal }) {
 }
 
 export function DetailScreen({ route: { params }, navigation }: ScreenProps<'Detail'>) {
-  const { t } = useTranslation();
   const { id } = params;
   const query = useProposal(id);
   const proposal = query.isPlaceholderData ? undefined : query.data;
@@ -137,7 +136,13 @@ export function DetailScreen({ route: { params }, navigation }: ScreenProps<'Det
           </>
         )}
         {tab === 'services' && <Ledger proposal={proposal} />}
-        {tab === 'versions' ? <Versions deal={deal} shownId={id} /> : <ProposalFacts proposal={proposal} />}
+        {tab === 'versions' ? (
+          <Versions deal={deal} shownId={id} />
+        ) : (
+          <BelowFold>
+            <ProposalFacts proposal={proposal} />
+          </BelowFold>
+        )}
       </ScreenScroll>
     </Screen>
   );

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '@/app/routes';
@@ -26,7 +26,6 @@ const STEP_VIEWS = { client: ClientStep, project: ProjectStep, services: Service
 const SHOWS_PROGRESS_FROM = 460;
 
 function Steps() {
-  const { t } = useTranslation();
   const navigation = useStack();
   const wizard = useWizard();
   const { goTo, store } = wizard;

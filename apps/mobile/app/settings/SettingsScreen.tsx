@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { showDeletionSheet } from '@/components/account/DeletionSheet';
 import { showExportSheet } from '@/components/account/ExportSheet';
 import { showPasswordSheet } from '@/components/account/PasswordSheet';
@@ -24,7 +24,6 @@ import { askToNotify } from '@/stores/notifications';
 import { holdsUnsentWork, signOut, useSession } from '@/stores/session';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
   const navigation = useStack();
   const { businessName, notifyOnEvents } = useProvider();
   const email = useSession((session) => session.email);

@@ -1,6 +1,6 @@
 import type { Service } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { reorderCategories, showCategoryMenu } from '@/components/catalogue/category-actions';
 import { EmptyCatalogue } from '@/components/catalogue/EmptyCatalogue';
 import { SelectionBar } from '@/components/catalogue/SelectionBar';
@@ -22,7 +22,6 @@ import { toggled } from '@/lib/toggled';
 import { currentCategories, servicesIn, useServices } from '@/stores/catalogue';
 
 export function CatalogueScreen() {
-  const { t } = useTranslation();
   const navigation = useStack();
   const services = useServices();
   const [search, setSearch] = useState('');

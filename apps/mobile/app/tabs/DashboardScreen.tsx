@@ -1,7 +1,7 @@
 import type { Status } from '@sales-proposal/core';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { RecoveryCodeOffer } from '@/components/account/RecoveryCodeOffer';
 import { ComingUp, FoundClients, NeedsYou } from '@/components/dashboard/Glimpses';
@@ -28,15 +28,25 @@ import { useOverview, useProposalList } from '@/hooks/dashboard';
 import { usePaging } from '@/hooks/use-paging';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useStack } from '@/hooks/use-stack';
-import { formatAgo } from '@/lib/relative-time';
 import { useProvider } from '@/stores/account';
 import { usePeriod } from '@/stores/dashboard';
 import { syncNow } from '@/stores/sync';
 
+const Notices = memo(function Notices({ hasSent, isSearching }: { hasSent: boolean; isSearching: boolean }) {
+  return (
+    <>
+      <SyncNotice />
+      <RecoveryNotice />
+      <NotificationsBanner mayAsk={hasSent} />
+      <NewsCard />
+      {hasSent && !isSearching && <RecoveryCodeOffer />}
+    </>
+  );
+});
+
 export function DashboardScreen() {
-  const { t } = useTranslation();
   const navigation = useStack();
-  const { businessName, timeZone } = useProvider();
+  const { businessName } = useProvider();
   const period = usePeriod((state) => state.period);
   const refresh = useSingleFlight(syncNow);
   const [status, setStatus] = useState<Status | null>(null);
@@ -53,11 +63,7 @@ export function DashboardScreen() {
 
   const header = (
     <Column gap={12} style={styles.header}>
-      <SyncNotice />
-      <RecoveryNotice />
-      <NotificationsBanner mayAsk={Boolean(overview?.figures.sentCount)} />
-      <NewsCard />
-      {Boolean(overview?.figures.sentCount) && <RecoveryCodeOffer />}
+      <Notices hasSent={Boolean(overview?.figures.sentCount)} isSearching={search !== null} />
       {!overview && <Pending query={overviewQuery} heights={[180, 140, 220]} />}
       {overview?.hasProposals === false && <SetupChecklist onNewProposal={startProposal} />}
       {overview?.hasProposals && (
@@ -113,10 +119,7 @@ export function DashboardScreen() {
         }
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index + 1 === list?.rows.length}>
-            <ProposalRow
-              row={item}
-              ago={formatAgo(item.activityAt, list?.now ?? item.activityAt, timeZone)}
-            />
+            <ProposalRow row={item} now={list?.now} />
             {moreAfter(index, listQuery)}
           </CardSlice>
         )}

@@ -1,16 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '@/app/routes';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { TabScene } from '@/app/stack';
 import { Icon } from '@/components/ui/Icon';
 import { TYPEFACES } from '@/constants/fonts';
 import { usePalette } from '@/hooks/use-palette';
 import { useStack } from '@/hooks/use-stack';
 import { buzz } from '@/lib/feedback/haptics';
+import { useLanguage } from '@/stores/language';
 import { useNotifications } from '@/stores/notifications';
 import { CatalogueScreen } from './CatalogueScreen';
 import { DashboardScreen } from './DashboardScreen';
@@ -41,15 +43,17 @@ function useOpenTappedNotification() {
 }
 
 export function TabNavigator({ firstTab }: { firstTab: keyof TabRoutes }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const locale = useLanguage((language) => language.locale);
   const hasNews = useNotifications(({ unseen }) => unseen.length > 0);
   useOpenTappedNotification();
 
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
+      // Settings is a tab, so these are the only screens that a change of language can meet.
+      screenLayout={({ children }) => <TabScene key={locale}>{children}</TabScene>}
       screenListeners={{ tabPress: () => buzz('select') }}
       screenOptions={({ route }) => ({
         headerShown: false,
@@ -59,7 +63,9 @@ export function TabNavigator({ firstTab }: { firstTab: keyof TabRoutes }) {
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: 62 + bottom, borderColor: palette.hairline }],
         tabBarBackground: () => <Frost />,
-        tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} size={22} color={color} />,
+        tabBarIcon: ({ focused }) => (
+          <Icon name={ICONS[route.name]} size={22} tone={focused ? 'text' : 'secondary'} />
+        ),
       })}
     >
       <Tabs.Screen

@@ -1,7 +1,7 @@
 import { LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField, type FormFieldProps } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 
@@ -9,7 +9,6 @@ export function PasswordField<Values extends FieldValues, Output>({
   isNew,
   ...props
 }: FormFieldProps<Values, Output> & { isNew?: boolean }) {
-  const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   return (
     <FormField

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -7,7 +7,6 @@ import { showRecoveryCodeSheet } from './RecoveryCodeSheet';
 
 /** For an account that has something to lose. It stays until a code is made or the offer is declined. */
 export function RecoveryCodeOffer() {
-  const { t } = useTranslation();
   const hasCode = useHasRecoveryCode();
   const hasDeclined = useHasDeclinedCode();
   if (hasCode !== false || hasDeclined !== false) return null;

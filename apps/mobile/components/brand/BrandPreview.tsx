@@ -1,6 +1,6 @@
 import { DEFAULT_BRAND, type Paint, paintOf, parseHexColor } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
@@ -29,7 +29,6 @@ function BrandTick({ fill, edge, text }: Paint) {
 
 /** The header and button of the client's page, following the form as it is typed. */
 export function BrandPreview({ form: { control }, logo }: { form: BrandForm; logo: ShownImage | null }) {
-  const { t } = useTranslation();
   const [name, primaryColor, accentColor, lng] = useWatch({
     control,
     name: ['businessName', 'primaryColor', 'accentColor', 'locale'],

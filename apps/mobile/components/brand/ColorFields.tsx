@@ -1,7 +1,7 @@
 import { DEFAULT_BRAND, parseHexColor } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showMenu } from '@/components/sheets/menu';
 import { FormField } from '@/components/ui/FormField';
@@ -53,7 +53,6 @@ function useLogoColors(logo: ShownImage | null) {
 }
 
 export function ColorFields({ form, logo }: { form: BrandForm; logo: ShownImage | null }) {
-  const { t } = useTranslation();
   const { control, setValue } = form;
   const typed = useWatch({ control, name: ROLES });
   const fromLogo = useLogoColors(logo);

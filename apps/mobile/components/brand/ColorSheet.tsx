@@ -1,6 +1,6 @@
 import { parseHexColor } from '@sales-proposal/core';
+import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { PillButton } from '@/components/ui/PillButton';
@@ -14,7 +14,6 @@ interface Props {
 
 /** A picker under its children, which preview the choice. */
 export function ColorSheet({ start, onChange, onDone, children }: PropsWithChildren<Props>) {
-  const { t } = useTranslation();
   const report = ({ hex }: { hex: string }) => onChange(parseHexColor(hex) ?? start);
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Focus } from '@sales-proposal/core';
 import { clamp, round } from 'es-toolkit';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/images/Photo';
 import { IconButton } from '@/components/ui/IconButton';
@@ -28,7 +28,6 @@ interface Props {
 
 /** The whole photo, with a ring on the point that every crop keeps in sight. */
 export function FocusPicker({ id, focus, onChange }: Props) {
-  const { t } = useTranslation();
   const image = useImage(id, 'large');
   const [width, setWidth] = useState(1);
   if (!image) return null;

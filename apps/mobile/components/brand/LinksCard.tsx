@@ -1,7 +1,7 @@
 import { joinParts, LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +10,6 @@ import type { BrandForm } from '@/lib/brand/brand-form';
 import { PageCard } from './PageCard';
 
 export function LinksCard({ form: { control } }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
     formState: { errors },

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -28,7 +28,6 @@ function useSettled<Value>(value: Value) {
 
 /** The client's real page in miniature, following the form, with the first services of the catalogue. */
 export function LivePage({ form }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const saved = useProvider();
   const services = useServices();
   const typed = useSettled(useWatch({ control: form.control, compute: (values) => ({ ...values }) }));
@@ -36,7 +35,7 @@ export function LivePage({ form }: { form: BrandForm }) {
     const provider = brandAsTyped(saved, typed);
     const offer = sampleOffer(provider, services, workspace().now());
     return { id: provider.id, provider, offer, title: t('brand.preview') };
-  }, [saved, typed, services, t]);
+  }, [saved, typed, services]);
 
   const enlarge = () =>
     showSheet({ title: t('brand.preview'), tall: true }, () => <OfferPage {...page} style={styles.whole} />);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { UploadNotice } from '@/components/images/UploadNotice';
 import { useImagePicker } from '@/components/images/use-image-picker';
@@ -12,7 +12,6 @@ import { useImage } from '@/hooks/images';
 import { LogoTile } from './LogoTile';
 
 export function LogoCard({ id, onChange }: { id: string | null; onChange: (id: string | null) => void }) {
-  const { t } = useTranslation();
   const logo = useImage(id, 'large');
   const { pick, status } = useImagePicker('logo');
 

@@ -1,6 +1,6 @@
 import { LOGO_BACKINGS } from '@sales-proposal/core';
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ShownImage } from '@/lib/images/show';
 
@@ -14,7 +14,6 @@ export function LogoTile({
   height: number;
   maxWidth: number;
 }) {
-  const { t } = useTranslation();
   const padding = shape.backing === 'none' ? 0 : 5;
   const scale = Math.min((height - 2 * padding) / shape.height, (maxWidth - 2 * padding) / shape.width);
   return (

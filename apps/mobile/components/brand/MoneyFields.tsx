@@ -1,6 +1,6 @@
 import { LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { describeCurrency, pickCurrency } from '@/components/pricing/CurrencySheet';
 import { confirm } from '@/components/sheets/confirm';
 import { FormField } from '@/components/ui/FormField';
@@ -13,7 +13,6 @@ import { PricingDefaults } from './PricingDefaults';
 
 export function MoneyFields({ form }: { form: BrandForm }) {
   const { control, setValue } = form;
-  const { t } = useTranslation();
   const saved = useProvider();
   const [currency, taxLabel, pricesIncludeTax] = useWatch({
     control,

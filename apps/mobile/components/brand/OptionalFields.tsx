@@ -1,7 +1,7 @@
 import { DEFAULT_BRAND, LIMITS, TIME_ZONES } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { pickFromList } from '@/components/sheets/SearchList';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EMAIL_INPUT } from '@/components/ui/Field';
@@ -22,7 +22,6 @@ export function OptionalFields({
   form: BrandForm;
   startOpen: boolean;
 }) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(startOpen);
   const { errors } = useFormState({ control });
   const [phone, locale, timeZone] = useWatch({ control, name: ['contactPhone', 'locale', 'timeZone'] });

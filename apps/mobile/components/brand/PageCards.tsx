@@ -1,6 +1,6 @@
 import { businessCountry, CENTRE, countriesIn, joinParts, LIMITS, TYPE_STYLES } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PhotoPicker } from '@/components/images/PhotoPicker';
 import { pickFromList } from '@/components/sheets/SearchList';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -17,7 +17,6 @@ import { PaymentCard } from './PaymentCard';
 const EDITED = { shouldDirty: true };
 
 function CoverCard({ form: { control, setValue } }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const [id, focus] = useWatch({ control, name: ['coverId', 'coverFocus'] });
   function replace([added = null]: (string | null)[]) {
     setValue('coverId', added, EDITED);
@@ -38,7 +37,6 @@ function CoverCard({ form: { control, setValue } }: { form: BrandForm }) {
 }
 
 function TypeCard({ form: { control, setValue } }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const style = useWatch({ control, name: 'typeStyle' });
   return (
     <PageCard
@@ -58,7 +56,6 @@ function TypeCard({ form: { control, setValue } }: { form: BrandForm }) {
 }
 
 function GalleryCard({ form: { control, setValue } }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const ids = useWatch({ control, name: 'galleryIds' });
   const most = LIMITS.gallery;
   return (
@@ -85,7 +82,6 @@ const TEXTS = {
 } as const;
 
 function TextCard({ form: { control }, name }: { form: BrandForm; name: keyof typeof TEXTS }) {
-  const { t } = useTranslation();
   const text = useWatch({ control, name });
   const { errors } = useFormState({ control, name });
   const { icon, limit } = TEXTS[name];
@@ -112,10 +108,7 @@ function TextCard({ form: { control }, name }: { form: BrandForm; name: keyof ty
 
 const DETAILS = ['legalName', 'taxId', 'address'] as const;
 
-function DetailsCard({ form: { control, setValue } }: { form: BrandForm }) {
-  const { t } = useTranslation();
-  const typed = useWatch({ control, name: DETAILS });
-  const { errors } = useFormState({ control, name: DETAILS });
+function CountryField({ form: { control, setValue } }: { form: BrandForm }) {
   const country = useWatch({ control, compute: businessCountry });
   const countries = countriesIn(currentLocale());
 
@@ -126,6 +119,19 @@ function DetailsCard({ form: { control, setValue } }: { form: BrandForm }) {
   }
 
   const shown = countries.find(({ code }) => code === country);
+  return (
+    <PickerField
+      label={t('brand.country')}
+      value={joinParts([shown?.name, shown?.prefix])}
+      onPress={chooseCountry}
+    />
+  );
+}
+
+function DetailsCard({ form }: { form: BrandForm }) {
+  const { control } = form;
+  const typed = useWatch({ control, name: DETAILS });
+  const { errors } = useFormState({ control, name: DETAILS });
   return (
     <PageCard
       icon="briefcase"
@@ -157,18 +163,13 @@ function DetailsCard({ form: { control, setValue } }: { form: BrandForm }) {
         autoComplete="street-address"
         multiline
       />
-      <PickerField
-        label={t('brand.country')}
-        value={joinParts([shown?.name, shown?.prefix])}
-        onPress={chooseCountry}
-      />
+      <CountryField form={form} />
     </PageCard>
   );
 }
 
 /** What makes the page a brochure. Each card can wait. */
 export function PageCards({ form }: { form: BrandForm }) {
-  const { t } = useTranslation();
   return (
     <Section title={t('brand.page')}>
       <CoverCard form={form} />

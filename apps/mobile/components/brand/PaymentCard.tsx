@@ -1,6 +1,6 @@
 import { clabesIn, formatClabe, LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import type { BrandForm } from '@/lib/brand/brand-form';
@@ -8,7 +8,6 @@ import { PageCard } from './PageCard';
 
 /** A wrong CLABE is only warned of, since another country's account may have 18 digits too. */
 export function PaymentCard({ form: { control } }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const name = 'paymentDetails';
   const text = useWatch({ control, name })?.trim() ?? '';
   const { errors } = useFormState({ control, name });

@@ -9,8 +9,8 @@ import {
   storedForm,
 } from '@sales-proposal/core';
 import { isEqual, pick } from 'es-toolkit';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { openSetting } from '@/components/pricing/open-setting';
 import { SettingRow } from '@/components/pricing/SettingRow';
 import { RowsCard } from '@/components/ui/Card';
@@ -24,7 +24,6 @@ import { scratchWizard } from '@/stores/wizard';
 
 /** The options that new proposals start with. They are set on an empty offer, in the sheets of the Review step. */
 export function PricingDefaults({ form: { control, setValue } }: { form: BrandForm }) {
-  const { t } = useTranslation();
   const saved = useProvider();
   const typed = useWatch({ control, compute: (values) => pick(values, [...DEFAULTED, 'locale']) });
   const taxRate = typedPercent.safeParse(useWatch({ control, name: 'taxRate' })).data ?? null;

@@ -1,8 +1,8 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS, serviceContentSchema } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { SheetForm } from '@/components/sheets/SheetForm';
 import { Hairline } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
@@ -14,7 +14,6 @@ import { ReorderRow } from './ServiceRows';
 const nameSchema = serviceContentSchema.pick({ name: true });
 
 export function CategoryNameSheet({ current, onSave }: { current?: string; onSave: (name: string) => void }) {
-  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: current ?? '' },

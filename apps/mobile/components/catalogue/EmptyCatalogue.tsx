@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PillButton } from '@/components/ui/PillButton';
 import { useStack } from '@/hooks/use-stack';
 
 export function EmptyCatalogue() {
-  const { t } = useTranslation();
   const navigation = useStack();
   return (
     <EmptyState icon="grid" title={t('catalogue.emptyTitle')} text={t('catalogue.emptyText')}>

@@ -7,8 +7,8 @@ import {
   parsePercent,
   type Service,
 } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
@@ -25,7 +25,6 @@ export function RepriceSheet({
   services: Service[];
   onApply: (repriced: Service[]) => void;
 }) {
-  const { t } = useTranslation();
   const { currency } = useProvider();
   const [lower, setLower] = useState(false);
   const [percent, setPercent] = useState('');

@@ -1,5 +1,5 @@
 import type { Service } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { moveToCategory } from './category-actions';
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function SelectionBar({ selected, onSelectAll, onDone }: Props) {
-  const { t } = useTranslation();
   const disabled = selected.length === 0;
   return (
     <Row wrap>

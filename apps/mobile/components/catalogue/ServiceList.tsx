@@ -1,6 +1,6 @@
 import type { Service } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ListRenderItem } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Screen';
@@ -48,7 +48,6 @@ function ServiceToReorder({
 
 export function ServiceList(props: Props) {
   const { services, view, search, selection, hasPhotos, onToggle, onCategoryMenu } = props;
-  const { t } = useTranslation();
   const navigation = useStack();
   const edit = useCallback(({ id }: Service) => navigation.navigate('ServiceEditor', { id }), [navigation]);
   const onMenu = view === 'active' ? onCategoryMenu : undefined;

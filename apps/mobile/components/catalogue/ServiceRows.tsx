@@ -1,4 +1,4 @@
-import { formatMoney, type Service } from '@sales-proposal/core';
+import { formatMoney, joinParts, type Service } from '@sales-proposal/core';
 import { memo } from 'react';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
@@ -35,7 +35,7 @@ export const ServiceRow = memo(function ServiceRow({
   return (
     <ListRow
       title={service.name}
-      detail={[service.unitLabel, flag].filter(Boolean).join(' · ')}
+      detail={joinParts([service.unitLabel, flag])}
       value={<Text variant="figure">{formatMoney(service.unitPrice, currency)}</Text>}
       checked={checked}
       leading={hasFrame && <ListPhoto id={service.photoIds[0] ?? null} style={styles.photo} />}

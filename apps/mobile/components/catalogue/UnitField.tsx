@@ -1,7 +1,7 @@
 import { LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useMemo } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { SuggestingField } from '@/components/ui/SuggestingField';
 import { useServices } from '@/stores/catalogue';
 
@@ -24,7 +24,6 @@ interface Props<Values extends FieldValues, Output> {
 
 /** Suggests the provider's own units first, then the usual ones, narrowing as they type. */
 export function UnitField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  const { t } = useTranslation();
   const services = useServices();
   const units = useMemo(
     () => [
@@ -33,7 +32,7 @@ export function UnitField<Values extends FieldValues, Output>(props: Props<Value
         ...USUAL_UNITS.map((unit) => t(`units.${unit}`)),
       ]),
     ],
-    [services, t],
+    [services],
   );
   return (
     <SuggestingField

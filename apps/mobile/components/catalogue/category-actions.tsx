@@ -3,10 +3,9 @@ import { uniq } from 'es-toolkit';
 import { t } from 'i18next';
 import { showMenu } from '@/components/sheets/menu';
 import { showSheet } from '@/lib/feedback/sheets';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, undo } from '@/lib/feedback/toasts';
 import { currentCategories, orderCategories, servicesIn, updateServices } from '@/stores/catalogue';
 import { CategoryNameSheet, CategoryOrderSheet } from './CategorySheets';
-import { undo } from './service-actions';
 
 const askName = (title: string, current?: string) =>
   showSheet<string>({ title, tall: true }, (close) => <CategoryNameSheet current={current} onSave={close} />);

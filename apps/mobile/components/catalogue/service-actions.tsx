@@ -2,14 +2,12 @@ import { catalogueCsv, type Service } from '@sales-proposal/core';
 import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { showSheet } from '@/lib/feedback/sheets';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, undo } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
 import { exportFile } from '@/lib/platform/files';
 import { currentProvider } from '@/stores/account';
 import { deleteService, updateServices } from '@/stores/catalogue';
 import { RepriceSheet } from './RepriceSheet';
-
-export const undo = (onPress: () => unknown) => ({ action: { label: t('common.undo'), onPress } });
 
 export async function setArchived(services: Service[], archived: boolean) {
   await updateServices(services, () => ({ archived }));

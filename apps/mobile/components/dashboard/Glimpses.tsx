@@ -1,7 +1,7 @@
 // The Dashboard's short sections. Each shows its first few rows, and leads to a screen with all of them.
 import { type CalendarDate, joinParts } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardSlice } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -53,7 +53,6 @@ function Glimpse<Item extends { id: string }>({ title, link, rows, children: dra
 }
 
 export const NeedsYou = memo(function NeedsYou({ needs, today }: { needs: Needs; today: CalendarDate }) {
-  const { t } = useTranslation();
   const { due, resting } = needs;
   if (due + resting === 0) return null;
   const rows = needs.rows.slice(0, due);
@@ -71,7 +70,6 @@ export const NeedsYou = memo(function NeedsYou({ needs, today }: { needs: Needs;
 });
 
 export const ComingUp = memo(function ComingUp({ rows }: { rows: Booking[] }) {
-  const { t } = useTranslation();
   if (rows.length === 0) return null;
   return (
     <Glimpse title={t('agenda.comingUp')} link={{ label: t('agenda.title'), screen: 'Agenda' }} rows={rows}>
@@ -81,7 +79,6 @@ export const ComingUp = memo(function ComingUp({ rows }: { rows: Booking[] }) {
 });
 
 export const FoundClients = memo(function FoundClients({ rows }: { rows: FoundClient[] }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const main = useProvider().currency;
   if (rows.length === 0) return null;

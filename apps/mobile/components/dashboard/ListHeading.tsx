@@ -1,5 +1,5 @@
 import { type Dashboard, type Status, STATUSES } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { showMenu } from '@/components/sheets/menu';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function ListHeading({ tally, filter, withAgenda, onSelect }: Props) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const nameOf = (status: Status | null) => (status ? t(`status.${status}`) : t('dashboard.allStatuses'));
 

@@ -1,13 +1,13 @@
 import { formatMoney, formatShare, isZero, sumAmounts } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MonthBars } from '@/components/insights/MonthBars';
 import { BigAmount } from '@/components/ui/BigAmount';
 import { Hairline, HeroCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
-import { LONG_FIGURE, Text } from '@/components/ui/Text';
+import { LONG_FIGURE, NO_VALUE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH } from '@/constants/theme';
 import type { Figures } from '@/hooks/dashboard';
@@ -15,7 +15,6 @@ import { useStack } from '@/hooks/use-stack';
 import { formatDuration } from '@/lib/relative-time';
 
 const BARS_WIDTH = 76;
-const NO_FIGURE = '—';
 
 function Figure({ label, value }: { label: string; value: string }) {
   return (
@@ -27,14 +26,13 @@ function Figure({ label, value }: { label: string; value: string }) {
 }
 
 export const MoneyHero = memo(function MoneyHero({ figures }: { figures: Figures }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const [spelledOut, setSpelledOut] = useState(false);
   const { currency, statuses, acceptanceRate, sentCount, signedCount, medianMsToSign, months } = figures;
   const hasBars =
     formatMoney(statuses.authorised.total, currency).length < LONG_FIGURE &&
     months.some(({ total }) => !isZero(total));
-  const rate = acceptanceRate === null ? NO_FIGURE : formatShare(acceptanceRate);
+  const rate = acceptanceRate === null ? NO_VALUE : formatShare(acceptanceRate);
 
   return (
     <HeroCard>
@@ -71,7 +69,7 @@ export const MoneyHero = memo(function MoneyHero({ figures }: { figures: Figures
         />
         <Figure
           label={t('dashboard.toSign')}
-          value={medianMsToSign === null ? NO_FIGURE : formatDuration(medianMsToSign)}
+          value={medianMsToSign === null ? NO_VALUE : formatDuration(medianMsToSign)}
         />
       </Row>
     </HeroCard>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +12,6 @@ import { askToNotify, useNotifications } from '@/stores/notifications';
  * Closed, it returns at the next start.
  */
 export function NotificationsBanner({ mayAsk }: { mayAsk: boolean }) {
-  const { t } = useTranslation();
   const { notifyOnEvents } = useProvider();
   const permission = useNotifications((state) => state.permission);
   const [closed, setClosed] = useState(false);

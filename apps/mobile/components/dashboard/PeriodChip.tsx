@@ -1,11 +1,10 @@
 import { PERIODS } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { showMenu } from '@/components/sheets/menu';
 import { Chip } from '@/components/ui/Chip';
 import { usePeriod } from '@/stores/dashboard';
 
 export function PeriodChip() {
-  const { t } = useTranslation();
   const current = usePeriod((state) => state.period);
   const choose = () =>
     showMenu(

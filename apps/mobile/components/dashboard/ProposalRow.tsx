@@ -1,4 +1,11 @@
-import { type Amount, formatDate, formatMoney, formatNumber, joinParts } from '@sales-proposal/core';
+import {
+  type Amount,
+  formatDate,
+  formatMoney,
+  formatNumber,
+  type Instant,
+  joinParts,
+} from '@sales-proposal/core';
 import { memo } from 'react';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +19,7 @@ import { GUTTER } from '@/constants/theme';
 import { useStack } from '@/hooks/use-stack';
 import type { ListedProposal } from '@/lib/database/proposal-list';
 import { currentLocale } from '@/lib/i18n';
+import { formatAgo } from '@/lib/relative-time';
 import { useProvider } from '@/stores/account';
 
 /** Any currency but the main one is named, since many share a sign. */
@@ -23,11 +31,19 @@ function referenceOf({ number, version, follows }: ListedProposal) {
   return formatNumber(number) + (version > 1 ? ` v${version}` : '');
 }
 
-export const ProposalRow = memo(function ProposalRow({ row, ago }: { row: ListedProposal; ago: string }) {
+interface Props {
+  row: ListedProposal;
+  /** When the list was read. */
+  now: Instant | undefined;
+}
+
+export const ProposalRow = memo(function ProposalRow({ row, now = row.activityAt }: Props) {
   const navigation = useStack();
   const { id, currency, status } = row;
   const title = row.title || t('proposal.untitled');
-  const amount = amountIn(row.total, currency, useProvider().currency);
+  const provider = useProvider();
+  const amount = amountIn(row.total, currency, provider.currency);
+  const ago = formatAgo(row.activityAt, now, provider.timeZone);
   const day = row.eventDate && formatDate(row.eventDate, currentLocale(), 'short').replace(/ /g, '\u00a0');
   const lines = [
     joinParts([row.clientName, day]),

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { HeroCard, RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,7 +8,6 @@ import { useStack } from '@/hooks/use-stack';
 import { useServices } from '@/stores/catalogue';
 
 export function SetupChecklist({ onNewProposal }: { onNewProposal: () => void }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const hasService = useServices().length > 0;
   const steps = [

@@ -1,6 +1,6 @@
 import { type Dashboard, formatMoney, type Status } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCardColors } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
@@ -20,7 +20,6 @@ interface Props {
 
 /** Each status with its count and money. A tap filters the list, and a second tap lifts the filter. */
 export const StatusCards = memo(function StatusCards({ tally, selected, onSelect }: Props) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const colors = useCardColors();
 

@@ -6,7 +6,7 @@ import { handOverLink } from '@/components/proposal/sharing';
 import { showMenu } from '@/components/sheets/menu';
 import type { Stack } from '@/hooks/use-stack';
 import type { Need } from '@/lib/database/needs-you';
-import { toast, useToast } from '@/lib/feedback/toasts';
+import { toast, undo, useToast } from '@/lib/feedback/toasts';
 import { currentLocale } from '@/lib/i18n';
 import { currentProvider } from '@/stores/account';
 import { addMark } from '@/stores/marks';
@@ -16,9 +16,6 @@ const SNOOZE_DAYS = [1, 3, 7];
 
 export const backOn = (until: string) =>
   t('needs.backOn', { date: formatInstant(until, currentProvider().timeZone, currentLocale(), 'short') });
-
-const offerUndo = (message: string, undo: () => unknown) =>
-  toast(message, { action: { label: t('common.undo'), onPress: undo } });
 
 export function actionOf({ reason, replyKind }: Need) {
   if (reason === 'returned') return 'extend';
@@ -31,10 +28,10 @@ async function remind(proposal: Proposal, navigation: Stack, { reason }: Need) {
   if (reason === 'reply' || reason === 'returned') return;
   const before = useToast.getState().current;
   if (!(await handOverLink(proposal, navigation, reason))) return;
-  const { undo } = await addMark(proposal, 'reminded');
+  const { remove } = await addMark(proposal, 'reminded');
   // Sharing may have had something to say, such as that the message was copied.
   const said = useToast.getState().current;
-  offerUndo(said && said !== before ? said.message : t('needs.didRemind'), undo);
+  toast(said && said !== before ? said.message : t('needs.didRemind'), undo(remove));
 }
 
 const ACTIONS = { remind, revise, extend, answer };
@@ -51,14 +48,14 @@ export async function offerSnooze(need: Need) {
     ...SNOOZE_DAYS.map((count) => ({
       label: t('time.days', { count }),
       onPress: async () => {
-        const { until, undo } = await addMark(proposal, 'snoozed', count);
-        offerUndo(backOn(until), undo);
+        const { until, remove } = await addMark(proposal, 'snoozed', count);
+        toast(backOn(until), undo(remove));
       },
     })),
     actionOf(need) !== 'remind' && {
       label: t('needs.settle'),
       detail: t('needs.settleHint'),
-      onPress: async () => offerUndo(t('needs.didSettle'), (await addMark(proposal, 'answered')).undo),
+      onPress: async () => toast(t('needs.didSettle'), undo((await addMark(proposal, 'answered')).remove)),
     },
   ]);
 }

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowsCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -22,7 +22,6 @@ const AT_FIRST = 3;
 
 /** What clients have done that the provider has not seen yet, signatures first. */
 export function NewsCard() {
-  const { t } = useTranslation();
   const navigation = useStack();
   const news = useNotifications((state) => state.unseen);
   const [showsAll, setShowsAll] = useState(false);

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { FadingIn } from '@/components/ui/motion';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GUTTER, HERO_GRADIENT, MOTION_MS, ON_HERO, RADIUS, RAISED_SHADOW } from '@/constants/theme';
+import { GUTTER, HERO_GRADIENT, ON_HERO, RADIUS, RAISED_SHADOW } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
 import { closeToast, type Toast } from '@/lib/feedback/toasts';
 import { Confetti } from './Confetti';
@@ -23,12 +23,11 @@ const LOOKS = {
 const PALETTE = { ...ON_HERO, control: '#4A4946' };
 
 export function ToastView({ id, message, kind, action }: Toast) {
-  const { t } = useTranslation();
   return (
     <View style={styles.place}>
       <PaletteContext value={PALETTE}>
         {kind === 'celebration' && <Confetti />}
-        <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.toast}>
+        <FadingIn style={styles.toast}>
           <Row grow gap={10} role="alert" style={styles.message}>
             <Icon {...LOOKS[kind]} />
             <Text variant="control" numberOfLines={6}>
@@ -47,7 +46,7 @@ export function ToastView({ id, message, kind, action }: Toast) {
           {kind === 'standing' && (
             <IconButton kind="bare" icon="x" label={t('common.close')} onPress={() => closeToast(id)} />
           )}
-        </Animated.View>
+        </FadingIn>
       </PaletteContext>
     </View>
   );

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showMenu } from '@/components/sheets/menu';
 import { Icon } from '@/components/ui/Icon';
@@ -22,7 +22,6 @@ interface Props {
 
 /** A field of up to `most` photos, in order. Each tile offers to move, replace or remove its photo. */
 export function PhotoPicker({ label, hint, ids, most, onChange }: Props) {
-  const { t } = useTranslation();
   const { secondary: borderColor } = usePalette();
   const { pick, status, isPreparing } = useImagePicker();
   // Photos take a while to prepare, and the others may be changed meanwhile.
@@ -42,7 +41,7 @@ export function PhotoPicker({ label, hint, ids, most, onChange }: Props) {
     const without = (held: string[]) => held.filter((each) => each !== id);
     const moveTo = (place: number) => () =>
       change((held) => [...without(held).slice(0, place), id, ...without(held).slice(place)]);
-    return showMenu({ title: t('photos.photo', { number: index + 1 }) }, [
+    return showMenu({ title: most === 1 ? label : t('photos.photo', { number: index + 1 }) }, [
       index > 0 && { icon: 'star', label: t('photos.moveFirst'), onPress: moveTo(0) },
       index > 1 && { icon: 'arrow-left', label: t('photos.moveEarlier'), onPress: moveTo(index - 1) },
       index < ids.length - 1 && {

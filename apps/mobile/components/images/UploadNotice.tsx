@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,7 +10,6 @@ import { useSync } from '@/stores/sync';
 
 /** Says nothing once the server has every photo, or those that `among` names. */
 export function UploadNotice({ among }: { among?: string[] }) {
-  const { t } = useTranslation();
   const uploads = useUploads().filter(({ id }) => among?.includes(id) ?? true);
   const sent = useUploadProgress((progress) => Math.max(0, ...uploads.map(({ id }) => progress[id] ?? 0)));
   const isOffline = useSync((sync) => sync.trouble === 'offline');

@@ -1,6 +1,6 @@
 import type { ImagePurpose } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -8,7 +8,6 @@ import { type Picked, pickImages } from '@/stores/images';
 
 /** `pick` opens the library and gives the ids of the images added. `status` shows its progress and what went wrong. */
 export function useImagePicker(purpose: ImagePurpose = 'photo') {
-  const { t } = useTranslation();
   const [progress, setProgress] = useState<{ done: number; total: number }>();
   const [last, setLast] = useState<Picked>();
   const isPicking = useRef(false);

@@ -8,7 +8,7 @@ import {
   withAnswer,
 } from '@sales-proposal/core';
 import { partition } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { showMenu } from '@/components/sheets/menu';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
@@ -32,7 +32,6 @@ export function ColumnMapping({
   source: Source;
   onRemap: (query: PriceListQuery) => unknown;
 }) {
-  const { t } = useTranslation();
   const { columns, mapping, sheets, sheet } = list;
   // The first table's price has a chip of its own.
   const answered = list.questions?.filter(({ table }) => table !== 0) ?? [];

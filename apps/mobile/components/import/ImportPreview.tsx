@@ -1,6 +1,6 @@
 import { brandTaxOf, formatRate } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardSlice } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -15,7 +15,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { PriceListImport, Source } from '@/hooks/use-price-list';
 import { planImport, type PlannedRow } from '@/lib/catalogue/import-plan';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, undo } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
 import { useProvider } from '@/stores/account';
 import { useServices } from '@/stores/catalogue';
@@ -34,7 +34,6 @@ interface Props {
 }
 
 export function ImportPreview({ importer, source, onDone }: Props) {
-  const { t } = useTranslation();
   const { list } = source;
   const { review, setReview } = importer;
   const provider = useProvider();
@@ -78,7 +77,7 @@ export function ImportPreview({ importer, source, onDone }: Props) {
   async function confirmImport() {
     const result = await importer.importRows(ticked);
     if (!result) return;
-    toast(t('import.done', result), { action: { label: t('common.undo'), onPress: undoLastImport } });
+    toast(t('import.done', result), undo(undoLastImport));
     onDone();
   }
 

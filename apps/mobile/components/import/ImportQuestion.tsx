@@ -1,6 +1,6 @@
 import { type PriceListQuestion, withAnswer } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowsCard } from '@/components/ui/Card';
 import { TopBar } from '@/components/ui/Headers';
@@ -21,7 +21,6 @@ interface Props {
 
 /** No answer is chosen beforehand: a guess that one tap accepts is still a guess. */
 export function ImportQuestion({ importer, source: { list, query }, question }: Props) {
-  const { t } = useTranslation();
   const [chosen, setChosen] = useState<number>();
   const { questions = [] } = list;
   const place = { number: questions.indexOf(question) + 1, count: questions.length };

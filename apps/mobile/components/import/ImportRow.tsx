@@ -4,6 +4,7 @@ import {
   changeByRate,
   formatMoney,
   formatPriceChange,
+  joinParts,
   sameAmount,
 } from '@sales-proposal/core';
 import { t } from 'i18next';
@@ -11,25 +12,24 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { NO_VALUE, Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import type { PlannedRow } from '@/lib/catalogue/import-plan';
 import { useProvider } from '@/stores/account';
 import { FIELD_LABELS } from './ColumnMapping';
 
 const LABELS = { ...FIELD_LABELS, minQuantity: 'import.minimum' } as const;
-const NOTHING = '—';
 
 /** What a row would do: its values for a new service, and old → new for each one that it changes. */
 function describe({ fields, existing }: PlannedRow, unitPrice: Amount, currency: string): string[] {
   const show = (name: keyof typeof LABELS, value?: string | number | null) =>
-    name === 'unitCost' && value ? formatMoney(String(value), currency) : String(value ?? NOTHING);
+    name === 'unitCost' && value ? formatMoney(String(value), currency) : String(value ?? NO_VALUE);
   if (!existing) {
     const figures = (['unitCost', 'minQuantity'] as const)
       .filter((name) => fields[name])
       .map((name) => `${t(LABELS[name])} ${show(name, fields[name])}`);
     return [
-      [t('import.isNew'), fields.category, fields.unitLabel, ...figures].filter(Boolean).join(' · '),
+      joinParts([t('import.isNew'), fields.category, fields.unitLabel, ...figures]),
       fields.description ?? '',
     ];
   }
@@ -48,7 +48,7 @@ function describe({ fields, existing }: PlannedRow, unitPrice: Amount, currency:
     changes.push(t(existing.archived ? 'import.restores' : 'import.archives'));
   // An export may also change settings that are not listed here.
   const effect = changes.length > 0 || 'required' in fields ? t('import.updates') : t('import.unchanged');
-  return [[effect, existing.category].filter(Boolean).join(' · '), ...changes];
+  return [joinParts([effect, existing.category]), ...changes];
 }
 
 interface Props {
@@ -77,7 +77,7 @@ export function ImportRow({ row, onToggle, onCorrect }: Props) {
       <Row gap={0} style={styles.row}>
         <Column gap={2} style={[styles.grow, styles.refused]}>
           <Text variant="strong" tone="secondary" numberOfLines={3}>
-            {[place, name].filter(Boolean).join(' · ')}
+            {joinParts([place, name])}
           </Text>
           <Text variant="small" tone="error">
             {row.problem}

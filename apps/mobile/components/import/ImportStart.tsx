@@ -1,6 +1,6 @@
 import type { ImportChange } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { confirm } from '@/components/sheets/confirm';
 import { RowsCard } from '@/components/ui/Card';
@@ -17,7 +17,6 @@ import { readLastImport, undoLastImport } from '@/stores/imports';
 import { ImportStatus } from './ImportStatus';
 
 function LastImport() {
-  const { t } = useTranslation();
   const [changes, setChanges] = useState<ImportChange[]>();
   useEffect(() => void attempt(async () => setChanges(await readLastImport())), []);
   if (!changes) return null;
@@ -49,7 +48,6 @@ interface Props {
 }
 
 export function ImportStart({ importer, pasted, onPaste }: Props) {
-  const { t } = useTranslation();
   const fileName = importer.source?.origin.fileName;
   return (
     <Screen

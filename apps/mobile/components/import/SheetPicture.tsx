@@ -1,6 +1,6 @@
 import { columnLetters, type SheetPicture as Picture } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,6 @@ const PEEK = 24;
  * The first column stays put while the others scroll.
  */
 export function SheetPicture({ picture: { columns, rows }, chosen }: { picture: Picture; chosen?: number }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const scroll = useRef<ScrollView>(null);
   const starts = useRef(new Map<number, number>());

@@ -1,24 +1,22 @@
 import { formatMoney, formatShare, joinParts } from '@sales-proposal/core';
 import { sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card, Hairline } from '@/components/ui/Card';
 import { LedgerLine } from '@/components/ui/LedgerLine';
 import { Section } from '@/components/ui/Section';
+import { NO_VALUE } from '@/components/ui/Text';
 import type { Losses, Wins } from '@/lib/database/outcomes';
 import { ShareBar } from './ShareBar';
-
-const NO_FIGURE = '—';
 
 const signed = (text: string, value: number) => (value < 0 ? `−${text.replace('-', '')}` : text);
 
 function formatMove(move: number | null) {
-  if (move === null) return NO_FIGURE;
+  if (move === null) return NO_VALUE;
   const percent = Number((move * 100).toFixed(1));
   return signed(`${percent > 0 ? '+' : ''}${percent}%`, percent);
 }
 
 export function LossesCard({ losses }: { losses: Losses }) {
-  const { t } = useTranslation();
   const whole = sumBy(losses, ({ count }) => count);
   return (
     <Section title={t('insights.lost')}>
@@ -33,7 +31,6 @@ export function LossesCard({ losses }: { losses: Losses }) {
 
 /** One currency's signed deals: how far their prices moved, and their margin where costs are known. */
 export function WinsCard({ wins: { currency, count, rose, fell, margin, ...sums } }: { wins: Wins }) {
-  const { t } = useTranslation();
   const money = (amount: string) => signed(formatMoney(amount, currency), Number(amount));
   const moves = Object.entries({ fell, held: count - rose - fell, rose }) as [
     'fell' | 'held' | 'rose',
@@ -62,7 +59,7 @@ export function WinsCard({ wins: { currency, count, rose, fell, margin, ...sums 
                 t('insights.costed', { costed: margin.costed, count }),
                 margin.partlyCosted > 0 && t('insights.partlyCosted'),
               ])}
-              value={margin.share === null ? NO_FIGURE : signed(formatShare(margin.share), margin.share)}
+              value={margin.share === null ? NO_VALUE : signed(formatShare(margin.share), margin.share)}
             />
           </>
         )}

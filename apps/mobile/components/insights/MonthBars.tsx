@@ -1,6 +1,5 @@
 import { formatDate, formatMoney } from '@sales-proposal/core';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { Rect, Svg } from 'react-native-svg';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import type { MonthTotal } from '@/lib/database/figures';
 import { currentLocale } from '@/lib/i18n';
@@ -18,32 +17,33 @@ interface Props {
 export function MonthBars({ months, currency, height, style }: Props) {
   const palette = usePalette();
   const largest = Math.max(1, ...months.map(({ total }) => Number(total)));
-  const slot = 100 / months.length;
   const spoken = months.map(
     ({ firstDay, total }) =>
       `${formatDate(firstDay, currentLocale(), 'monthAndYear')}: ${formatMoney(total, currency)}`,
   );
 
   return (
-    <View accessible role="img" aria-label={spoken.join('; ')} style={style}>
-      <Svg width="100%" height={height}>
-        {months.map(({ firstDay, total }, index) => {
-          const bar = Math.max(EMPTY_BAR, (Number(total) / largest) * height);
-          const isCurrent = index === months.length - 1;
-          return (
-            <Rect
-              key={firstDay}
-              x={`${(index + 0.15) * slot}%`}
-              width={`${slot * 0.7}%`}
-              y={height - bar}
-              height={bar}
-              rx={3}
-              fill={isCurrent ? palette.authorised : palette.secondary}
-              opacity={isCurrent ? 1 : 0.6}
-            />
-          );
-        })}
-      </Svg>
+    <View accessible role="img" aria-label={spoken.join('; ')} style={[styles.bars, { height }, style]}>
+      {months.map(({ firstDay, total }, index) => (
+        <View
+          key={firstDay}
+          style={[
+            styles.bar,
+            {
+              width: `${70 / months.length}%`,
+              height: Math.max(EMPTY_BAR, (Number(total) / largest) * height),
+            },
+            index === months.length - 1
+              ? { backgroundColor: palette.authorised }
+              : { backgroundColor: palette.secondary, opacity: 0.6 },
+          ]}
+        />
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-around' },
+  bar: { borderRadius: 3 },
+});

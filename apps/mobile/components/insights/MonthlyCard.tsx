@@ -1,5 +1,5 @@
 import { formatDate, formatMoney, isZero } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card, Hairline } from '@/components/ui/Card';
 import { LedgerLine } from '@/components/ui/LedgerLine';
 import { Column, Row } from '@/components/ui/Stack';
@@ -9,7 +9,6 @@ import { currentLocale } from '@/lib/i18n';
 import { MonthBars } from './MonthBars';
 
 export function MonthlyCard({ months, currency }: { months: MonthTotal[]; currency: string }) {
-  const { t } = useTranslation();
   const earning = months.filter(({ total }) => !isZero(total)).reverse();
   if (earning.length === 0)
     return (

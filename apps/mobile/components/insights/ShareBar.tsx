@@ -1,11 +1,9 @@
 import { formatShare, type Status } from '@sales-proposal/core';
-import { Rect, Svg } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { LedgerLine } from '@/components/ui/LedgerLine';
 import { Column } from '@/components/ui/Stack';
 import { STATUS_FILLS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-
-const HEIGHT = 10;
 
 /** A count and its share of the whole, in words and as a bar. */
 export function ShareBar({
@@ -24,10 +22,13 @@ export function ShareBar({
   return (
     <Column gap={6}>
       <LedgerLine label={label} value={`${count} · ${share}`} />
-      <Svg aria-hidden width="100%" height={HEIGHT}>
-        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={palette.control} />
-        <Rect width={share} height={HEIGHT} rx={HEIGHT / 2} fill={STATUS_FILLS[status]} />
-      </Svg>
+      <View style={[styles.bar, { backgroundColor: palette.control }]}>
+        <View
+          style={[styles.bar, { width: `${(count / whole) * 100}%`, backgroundColor: STATUS_FILLS[status] }]}
+        />
+      </View>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ bar: { height: 10, borderRadius: 5 } });

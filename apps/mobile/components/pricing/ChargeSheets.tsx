@@ -1,5 +1,5 @@
 import { LIMITS, snapshotSchema } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { TAX_PRESETS } from '@/components/ui/PercentChoice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useWizard, useWizardState } from '@/stores/wizard';
@@ -8,7 +8,6 @@ import { RateChoice, readBy, showText, TypedField } from './typed-inputs';
 const SERVICE_PRESETS = ['10', '15'];
 
 export function ServiceChargeSheet() {
-  const { t } = useTranslation();
   const { serviceRate, serviceLabel, locale } = useWizardState(({ offer }) => offer);
   return (
     <>
@@ -37,7 +36,6 @@ export function ServiceChargeSheet() {
 }
 
 export function TaxSheet() {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const { taxRate, taxLabel, pricesIncludeTax } = useWizardState(({ offer }) => offer);
   return (

@@ -10,9 +10,8 @@ import {
   parseExchangeRate,
   price,
 } from '@sales-proposal/core';
-import { t as translate } from 'i18next';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { pickFromList } from '@/components/sheets/SearchList';
 import { SheetForm } from '@/components/sheets/SheetForm';
 import { Card, Hairline } from '@/components/ui/Card';
@@ -37,7 +36,7 @@ export const describeExchange = ({ base, rate, quote }: Exchange) => `1 ${base} 
 
 export const pickCurrency = (current: string) =>
   pickFromList(
-    translate('brand.currency'),
+    t('brand.currency'),
     LIKELIEST_FIRST.map((value) => ({ value, label: describeCurrency(value) })),
     current,
   );
@@ -51,7 +50,6 @@ function startingRate({ exchange }: Offer, picked: string, other: string): Excha
 }
 
 function Conversion({ before, after }: { before: Offer; after: Offer }) {
-  const { t } = useTranslation();
   const from = (amount: string) => `${formatMoney(amount, before.currency)} ${before.currency}`;
   const totalOf = (offer: Offer) => price(offer, initialSelection(offer)).total;
   return (
@@ -85,7 +83,6 @@ interface Props {
 }
 
 function RateForm({ wizard, currency, start, onDone }: Props) {
-  const { t } = useTranslation();
   const { offer } = wizard.store.getState();
   const catalogue = currentCatalogue();
   const [{ base, quote, rate: text }, setTyped] = useState(start);
@@ -100,7 +97,7 @@ function RateForm({ wizard, currency, start, onDone }: Props) {
 
   function convert() {
     const refusal = exchange
-      ? wizard.attempt({ type: 'convert', currency, exchange, catalogue })
+      ? wizard.tryEdit({ type: 'convert', currency, exchange, catalogue })
       : problemText('exchange_rate_invalid');
     if (refusal) setError(refusal);
     else onDone();
@@ -141,7 +138,7 @@ export async function changeCurrency(wizard: Wizard) {
   const currency = await pickCurrency(offer.currency);
   const other = currency === offer.currency ? currentCatalogue().currency : offer.currency;
   if (!currency || currency === other) return;
-  await showSheet({ title: translate('pricing.exchange'), tall: true }, (close) => (
+  await showSheet({ title: t('pricing.exchange'), tall: true }, (close) => (
     <RateForm
       wizard={wizard}
       currency={currency}

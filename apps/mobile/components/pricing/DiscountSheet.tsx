@@ -7,8 +7,8 @@ import {
   sameAmount,
   totalWithDiscount,
 } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
 import { priceInput } from '@/components/ui/FormField';
@@ -35,7 +35,6 @@ const readAmount = (text: string, currency: string): Reading<Amount | null> =>
     : { value: null };
 
 function AmountOff({ autoFocus }: { autoFocus: boolean }) {
-  const { t } = useTranslation();
   const { currency, discountAmount } = useWizardState(({ offer }) => offer);
   return (
     <TypedField
@@ -56,7 +55,6 @@ function AmountOff({ autoFocus }: { autoFocus: boolean }) {
 
 /** The field shows a total, and what it saves is the amount off that leads there. */
 function TotalToReach({ autoFocus }: { autoFocus: boolean }) {
-  const { t } = useTranslation();
   const offer = useWizardState((state) => state.offer);
   const { subtotal, total } = useWizardState((state) => state.breakdown);
   const { currency } = offer;
@@ -93,7 +91,6 @@ function TotalToReach({ autoFocus }: { autoFocus: boolean }) {
 }
 
 export function DiscountSheet() {
-  const { t } = useTranslation();
   const { store, dispatch, keepMistyped } = useWizard();
   const [first] = useState(wayInUse(store.getState()));
   const [way, setWay] = useState(first);

@@ -1,16 +1,23 @@
 import { dayOf, type Instalment, isZero, LIMITS, snapshotSchema } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { showMenu } from '@/components/sheets/menu';
 import { DateField } from '@/components/ui/DateField';
-import { Suffix } from '@/components/ui/FormField';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { percentText, typedWholeNumber } from '@/lib/typed-fields';
 import { workspace } from '@/stores/account';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { FieldPair, RowCard } from './RowCard';
-import { readBy, readNeededPercent, showText, TypedField, useRowRemoval } from './typed-inputs';
+import {
+  NameField,
+  readBy,
+  readNeededPercent,
+  ShareField,
+  showText,
+  TypedField,
+  useRowRemoval,
+} from './typed-inputs';
 
 const labelSchema = snapshotSchema.shape.instalments.unwrap().element.shape.label;
 const daysSchema = typedWholeNumber(z.int().min(1).max(LIMITS.daysFromEvent));
@@ -26,7 +33,6 @@ function timingOf({ dueDate, daysFromEvent }: Instalment): Timing {
 }
 
 export function InstalmentRow({ instalment, index }: { instalment: Instalment; index: number }) {
-  const { t } = useTranslation();
   const { dispatch, keepMistyped } = useWizard();
   const remove = useRowRemoval('instalments');
   const offer = useWizardState((state) => state.offer);
@@ -67,11 +73,9 @@ export function InstalmentRow({ instalment, index }: { instalment: Instalment; i
     <RowCard title={name} amount={payment?.amount} onRemove={() => remove(index)}>
       <FieldPair
         wide={
-          <TypedField
-            label={t('pricing.name')}
-            aria-label={t('pricing.nameOf', { name })}
+          <NameField
+            name={name}
             placeholder={t('common.optional')}
-            limit={LIMITS.chargeLabel}
             typed={{
               path: path('label'),
               value: instalment.label,
@@ -82,12 +86,8 @@ export function InstalmentRow({ instalment, index }: { instalment: Instalment; i
           />
         }
         narrow={
-          <TypedField
-            label={t('pricing.share')}
-            aria-label={t('common.asPercent', { label: name })}
-            inputMode="decimal"
-            selectTextOnFocus
-            trailing={<Suffix text="%" />}
+          <ShareField
+            name={name}
             typed={{
               path: path('rate'),
               value: instalment.rate,

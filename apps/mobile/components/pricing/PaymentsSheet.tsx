@@ -1,5 +1,5 @@
 import { balanceRate, formatRate, LIMITS, type Schedule } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldError } from '@/components/ui/FieldFrame';
@@ -32,7 +32,6 @@ function presetOf(schedule: Schedule) {
 }
 
 export function PaymentsSheet() {
-  const { t } = useTranslation();
   const { dispatch, moveMistyped } = useWizard();
   const offer = useWizardState((state) => state.offer);
   const { schedule, deposit } = useWizardState(({ breakdown }) => breakdown);

@@ -1,6 +1,6 @@
 import { type Amount, formatMoney } from '@sales-proposal/core';
+import { t } from 'i18next';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +17,6 @@ interface Props {
 
 /** One withholding or one payment, with its fields. */
 export function RowCard({ title, amount, onRemove, children }: PropsWithChildren<Props>) {
-  const { t } = useTranslation();
   const money = useWizardState(
     ({ offer }) => amount && offer.lines.length > 0 && formatMoney(amount, offer.currency),
   );

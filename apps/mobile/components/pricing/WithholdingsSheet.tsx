@@ -1,6 +1,6 @@
 import { formatRate, LIMITS, snapshotSchema, TWO_THIRDS, type Withholding } from '@sales-proposal/core';
 import { isEqual } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Suffix } from '@/components/ui/FormField';
@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { percentText } from '@/lib/typed-fields';
 import { useWizard, useWizardState } from '@/stores/wizard';
 import { FieldPair, RowCard } from './RowCard';
-import { readBy, readNeededPercent, showText, TypedField, useRowRemoval } from './typed-inputs';
+import { NameField, readBy, readNeededPercent, ShareField, showText, useRowRemoval } from './typed-inputs';
 
 /** What a Mexican company withholds from a person: on fees, under RESICO, and of the IVA. */
 const PRESETS: Withholding[] = [
@@ -21,7 +21,6 @@ const PRESETS: Withholding[] = [
 const labelSchema = snapshotSchema.shape.withholdings.unwrap().element.shape.label;
 
 function WithholdingRow({ withholding, index }: { withholding: Withholding; index: number }) {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const remove = useRowRemoval('withholdings');
   const lacksTax = useWizardState(({ offer }) => withholding.of === 'tax' && !offer.taxRate);
@@ -32,10 +31,8 @@ function WithholdingRow({ withholding, index }: { withholding: Withholding; inde
     <RowCard title={name} amount={amount} onRemove={() => remove(index)}>
       <FieldPair
         wide={
-          <TypedField
-            label={t('pricing.name')}
-            aria-label={t('pricing.nameOf', { name })}
-            limit={LIMITS.chargeLabel}
+          <NameField
+            name={name}
             typed={{
               path: `withholdings.${index}.label`,
               value: withholding.label,
@@ -46,11 +43,8 @@ function WithholdingRow({ withholding, index }: { withholding: Withholding; inde
           />
         }
         narrow={
-          <TypedField
-            label={t('pricing.share')}
-            aria-label={t('common.asPercent', { label: name })}
-            inputMode="decimal"
-            selectTextOnFocus
+          <ShareField
+            name={name}
             trailing={withholding.rate !== TWO_THIRDS && <Suffix text="%" />}
             typed={{
               path: `withholdings.${index}.rate`,
@@ -79,7 +73,6 @@ function WithholdingRow({ withholding, index }: { withholding: Withholding; inde
 }
 
 export function WithholdingsSheet() {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const { withholdings, locale } = useWizardState(({ offer }) => offer);
   const isFull = withholdings.length >= LIMITS.withholdings;

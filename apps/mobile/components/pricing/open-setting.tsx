@@ -1,6 +1,5 @@
 import { formatMoney } from '@sales-proposal/core';
-import { t as translate } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { SheetForm, useUnsaved } from '@/components/sheets/SheetForm';
 import { Hairline } from '@/components/ui/Card';
 import { LedgerLine } from '@/components/ui/LedgerLine';
@@ -24,7 +23,6 @@ const SHEETS = {
 
 /** What this setting comes to, and the total that follows, as they are typed. */
 function Outcome({ setting }: { setting: Exclude<Setting, 'payments'> }) {
-  const { t } = useTranslation();
   const { currency } = useWizardState(({ offer }) => offer);
   const breakdown = useWizardState((state) => state.breakdown);
   const amount = breakdown[setting === 'withholdings' ? 'withheld' : setting];
@@ -38,7 +36,6 @@ function Outcome({ setting }: { setting: Exclude<Setting, 'payments'> }) {
 }
 
 function SettingForm({ setting, onDone }: { setting: Setting; onDone: () => void }) {
-  const { t } = useTranslation();
   const { isClearOf } = useWizard();
   const { Fields, tall } = SHEETS[setting];
   // A proposal keeps mistyped text when the sheet closes. A brand's defaults, which have no lines, do not.
@@ -69,7 +66,7 @@ function SettingForm({ setting, onDone }: { setting: Setting; onDone: () => void
 
 /** Opens a pricing option's sheet. Like the rest of the wizard, it saves as it is typed. */
 export const openSetting = (wizard: Wizard, setting: Setting) =>
-  showSheet({ title: translate(`pricing.${setting}`), tall: SHEETS[setting].tall }, (close) => (
+  showSheet({ title: t(`pricing.${setting}`), tall: SHEETS[setting].tall }, (close) => (
     <WizardContext value={wizard}>
       <SettingForm setting={setting} onDone={() => close()} />
     </WizardContext>

@@ -1,6 +1,8 @@
-import { describeIssue, type Parsed, parsePercent, type Rate } from '@sales-proposal/core';
+import { describeIssue, LIMITS, type Parsed, parsePercent, type Rate } from '@sales-proposal/core';
+import { t } from 'i18next';
 import type { z } from 'zod';
 import { Field, type FieldProps } from '@/components/ui/Field';
+import { Suffix } from '@/components/ui/FormField';
 import { PercentChoice } from '@/components/ui/PercentChoice';
 import { type Reading, type TypedValue, useTypedValue } from '@/components/wizard/use-typed-value';
 import { currentLocale, problemText } from '@/lib/i18n';
@@ -36,6 +38,33 @@ export const showText = (text: string | null) => text ?? '';
 
 export function TypedField<Value>({ typed, ...props }: FieldProps & { typed: TypedValue<Value> }) {
   return <Field autoComplete="off" {...props} {...useTypedValue(typed).input} />;
+}
+
+type RowFieldProps<Value> = Partial<FieldProps> & { name: string; typed: TypedValue<Value> };
+
+/** What a withholding or a payment is called on the page. `name` tells its row from the others. */
+export function NameField<Value>({ name, ...props }: RowFieldProps<Value>) {
+  return (
+    <TypedField
+      label={t('pricing.name')}
+      aria-label={t('pricing.nameOf', { name })}
+      limit={LIMITS.chargeLabel}
+      {...props}
+    />
+  );
+}
+
+export function ShareField<Value>({ name, ...props }: RowFieldProps<Value>) {
+  return (
+    <TypedField
+      label={t('pricing.share')}
+      aria-label={t('common.asPercent', { label: name })}
+      inputMode="decimal"
+      selectTextOnFocus
+      trailing={<Suffix text="%" />}
+      {...props}
+    />
+  );
 }
 
 type RateChoiceProps = Pick<TypedValue<Rate | null>, 'path' | 'value' | 'set'> & {

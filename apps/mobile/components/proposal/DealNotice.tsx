@@ -1,5 +1,5 @@
 import { currentVersion, followedIdOf, type Proposal, whyNotNext } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { useStack } from '@/hooks/use-stack';
@@ -8,7 +8,6 @@ import type { Deal } from '@/lib/proposals/deal';
 
 /** Tells where a proposal is not the last word in its deal. */
 export function DealNotice({ proposal, deal }: { proposal: Proposal; deal: Deal }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const { id, offer, sentAt, cancelledAt } = proposal;
 

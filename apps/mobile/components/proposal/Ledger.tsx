@@ -10,8 +10,8 @@ import {
   type PublicOffer,
   sectionsOf,
 } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeMargin } from '@/components/pricing/describe-margin';
 import { Card, Hairline } from '@/components/ui/Card';
 import { LedgerLine } from '@/components/ui/LedgerLine';
@@ -77,7 +77,6 @@ function ChosenLines({
 
 /** A proposal's services, figures and payments, as the client has chosen or signed them, and what only the provider sees. */
 export function Ledger({ proposal }: { proposal: Proposal }) {
-  const { t } = useTranslation();
   const { agreement, breakdown } = proposal;
   const offer = agreement?.offer ?? proposal.offer;
   // An agreement holds neither the lines that were passed over nor any cost.

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatNumber, LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useUnsaved } from '@/components/sheets/SheetForm';
 import { FormField } from '@/components/ui/FormField';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 function NumberForm({ next, highest, onSave }: Props) {
-  const { t } = useTranslation();
   const unfit = t('deal.numberUnfit', { most: LIMITS.dealNumber });
   const tooLow = t('deal.numberTooLow', { used: formatNumber(highest), least: highest + 1 });
   const typed = z.string().trim().regex(/^\d+$/, unfit).transform(Number);
@@ -51,7 +50,6 @@ function NumberForm({ next, highest, onSave }: Props) {
 }
 
 export function NextNumberRow() {
-  const { t } = useTranslation();
   const { nextNumber } = useProvider();
 
   async function change() {

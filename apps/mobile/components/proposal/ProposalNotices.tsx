@@ -1,5 +1,5 @@
 import { closedReason, type Proposal } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { confirmDiscard } from '@/components/sheets/confirm';
 import { ReviewChanges } from '@/components/sync/SyncNotice';
 import { TwoVersions } from '@/components/sync/TwoVersions';
@@ -12,7 +12,6 @@ import { discardEdit, keepEditAsDraft } from '@/stores/proposals';
 import { useSync } from '@/stores/sync';
 
 function UnfinishedEdit({ proposal }: { proposal: Proposal }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const keepLabel = useKeepLabel(proposal.id);
   const isClosed = closedReason(proposal) !== null;
@@ -35,7 +34,6 @@ function UnfinishedEdit({ proposal }: { proposal: Proposal }) {
 
 /** Tells where this phone's copy of a proposal differs from what the client would see. */
 export function ProposalNotices({ proposal }: { proposal: Proposal & ListedProposal }) {
-  const { t } = useTranslation();
   const cutOff = useSync((sync) => sync.trouble !== null);
   return (
     <>

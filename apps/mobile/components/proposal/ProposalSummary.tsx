@@ -1,6 +1,6 @@
 import { formatDate, formatMoney, joinParts, type Proposal, sameAmount } from '@sales-proposal/core';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { BigAmount } from '@/components/ui/BigAmount';
 import { Card, HeroCard } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -14,7 +14,6 @@ import type { Deal } from '@/lib/proposals/deal';
 import { versionName, VersionStatus } from './Versions';
 
 export function ProposalSummary({ proposal, deal }: { proposal: Proposal; deal: Deal }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const { id, status, offer, selection } = proposal;
   const { currency, headcount } = offer;
@@ -76,7 +75,6 @@ export function ProposalSummary({ proposal, deal }: { proposal: Proposal; deal: 
 }
 
 export function ProposalFacts({ proposal: { offer, url } }: { proposal: Proposal }) {
-  const { t } = useTranslation();
   const facts: [IconName, string | null][] = [
     ['calendar', offer.eventDate && formatDate(offer.eventDate, currentLocale(), 'full')],
     ['map-pin', offer.location],

@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { type Stack, useStack } from '@/hooks/use-stack';
-import { toast } from '@/lib/feedback/toasts';
+import { toast, undo } from '@/lib/feedback/toasts';
 import { describeReply } from '@/lib/notifier/wording';
 import { openInBrowser } from '@/lib/platform/host';
 import { mailLink, whatsAppLink } from '@/lib/proposals/answers';
@@ -26,8 +26,8 @@ function waysToAnswer(proposal: Proposal, navigation: Stack): MenuItem[] {
   const text = openingOf(proposal);
   async function note(opening: Promise<unknown>) {
     await opening;
-    const { undo } = await addMark(proposal, 'answered');
-    toast(t('deal.didAnswer'), { action: { label: t('common.undo'), onPress: undo } });
+    const { remove } = await addMark(proposal, 'answered');
+    toast(t('deal.didAnswer'), undo(remove));
   }
   const whatsApp = () => openInBrowser(Promise.resolve(whatsAppLink(offer, currentProvider(), text)));
   return [

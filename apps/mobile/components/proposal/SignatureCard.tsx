@@ -1,5 +1,5 @@
 import { type Agreement, formatInstant, SIGNATURE_BOX } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +11,6 @@ import { currentLocale } from '@/lib/i18n';
 
 export function SignatureCard({ agreement: { frozen, offer } }: { agreement: Agreement }) {
   const { signerName, signerEmail, signatureSvg, signedAt } = frozen;
-  const { t } = useTranslation();
   return (
     <Section title={t('proposal.signedBy')}>
       <Card>

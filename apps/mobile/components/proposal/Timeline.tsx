@@ -21,7 +21,7 @@ import { currentLocale } from '@/lib/i18n';
 import { logFailure } from '@/lib/log';
 import { quoted } from '@/lib/notifier/wording';
 import type { Deal } from '@/lib/proposals/deal';
-import { type Entry, groupIntoVisits } from '@/lib/proposals/timeline';
+import { type ClientAct, groupIntoVisits } from '@/lib/proposals/timeline';
 import { pullEvents } from '@/lib/sync/pull-events';
 import { useProvider, workspace } from '@/stores/account';
 import { useMarks } from '@/stores/marks';
@@ -31,7 +31,7 @@ import { describeDifference } from './Versions';
 
 const PAGE = 150;
 
-const clientDid = ({ kind, at, names, quantity, reply }: Entry): Happening => ({
+const clientDid = ({ kind, at, names, quantity, reply }: ClientAct): Happening => ({
   kind,
   at,
   title: t(`timeline.${kind}`, { names: names.join(' · '), quantity }),

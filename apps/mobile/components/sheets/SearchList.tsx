@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { foldAll, searchMatcher } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,7 +28,6 @@ export function SearchList({
   search,
   onSearch,
 }: Props & { search: string; onSearch: (text: string) => void }) {
-  const { t } = useTranslation();
   return (
     <>
       <SearchField label={t('common.search')} value={search} onChangeText={onSearch} />

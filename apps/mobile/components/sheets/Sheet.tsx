@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { t } from 'i18next';
 import { type ComponentProps, type PropsWithChildren, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InSheetContext } from '@/components/ui/Field';
@@ -42,7 +42,6 @@ function Surface() {
 /** Its children are drawn over it, within its layer. */
 export function Sheet({ children, ...sheet }: PropsWithChildren<OpenSheet>) {
   const { id, title, titleIsTyped, tall, content, hasChanges = false, dismiss } = sheet;
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const setHasChanges = useCallback((changed: boolean) => markChanges(id, changed), [id]);
   const backdrop = useCallback<typeof Backdrop>(

@@ -1,6 +1,6 @@
 import { PLAIN_KINDS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowsCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -24,7 +24,6 @@ export const useShownRecord = ({ change: { kind, id } }: Entry): Fields | undefi
 
 /** Both values of each field that two devices changed. The other device's stands until the provider says otherwise. */
 export function FieldChoices({ entry, own, shown }: { entry: Entry; own: Fields; shown: Fields }) {
-  const { t } = useTranslation();
   const { currency } = useProvider();
   const [chosen, setChosen] = useState<Record<string, boolean>>({});
   const names = Object.keys(own);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';
 import { PillButton } from '@/components/ui/PillButton';
@@ -10,7 +10,6 @@ import { syncNow } from '@/stores/sync';
 import { RefusedChange, type SheetProps } from './RefusedChange';
 
 export function QueueSheet(props: SheetProps) {
-  const { t } = useTranslation();
   const queue = useQueue();
   const waiting = useAccount((account) => account.waiting);
   if (!queue.data) return <Pending query={queue} heights={[56, 56]} />;

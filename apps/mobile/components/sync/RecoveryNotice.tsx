@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +17,6 @@ const BY_WEIGHT = ['refused', 'signed_twice', 'signature', 'cancellation', 'cont
 const gistOf = ({ outcome, what }: RecoveryNote) => (outcome === 'recovered' ? what : outcome);
 
 function RecoverySheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
   const notes = sortBy(useRecoveryNotes().data ?? [], [(note) => BY_WEIGHT.indexOf(gistOf(note))]);
 
   async function discard(note: RecoveryNote) {
@@ -55,7 +54,6 @@ function RecoverySheet({ onClose }: { onClose: () => void }) {
 
 /** Tells that the server went back in time and what became of what it lost, until the provider has seen it. */
 export function RecoveryNotice() {
-  const { t } = useTranslation();
   const notes = useRecoveryNotes().data ?? [];
   if (notes.length === 0) return null;
   const refused = notes.filter(({ outcome }) => outcome === 'refused').length;

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { manageTemplates } from '@/components/templates/template-sheets';
 import { Card } from '@/components/ui/Card';
@@ -50,7 +50,6 @@ function TypedText({ entry: { change }, body }: { entry: Entry; body: Fields }) 
 }
 
 function WaysOut({ entry, refusal, navigation, onClose }: SheetProps & { entry: Entry; refusal: Refusal }) {
-  const { t } = useTranslation();
   const { change } = entry;
   const { kind, id } = change;
   const keepLabel = useKeepLabel(id);

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useStack } from '@/hooks/use-stack';
 import { showSheet } from '@/lib/feedback/sheets';
 import { currentLocale } from '@/lib/i18n';
-import { formatInstant } from '@sales-proposal/core';
+import { formatInstant, joinParts } from '@sales-proposal/core';
 import { useAccount, useProvider } from '@/stores/account';
 import { useSync } from '@/stores/sync';
 import { QueueSheet } from './QueueSheet';
 
 export function ReviewChanges() {
-  const { t } = useTranslation();
   const navigation = useStack();
   const open = () =>
     showSheet({ title: t('sync.title') }, (close) => (
@@ -21,7 +20,6 @@ export function ReviewChanges() {
 }
 
 function ConnectionNotice({ offersReview }: { offersReview: boolean }) {
-  const { t } = useTranslation();
   const { timeZone } = useProvider();
   const trouble = useSync((sync) => sync.trouble);
   const progress = useSync((sync) => sync.progress);
@@ -35,9 +33,7 @@ function ConnectionNotice({ offersReview }: { offersReview: boolean }) {
       )
     );
 
-  const state = [t(`sync.${trouble}`), waiting > 0 && t('sync.waiting', { count: waiting })]
-    .filter(Boolean)
-    .join(' · ');
+  const state = joinParts([t(`sync.${trouble}`), waiting > 0 && t('sync.waiting', { count: waiting })]);
   const since = syncedAt
     ? `\n${t('sync.lastSynced', { time: formatInstant(syncedAt, timeZone, currentLocale(), 'dayAndTime') })}`
     : '';
@@ -50,7 +46,6 @@ function ConnectionNotice({ offersReview }: { offersReview: boolean }) {
 
 /** Says nothing while all is well. Otherwise: what was refused, what waits, and how old the phone's copy is. */
 export function SyncNotice() {
-  const { t } = useTranslation();
   const refused = useAccount((account) => account.refused);
   return (
     <>

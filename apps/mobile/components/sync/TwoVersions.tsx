@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Proposal } from '@sales-proposal/core';
 import { difference, differenceWith, isEqual } from 'es-toolkit';
+import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { confirm } from '@/components/sheets/confirm';
 import { Card } from '@/components/ui/Card';
@@ -39,7 +39,6 @@ function Comparison({
   here: Side;
   onChoose: (decision: Decision) => void;
 }) {
-  const { t } = useTranslation();
   // The other phone's edit may arrive after the sheet has opened.
   const rivals = useRivals(opened[here].id).data ?? opened;
   const there = here === 'copy' ? 'original' : 'copy';
@@ -85,7 +84,6 @@ function Comparison({
 
 /** Marks and links the two versions of a proposal until the provider has chosen. It belongs on the proposal's screen. */
 export function TwoVersions({ id }: { id: string }) {
-  const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Detail'>['navigation']>();
   const { data: rivals, isPlaceholderData } = useRivals(id);
   const wasAlone = useRef(false);

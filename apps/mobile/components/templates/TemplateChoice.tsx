@@ -1,6 +1,6 @@
 import { reusablePart, type Template } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,7 +16,6 @@ import { manageTemplates } from './template-sheets';
 
 /** Offered while a proposal has no lines. It stands on the first step, so a blank proposal costs no extra tap. */
 export function TemplateChoice() {
-  const { t } = useTranslation();
   const { store, dispatch } = useWizard();
   const templates = useTemplates();
   const [blank] = useState(store.getState().offer);

@@ -8,9 +8,8 @@ import {
   templateOf,
   withoutDefaults,
 } from '@sales-proposal/core';
-import { t as translate } from 'i18next';
+import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/sheets/confirm';
 import { useUnsaved } from '@/components/sheets/SheetForm';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -27,7 +26,6 @@ const wordingSchema = withoutDefaults(templateContentSchema).pick({ name: true, 
 type Wording = Pick<TemplateContent, 'name' | 'notes'>;
 
 function WordingForm({ start, onSave }: { start: Wording; onSave: (wording: Wording) => void }) {
-  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(wordingSchema),
     defaultValues: { name: start.name, notes: start.notes },
@@ -63,44 +61,42 @@ const askWording = (title: string, start: Wording) =>
 
 /** Saving under a name that is taken replaces that template, which is how one is brought up to date. */
 export async function saveAsTemplate(offer: Offer) {
-  const wording = await askWording(translate('templates.save'), templateOf(offer, offer.title));
+  const wording = await askWording(t('templates.save'), templateOf(offer, offer.title));
   if (!wording) return;
   const { data, error } = templateContentSchema.safeParse({ ...templateOf(offer, wording.name), ...wording });
-  if (!data)
-    return toast(translate('templates.unfit', { reason: error.issues[0]?.message }), { kind: 'error' });
+  if (!data) return toast(t('templates.unfit', { reason: error.issues[0]?.message }), { kind: 'error' });
 
   const namesake = templateNamed(data.name);
   const replaces =
     namesake &&
     (await confirm({
-      title: translate('templates.replaceTitle'),
-      text: translate('templates.replaceText', { name: namesake.name }),
-      yes: translate('templates.replace'),
-      no: translate('proposal.keepBoth'),
+      title: t('templates.replaceTitle'),
+      text: t('templates.replaceText', { name: namesake.name }),
+      yes: t('templates.replace'),
+      no: t('proposal.keepBoth'),
     }));
   if (namesake && replaces === undefined) return;
   await (namesake && replaces ? updateTemplate(namesake, data) : addTemplate(data));
-  toast(translate('templates.saved'));
+  toast(t('templates.saved'));
 }
 
 async function rename(template: Template) {
-  const wording = await askWording(translate('templates.one'), template);
+  const wording = await askWording(t('templates.one'), template);
   if (wording) await updateTemplate(template, wording);
 }
 
 async function remove(template: Template) {
   const agreed = await confirm({
-    title: translate('templates.deleteTitle'),
-    text: translate('templates.deleteText', { name: template.name }),
-    yes: translate('common.delete'),
-    no: translate('proposal.keep'),
+    title: t('templates.deleteTitle'),
+    text: t('templates.deleteText', { name: template.name }),
+    yes: t('common.delete'),
+    no: t('proposal.keep'),
     destructive: true,
   });
   if (agreed) await deleteTemplate(template);
 }
 
 function TemplateList() {
-  const { t } = useTranslation();
   const templates = useTemplates();
   if (templates.length === 0)
     return <EmptyState icon="bookmark" title={t('templates.none')} text={t('templates.howTo')} />;
@@ -129,5 +125,4 @@ function TemplateList() {
   );
 }
 
-export const manageTemplates = () =>
-  showSheet({ title: translate('templates.title') }, () => <TemplateList />);
+export const manageTemplates = () => showSheet({ title: t('templates.title') }, () => <TemplateList />);

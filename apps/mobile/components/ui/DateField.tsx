@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type CalendarDate, formatDate, fromPickerDate, toPickerDate } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { showSheet } from '@/lib/feedback/sheets';
 import { currentLocale } from '@/lib/i18n';
@@ -26,7 +26,6 @@ function InlineCalendar({
   minimumDate?: Date;
   onDone: (date: Date) => void;
 }) {
-  const { t } = useTranslation();
   const [date, setDate] = useState(start);
   return (
     <>
@@ -43,8 +42,6 @@ function InlineCalendar({
 }
 
 export function DateField({ label, value, onChange, earliest, trailing }: DateFieldProps) {
-  const { t } = useTranslation();
-
   async function pick() {
     const start = value ? toPickerDate(value) : new Date();
     const minimumDate = earliest ? toPickerDate(earliest) : undefined;

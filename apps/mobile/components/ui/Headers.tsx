@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GUTTER, TOUCH } from '@/constants/theme';
 import { IconButton } from './IconButton';
@@ -13,7 +13,6 @@ export function TopBar({
   onBack,
   children,
 }: PropsWithChildren<{ title: string; onBack?: (() => unknown) | null }>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row gap={4} style={styles.bar}>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -7,7 +7,6 @@ import { PillButton } from './PillButton';
 import { Column } from './Stack';
 
 export function Skeleton({ heights }: { heights: number[] }) {
-  const { t } = useTranslation();
   const backgroundColor = usePalette().control;
   return (
     <Column gap={10} role="progressbar" aria-label={t('common.loading')}>
@@ -26,7 +25,6 @@ export function Pending({
   query: { isError: boolean; refetch: () => unknown };
   heights: number[];
 }) {
-  const { t } = useTranslation();
   if (!query.isError) return <Skeleton heights={heights} />;
   return (
     <EmptyState icon="alert-triangle" title={t('errors.notLoaded')}>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { ChoiceChips } from './ChoiceChips';
 import { Field } from './Field';
@@ -31,7 +31,6 @@ export function PercentChoice({
   error,
   ref,
 }: Props) {
-  const { t } = useTranslation();
   const [typing, setTyping] = useState(false);
   const isOther = typing || (value !== '' && !presets.includes(value));
   const options = [

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { openAppSettings } from '@/lib/platform/host';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
@@ -15,7 +15,6 @@ export function PermissionNotice({
   message: string;
   onClose?: () => void;
 }) {
-  const { t } = useTranslation();
   return (
     <Notice
       kind="warning"

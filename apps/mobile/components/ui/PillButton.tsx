@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { MOTION_MS, RADIUS, RAISED_SHADOW, type Tone } from '@/constants/theme';
+import { RADIUS, RAISED_SHADOW, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { Icon, type IconName } from './Icon';
+import { Yielding } from './motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -41,12 +41,9 @@ export function PillButton({
   const flight = useSingleFlight(onPress);
   const busy = props.busy ?? flight.busy;
   const [pressed, setPressed] = useState(false);
-  const spring = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(pressed ? 0.97 : 1, { duration: MOTION_MS }) }],
-  }));
 
   return (
-    <Animated.View style={[style, spring]}>
+    <Yielding pressed={pressed} style={style}>
       <Touchable
         aria-busy={busy}
         haptic="tap"
@@ -71,7 +68,7 @@ export function PillButton({
         </Text>
         {trailing}
       </Touchable>
-    </Animated.View>
+    </Yielding>
   );
 }
 

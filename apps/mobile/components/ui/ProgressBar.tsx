@@ -1,18 +1,14 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { MOTION_MS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { Filling } from './motion';
 import { Column } from './Stack';
 import { Text } from './Text';
 
 export function FillingLine({ fraction, style }: { fraction: number; style?: StyleProp<ViewStyle> }) {
   const palette = usePalette();
-  const filled = useAnimatedStyle(() => ({
-    width: withTiming(`${fraction * 100}%`, { duration: MOTION_MS }),
-  }));
   return (
     <View style={[styles.track, { backgroundColor: palette.border }, style]}>
-      <Animated.View style={[styles.fill, { backgroundColor: palette.action }, filled]} />
+      <Filling fraction={fraction} style={[styles.fill, { backgroundColor: palette.action }]} />
     </View>
   );
 }

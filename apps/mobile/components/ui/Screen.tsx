@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, type RefObject, use, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FlatList,
   type FlatListProps,
@@ -98,15 +97,16 @@ interface ListProps<Item> extends FlatListProps<Item> {
   ref?: RefObject<FlatList<Item> | null>;
 }
 
-/** It is redrawn when the language changes, which spares each row the cost of following the language itself. */
 export function ScreenList<Item>({ resultsFor, ref, onRefresh, refreshing, ...props }: ListProps<Item>) {
-  const { language } = useTranslation().i18n;
   const own = useRef<FlatList<Item>>(null);
   const list = ref ?? own;
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, resultsFor]);
+  const shownFor = useRef(resultsFor);
+  useLayoutEffect(() => {
+    if (shownFor.current !== resultsFor) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownFor.current = resultsFor;
+  }, [list, resultsFor]);
   return (
     <FlatList
-      key={language}
       ref={list}
       {...REDRAWS_CHANGED_ROWS_ONLY}
       keyExtractor={byPosition}

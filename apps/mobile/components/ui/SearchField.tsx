@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 export function SearchField(props: FieldProps & { value: string; onChangeText: (text: string) => void }) {
-  const { t } = useTranslation();
   return (
     <Field
       hideLabel

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, TOUCH } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -25,7 +25,6 @@ interface Props extends Pick<
 }
 
 export function Stepper({ name, count, min, max, onStep, error, errorId, ...input }: Props) {
-  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <Row gap={0} style={[styles.stepper, { backgroundColor: palette.control }]}>

@@ -1,7 +1,5 @@
-import { createContext, memo, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Animated, PanResponder, Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { MOTION_MS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { attempt } from '@/lib/feedback/toasts';
@@ -10,37 +8,29 @@ import { Column } from './Stack';
 import { Text } from './Text';
 
 const ACTION_WIDTH = 88;
+const SLOP = 12;
 
 type Phase = 'resting' | 'dragging' | 'swiped';
 
-// A search hands each row another item at every keystroke. Passed by context, that does not rebuild the gesture.
-const ContentContext = createContext<ReactNode>(null);
-const Content = () => use(ContentContext);
-
-const Slider = memo(function Slider({ onPhase }: { onPhase: (phase: Phase) => void }) {
-  const backgroundColor = usePalette().card;
-  const shift = useSharedValue(0);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(-12)
-    .failOffsetY([-12, 12])
-    .onStart(() => onPhase('dragging'))
-    .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
-    .onEnd(({ translationX }, completed) => {
-      shift.set(withTiming(0, { duration: MOTION_MS }));
-      if (completed && translationX < -ACTION_WIDTH) onPhase('swiped');
-      else setTimeout(() => onPhase('resting'), MOTION_MS);
-    });
-
-  return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={[{ backgroundColor }, slide]}>
-        <Content />
-      </Animated.View>
-    </GestureDetector>
-  );
-});
+/** Every row of a list has one, and a responder costs next to nothing until it is touched. */
+function createSwipe(onPhase: (phase: Phase) => void) {
+  const shift = new Animated.Value(0);
+  function release(isSwiped: boolean) {
+    if (isSwiped) onPhase('swiped');
+    Animated.timing(shift, { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' }).start(
+      () => isSwiped || onPhase('resting'),
+    );
+  }
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -SLOP && Math.abs(dy) < SLOP,
+    onPanResponderGrant: () => onPhase('dragging'),
+    onPanResponderMove: (_, { dx }) => shift.setValue(Math.min(0, dx)),
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderRelease: (_, { dx }) => release(dx < SLOP - ACTION_WIDTH),
+    onPanResponderTerminate: () => release(false),
+  });
+  return { panHandlers, slide: { transform: [{ translateX: shift }] } };
+}
 
 interface Props {
   icon: IconName;
@@ -52,17 +42,18 @@ interface Props {
 
 /** A row that acts when it is dragged to the left past its label. The action must also have a button somewhere. */
 export function SwipeAction({ icon, label, onSwipe, children }: Props) {
-  const backgroundColor = usePalette().action;
+  const { action, card } = usePalette();
   const [phase, setPhase] = useState<Phase>('resting');
+  const [{ panHandlers, slide }] = useState(() => createSwipe(setPhase));
   const act = useEffectEvent(() => attempt(onSwipe).then(() => setPhase('resting')));
   useEffect(() => {
     if (phase === 'swiped') void act();
   }, [phase]);
 
   return (
-    <ContentContext value={children(phase !== 'resting')}>
+    <>
       {phase !== 'resting' && (
-        <Column aria-hidden style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor }]}>
+        <Column aria-hidden style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor: action }]}>
           <Column gap={2} style={styles.action}>
             <Icon name={icon} tone="onAction" />
             <Text variant="small" tone="onAction">
@@ -71,12 +62,16 @@ export function SwipeAction({ icon, label, onSwipe, children }: Props) {
           </Column>
         </Column>
       )}
-      <Slider onPhase={setPhase} />
-    </ContentContext>
+      <Animated.View {...panHandlers} style={[styles.row, { backgroundColor: card }, slide]}>
+        {children(phase !== 'resting')}
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Leaves sideways drags to us in a browser. Phones pass over both.
+  row: { touchAction: 'pan-y', userSelect: 'none' } as ViewStyle,
   behind: { justifyContent: 'center', alignItems: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center' },
 });

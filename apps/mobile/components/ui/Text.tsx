@@ -1,7 +1,7 @@
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 import { TYPEFACES } from '@/constants/fonts';
 import type { Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { useInk } from '@/hooks/use-palette';
 
 export const textStyles = StyleSheet.create({
   display: { fontFamily: TYPEFACES.display, fontSize: 44, includeFontPadding: false },
@@ -19,6 +19,9 @@ export const textStyles = StyleSheet.create({
 /** An amount of more characters is set smaller, so that it never breaks across lines. */
 export const LONG_FIGURE = 15;
 
+/** Stands where there is no value to show. */
+export const NO_VALUE = '—';
+
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
   tone?: Tone;
@@ -28,7 +31,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone, grow, centred, style, ...props }: Props) {
-  const color = usePalette()[tone ?? (variant === 'small' || variant === 'label' ? 'secondary' : 'text')];
+  const ink = useInk(tone ?? (variant === 'small' || variant === 'label' ? 'secondary' : 'text'));
   const isLongFigure =
     variant === 'figure' && typeof props.children === 'string' && props.children.length > LONG_FIGURE;
   return (
@@ -40,7 +43,7 @@ export function Text({ variant = 'body', tone, grow, centred, style, ...props }:
         isLongFigure && styles.longFigure,
         grow && styles.grow,
         centred && styles.centred,
-        { color },
+        ink,
         style,
       ]}
       {...props}

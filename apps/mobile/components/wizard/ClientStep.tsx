@@ -1,5 +1,5 @@
-import { LIMITS, type Proposal } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { joinParts, LIMITS, type Proposal } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { Keyboard } from 'react-native';
 import { TemplateChoice } from '@/components/templates/TemplateChoice';
 import { Chip } from '@/components/ui/Chip';
@@ -13,7 +13,6 @@ import { useWizard, useWizardState } from '@/stores/wizard';
 import { WizardField } from './WizardField';
 
 function RecentClients() {
-  const { t } = useTranslation();
   const { id, pickClientOf } = useWizard();
   const { data = [] } = useRecentClients(
     useWizardState(({ offer }) => offer.clientName),
@@ -33,7 +32,7 @@ function RecentClients() {
           <Chip
             key={earlier.id}
             icon="user"
-            label={[earlier.offer.clientName, earlier.offer.clientCompany].filter(Boolean).join(' · ')}
+            label={joinParts([earlier.offer.clientName, earlier.offer.clientCompany])}
             onPress={() => pick(earlier)}
           />
         ))}
@@ -43,7 +42,6 @@ function RecentClients() {
 }
 
 export function ClientStep() {
-  const { t } = useTranslation();
   const isSent = useWizardState((state) => state.isSent);
   return (
     <ScreenScroll>

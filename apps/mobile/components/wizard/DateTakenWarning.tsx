@@ -1,12 +1,11 @@
 import { type CalendarDate, isolate } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useHolderOf } from '@/hooks/dashboard';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
 /** Names the deal that already holds the day. A revision or an amendment does not clash with its own deal. */
 export function DateTakenWarning({ day }: { day: CalendarDate }) {
-  const { t } = useTranslation();
   const { id } = useWizard();
   const followedId = useWizardState(({ offer }) => offer.replaces ?? offer.amends);
   const holder = useHolderOf(day, followedId ?? id).data;

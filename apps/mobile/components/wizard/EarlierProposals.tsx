@@ -1,6 +1,6 @@
 import { formatMoney } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchList } from '@/components/sheets/SearchList';
 import { useEarlierProposals } from '@/hooks/queries';
 
@@ -13,7 +13,6 @@ export function EarlierProposals({
   exceptId: string;
   onPick: (id: string) => void;
 }) {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const { data } = useEarlierProposals(search, currency);
   if (!data) return null;

@@ -1,5 +1,5 @@
 import { formatMoney } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { publish } from '@/components/proposal/deal-actions';
 import { forwardArrow, PillButton } from '@/components/ui/PillButton';
@@ -27,7 +27,6 @@ function RunningTotal() {
 }
 
 export function NextButton({ from }: { from: StepName }) {
-  const { t } = useTranslation();
   const navigation = useStack();
   const { goTo, finish } = useWizard();
   const isSent = useWizardState((state) => state.isSent);

@@ -9,8 +9,8 @@ import {
 } from '@sales-proposal/core';
 import { renderPreviewPage } from '@sales-proposal/page';
 import { useIsFetching } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { LIGHT } from '@/constants/theme';
@@ -56,7 +56,6 @@ export function OfferPage({ id, provider, offer, title, style }: Props) {
 }
 
 export function PagePreview({ style }: Pick<Props, 'style'>) {
-  const { t } = useTranslation();
   const provider = useProvider();
   const { id } = useWizard();
   const offer = useDeferredValue(useWizardState((state) => state.offer));

@@ -1,8 +1,9 @@
 import { addDays, CENTRE, dayOf, daysBetween, formatDate, LIMITS } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FocusPicker } from '@/components/brand/FocusPicker';
 import { PhotoPicker } from '@/components/images/PhotoPicker';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
@@ -20,7 +21,6 @@ import { WizardField } from './WizardField';
 const USUAL_DAYS = [7, 15, 30];
 
 function Validity() {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const setValidity = (validUntil: string) => dispatch({ type: 'setDetails', details: { validUntil } });
   const validUntil = useWizardState(({ offer }) => offer.validUntil);
@@ -60,7 +60,6 @@ function Validity() {
 
 /** What few proposals need is one chip each until it is used. */
 function Extras() {
-  const { t } = useTranslation();
   const { dispatch, store } = useWizard();
   const coverId = useWizardState(({ offer }) => offer.coverId);
   const focus = useWizardState(({ offer }) => offer.coverFocus);
@@ -108,7 +107,6 @@ function Extras() {
 }
 
 export function ProjectStep() {
-  const { t } = useTranslation();
   const { dispatch, store } = useWizard();
   const setEventDate = (date: string | null) =>
     dispatch({ type: 'setDetails', details: { eventDate: date } });
@@ -149,7 +147,9 @@ export function ProjectStep() {
       <Validity />
       <WizardField name="notes" label={t('wizard.notes')} limit={LIMITS.notes} multiline />
       <WizardField name="terms" label={t('wizard.terms')} limit={LIMITS.terms} multiline />
-      <Extras />
+      <BelowFold>
+        <Extras />
+      </BelowFold>
     </ScreenScroll>
   );
 }

@@ -1,10 +1,10 @@
-import { chosenLines, formatDate, type Locale } from '@sales-proposal/core';
-import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import { chosenLines, formatDate, joinParts, type Locale } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { changeCurrency, describeCurrency, describeExchange } from '@/components/pricing/CurrencySheet';
 import { showMenu } from '@/components/sheets/menu';
 import { saveAsTemplate } from '@/components/templates/template-sheets';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -40,7 +40,6 @@ function PageThumbnail() {
 }
 
 function PageSettings() {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const { currency, exchange, locale, headcount } = useWizardState(({ offer }) => offer);
   const isFixed = useWizardState(({ isSent, offer }) => isSent || (offer.replaces ?? offer.amends) !== null);
@@ -69,9 +68,7 @@ function PageSettings() {
     <RowsCard>
       <ListRow
         title={t('brand.currency')}
-        detail={[describeCurrency(currency), exchange && describeExchange(exchange)]
-          .filter(Boolean)
-          .join(' · ')}
+        detail={joinParts([describeCurrency(currency), exchange && describeExchange(exchange)])}
         trailing={isFixed ? <Icon name="lock" size={16} tone="secondary" /> : chevron}
         onPress={() =>
           isFixed ? toast(problemText('currency_fixed'), { kind: 'info' }) : changeCurrency(wizard)
@@ -88,7 +85,6 @@ function PageSettings() {
 }
 
 function EarlierSteps() {
-  const { t } = useTranslation();
   const { goTo } = useWizard();
   const offer = useWizardState((state) => state.offer);
   const chosen = useWizardState(({ breakdown }) => chosenLines(breakdown.lines).length);
@@ -109,7 +105,7 @@ function EarlierSteps() {
         <ListRow
           key={step}
           title={t(`wizard.${step}`)}
-          detail={summaries[step].filter(Boolean).join(' · ')}
+          detail={joinParts(summaries[step])}
           trailing={<Icon name="edit-2" size={16} />}
           onPress={() => goTo(STEPS.indexOf(step))}
         />
@@ -124,11 +120,8 @@ function EarlierSteps() {
 }
 
 export function ReviewStep() {
-  const { t } = useTranslation();
   const { store } = useWizard();
   const { height } = useWindowDimensions();
-  // It stands below the fold, so the step appears without waiting for it.
-  const showsRest = useDeferredValue(true, false);
   return (
     <ScreenScroll>
       <EventDateWarning onlyIfPassed />
@@ -145,15 +138,13 @@ export function ReviewStep() {
         />
       </RowsCard>
       <ReviewLedger />
-      <PageSettings />
-      {showsRest && (
-        <>
-          <Section title={t('wizard.preview')}>
-            <PagePreview style={{ height: height * 0.54 }} />
-          </Section>
-          <EarlierSteps />
-        </>
-      )}
+      <BelowFold>
+        <PageSettings />
+        <Section title={t('wizard.preview')}>
+          <PagePreview style={{ height: height * 0.54 }} />
+        </Section>
+        <EarlierSteps />
+      </BelowFold>
     </ScreenScroll>
   );
 }

@@ -1,10 +1,10 @@
-import { formatDate } from '@sales-proposal/core';
+import { formatDate, joinParts } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { FadingIn } from '@/components/ui/motion';
 import { Notice } from '@/components/ui/Notice';
 import { FillingLine } from '@/components/ui/ProgressBar';
 import { ScreenHead } from '@/components/ui/Screen';
@@ -20,10 +20,9 @@ import { STEPS } from '@/lib/proposals/wizard-steps';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
 const ICONS = { client: 'user', project: 'calendar', services: 'layers', review: 'eye' } as const;
-const FADE_IN = FadeIn.delay(400);
+const PAUSE_MS = 400;
 
 function Dots() {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { goTo } = useWizard();
   const step = useWizardState((state) => state.step);
@@ -58,9 +57,7 @@ function Recap() {
   const client = useWizardState(({ step, offer }) => step > 0 && offer.clientName);
   const title = useWizardState(({ step, offer }) => step > 1 && offer.title);
   const date = useWizardState(({ step, offer }) => step > 1 && offer.eventDate);
-  const recap = [client, title, date && formatDate(date, currentLocale(), 'short')]
-    .filter(Boolean)
-    .join(' · ');
+  const recap = joinParts([client, title, date && formatDate(date, currentLocale(), 'short')]);
   return (
     <Row grow gap={6}>
       {recap !== '' && <Icon name="check-circle" size={12} tone="secondary" />}
@@ -73,17 +70,16 @@ function Recap() {
 
 /** Fades in once typing pauses, so that it does not blink at every key. */
 function SavingMark({ isObstructed }: { isObstructed: boolean }) {
-  const { t } = useTranslation();
   const saving = useWizardState(({ saving, typing }) =>
     saving !== 'saving' && (isObstructed || Object.keys(typing.mistyped).length > 0) ? 'failed' : saving,
   );
   if (saving !== 'saved' && saving !== 'failed') return null;
   return (
-    <Animated.View entering={FADE_IN}>
+    <FadingIn delay={PAUSE_MS}>
       <Text variant="label" tone={saving === 'saved' ? 'authorised' : 'error'}>
         {t(`wizard.${saving}`)}
       </Text>
-    </Animated.View>
+    </FadingIn>
   );
 }
 

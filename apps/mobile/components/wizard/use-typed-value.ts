@@ -29,7 +29,7 @@ interface Stretch<Value> {
  * what was understood. Text that is no value stays, also over a restart, replaces nothing and blocks its step.
  */
 export function useTypedValue<Value>({ path, value, show, read, set }: TypedValue<Value>) {
-  const { attempt, keepMistyped } = useWizard();
+  const { tryEdit, keepMistyped } = useWizard();
   const mistyped = useWizardState(({ typing }) => typing.mistyped[path]);
   const isBlocking = useWizardState(({ problems }) => path in problems);
   const [latest, setLatest] = useState<Stretch<Value> | null>(null);
@@ -47,9 +47,9 @@ export function useTypedValue<Value>({ path, value, show, read, set }: TypedValu
   function take(text: string): Stretch<Value> {
     const before = stretch ? stretch.before : value;
     const reading = read(text);
-    const message = 'value' in reading ? attempt(set(reading.value)) : reading.message;
+    const message = 'value' in reading ? tryEdit(set(reading.value)) : reading.message;
     // On the way to a refused "500", "50" was valid. That must not stay saved.
-    if (message && before !== value) attempt(set(before));
+    if (message && before !== value) tryEdit(set(before));
     keepMistyped(path, message ? { text, message } : null);
     const saved = 'value' in reading && !message ? reading.value : before;
     return { text, before, saved, hasPaused: error !== undefined };

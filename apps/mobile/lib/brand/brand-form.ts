@@ -30,17 +30,17 @@ const typedLink = z
   .transform((text) => (text && !text.includes('://') ? `https://${text}` : text || null))
   .pipe(withoutDefaults(brandSchema).shape.links.element.nullable());
 
-const brandFormSchema = (brand: Located) =>
-  withoutDefaults(brandSchema)
-    .omit({ nextNumber: true, pushToken: true, notifyOnEvents: true, categoryOrder: true })
-    .extend({
-      taxRate: typedPercent,
-      links: z.array(typedLink).transform((links) => uniq(compact(links))),
-      contactPhone: typedPhone(brand),
-      defaultValidityDays: typedWholeNumber(brandSchema.shape.defaultValidityDays),
-      // It comes from our list or from the phone, whose engine may not know every valid name.
-      timeZone: z.string(),
-    });
+const anyCountrySchema = withoutDefaults(brandSchema)
+  .omit({ nextNumber: true, pushToken: true, notifyOnEvents: true, categoryOrder: true })
+  .extend({
+    taxRate: typedPercent,
+    links: z.array(typedLink).transform((links) => uniq(compact(links))),
+    defaultValidityDays: typedWholeNumber(brandSchema.shape.defaultValidityDays),
+    // It comes from our list or from the phone, whose engine may not know every valid name.
+    timeZone: z.string(),
+  });
+
+const brandFormSchema = (brand: Located) => anyCountrySchema.extend({ contactPhone: typedPhone(brand) });
 
 type Values = z.input<ReturnType<typeof brandFormSchema>>;
 type Output = z.output<ReturnType<typeof brandFormSchema>>;
@@ -61,7 +61,7 @@ export function brandAsTyped(saved: Provider, values: Values): Provider {
 
 /** A new brand starts with this phone's language and time zone. */
 export const brandFormValues = (provider: Provider): Values => ({
-  ...pickFields(provider, brandFormSchema(provider).shape),
+  ...pickFields(provider, anyCountrySchema.shape),
   taxRate: percentText(provider.taxRate),
   contactPhone: provider.contactPhone ?? '',
   defaultValidityDays: String(provider.defaultValidityDays),

@@ -1,11 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { MIGRATIONS } from './migrations';
+import { NewerDatabaseError } from './newer-database';
 import type { Sql } from './sql';
 import { keepStatements } from './statements';
-
-/** A later release wrote the database. This one would misread it, so it leaves it as it is. */
-export class NewerDatabaseError extends Error {}
 
 /** `afterMigrating` runs in the migrations' transaction, so either all of an upgrade is kept or none. */
 export async function openDatabase(name: string, afterMigrating: (sql: Sql) => Promise<void>) {

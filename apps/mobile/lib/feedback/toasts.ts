@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { create } from 'zustand';
 import { describeError } from '@/lib/describe-error';
 import { buzz } from './haptics';
@@ -36,6 +37,9 @@ export function toast(
   const next = { id: ++shown, message, kind, action };
   useToast.setState(kind === 'standing' ? { standing: next } : { current: next });
 }
+
+/** The options of a toast that offers to take back what it tells of. */
+export const undo = (onPress: () => unknown) => ({ action: { label: t('common.undo'), onPress } });
 
 /** Says what is going on for as long as it takes, unless it is over too soon to notice. */
 export function whileWaiting<Result>(message: string, work: Promise<Result>) {

@@ -10,7 +10,7 @@ import {
   type OfferChange,
   type Proposal,
 } from '@sales-proposal/core';
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq, without } from 'es-toolkit';
 import { readProposals, readProvider } from '@/lib/database/records';
 import type { Sql } from '@/lib/database/sql';
 import { offerAfter } from '@/lib/sync/kinds';
@@ -38,7 +38,8 @@ export async function readDeal(sql: Sql, { providerId, now }: Account, id: strin
   const rows = await sql.all<{ id: string }>`
     SELECT id FROM summaries WHERE follows IS NOT NULL AND dealId = ${dealId}
     UNION ALL SELECT id FROM summaries INDEXED BY summariesFollowingDrafts WHERE follows IS NOT NULL AND stage = 'draft'`;
-  const found = await read([...new Set([dealId, ...rows.map((row) => row.id)])]);
+  const otherIds = without(uniq([dealId, ...rows.map((row) => row.id)]), shared.id);
+  const found = [shared, ...(otherIds.length > 0 ? await read(otherIds) : [])];
   const versions = sortBy(
     found.filter(({ sentAt }) => sentAt),
     ['version', 'sentAt'],

@@ -29,7 +29,7 @@ import type { Transaction, Workspace } from '@/lib/workspace';
 import { keptEdit } from './deal';
 import { holdsText, NO_TYPING, type Typing } from './typing';
 
-export interface WizardProgress {
+export interface WizardContent {
   offer: Offer;
   step: number;
   typing: Typing;
@@ -105,7 +105,7 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Offe
   const storedRow = async (sql: Sql) => (await readWizards(sql, 'session', [session]))[0];
 
   /** Gives the proposal's id, which changes if a conflict has moved this edit into a copy. */
-  async function save({ offer, step, typing }: WizardProgress, { finish } = { finish: false }) {
+  async function save({ offer, step, typing }: WizardContent, { finish } = { finish: false }) {
     last = await workspace.write(async (transaction) => {
       const stored = await storedRow(transaction);
       const before = stored ?? last.row;
@@ -139,7 +139,7 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Offe
     });
 
   /** Gives the new draft's offer, which may now revise or amend the proposal. */
-  async function moveToNewDraft({ offer }: WizardProgress) {
+  async function moveToNewDraft({ offer }: WizardContent) {
     const moved = await workspace.write(async (transaction) =>
       continueInNewDraft(transaction, workspace, (await storedRow(transaction)) ?? last.row, offer),
     );

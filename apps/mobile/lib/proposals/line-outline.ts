@@ -2,14 +2,14 @@ import type { Line, Section } from '@sales-proposal/core';
 import type { Place } from './line-sections';
 
 /** One row of the list in which lines and sections are reordered. A line belongs to the heading above it. */
-export interface Entry {
+export interface OutlineRow {
   kind: 'section' | 'line';
   key: string;
   name: string | null;
 }
 
 export const outlineOf = (sections: Section<Line>[]) =>
-  sections.flatMap(({ name, lines }): Entry[] => [
+  sections.flatMap(({ name, lines }): OutlineRow[] => [
     ...(name === null && sections.length === 1
       ? []
       : [{ kind: 'section' as const, key: `section ${name ?? ''}`, name }]),
@@ -17,7 +17,7 @@ export const outlineOf = (sections: Section<Line>[]) =>
   ]);
 
 /** A line above the first heading joins that section. */
-export function placesFrom(outline: Entry[]): Place[] {
+export function placesFrom(outline: OutlineRow[]): Place[] {
   let section = outline.find(({ kind }) => kind === 'section')?.name ?? null;
   return outline.flatMap(({ kind, key, name }) => {
     if (kind === 'section') section = name;
@@ -26,9 +26,9 @@ export function placesFrom(outline: Entry[]): Place[] {
 }
 
 /** The pieces that change places when this entry moves: whole sections, or single rows below the first heading. */
-function piecesFor(outline: Entry[], key: string) {
+function piecesFor(outline: OutlineRow[], key: string) {
   const isSection = outline.some((entry) => entry.key === key && entry.kind === 'section');
-  const pieces: Entry[][] = [];
+  const pieces: OutlineRow[][] = [];
   for (const entry of outline)
     if (isSection && entry.kind === 'line') pieces.at(-1)?.push(entry);
     else pieces.push([entry]);
@@ -36,13 +36,13 @@ function piecesFor(outline: Entry[], key: string) {
   return { pieces, top, index: pieces.findIndex(([first]) => first?.key === key) };
 }
 
-export function canStep(outline: Entry[], key: string, by: -1 | 1) {
+export function canStep(outline: OutlineRow[], key: string, by: -1 | 1) {
   const { pieces, top, index } = piecesFor(outline, key);
   return index + by >= top && index + by < pieces.length;
 }
 
 /** Moves a line one row, which may be past a heading, or a section past its neighbour. */
-export function stepped(outline: Entry[], key: string, by: -1 | 1) {
+export function stepped(outline: OutlineRow[], key: string, by: -1 | 1) {
   if (!canStep(outline, key, by)) return outline;
   const { pieces, index } = piecesFor(outline, key);
   pieces.splice(index + by, 0, ...pieces.splice(index, 1));

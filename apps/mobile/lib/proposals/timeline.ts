@@ -1,6 +1,6 @@
 import { dayOf, type Instant, type LossReason, type ReplyKind, type ViewEvent } from '@sales-proposal/core';
 
-export interface Entry {
+export interface ClientAct {
   kind:
     'opened' | 'reviewed' | 'added' | 'removed' | 'quantity' | 'headcount' | 'signed' | 'late' | ReplyKind;
   at: Instant;
@@ -10,12 +10,11 @@ export interface Entry {
 }
 
 export interface Visit {
-  startedAt: Instant;
   lastAt: Instant;
-  happenings: Entry[];
+  happenings: ClientAct[];
 }
 
-function entryFor(event: ViewEvent): Entry {
+function actOf(event: ViewEvent): ClientAct {
   const plain = { at: event.occurredAt, names: [], quantity: null };
   switch (event.type) {
     case 'opened':
@@ -52,12 +51,12 @@ export function groupIntoVisits(events: ViewEvent[], timeZone: string): Visit[] 
     const { sessionId, occurredAt: at } = event;
     let visit = latestBySession.get(sessionId);
     if (!visit || !continues(visit, at)) {
-      visit = { startedAt: at, lastAt: at, happenings: [] };
+      visit = { lastAt: at, happenings: [] };
       latestBySession.set(sessionId, visit);
       visits.push(visit);
     }
     visit.lastAt = at;
-    const entry = entryFor(event);
+    const entry = actOf(event);
     const reviewed = entry.kind === 'reviewed' && visit.happenings.find(({ kind }) => kind === 'reviewed');
     if (reviewed) reviewed.names.push(...entry.names);
     else visit.happenings.push(entry);

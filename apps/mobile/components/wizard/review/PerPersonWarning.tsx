@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { isForOnePerson } from '@/lib/proposals/line-quantities';
@@ -6,7 +6,6 @@ import { useWizard, useWizardState } from '@/stores/wizard';
 
 /** A client could otherwise sign for a whole party at one guest's price. */
 export function PerPersonWarning() {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const lines = useWizardState(({ offer }) => offer.lines).filter(isForOnePerson);
   if (lines.length === 0) return null;

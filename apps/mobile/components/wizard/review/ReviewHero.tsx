@@ -1,5 +1,5 @@
 import { formatMoney } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { describeMargin } from '@/components/pricing/describe-margin';
 import { BigAmount } from '@/components/ui/BigAmount';
@@ -13,7 +13,6 @@ const MARGIN_WIDTH = 110;
 const SHARES_ROW_UP_TO = 13;
 
 export function ReviewHero() {
-  const { t } = useTranslation();
   const offer = useWizardState((state) => state.offer);
   const breakdown = useWizardState((state) => state.breakdown);
   const margin = describeMargin(offer, breakdown);

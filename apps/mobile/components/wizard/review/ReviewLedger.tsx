@@ -1,6 +1,6 @@
 import { formatDate, type LedgerRow, ledgerRows, paymentRows } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openSetting } from '@/components/pricing/open-setting';
 import { SettingRow } from '@/components/pricing/SettingRow';
 import { RowsCard } from '@/components/ui/Card';
@@ -19,7 +19,6 @@ const PRICE_SETTINGS: [Setting, LedgerRow['kind']][] = [
 
 /** The price and the payments, in which each row opens its own setting. */
 export function ReviewLedger() {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const offer = useWizardState((state) => state.offer);
   const breakdown = useWizardState((state) => state.breakdown);

@@ -1,6 +1,6 @@
 import { parseMeasure } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormField } from '@/components/ui/FormField';
 import { FormSwitch } from '@/components/ui/FormSwitch';
@@ -22,7 +22,6 @@ function tidyMeasure(text: string) {
 
 /** The part of the line sheet that says how the line gets its quantity. */
 export function BasisFields({ control }: { control: Control<LineFormValues, unknown, EditedLine> }) {
-  const { t } = useTranslation();
   const { value: basis, onChange } = useController({ control, name: 'basis' }).field;
   const adjustable = useWatch({ control, name: 'adjustable' });
   const { errors } = useFormState({ control });

@@ -1,12 +1,11 @@
 import { groupAllowsNone, groupOf } from '@sales-proposal/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useWizard, useWizardState } from '@/stores/wizard';
 
 export function GroupSettings({ group }: { group: string }) {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const members = useWizardState(({ offer }) => offer.lines).filter((line) => groupOf(line) === group);
   const options = members.map(({ id, nameSnapshot }) => ({ value: id, label: nameSnapshot }));

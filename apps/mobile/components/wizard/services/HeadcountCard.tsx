@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldFrame';
@@ -18,7 +18,6 @@ import { readCount } from './read-count';
 
 /** It starts empty, so that no proposal goes out for a number that nobody typed. */
 export function HeadcountCard() {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const errorId = useId();
   const headcount = useWizardState(({ offer }) => offer.headcount);

@@ -6,8 +6,8 @@ import {
   parseMeasure,
   parsePrice,
 } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { type PropsWithChildren, use, useId, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldFrame';
@@ -35,7 +35,6 @@ interface Props {
 
 /** A measured line's field, with its children beside it and its message below. */
 function LineMeasure({ line, amount, onFocus, children }: PropsWithChildren<Props & { amount: string }>) {
-  const { t } = useTranslation();
   const errorId = useId();
   const { input } = useTypedValue({
     path: linePath(line.id, 'measure'),
@@ -66,7 +65,6 @@ function LineMeasure({ line, amount, onFocus, children }: PropsWithChildren<Prop
 }
 
 function QuantityAndPrice({ line, onFocus }: Props) {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const errorId = useId();
   const currency = useWizardState(({ offer }) => offer.currency);
@@ -118,7 +116,6 @@ function QuantityAndPrice({ line, onFocus }: Props) {
 }
 
 function OfferingChips({ line }: { line: Line }) {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const offering = offeringOf(line);
   if (offering === 'group')
@@ -147,7 +144,6 @@ function OfferingChips({ line }: { line: Line }) {
 
 /** What an open row shows: the everyday changes, made in place. */
 export function LineControls({ line, onFocus }: Props) {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const view = useRef<View>(null);
   const reveal = use(RevealContext);

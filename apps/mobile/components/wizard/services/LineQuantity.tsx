@@ -1,6 +1,6 @@
 import { allowsQuantity, type Line, parseMeasure, quantityRange } from '@sales-proposal/core';
+import { t } from 'i18next';
 import { type PropsWithChildren, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldFrame';
@@ -13,7 +13,6 @@ import { useTypedValue } from '../use-typed-value';
 import { readCount } from './read-count';
 
 function SameQuantityOffer({ line }: { line: Line }) {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const count = useWizardState(({ offer }) => sameUnitLines(offer.lines, line).length);
   if (count === 0) return null;
@@ -25,7 +24,6 @@ function SameQuantityOffer({ line }: { line: Line }) {
 
 /** 2.5 is no quantity, but may well be meant as hours. */
 function MeasureOffer({ id, text }: { id: string; text: string }) {
-  const { t } = useTranslation();
   const { dispatch } = useWizard();
   const read = parseMeasure(text);
   if (read.problem || /^\s*\d+\s*$/.test(text)) return null;
@@ -40,7 +38,6 @@ export function LineQuantity({
   onFocus,
   children,
 }: PropsWithChildren<{ line: Line; onFocus: () => void }>) {
-  const { t } = useTranslation();
   const errorId = useId();
   const [opening] = useState(line.quantity);
   const range = providerRange(line);

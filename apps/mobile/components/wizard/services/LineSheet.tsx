@@ -8,9 +8,9 @@ import {
   type Offer,
   parsePrice,
 } from '@sales-proposal/core';
-import { useEffect } from 'react';
+import { t } from 'i18next';
+import { useEffect, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { UnitField } from '@/components/catalogue/UnitField';
 import { SheetForm } from '@/components/sheets/SheetForm';
@@ -52,13 +52,12 @@ function typedMargin(offer: Offer, line: Line, { unitPrice, unitCost }: LineForm
 }
 
 export function LineSheet({ line, offer, listed, typed, onType, onSave }: Props) {
-  const { t } = useTranslation();
   const { currency } = offer;
   const sharesCatalogueCurrency = useProvider().currency === currency;
   const untouched = lineFormValues(line, currency);
   const { control, handleSubmit, setValue, trigger, formState } = useForm({
     mode: 'onTouched',
-    resolver: zodResolver(lineFormSchema(line, currency, listed)),
+    resolver: useMemo(() => zodResolver(lineFormSchema(line, currency, listed)), [line, currency, listed]),
     defaultValues: { ...untouched, ...typed },
   });
   const values = useWatch({ control }) as LineFormValues;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,7 +21,6 @@ interface Props {
 
 /** One row, which holds the chips or the search field. */
 export function ListTools({ sections, chosen, filter, search, onFilter, onSearch, onAdd }: Props) {
-  const { t } = useTranslation();
   const [wantsSearch, setSearching] = useState(false);
   const isSearching = wantsSearch || search !== '';
   function toggleSearch() {

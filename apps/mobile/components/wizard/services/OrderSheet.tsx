@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, TOUCH } from '@/constants/theme';
 import { buzz } from '@/lib/feedback/haptics';
 import { showSheet } from '@/lib/feedback/sheets';
-import { canStep, type Entry, outlineOf, placesFrom, stepped } from '@/lib/proposals/line-outline';
+import { canStep, type OutlineRow, outlineOf, placesFrom, stepped } from '@/lib/proposals/line-outline';
 import { useWizard, useWizardState, type Wizard, WizardContext } from '@/stores/wizard';
 import { sectionsIn } from './selectors';
 
-interface RowProps extends Omit<Entry, 'key'> {
+interface RowProps extends Omit<OutlineRow, 'key'> {
   id: string;
   canRise: boolean;
   canSink: boolean;
@@ -67,7 +67,7 @@ function OrderSheet() {
   const sections = useWizardState(sectionsIn);
   const outline = useMemo(() => outlineOf(sections), [sections]);
   const renderItem = useCallback(
-    ({ item: { key, ...entry } }: { item: Entry }) => (
+    ({ item: { key, ...entry } }: { item: OutlineRow }) => (
       <OrderRow {...entry} id={key} canRise={canStep(outline, key, -1)} canSink={canStep(outline, key, 1)} />
     ),
     [outline],

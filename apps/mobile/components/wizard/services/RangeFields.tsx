@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
 import { Column, Row } from '@/components/ui/Stack';
@@ -16,7 +16,6 @@ export function RangeFields<Values extends FieldValues, Output>({
   max,
   ...props
 }: Props<Values, Output>) {
-  const { t } = useTranslation();
   return (
     <Row gap={10} style={styles.range}>
       <Column grow>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { offerTodaysPrices } from '@/components/proposal/todays-prices';
 import { Chip } from '@/components/ui/Chip';
@@ -11,7 +11,6 @@ import { useWizard, useWizardState } from '@/stores/wizard';
 import { EarlierProposals } from '../EarlierProposals';
 
 export function StartFromEarlier() {
-  const { t } = useTranslation();
   const wizard = useWizard();
   const currency = useWizardState(({ offer }) => offer.currency);
   if (!useHasEarlierProposal(currency, wizard.id).data) return null;

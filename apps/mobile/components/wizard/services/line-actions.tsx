@@ -12,7 +12,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { showMenu } from '@/components/sheets/menu';
 import { showSheet } from '@/lib/feedback/sheets';
-import { dismissToast, toast } from '@/lib/feedback/toasts';
+import { dismissToast, toast, undo } from '@/lib/feedback/toasts';
 import { problemText } from '@/lib/i18n';
 import type { EditedLine, LineFormValues } from '@/lib/proposals/line-form';
 import { measuredIfDue } from '@/lib/proposals/line-quantities';
@@ -112,7 +112,7 @@ export function removeLine(wizard: Wizard, id: string) {
   const restore = () => wizard.dispatch({ type: 'addLines', lines: [line], order });
   toast(t('line.removed', { name: line.nameSnapshot }), {
     kind: 'info',
-    action: { label: t('common.undo'), onPress: restore },
+    ...undo(restore),
   });
 }
 

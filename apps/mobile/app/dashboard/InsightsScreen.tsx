@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { PeriodChip } from '@/components/dashboard/PeriodChip';
 import { LossesCard, WinsCard } from '@/components/insights/DealOutcomes';
@@ -24,7 +24,6 @@ const OUTCOMES = ['offered', 'reviewed', 'added', 'dropped', 'signed'] as const;
 const ENOUGH_SENT = 5;
 
 function ServiceOutcomesRow({ outcomes }: { outcomes: ServiceOutcomes }) {
-  const { t } = useTranslation();
   return (
     <Column gap={4} role="group" aria-label={outcomes.name} style={styles.service}>
       <Text variant="strong">{outcomes.name}</Text>
@@ -45,7 +44,6 @@ function ServiceOutcomesRow({ outcomes }: { outcomes: ServiceOutcomes }) {
 }
 
 export function InsightsScreen() {
-  const { t } = useTranslation();
   const { currency } = useProvider();
   const period = usePeriod((state) => state.period);
   const query = useInsights(period);

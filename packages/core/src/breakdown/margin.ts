@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { type Amount, isZero, multiplyAmount, roundAmount, sumAmounts } from '../money/amount';
+import { type Amount, isZero, roundAmount, sumAmounts } from '../money/amount';
 import { removeTax } from '../money/reprice';
 import type { Line, Offer } from '../offer/offer';
 import { chosenLines, subtotalOf } from './price';
@@ -16,7 +16,7 @@ export interface Margin {
 }
 
 const costOf = ({ line, quantity }: PricedLine<Line>, currency: string) =>
-  multiplyAmount(line.unitCost ?? '0', line.measure?.amount ?? quantity, currency);
+  roundAmount(new Big(line.unitCost ?? 0).times(line.measure?.amount ?? quantity), currency);
 
 function marginOn(income: Amount, cost: Amount, currency: string): Margin {
   const profit = new Big(income).minus(cost);

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { LIMITS } from '../limits';
-import { multiplyAmount, sumAmounts } from '../money/amount';
+import { timesQuantity, sumAmounts } from '../money/amount';
 import type { PublicLine, PublicOffer } from '../offer/offer';
 import { choiceOn, initialSelection, type Selection } from '../selection/selection';
 import type { Breakdown, PricedLine, Totals } from './schema';
@@ -24,7 +24,7 @@ export function price<L extends PublicLine>(
   const linesAt = (chosen: Selection) =>
     offer.lines.map((line) => {
       const { selected, quantity } = choiceOn(chosen, line);
-      return { line, selected, quantity, amount: multiplyAmount(line.unitPrice, quantity, currency) };
+      return { line, selected, quantity, amount: timesQuantity(line.unitPrice, quantity, currency) };
     });
   const lines = linesAt(selection);
   const subtotal = subtotalOf(lines, currency);

@@ -102,7 +102,7 @@ const ratesOf = ({ offer, breakdown }: ComparedVersion) =>
   );
 
 /** A deposit alone is among the rates. */
-const scheduleOf = ({ offer, breakdown, writeDate }: ComparedVersion) =>
+const paymentsOf = ({ offer, breakdown, writeDate }: ComparedVersion) =>
   offer.instalments.length === 0
     ? null
     : paymentRows(offer, breakdown, offer.locale, writeDate)
@@ -124,7 +124,7 @@ const FACTS: Fact[] = [
   [HEADCOUNT, headcountOf],
   ['currency', ({ offer }) => offer.currency],
   ['rates', ratesOf],
-  ['payments', scheduleOf],
+  ['payments', paymentsOf],
   ['title', ({ offer }) => offer.title],
   ['client', ({ offer }) => joinParts([offer.clientName, offer.clientCompany])],
   ['eventDate', ({ offer, writeDate }) => offer.eventDate && writeDate(offer.eventDate)],

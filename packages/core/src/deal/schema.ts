@@ -31,7 +31,7 @@ export const NO_SUCCESSION = defaultsOf(successionSchema);
 export const LOSS_REASONS = ['price', 'date', 'competitor', 'calledOff', 'noAnswer', 'other'] as const;
 export type LossReason = (typeof LOSS_REASONS)[number];
 
-export const REPLY_KINDS = ['question', 'change', 'decline', 'renew'] as const;
+const REPLY_KINDS = ['question', 'change', 'decline', 'renew'] as const;
 export type ReplyKind = (typeof REPLY_KINDS)[number];
 
 export const replyContentSchema = z.object({

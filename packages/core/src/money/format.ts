@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { isolate } from '../text/isolate';
 import { type Amount, type Rate, roundAmount, TWO_THIRDS } from './amount';
 import { currencySymbol } from './currency';
 
@@ -30,7 +29,3 @@ export const formatShare = (share: number) => `${Math.round(share * 100)}%`;
 
 export const formatPriceChange = (from: Amount, to: Amount, currency: string) =>
   `${formatMoney(from, currency)} → ${formatMoney(to, currency)}`;
-
-/** "$485.00 per guest" */
-export const formatUnitPrice = (unitPrice: Amount, unitLabel: string | null, currency: string) =>
-  `${formatMoney(unitPrice, currency)} ${isolate(unitLabel ?? '')}`.trim();

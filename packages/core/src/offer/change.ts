@@ -1,11 +1,12 @@
-import { multiplyAmount, roundAmount } from '../money/amount';
+import Big from 'big.js';
+import { roundAmount } from '../money/amount';
 import { offeredQuantity } from '../selection/rules';
 import { type Line, LINE_DEFAULTS, type Offer, type OfferChange } from './offer';
 
 function settleLine(line: Line, { headcount, currency }: Offer): Line {
   const { measure } = line;
   const settled = measure
-    ? { unitPrice: multiplyAmount(measure.rate, measure.amount, currency), quantity: 1 }
+    ? { unitPrice: roundAmount(new Big(measure.amount).times(measure.rate), currency), quantity: 1 }
     : {
         unitPrice: roundAmount(line.unitPrice, currency),
         quantity: offeredQuantity(line, headcount?.value ?? null),

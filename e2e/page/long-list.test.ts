@@ -13,6 +13,7 @@ const row = (page, index) => page.locator(`[data-line="${index}"]`);
 test('a far line is found by searching, stays marked, and gets its stepper', async ({ page, provider }) => {
   const faults = watchFaults(page);
   await page.goto((await provider.shared(LONG)).url);
+  await expect(quantity(page, 'Item 80')).toHaveCount(0);
   expect(await page.evaluate(() => window.find('Item 80'))).toBe(true);
   await row(page, 80).scrollIntoViewIfNeeded();
   await expect(quantity(page, 'Item 80')).toHaveValue('2');
@@ -55,6 +56,7 @@ test("the provider's edit shows on a line that was never scrolled to", async ({ 
   await sign(page);
   await expect(button(page, 'Confirm and authorise')).toBeInViewport();
 
+  await row(page, 49).scrollIntoViewIfNeeded();
   await button(page, 'Decrease Item 50').click();
   await expect(row(page, 49)).toHaveText(/Item 50.*\$75Updated/);
   await submit(page);

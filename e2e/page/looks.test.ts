@@ -1,6 +1,6 @@
 import { expect, line, test } from '../support/server';
 import { button, expectAccessibleAndContained, sign, signedPdf, submit, tick, total } from './client';
-import { aLogo } from './images';
+import { aLogo, uploadPhoto } from './images';
 
 const CONTACT = { contactPhone: '+52 442 123 4567', contactEmail: 'hola@example.com' };
 const EVERYTHING = {
@@ -92,6 +92,30 @@ test('long texts and a twelve-digit total fit 320 px, in large type too', async 
   await sign(page, { name: unbroken });
   await expect(signedPdf(page)).toBeVisible();
   await expectAccessibleAndContained(page);
+});
+
+test('at 320 px a stepper stands beside its price under a photo, and a double tap stays out of the page', async ({
+  page,
+  provider,
+}) => {
+  const pictured = { quantity: 120, unitLabel: 'per guest', photoIds: [await uploadPhoto(provider, '#69c')] };
+  const lines = [line('Chairs', '45.50', pictured), line('Bar', '260', { ...pictured, groupName: 'Drinks' })];
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto((await provider.shared({ lines, taxRate: null })).url);
+  for (const row of await page.locator('[data-line]').all()) {
+    const [price, stepper] = await Promise.all(
+      ['strong', '.stepper'].map((part) => row.locator(part).boundingBox()),
+    );
+    expect(stepper.x).toBeGreaterThan(price.x + price.width);
+    expect(stepper.y).toBeLessThan(price.y + price.height);
+  }
+
+  // The tick comes to lie where the viewer's Close button will be.
+  await tick(page, 'Chairs').evaluate((box) => scrollBy(0, box.getBoundingClientRect().top - 23));
+  await button(page, 'Photos of Chairs').click();
+  await button(page, 'Close').dblclick({ delay: 50 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(total(page)).toHaveText('$36,660.00');
 });
 
 test('the total stays in view: under the lines on a phone, beside them on a desktop', async ({

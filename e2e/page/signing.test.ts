@@ -85,7 +85,7 @@ test("after the provider's edit the client sees what changed and confirms again"
     'Menu: the price was $1,000.00 and is now $1,500.00',
     'New service: Flowers, for $300.00',
     'No longer offered: Cake',
-    'Date: was none, now March 20, 2027',
+    'Event or start date: was none, now March 20, 2027',
     'The terms changed',
   ]);
   await expect(notice).toContainText('The total was $1,392.00 and is now $2,088.00');

@@ -85,6 +85,7 @@ test("an amendment follows the client's choices against what was signed, and onl
   await tick(page, 'Bar').uncheck();
   await expect(page.locator('form')).toContainText('Bar: no longer in your selection');
   await expect(page.locator('form')).toContainText('The total is now $1,392.00 (−$348.00).');
+  await expect(page.getByText(/^−\$348\.00/)).toHaveCSS('white-space', 'nowrap');
   const open = await page.request.get(
     await page.getByRole('link', { name: 'PDF' }).evaluate((link) => link.href),
   );

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { freezeAgreement, readAgreement } from '@sales-proposal/core';
-import { aLine, aProposal, NOW } from '@sales-proposal/core/testing';
+import { aLine, aProposal, NOW, SEEDED } from '@sales-proposal/core/testing';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   renderExpiredPage,
@@ -42,6 +44,12 @@ describe('the proposal page', () => {
     expect(textOf(html)).toMatch(/20 de marzo de 2027.*IVA incluido.*Autorizar/);
   });
 
+  it.each([1, 3, 30])('holds its first paint only for a row that is among its %i lines', (length) => {
+    const html = withoutCode(proposalPage({ lines: Array.from({ length }, () => aLine()) }));
+    const [, id] = html.match(/<link rel="expect" href="#(\w+)"/);
+    expect(html.split(` id="${id}"`)).toHaveLength(2);
+  });
+
   it('puts the terms above the signature', () => {
     expect(textOf(proposalPage({ terms: 'Half in advance.' }))).toMatch(/Terms Half in advance\..*Signature/);
   });
@@ -73,11 +81,35 @@ describe('the proposal page', () => {
   });
 });
 
+it('keeps a revision of ten described lines, with the longest note, within 40 kB', () => {
+  const words = fc.sample(fc.lorem({ maxCount: 1 }), { ...SEEDED, numRuns: 500, unbiased: true });
+  const take = (count) => words.splice(0, count).join(' ');
+  const lines = Array.from({ length: 10 }, () =>
+    aLine({ nameSnapshot: take(3), descriptionSnapshot: take(20) }),
+  );
+  const before = aPublicProposal({ locale: 'es-MX', lines });
+  const after = aPublicProposal({
+    locale: 'es-MX',
+    lines: lines.map((line, at) => ({ ...line, unitPrice: `${400 + at * 37}.00` })),
+    versionNote: take(250).slice(0, 1000),
+  });
+  const html = renderProposalPage({ brand: aBrand(), proposal: after, revised: { before, after }, ...LINK });
+  expect(textOf(html)).toContain(after.versionNote.trim());
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 5 };
+  expect(brotliCompressSync(html, { params }).length).toBeLessThan(40_000);
+});
+
 it("records the signing in the proposal's time zone, under the business name of that day", () => {
   const text = textOf(signedPage({ lines: [aLine({ quantity: 120, unitLabel: 'per guest' })] }));
   expect(text).toContain('Three-course menu $58,200.00 120 × $485 per guest');
   expect(text).toMatch(
     /Issued by Cocina del Sol Signed by Hacienda Norte Signed on January 7, 2027.*12:00 PM/,
+  );
+});
+
+it("tells the event's date from the signing's", () => {
+  expect(textOf(signedPage({ locale: 'es-MX', eventDate: '2027-03-20' }))).toMatch(
+    /Fecha de firma 7 de enero.*Fecha del evento o de inicio 20 de marzo/,
   );
 });
 
@@ -122,6 +154,14 @@ describe('how to pay', () => {
     const text = textOf(signedPage({}, { paymentDetails: CLABE, isAmended: true }));
     expect(text).toContain('A later version was signed');
     expect(text).not.toContain('How to pay');
+  });
+
+  it('says before an amendment is signed that its payments are not on top of earlier ones', () => {
+    const page = (fields) => textOf(proposalPage({ depositRate: '0.5', ...fields }));
+    expect(page({ amendedTotal: '400.00' })).toMatch(
+      /Payments .*Subtract anything you already paid\. Deposit/,
+    );
+    expect(page({})).not.toContain('already paid');
   });
 
   it('reminds only the signer of an amendment of what was already paid', () => {

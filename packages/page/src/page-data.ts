@@ -19,6 +19,8 @@ export const SIGN_FORM_ID = 'sign';
 export const RECORD_ID = 'record';
 export const REPLY_ID = 'reply';
 export const EXPIRED_ID = 'expired';
+/** The row with which a phone's first screen ends. */
+export const FOLD_ID = 'fold';
 
 /** Each date of an offer, as the reader's language writes it. */
 export type WrittenDates = Record<CalendarDate, string>;

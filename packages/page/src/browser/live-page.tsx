@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
-import { type PageData, writeDates } from '../page-data';
+import { asServed, type Chosen, type PageData, writeDates } from '../page-data';
 import type { EditSummary } from '../view/controls';
 import { describeChanges } from '../view/describe-changes';
 import type { Album } from '../view/photo';
@@ -17,6 +17,7 @@ import { revealPhotos } from './viewport';
 
 interface Props {
   data: PageData;
+  served: Chosen;
   /** Null in the preview. */
   visit: Visit | null;
   early: EarlyInput | null;
@@ -26,9 +27,9 @@ interface Props {
 const formatChangedDate = (date: string, locale: string) =>
   new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
 
-export function LivePage({ data, visit, early }: Props) {
+export function LivePage({ data, served, visit, early }: Props) {
   const [album, setAlbum] = useState<Album | null>(null);
-  const { chosen, overLimit, controls: lines, adopt } = useChoices(data.proposal, visit, early, setAlbum);
+  const { chosen, overLimit, controls: lines, adopt } = useChoices(served, visit, early, setAlbum);
   const [dates, setDates] = useState(data.dates);
   const [changes, setChanges] = useState<EditSummary | null>(null);
   const [ending, setEnding] = useState<Outcome | null>(null);
@@ -41,7 +42,7 @@ export function LivePage({ data, visit, early }: Props) {
       return setEnding(outcome);
     }
     // The page carries one language, so it keeps it until the next load.
-    const next = adopt({ ...outcome.proposal, locale: proposal.locale });
+    const next = adopt(asServed({ ...outcome.proposal, locale: proposal.locale }));
     const nextDates = writeDates(next.proposal, next.breakdown, formatChangedDate);
     setChanges(describeChanges(page, { ...next, dates: nextDates }, data.words));
     setDates(nextDates);

@@ -1,5 +1,5 @@
 // The signer's PDF holds the signature. It opens with a key that only the signing browser has.
-import { stored } from './tracking/stored';
+import { stored } from './stored';
 
 const store = stored<string>('localStorage', '/copy');
 /** Stands in where storage is denied. */

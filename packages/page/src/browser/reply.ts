@@ -2,7 +2,7 @@
 import { asChatText, REPLY_ID } from '../page-data';
 import { isOn } from './read-page';
 import { bodyOf, post } from './request';
-import { stored } from './tracking/stored';
+import { stored } from './stored';
 import type { Visit } from './tracking/visit';
 
 type Draft = Partial<Record<'kind' | 'reason' | 'message', string>>;
@@ -81,17 +81,21 @@ export function runReplyForm(root: Element, { sessionId }: Visit) {
   return { startOver: () => showSent(false) };
 }
 
-/** The sheet is in the page only while it is open, and keeps what was typed in between. */
-export function offerReplySheet(visit: Visit) {
+function createSheet(visit: Visit) {
   const template = document.getElementById(REPLY_ID) as HTMLTemplateElement;
   const sheet = document.adoptNode(template.content.firstChild as HTMLDialogElement);
   const { startOver } = runReplyForm(sheet, visit);
   sheet.onclose = () => sheet.open || sheet.remove();
-  addEventListener('click', (event) => {
-    if (isOn(event, '[data-close]')) sheet.close();
-    if (!isOn(event, '[data-reply]')) return;
+  sheet.onclick = (event) => void (isOn(event, '[data-close]') && sheet.close());
+  return function open() {
     startOver();
     document.body.append(sheet);
     sheet.showModal();
-  });
+  };
+}
+
+/** The sheet is made at its first use. It is in the page only while it is open, and keeps what was typed in between. */
+export function offerReplySheet(visit: Visit) {
+  let open: (() => void) | undefined;
+  addEventListener('click', (event) => isOn(event, '[data-reply]') && (open ??= createSheet(visit))());
 }

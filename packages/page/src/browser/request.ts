@@ -4,7 +4,7 @@ const TIMEOUT_MS = 15_000;
 
 export const pagePath = () => location.pathname.replace(/\/$/, '');
 
-export interface Reply {
+export interface HttpReply {
   /** 0 when no whole reply came in time. */
   status: number;
   text: string;
@@ -12,7 +12,7 @@ export interface Reply {
 }
 
 /** Calls an address under the page's own. It never throws. */
-export async function request(path: string, init?: RequestInit): Promise<Reply> {
+export async function request(path: string, init?: RequestInit): Promise<HttpReply> {
   // AbortSignal.timeout is newer than the oldest browsers that the page serves.
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);

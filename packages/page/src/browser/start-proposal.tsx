@@ -7,6 +7,19 @@ import { isOn, readEarlyInput } from './read-page';
 import { offerReplySheet } from './reply';
 import { startVisit } from './tracking/visit';
 
+/** The first tap of two may open or close a dialog. The second would then press whatever has taken its place. */
+function ignoreStrayTaps() {
+  let wasInDialog = false;
+  function check(event: MouseEvent) {
+    const isInDialog = isOn(event, 'dialog');
+    if (event.detail > 1 && isInDialog !== wasInDialog) {
+      event.preventDefault();
+      event.stopPropagation();
+    } else wasInDialog = isInDialog;
+  }
+  addEventListener('click', check, { capture: true });
+}
+
 const root = document.getElementById(ROOT_ID);
 const data = readPageData(document);
 if (root && data) {
@@ -19,7 +32,9 @@ if (root && data) {
     // In the app's frame, a link would take the place of the preview.
     addEventListener('click', (event) => isOn(event, 'a') && event.preventDefault());
   }
+  ignoreStrayTaps();
+  const served = asServed(data.proposal);
   // After Back, what the controls hold is the browser's doing, not the client's.
-  const early = cameFromHistory() ? null : readEarlyInput(asServed(data.proposal).breakdown.lines);
-  hydrate(<LivePage data={data} visit={visit} early={early} />, root);
+  const early = cameFromHistory() ? null : readEarlyInput(served.breakdown.lines);
+  hydrate(<LivePage data={data} served={served} visit={visit} early={early} />, root);
 }

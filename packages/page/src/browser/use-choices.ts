@@ -1,12 +1,6 @@
-import {
-  choose,
-  exceedsTotalLimit,
-  type PublicProposal,
-  type SelectionChange,
-  subjectOf,
-} from '@sales-proposal/core';
+import { choose, exceedsTotalLimit, type SelectionChange, subjectOf } from '@sales-proposal/core';
 import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks';
-import { asServed, type Chosen, priced } from '../page-data';
+import { type Chosen, priced } from '../page-data';
 import type { LineControls } from '../view/controls';
 import type { Album } from '../view/photo';
 import { type EarlyInput, showChoices } from './read-page';
@@ -22,12 +16,12 @@ function applyChoice({ proposal, selection }: Chosen, change: SelectionChange) {
 
 /** The one holder of the client's choices: the controls, the total and the signing request all follow it. */
 export function useChoices(
-  served: PublicProposal,
+  served: Chosen,
   visit: Visit | null,
   early: EarlyInput | null,
   onView: (album: Album) => void,
 ) {
-  const [shown, setShown] = useState(() => asServed(served));
+  const [shown, setShown] = useState(served);
   const [overLimit, setOverLimit] = useState<string | null>(null);
   // The controls read from here and so never change, which lets untouched rows skip drawing.
   const latest = useRef(shown);
@@ -39,9 +33,9 @@ export function useChoices(
   }
 
   /** Shows a version from the server, with the choices that had not reached it, and gives the result. */
-  function adopt(proposal: PublicProposal) {
-    let next = asServed(proposal);
-    for (const choice of visit?.missedChoices(proposal) ?? []) {
+  function adopt(version: Chosen) {
+    let next = version;
+    for (const choice of visit?.missedChoices(version.proposal) ?? []) {
       const result = applyChoice(next, choice);
       if (typeof result !== 'string') next = result;
     }

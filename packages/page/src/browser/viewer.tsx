@@ -1,7 +1,8 @@
 import { fill } from '@sales-proposal/core';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { Icon } from '../view/icon';
 import { LiveText } from '../view/live-text';
-import { type Album, Icon, sourcesOf } from '../view/photo';
+import { type Album, sourcesOf } from '../view/photo';
 import type { Words } from '../words';
 
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };

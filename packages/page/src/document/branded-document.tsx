@@ -2,12 +2,15 @@ import { joinParts, type PublicBrand, type PublicOffer } from '@sales-proposal/c
 import type { ComponentChildren } from 'preact';
 import { pageStyles } from '#assets';
 import type { SharedLink } from '../../types';
-import { DATA_ID, type PageData, ROOT_ID, writePageData } from '../page-data';
+import { DATA_ID, FOLD_ID, type PageData, ROOT_ID, writePageData } from '../page-data';
 import type { DocumentWords } from '../words';
 import { brandIcon, brandStyles } from './brand-styles';
 import { Contact } from './contact';
 import { Head } from './head';
 import { LinkPreview } from './link-preview';
+
+/** The first screen is then painted once, and not piece by piece as it is parsed. */
+const WAIT_FOR_FOLD = { rel: 'expect', href: `#${FOLD_ID}`, blocking: 'render' };
 
 interface Props {
   brand: PublicBrand;
@@ -33,6 +36,7 @@ export function BrandedDocument({ brand, offer, words, link, script, data, after
         styles={[pageStyles, brandStyles(brand, offer, link === null)]}
       >
         <meta name="theme-color" content={brand.primaryColor} />
+        {data && <link {...WAIT_FOR_FOLD} />}
         {link && (
           <LinkPreview link={link} title={title} business={business} locale={offer.locale} words={words} />
         )}

@@ -1,6 +1,6 @@
 import { fill, type PublicBrand } from '@sales-proposal/core';
 import { asChatText } from '../page-data';
-import { Icon } from '../view/photo';
+import { Icon } from '../view/icon';
 import { IN_NEW_TAB } from '../view/prose';
 import type { DocumentWords } from '../words';
 

@@ -1,5 +1,5 @@
 import { clabesIn, formatClabe, joinParts, type PaymentRow } from '@sales-proposal/core';
-import { Icon } from '../view/photo';
+import { Icon } from '../view/icon';
 import { Prose } from '../view/prose';
 import type { DocumentWords } from '../words';
 
@@ -23,7 +23,7 @@ export function HowToPay({ details, due, reference, isAmendment, words }: Props)
         <span class="muted">{joinParts([due.label ?? words.amountDue, due.when])} </span>
         <strong>{due.value}</strong>
       </p>
-      {isAmendment && <p class="muted">{words.lessPaid}</p>}
+      {isAmendment && <p class="callout">{words.lessPaid}</p>}
       <Prose text={details} />
       {reference && (
         <p>

@@ -3,7 +3,7 @@ import { fill, formatNumber, type LossReason, type ReplyKind } from '@sales-prop
 import type { ComponentChildren } from 'preact';
 import type { ProposalPage } from '../../types';
 import { REPLY_ID } from '../page-data';
-import { Icon } from '../view/photo';
+import { Icon } from '../view/icon';
 import type { DocumentWords } from '../words';
 import { ChatButton } from './contact';
 

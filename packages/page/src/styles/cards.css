@@ -66,7 +66,7 @@
     margin: 0;
 
     > :first-child {
-      flex-basis: 7rem;
+      flex-basis: 6rem;
     }
   }
 

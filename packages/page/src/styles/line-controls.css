@@ -67,7 +67,6 @@
     min-height: 44px;
     border-radius: inherit;
     font-size: var(--heading);
-    user-select: none;
   }
 
   input {

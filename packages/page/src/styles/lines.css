@@ -126,12 +126,33 @@
   }
 
   /* The stepper's place is kept, so its coming and going does not move the rows below. */
-  section > .line &.adjustable {
+  section > .adjustable & {
     min-height: 44px;
+  }
+
+  .adjustable & {
     line-height: 1.3;
 
     .muted {
       display: block;
+    }
+  }
+}
+
+/* Beside a photo, a small phone has no room for both a price and its stepper, so they take the width below it. */
+@media screen and (max-width: 24rem) {
+  .line.adjustable {
+    display: flow-root;
+
+    .photo {
+      float: left;
+      min-height: 0;
+      margin: 0 14px 6px 0;
+      aspect-ratio: 1;
+    }
+
+    .line-price {
+      clear: left;
     }
   }
 }

@@ -105,6 +105,10 @@ summary {
   flex: none;
   margin-left: auto;
   font-variant-numeric: tabular-nums;
+}
+
+.amount,
+.unbroken {
   white-space: nowrap;
 }
 
@@ -142,6 +146,11 @@ h1,
     font-size: var(--small);
     font-weight: 400;
   }
+}
+
+/* A double tap would select the label. */
+button {
+  user-select: none;
 }
 
 .button:active,

@@ -62,6 +62,10 @@ body {
 .payments {
   padding-top: 8px;
 
+  .callout + & {
+    margin-top: 16px;
+  }
+
   div {
     position: relative;
     margin-left: 5px;

@@ -41,8 +41,9 @@ export function ChangeList({
           </li>
         ))}
       </ul>
-      <strong>
-        <LiveText text={total} />
+      <strong key={total}>
+        {/* A browser would break the line between a sign and its amount. */}
+        {total.split(/([−+]\S+)/).map((part, at) => (at % 2 ? <span class="unbroken">{part}</span> : part))}
       </strong>
     </>
   );

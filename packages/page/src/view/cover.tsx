@@ -8,7 +8,7 @@ const LOGO_BOX = { width: 160, height: 44 };
 /** The pixels that a phone's cover needs on its shorter side. More would use up the first screen's bytes. */
 const PHONE_COVER = 440;
 
-export const clientOf = (offer: PublicOffer) => joinParts([offer.clientName, offer.clientCompany]);
+const clientOf = (offer: PublicOffer) => joinParts([offer.clientName, offer.clientCompany]);
 
 export const addressedTo = (offer: PublicOffer, words: Words) =>
   clientOf(offer) && fill(words.preparedFor, { client: clientOf(offer) });

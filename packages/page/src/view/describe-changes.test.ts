@@ -31,7 +31,7 @@ it.each([
   [UNCHANGED, { clientPhone: '+52 55 5555 0101' }],
   ['No longer offered: Menu', { lines: [] }],
   ['Pricing and payments: was none, now IVA 16% · Deposit 50%', { taxRate: '0.16', depositRate: '0.5' }],
-  ['Date: was none, now March 20, 2027', { eventDate: '2027-03-20' }],
+  ['Event or start date: was none, now March 20, 2027', { eventDate: '2027-03-20' }],
   ['Title: was Garden wedding, now Beach wedding', { title: 'Beach wedding' }],
   ['The terms changed', { terms: 'All now.' }],
   ['The opening message changed', { notes: 'Gate two' }],

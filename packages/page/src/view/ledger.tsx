@@ -64,6 +64,7 @@ export function Payments({ offer, totals, dates, isUpdated, words }: PaymentsPro
         {words.payments}
         <Updated when={isUpdated} words={words} />
       </h2>
+      {offer.amendedTotal !== null && <p class="callout">{words.lessPaid}</p>}
       <dl class="ledger payments">
         {rows.map(({ label, when, value }) => (
           <Row label={label} note={when} value={value} />

@@ -10,7 +10,7 @@ import {
   type PublicOffer,
   quantityRange,
 } from '@sales-proposal/core';
-import { useMemo } from 'preact/hooks';
+import { Component } from 'preact';
 import type { PageData } from '../page-data';
 import type { Words } from '../words';
 import type { LineControls } from './controls';
@@ -23,7 +23,9 @@ import { Tick } from './tick';
 interface Props extends PricedLine, Pick<PageData, 'images' | 'words'> {
   /** Among the offer's lines. */
   index: number;
+  id: string | undefined;
   isFar: boolean;
+  mayShowStepper: boolean;
   offer: PublicOffer;
   updated: boolean;
   overLimit: boolean;
@@ -34,16 +36,12 @@ interface Props extends PricedLine, Pick<PageData, 'images' | 'words'> {
 const SHORT = { characters: 200, lines: 6 };
 
 /** A row, or in a group a card. A tap redraws only those that it changed, however many there are. */
-export function LineRow(props: Props) {
-  const { index, isFar, selected } = props;
-  return useMemo(
-    () => (
-      <div class={`line${isFar ? ' far' : ''}${selected ? ' chosen' : ''}`} data-line={index}>
-        <LineContent {...props} />
-      </div>
-    ),
-    Object.values(props),
-  );
+export class LineRow extends Component<Props> {
+  override shouldComponentUpdate(next: Props) {
+    return (Object.keys(next) as (keyof Props)[]).some((name) => next[name] !== this.props[name]);
+  }
+
+  override render = drawRow;
 }
 
 function Description({
@@ -67,7 +65,7 @@ function Description({
   );
 }
 
-function LineContent(props: Props) {
+function drawRow(props: Props) {
   const { line, selected, quantity, index, offer, words, controls } = props;
   const { id: lineId, nameSnapshot: name, descriptionSnapshot: description } = line;
   const group = groupOf(line);
@@ -84,10 +82,11 @@ function LineContent(props: Props) {
   const photos = photosIn(line.photoIds, props.images);
   const choose = (selected: boolean, quantity?: number) =>
     controls?.onChoose({ lineId, selected, quantity: line.perHeads ? undefined : quantity }) ?? false;
+  const classes = ['line', props.isFar && 'far', selected && 'chosen', adjustable && 'adjustable'];
   const onExpand = () => controls?.onExpand(lineId);
 
   return (
-    <>
+    <div id={props.id} class={classes.filter(Boolean).join(' ')} data-line={index}>
       {photos[0] && (
         <Photo
           photo={photos[0]}
@@ -123,7 +122,7 @@ function LineContent(props: Props) {
             {rules}
           </p>
         )}
-        <div class={adjustable ? 'line-price adjustable' : 'line-price'}>
+        <div class="line-price">
           <p id={`price${index}`}>
             <strong key={amount + selected} {...UNTRANSLATED}>
               {selected || group !== null ? amount : `+ ${amount}`}
@@ -135,7 +134,7 @@ function LineContent(props: Props) {
             )}
             <Updated when={props.updated} words={words} />
           </p>
-          {selected && adjustable && (
+          {selected && adjustable && props.mayShowStepper && (
             <Stepper
               id={`quantity${index}`}
               name={name}
@@ -155,6 +154,6 @@ function LineContent(props: Props) {
           </p>
         )}
       </div>
-    </>
+    </div>
   );
 }

@@ -1,4 +1,4 @@
-import { Icon } from './photo';
+import { Icon } from './icon';
 import { IN_NEW_TAB } from './prose';
 
 /** An ordinary link, which in-app browsers follow too. A tab of its own leaves a half-filled form as it is. */

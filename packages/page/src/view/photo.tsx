@@ -20,12 +20,6 @@ export const sourcesOf = ({ sources }: PageImage, sizes: string) => ({
   src: sources[0]?.url,
 });
 
-export const Icon = ({ path }: { path: string }) => (
-  <svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
-    <path d={path} />
-  </svg>
-);
-
 interface Props {
   photo: PageImage;
   label: string;

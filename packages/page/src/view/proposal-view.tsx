@@ -36,7 +36,7 @@ function ProposalCover({ brand, proposal, coverId, images, dates, words }: PageD
   return (
     <Cover brand={brand} photo={images[coverId ?? '']}>
       <p class="eyebrow">
-        <LiveText text={eyebrow} />
+        <LiveText text={eyebrow.replaceAll(' ·', '\u00a0·')} />
       </p>
       <h1 key={title} class={title.length > LONG.title ? 'long' : undefined}>
         {title || words.proposal}

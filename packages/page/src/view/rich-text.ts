@@ -1,4 +1,4 @@
-export type TextBlock = { paragraph: string } | { items: string[] };
+type TextBlock = { paragraph: string } | { items: string[] };
 
 /** A dash before a digit is a minus sign. */
 const BULLET = /^\s*(?:[•●▪◦·✓✔]\s*|[-–—*]\s+|[-–](?=\p{L}))(?=\S)/u;
@@ -30,7 +30,7 @@ function withoutPunctuation(word: string) {
   return word.slice(0, isOpen && word[end] === ')' ? end + 1 : end);
 }
 
-export type TextPart = string | { text: string; href: string };
+type TextPart = string | { text: string; href: string };
 
 /** Splits a text around its web addresses. Only http and https ever become links. */
 export function partsOf(text: string): TextPart[] {

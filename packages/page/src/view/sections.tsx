@@ -8,32 +8,16 @@ import {
   sectionsOf,
 } from '@sales-proposal/core';
 import type { VNode } from 'preact';
-import { useEffect, useMemo, useState } from 'preact/hooks';
-import type { PageData } from '../page-data';
+import { useMemo } from 'preact/hooks';
+import { FOLD_ID, type PageData } from '../page-data';
 import type { Words } from '../words';
 import type { Controls } from './controls';
 import { LineRow } from './line-row';
 import { LiveText, UNTRANSLATED } from './live-text';
+import { FIRST_FAR_ROW, FIRST_LATE_STEPPER, useFarLines, useReachedLines } from './long-list';
 import { Tick } from './tick';
 
-/** From here on, rows are out of view while the headcount's control is in it. */
-const FIRST_FAR_ROW = 8;
-
-/** Longer than a slow phone takes to paint, and shorter than a thumb takes to scroll. */
-const CATCH_UP_MS = 150;
-
-/** After a change of headcount the total is painted first, and the far rows follow. */
-function useFarLines(lines: PricedLine[], headcount: number | null) {
-  const [painted, setPainted] = useState(headcount);
-  useEffect(() => {
-    const timer = setTimeout(() => setPainted(headcount), CATCH_UP_MS);
-    return () => clearTimeout(timer);
-  }, [headcount]);
-  const isBehind = painted !== headcount;
-  const [kept] = useState({ lines });
-  if (!isBehind) kept.lines = lines;
-  return kept.lines;
-}
+const ROWS_ON_FIRST_SCREEN = 3;
 
 const hintOf = ({ allowsNone }: Block, words: Words) =>
   allowsNone ? words.chooseOneOrNone : words.chooseOne;
@@ -88,25 +72,29 @@ export function Sections({ proposal, lines, headcount, images, words, controls }
   const sections = sectionsOf(lines, proposal.currency);
   const indexes = useMemo(() => new Map(proposal.lines.map(({ id }, index) => [id, index])), [proposal]);
   const farLines = useFarLines(lines, headcount);
+  const reached = useReachedLines(proposal);
   let drawn = 0;
 
   function row(priced: PricedLine) {
     const { id } = priced.line;
     const index = indexes.get(id) ?? 0;
-    const isFar = drawn++ >= FIRST_FAR_ROW;
+    const position = drawn++;
+    const isFar = position >= FIRST_FAR_ROW;
     const earlier = farLines[index];
     return (
       <LineRow
-        {...(isFar && earlier?.line === priced.line ? earlier : priced)}
         key={id}
+        id={position === Math.min(ROWS_ON_FIRST_SCREEN, lines.length) - 1 ? FOLD_ID : undefined}
         index={index}
         isFar={isFar}
+        mayShowStepper={position < FIRST_LATE_STEPPER || reached.has(index)}
         offer={proposal}
         images={images}
         words={words}
         updated={controls?.changes?.marked.includes(id) ?? false}
         overLimit={controls?.overLimit === id}
         controls={controls?.lines}
+        {...(isFar && earlier?.line === priced.line ? earlier : priced)}
       />
     );
   }

@@ -38,6 +38,7 @@ export function SignForm({ total, currency, words, isPreview, amendment, control
         {changes && <ChangesNotice changes={changes} total={total} currency={currency} words={words} />}
         {amendment && (
           <div class="callout">
+            <h3>{words.amendment}</h3>
             <ChangeList {...amendment} note={null} />
           </div>
         )}

@@ -1,5 +1,6 @@
 import {
   type Amount,
+  chosenLines,
   fill,
   formatMoney,
   joinParts,
@@ -25,7 +26,7 @@ function amendedTotals({ amendedTotal, currency }: PublicOffer, total: Amount, w
 
 /** Options left out and the time to decide are no part of an agreement. */
 function agreedPart({ proposal, selection, breakdown }: Chosen) {
-  const lines = breakdown.lines.filter(({ selected }) => selected);
+  const lines = chosenLines(breakdown.lines);
   const chosen = new Set(lines.map(({ line }) => line.id));
   return {
     proposal: { ...proposal, validUntil: '', lines: proposal.lines.filter(({ id }) => chosen.has(id)) },

@@ -15,10 +15,6 @@ export const DOCUMENT_TEXTS = {
   ],
   howToPay: ['How to pay', 'Cómo pagar'],
   amountDue: ['Amount due', 'Importe a pagar'],
-  lessPaid: [
-    'Subtract anything you already paid for this proposal.',
-    'Descuenta lo que ya hayas pagado de esta propuesta.',
-  ],
   reference: ['Reference', 'Referencia'],
   copy: ['Copy', 'Copiar'],
   copied: ['Copied', 'Copiada'],

@@ -1,10 +1,10 @@
 import { describeProblem, inLanguage, type Locale, SIGNER_NAME_MIN } from '@sales-proposal/core';
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { DOCUMENT_TEXTS } from './document-texts';
 import { TEXTS } from './texts';
 
 /** One language's words. They travel with the page, so the script itself holds none. */
-export const wordsFor = (locale: Locale) => ({
+export const wordsFor = memoize((locale: Locale) => ({
   ...mapValues(TEXTS, (pair) => inLanguage(pair, locale)),
   nameMissing: describeProblem('signer_name_missing', locale),
   nameTooShort: describeProblem('text_too_short', locale, SIGNER_NAME_MIN),
@@ -14,13 +14,13 @@ export const wordsFor = (locale: Locale) => ({
   totalTooLarge: describeProblem('total_too_large', locale),
   proposalChanged: describeProblem('proposal_changed', locale),
   unavailable: describeProblem('unavailable', locale),
-});
+}));
 
 export type Words = ReturnType<typeof wordsFor>;
 
-export const documentWordsFor = (locale: Locale) => ({
+export const documentWordsFor = memoize((locale: Locale) => ({
   ...wordsFor(locale),
   ...mapValues(DOCUMENT_TEXTS, (pair) => inLanguage(pair, locale)),
-});
+}));
 
 export type DocumentWords = ReturnType<typeof documentWordsFor>;

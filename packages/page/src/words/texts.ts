@@ -5,7 +5,7 @@ export const TEXTS = {
   proposal: ['Proposal', 'Propuesta'],
   version: ['Version {n}', 'Versión {n}'],
   preparedFor: ['For {client}', 'Para {client}'],
-  eventDate: ['Date', 'Fecha'],
+  eventDate: ['Event or start date', 'Fecha del evento o de inicio'],
   location: ['Location', 'Lugar'],
   validUntil: ['Valid until', 'Vigente hasta'],
   validThrough: ['Valid until {date}', 'Vigente hasta el {date}'],
@@ -14,6 +14,10 @@ export const TEXTS = {
   ourWork: ['Our work', 'Nuestro trabajo'],
   about: ['About {business}', 'Acerca de {business}'],
   payments: ['Payments', 'Pagos'],
+  lessPaid: [
+    'The payments cover the whole proposal. Subtract anything you already paid.',
+    'Los pagos cubren toda la propuesta. Descuenta lo que ya hayas pagado.',
+  ],
 
   services: ['Services', 'Servicios'],
   chooseServices: ['Choose your services', 'Elige tus servicios'],

@@ -6,7 +6,7 @@ import {
 } from '@sales-proposal/core';
 import type { SignProblems } from '../../view/controls';
 import type { Words } from '../../words';
-import { bodyOf, post, type Reply } from '../request';
+import { bodyOf, post, type HttpReply } from '../request';
 
 export type Outcome =
   | { kind: 'signed'; receipt: Receipt; isKept: boolean }
@@ -18,7 +18,7 @@ interface Refusal {
   problems: SignProblems;
 }
 
-export function readSigningReply({ status, text, headers }: Reply, words: Words): Outcome | Refusal {
+export function readSigningReply({ status, text, headers }: HttpReply, words: Words): Outcome | Refusal {
   const body = bodyOf<Receipt & { proposal: PublicProposal }>(text);
   const isKept = headers?.get(SIGNING_OUTCOME_HEADER) !== 'discarded';
   if (status === 200 && body.signedAt) return { kind: 'signed', receipt: body as Receipt, isKept };

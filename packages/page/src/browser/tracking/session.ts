@@ -1,7 +1,7 @@
 import type { VisitEvent } from '@sales-proposal/core';
 import { cameFromHistory } from '../history';
 import { withLatest } from './outbox';
-import { stored } from './stored';
+import { stored } from '../stored';
 
 type ChoiceEvent = Extract<VisitEvent, { type: 'selection_changed' }>;
 

@@ -9,7 +9,7 @@ import { post } from '../request';
 import { watchForPerson } from './attention';
 import { createOutbox } from './outbox';
 import { resumeSession } from './session';
-import { stored } from './stored';
+import { stored } from '../stored';
 
 const isChoice = (event: VisitEvent) => event.type === 'selection_changed';
 

@@ -1,4 +1,4 @@
-import { pagePath } from '../request';
+import { pagePath } from './request';
 
 /** One value kept for this link. In-app browsers may throw at the mere mention of storage: then nothing is kept. */
 export function stored<Value>(area: 'localStorage' | 'sessionStorage', name = '') {

@@ -19,7 +19,7 @@ test('the command tells its version and its commands', async ({ folder }) => {
 test('neither Expo nor React Native comes with it', async ({ folder }) => {
   const names = JSON.parse(await outputOf('npm query "*"', folder)).map(({ name }: { name: string }) => name);
   expect(names).toContain('better-sqlite3');
-  // The PDFs' font is packaged by Expo, but is only font files.
+  // The PDFs' fonts are packaged by Expo, but are only font files.
   expect(names.join(' ')).not.toMatch(/\b(expo|react)\b(?!-google-fonts)/);
 });
 
@@ -83,7 +83,7 @@ test('a client sees a photo and signs, and the provider gets a PDF and an export
   await expect.poll(() => fontsOf(page)).toContain('loaded');
   await page.getByRole('checkbox', { name: 'Bar' }).check();
   await page.getByLabel('Full name').fill('Hacienda Norte');
-  await page.getByLabel('E-mail').fill('firma@example.com');
+  await page.getByLabel('E-mail', { exact: true }).fill('firma@example.com');
   await page.getByRole('button', { name: 'Use my typed name' }).click();
   await page.getByRole('button', { name: 'Authorise' }).click();
   await expect(page.getByRole('heading', { name: 'Thank you' })).toBeVisible();

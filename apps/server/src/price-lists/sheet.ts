@@ -17,7 +17,7 @@ export interface TextLine {
   text: string;
 }
 
-export const MAX_COLUMNS = 200;
+const MAX_COLUMNS = 200;
 // Enough for a text to be seen as too long, and a bound on the work that one cell can cause.
 const MAX_TEXT_LENGTH = 2 * LIMITS.description;
 // Titles and headers do not count towards the limit on rows, so reading stops only well past it.

@@ -22,7 +22,11 @@ function labelOf(row: GridRow, { name, unitPrice }: Mapping): Label | undefined 
     return undefined;
   const said = filledColumns(row).filter((column) => !ZERO.test(cellText(row.cells[column])));
   const column = said.at(-1) ?? -1;
-  const isNumbered = said.length === 2 && column === name && cellText(row.cells[said[0] ?? 0]).length <= 5;
+  const isNumbered =
+    said.length === 2 &&
+    column === name &&
+    said[0] !== unitPrice &&
+    cellText(row.cells[said[0] ?? 0]).length <= 5;
   const isLabel = (said.length === 1 || isNumbered) && isWording(row.cells[column]);
   return isLabel ? { row, column, text: cellText(row.cells[column]), isNumbered } : undefined;
 }

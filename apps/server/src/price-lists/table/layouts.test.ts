@@ -284,3 +284,8 @@ it('still takes print runs over the prices for a header', async () => {
   const { columns } = await read('Producto,1 mil,2 mil\nVolantes,450,800\nTarjetas,300,520');
   expect(columns.map(({ heading }) => heading)).toEqual(['Producto', '1 mil', '2 mil']);
 });
+
+it('takes no unreadable price before a name for the number of a category', async () => {
+  const { rows } = await read('Precio,Servicio\n190,Taquiza\n7 mil,DJ\n1500,Carpa\n20,Silla');
+  expect(rows.map(({ name, category }) => category ?? name)).toEqual(['Taquiza', 'DJ', 'Carpa', 'Silla']);
+});

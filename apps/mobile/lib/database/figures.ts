@@ -72,9 +72,25 @@ export type ServiceOutcomes = { service: string; name: string } & Record<
   number
 >;
 
+/** Deals with one version. Lines that fared alike are counted together before any is parsed. */
+const linesOfferedOnce = (span: Span) => clause`
+  SELECT fact ->> 'service' AS service, fact ->> 'name' AS name, latest, times, fact ->> 'reviewed' AS reviewed,
+    fact ->> 'added' AS added, fact ->> 'dropped' AS dropped, fact ->> 'signed' AS signed
+  FROM (SELECT value AS fact, max(datedAt) AS latest, count(*) AS times FROM summaries, json_each(lineFacts)
+    WHERE ${sentIn(span)} AND version = 1 GROUP BY value)`;
+
+/** The other deals. What the client did with a service in any version counts once, and what was signed is the latest. */
+const linesOfferedAgain = (span: Span) => clause`
+  SELECT value ->> 'service' AS service, max(value ->> 'name'), deal.datedAt, 1, max(value ->> 'reviewed'),
+    max(value ->> 'added'), max(value ->> 'dropped'), max(value ->> 'signed' AND summaries.id = deal.id)
+  FROM (SELECT id, dealId, version, datedAt FROM summaries WHERE ${sentIn(span)} AND version > 1) AS deal
+    CROSS JOIN summaries CROSS JOIN json_each(lineFacts)
+  WHERE (summaries.id = deal.dealId OR (follows IS NOT NULL AND summaries.dealId = deal.dealId))
+    AND summaries.version <= deal.version
+  GROUP BY deal.id, service`;
+
 /** Most offered first. Beside max(), SQLite takes the name from the row that holds the maximum: the latest. */
 export const readServiceOutcomes = (sql: Sql, span: Span) => sql.all<ServiceOutcomes>`
-  SELECT value ->> 'service' AS service, value ->> 'name' AS name, max(datedAt) AS latest, count(*) AS offered,
-    sum(value ->> 'reviewed') AS reviewed, sum(value ->> 'added') AS added,
-    sum(value ->> 'dropped') AS dropped, sum(value ->> 'signed') AS signed
-  FROM summaries, json_each(lineFacts) WHERE ${sentIn(span)} GROUP BY service ORDER BY offered DESC, name`;
+  SELECT service, name, max(latest) AS latest, sum(times) AS offered, sum(times * reviewed) AS reviewed,
+    sum(times * added) AS added, sum(times * dropped) AS dropped, sum(times * signed) AS signed
+  FROM (${linesOfferedOnce(span)} UNION ALL ${linesOfferedAgain(span)}) GROUP BY service ORDER BY offered DESC, name`;

@@ -15,12 +15,26 @@ function unitsOf(lines) {
   return subtotal + (subtotal * TAX_PERCENT + 50n) / 100n;
 }
 
+/** What the client has done with a line, in this version or an earlier one. */
+const activityOn = ({ reviewed, selected, preselected, earlier }) => ({
+  reviewed: reviewed || earlier?.reviewed,
+  added: (selected && !preselected) || earlier?.added,
+  dropped: (!selected && preselected) || earlier?.dropped,
+});
+
 /** A new version starts from the client's choices, and with none of their visits or replies. */
 const nextVersion = (version, at, change) => ({
   validUntil: validFrom(version, at),
   sharedAt: at,
   visit: {},
-  lines: change(version.lines.map((line) => ({ ...line, preselected: line.selected, reviewed: false }))),
+  lines: change(
+    version.lines.map((line) => ({
+      ...line,
+      preselected: line.selected,
+      reviewed: false,
+      earlier: activityOn(line),
+    })),
+  ),
 });
 
 /** Plays a plan up to the last sync. `did` holds the deal's milestones, and `visit` what its current version met. */
@@ -176,9 +190,9 @@ export function servicesOf(outcomes) {
     return {
       name,
       offered: count(() => true),
-      reviewed: count((line) => line.reviewed),
-      added: count((line) => line.selected && !line.preselected),
-      dropped: count((line) => !line.selected && line.preselected),
+      reviewed: count((line) => activityOn(line).reviewed),
+      added: count((line) => activityOn(line).added),
+      dropped: count((line) => activityOn(line).dropped),
       signed: count((line) => line.selected && line.did.sign),
     };
   });

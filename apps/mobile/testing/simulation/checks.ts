@@ -55,7 +55,8 @@ function checkServer({ model }, { services, proposals }) {
   for (const { replaces } of proposals.filter(({ sentAt, replaces }) => sentAt && replaces))
     expect(isOpen(held[replaces].status), 'a replaced price can be signed').toBe(false);
 
-  const hasUnseenWork = (id, gist) => model.timesGoneBack > 0 && gistOf(held[id]) !== gist;
+  const hasUnseenWork = (id, gist) =>
+    model.timesGoneBack > 0 && (gistOf(held[id]) !== gist || model.twinWrites.has(held[id].lineage?.edit));
   const undeleted = [...model.askedToDelete].filter(
     ([id, gist]) => held[id] && !held[id].sentAt && !model.spared.has(id) && !hasUnseenWork(id, gist),
   );

@@ -22,6 +22,8 @@ export function createModel() {
   let marks = 0;
   /** They hold nothing typed, so the app deletes one that cannot be shared. */
   const extensions = new Set();
+  /** By idempotency key, the write that an edit first became. */
+  const firstWrites = new Map();
 
   const model = {
     owedMarks: new Set(),
@@ -38,6 +40,8 @@ export function createModel() {
     signedTwice: new Set(),
     /** What any phone has shown. The server must end with it, whatever it forgot meanwhile. */
     shown: { agreements: new Set(), links: new Map(), cancellations: new Set() },
+    /** The writes of an edit that arrived on both sides of a restore. Nothing tells a deletion that they hold the same text. */
+    twinWrites: new Set(),
     timesGoneBack: 0,
     /** What the server holds now. It goes into a backup, and comes back with it. */
     onServer: {
@@ -53,16 +57,30 @@ export function createModel() {
     gaveUpFields: (fields) => valuesOf(fields).forEach((value) => model.owedValues.delete(value)),
 
     /** Follows each request that reached the server, whether or not the phone heard the answer. */
-    observe({ method, path, status, sent, reply }) {
+    observe({ method, path, key, status, sent, reply }) {
       expect(status, `${method} ${path}`).toBeLessThan(500);
       const [, collection, id = sent?.id, move] = path.split('/');
       if (method === 'DELETE' && status === 409 && reply.code !== 'went_back') model.spared.add(id);
       if (method === 'GET' || status >= 300 || move) return;
+      if (key) editArrived(key, reply);
+      for (const edit of sent?.edits ?? [])
+        editArrived(
+          edit.key,
+          reply.items.find((item) => item.id === edit.id),
+        );
       if (method === 'DELETE') deletionArrived(id);
       else if (collection === 'proposals') contentArrived(id, sent, reply);
       else if (collection === 'recovery') reply.items.forEach(recoveryArrived);
     },
   };
+
+  function editArrived(key, record) {
+    const write = record?.lineage?.edit;
+    if (!write) return;
+    const first = firstWrites.get(key) ?? write;
+    firstWrites.set(key, first);
+    if (first !== write) model.twinWrites.add(first).add(write);
+  }
 
   function contentArrived(id, sent, { revision, sentAt, notes }) {
     if (sent.replaces && !sent.holdsClientChoices) extensions.add(id);

@@ -28,6 +28,8 @@ interface DepartureState {
 
 export const useDepartures = create<DepartureState>(() => ({ kept: [], standings: {}, erased: [] }));
 
+const ASK_AGAIN_MS = 60_000;
+
 const keptAccounts = storedList<KeptAccount>('keptAccounts');
 const tokensToEnd = storedList<string>('tokensToEnd');
 
@@ -92,6 +94,12 @@ let settling = Promise.resolve();
 /** Does all that needs the server. What fails is tried again by `keepSettlingDepartures`. */
 export const settleDepartures = () =>
   (settling = settling.then(settleAll).catch(logged('Settling departures')));
+
+/** For a phone that is left on Welcome: an account may be deleted later. It asks until the function that it gives is called. */
+export function keepAskingAboutKept() {
+  const timer = setInterval(() => void settleDepartures(), ASK_AGAIN_MS);
+  return () => clearInterval(timer);
+}
 
 export function keepSettlingDepartures() {
   const settle = () => void settleDepartures();

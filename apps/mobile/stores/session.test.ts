@@ -5,7 +5,13 @@ import { accountOnAnotherPhone, httpAs, PASSWORD, sign } from '@/testing/jest/el
 import { WAYS } from '@/testing/sync/network';
 import { currentProvider } from './account';
 import { saveBrand } from './brand';
-import { eraseKept, keepSettlingDepartures, settleDepartures, useDepartures } from './departures';
+import {
+  eraseKept,
+  keepAskingAboutKept,
+  keepSettlingDepartures,
+  settleDepartures,
+  useDepartures,
+} from './departures';
 import { useNotifications } from './notifications';
 import { deleteAccount, signOut, useSession } from './session';
 import { syncNow, useSync } from './sync';
@@ -69,6 +75,18 @@ describe('an account deleted on another phone', () => {
     await account.http.delete('/account');
     expect(await meetA401()).toMatchObject({ kept: [], erased: [account.credentials.email] });
     expect([device.holdsDatabaseOf(account), device.keychainText()]).toEqual([false, '[]']);
+  });
+
+  it('is erased from a phone that was already on Welcome', async () => {
+    const account = await signIn();
+    await httpAs(await storedToken()).post('/auth/signout', {});
+    await meetA401();
+    const stopAsking = keepAskingAboutKept();
+    await account.http.delete('/account');
+    jest.advanceTimersByTime(60_000);
+    await until(() => useDepartures.getState().erased.length > 0);
+    stopAsking();
+    expect(device.holdsDatabaseOf(account)).toBe(false);
   });
 
   it("waits for the provider's word if changes here were never sent", async () => {

@@ -1,11 +1,18 @@
 import { t } from 'i18next';
+import { useEffect } from 'react';
 import { confirm } from '@/components/sheets/confirm';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/lib/feedback/toasts';
 import { apiUrl } from '@/lib/platform/host';
-import { dismissErased, eraseKept, type KeptAccount, useDepartures } from '@/stores/departures';
+import {
+  dismissErased,
+  eraseKept,
+  keepAskingAboutKept,
+  type KeptAccount,
+  useDepartures,
+} from '@/stores/departures';
 
 function KeptNotice({ account }: { account: KeptAccount }) {
   const { providerId, email, hasUnsentWork } = account;
@@ -38,6 +45,7 @@ function KeptNotice({ account }: { account: KeptAccount }) {
 /** Says whose data this phone still holds and why, and which deleted accounts it has just erased. */
 export function KeptAccounts() {
   const { kept, erased } = useDepartures();
+  useEffect(() => keepAskingAboutKept(), []);
   return (
     <>
       {kept.map((account) => (

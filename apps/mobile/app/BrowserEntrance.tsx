@@ -1,5 +1,6 @@
 // The browser's first script. All that it imports is waited for on a first visit, so the app itself comes after it.
 import '@/lib/i18n';
+import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -27,7 +28,7 @@ function fetchApp(onFetched: (whole: typeof Whole) => void) {
   });
 }
 
-export function BrowserEntrance() {
+function BrowserEntrance() {
   const [isWelcomeDue, setIsWelcomeDue] = useState(false);
   const [awaited, setAwaited] = useState<WayIn>();
   const [whole, setWhole] = useState<typeof Whole>();
@@ -55,6 +56,8 @@ export function BrowserEntrance() {
   );
   return whole ? <whole.App whileStarting={welcome} /> : welcome;
 }
+
+export const showEntrance = () => registerRootComponent(BrowserEntrance);
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', backgroundColor: DARK.page },

@@ -23,6 +23,7 @@ pdfmake.setLocalAccessPolicy((path) =>
 
 const MARGIN = 48;
 const PAGE_WIDTHS = { LETTER: 612, A4: 595.28 };
+const LABEL_WIDTH = 145;
 const LOGO_BOX: [number, number] = [110, 52];
 
 function logoCell({ logo, brand }: PdfContent) {
@@ -57,7 +58,7 @@ function facts(rows: [label: string, value: string | null][], width: number): Co
   );
   const layout = { ...RULED, hLineWidth: () => 0, paddingTop: () => 1, paddingBottom: () => 1 };
   return body.length > 0
-    ? [{ table: { widths: [125, width - 125], body }, layout, margin: [0, 8, 0, 0] }]
+    ? [{ table: { widths: [LABEL_WIDTH, width - LABEL_WIDTH], body }, layout, margin: [0, 8, 0, 0] }]
     : [];
 }
 

@@ -101,6 +101,7 @@ export function figures(sheet: Sheet): Content[] {
     ),
     ledger(sheet),
     ...(payments.length > 0 ? [table(sheet, [say('payments'), say('amount')], payments)] : []),
+    ...small(payments.length > 0 && offer.amendedTotal !== null ? say('lessPaid') : null),
     ...(left.length > 0
       ? [table({ ...sheet, color: MUTED }, [say('notTaken'), say('notInTotal')], left)]
       : []),

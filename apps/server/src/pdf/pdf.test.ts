@@ -108,6 +108,14 @@ it('draws a signed one from the agreement, whatever the business is called later
   );
 });
 
+it("tells an amendment's client to subtract what they have paid", async () => {
+  const first = await provider.shared({ depositRate: '0.5' });
+  await server.visit(first).sign();
+  const { id } = await provider.post('/proposals', { amends: first.id });
+  expect((await ownCopy({ id })).text).toContain('Subtract anything you already paid');
+  expect((await ownCopy(first)).text).not.toContain('Subtract');
+});
+
 it('marks a draft, an empty one too, and gives a closed link none', async () => {
   const [draft, cancelled, expired] = [
     await provider.post('/proposals'),

@@ -151,7 +151,7 @@ test('choices made before the script arrives count', async ({ page, provider }) 
   let script;
   await page.route(proposal.url, async (route) => {
     const response = await route.fetch();
-    const [firstPart, rest] = (await response.text()).split('<script>');
+    const [firstPart, rest] = (await response.text()).split('<script type="module">');
     script = rest.split('</script>')[0];
     await route.fulfill({ response, body: firstPart });
   });

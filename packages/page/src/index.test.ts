@@ -215,7 +215,7 @@ it.each([
   ['notice', renderNoticePage('retry'), null],
 ])('allows the %s page its own code by hash alone', (_kind, html, brand) => {
   const policy = contentSecurityPolicy(brand && { brand, offer: aPublicProposal() });
-  const blocks = [...html.matchAll(/<(script|style)>(.*?)<\/\1>/gs)];
+  const blocks = [...html.matchAll(/<(script|style)(?: type="module")?>(.*?)<\/\1>/gs)];
   expect(blocks).not.toHaveLength(0);
   for (const [, , code] of blocks)
     expect(policy).toContain(createHash('sha256').update(code).digest('base64'));

@@ -52,7 +52,8 @@ export function BrandedDocument({ brand, offer, words, link, script, data, after
             dangerouslySetInnerHTML={{ __html: writePageData(data) }}
           />
         )}
-        <script dangerouslySetInnerHTML={{ __html: script }} />
+        {/* A module waits its turn, which lets the first screen be painted before it runs. */}
+        <script type="module" dangerouslySetInnerHTML={{ __html: script }} />
       </body>
     </html>
   );

@@ -22,7 +22,7 @@ export function keepStatements(sqlite: SQLiteDatabase) {
   const sql: Sql = { all, run: all };
   return {
     sql,
-    async close() {
+    close: async () => {
       await Promise.all([...idle.values()].flat().map((statement) => statement.finalizeAsync()));
       idle.clear();
       await sqlite.closeAsync();

@@ -47,9 +47,7 @@ function editLeftOver({ change, madeAt }: Entry, reply: ServerRecord): Change | 
 
   if (creation.kind !== 'proposal') {
     const body = typedSince(creation.body, reply);
-    return isEmptyObject(body)
-      ? undefined
-      : ({ ...creation, action: 'update', body, seen: firstTried } as Change);
+    return isEmptyObject(body) ? undefined : { ...creation, action: 'update', body, seen: firstTried };
   }
   const held = KINDS.proposal.read(reply);
   if (isEmptyObject(typedSince(offerAfter(creation.body, held, madeAt), held.offer))) return undefined;

@@ -46,7 +46,6 @@ export function Stepper({ id, name, label, quantity, range, words, onChange }: P
         {stepButton(-1, words.decrease, '−')}
         {/* A number field would drop the comma from 2,5 and hide other slips from the script. */}
         <input
-          {...field}
           type="text"
           role="spinbutton"
           inputMode="numeric"
@@ -57,6 +56,7 @@ export function Stepper({ id, name, label, quantity, range, words, onChange }: P
           aria-valuenow={quantity}
           aria-describedby={showsProblem ? `${id}-problem` : undefined}
           onKeyDown={onKeyDown}
+          {...field}
         />
         {stepButton(1, words.increase, '+')}
       </div>

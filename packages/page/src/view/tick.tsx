@@ -13,7 +13,6 @@ interface Props {
 export function Tick({ group, selected, isLocked, isLive, describedBy, onToggle }: Props) {
   return (
     <input
-      {...(group === null ? { type: 'checkbox' } : { type: 'radio', name: group })}
       class="tick"
       // Stops the browser from restoring a tick behind the total's back.
       autocomplete="off"
@@ -26,6 +25,7 @@ export function Tick({ group, selected, isLocked, isLive, describedBy, onToggle 
         const { checked } = event.currentTarget;
         if (checked !== selected && !onToggle(checked)) event.preventDefault();
       }}
+      {...(group === null ? { type: 'checkbox' } : { type: 'radio', name: group })}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { fromFlat } from '@sales-proposal/core';
 import { describe, expect, test } from 'vitest';
 import { readSetting } from '@/lib/database/settings';
 import { hasUnsentWork } from '@/lib/proposals/editing';
-import { findProposals, shareProposal } from '@/lib/proposals/moves';
+import { deleteDraft, findProposals, shareProposal } from '@/lib/proposals/moves';
 import { beginNextVersion } from '@/lib/proposals/next-version';
 import { WAYS } from '@/testing/sync/network';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
@@ -173,6 +174,32 @@ test('an unfinished edit to a proposal that the backup lacks can still be finish
   await phone.sync();
   expect(await account.reload({ id })).toMatchObject({ status: 'sent', title: 'Beach wedding' });
 });
+
+test.each([
+  ['proposal', { title: 'Beach wedding' }],
+  ['service', { name: 'Open bar' }],
+])(
+  'the repeated answer to deleting a %s does not take an edit that was recovered since',
+  async (kind, edit) => {
+    const { account, phone } = await server.provider();
+    const isDraft = kind === 'proposal';
+    const record = await (isDraft ? account.draft() : account.post('/services', aService()));
+    const path = `/${kind}s/${record.id}`;
+    await phone.sync();
+    const beforeEdit = server.backUp();
+    await account.put(path, { ...record, ...edit });
+    const other = await server.syncedPhone(account);
+    await beforeEdit();
+    await (isDraft ? deleteDraft(phone, fromFlat(record)) : phone.change(kind, 'delete', record.id));
+    await phone.over(WAYS.replyLost);
+    await other.sync();
+
+    await pull(phone);
+    await phone.sync();
+    expect(await account.get(path)).toMatchObject(edit);
+    expect(await (isDraft ? phone.proposals() : phone.services())).toMatchObject([edit]);
+  },
+);
 
 test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
   const { account, phone } = await server.provider();

@@ -3,6 +3,7 @@ import { isEmptyObject, isEqual, omit, partition, pick, pickBy } from 'es-toolki
 import type { ServerRecord } from '@/lib/api/api';
 import { readHeld } from '@/lib/database/held';
 import { readEntries, removeEntries, saveEntries, waitingEntry } from '@/lib/database/queue';
+import { readConfirmed, removeConfirmed } from '@/lib/database/records';
 import { idsOf } from '@/lib/database/sql';
 import { rebaseWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
@@ -15,9 +16,10 @@ import {
   type Refusal,
   standsApart,
 } from './change';
-import { KINDS, offerAfter, type SyncedKind } from './kinds';
+import { KINDS, offerAfter, type Records, type SyncedKind } from './kinds';
 import { asArrivals, receive } from './receive';
 import { keepAsNewDraft } from './refused';
+import { contentOf, typedFields } from './seen';
 
 /** The other phone's edit or share came first. */
 const CONFLICTS = ['revision_conflict', 'proposal_shared'];
@@ -54,17 +56,31 @@ function editLeftOver({ change, madeAt }: Entry, reply: ServerRecord): Change | 
   return proposalEdit(creation.id, creation.body, { revision: 1, status: 'draft' });
 }
 
+/** Whether the author of a deletion saw this copy, which the feed may have brought since. */
+function sawCopy(deletion: Change, copy: Records[SyncedKind]) {
+  if ('base' in deletion && 'revision' in copy) return deletion.base.revision === copy.revision;
+  return !deletion.seen || isEqual(typedFields(deletion.seen), typedFields(contentOf(deletion.kind, copy)));
+}
+
+/** The answer may be an old one repeated, and what is noted here may be sent back, so it covers no unseen work. */
+async function noteDeletion(transaction: Transaction, deletion: Change) {
+  const { kind, id } = deletion;
+  const held = (await readHeld(transaction, kind, [id])).get(id);
+  if (!held) return;
+  const [copy] = held.deleted ? [] : await readConfirmed(transaction, kind, [id]);
+  const wasSeen = !copy || sawCopy(deletion, copy);
+  // It stays out of sight until the server says whether it lives on, unless this may be its last copy.
+  if (!wasSeen && held.doubt !== 'lost' && !held.sentAt) await removeConfirmed(transaction, kind, [id]);
+  await receive(transaction, kind, [{ id, deletion: (wasSeen && held.lineage) || NO_LINEAGE }], 'reply');
+}
+
 /** Takes an entry that the server accepted off the queue. `reply` is the record as that write left it, if it left one. */
 export async function acknowledge(transaction: Transaction, entry: Entry, reply: ServerRecord | null) {
   const { change, madeAt, position } = entry;
   const { kind, id } = change;
   transaction.touch(kind, [id]);
   await removeEntries(transaction, [entry]);
-  if (!reply) {
-    const held = (await readHeld(transaction, kind, [id])).get(id);
-    if (held) await receive(transaction, kind, [{ id, deletion: held.lineage ?? NO_LINEAGE }], 'reply');
-    return;
-  }
+  if (!reply) return noteDeletion(transaction, change);
   await receive(transaction, kind, asArrivals([reply]), 'reply');
   const edit = editLeftOver(entry, reply);
   if (edit) await saveEntries(transaction, [waitingEntry(edit, madeAt, position)]);

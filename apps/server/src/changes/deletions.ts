@@ -1,8 +1,7 @@
 import { type Lineage, NO_LINEAGE } from '@sales-proposal/core';
-import { chunk } from 'es-toolkit';
 import type { ProviderContext } from '../context';
 import type { Tables } from '../database/tables';
-import { ROWS_PER_STATEMENT } from '../database/upsert';
+import { inSlices } from '../heavy-work/slices';
 import { Refusal } from '../http/refusal';
 import type { Write } from './write';
 
@@ -23,7 +22,7 @@ export async function deleteRecords(
     seq: seq + index,
     lineage: JSON.stringify(lineage),
   }));
-  for (const some of chunk(deletions, ROWS_PER_STATEMENT)) {
+  await inSlices(deletions, async (some) => {
     const gone = some.map(({ id }) => id);
     await (
       kind === 'proposal'
@@ -34,7 +33,7 @@ export async function deleteRecords(
             .where('id', 'in', gone)
     ).execute();
     await db.insertInto('deletions').values(some).execute();
-  }
+  });
 }
 
 export const deleteRecord = (write: Write, kind: Exclude<Kind, 'image'>, record: Deleted) =>

@@ -2,6 +2,7 @@ import { type FeedPage, PLAIN_KIND_NAMES, RECORD_KINDS, type RecordKind, toFlat 
 import type { ExpressionBuilder } from 'kysely';
 import type { ProviderContext } from '../context';
 import type { Tables } from '../database/tables';
+import { mapInSlices } from '../heavy-work/slices';
 import { loadImages } from '../images/store';
 import { loadProposals } from '../proposals/store';
 import { loadRecords } from '../records/store';
@@ -27,7 +28,7 @@ export async function loadLists(
 ): Promise<Lists> {
   const lists = {
     ...EMPTY_LISTS,
-    proposals: (await loadProposals(context, (query) => query.where(inPage))).map(toFlat),
+    proposals: await mapInSlices(await loadProposals(context, (query) => query.where(inPage)), toFlat),
     images: await loadImages(context, (query) => query.where(inPage)),
   };
   for (const kind of PLAIN_KIND_NAMES)

@@ -1,7 +1,7 @@
 import { type FeedPage, readWriteName, toFlat } from '@sales-proposal/core';
 import { sql } from 'kysely';
 import type { ProviderContext } from '../context';
-import { Refusal } from '../http/refusal';
+import { unauthorised } from '../http/refusal';
 import { loadProposals } from '../proposals/store';
 import { loadProvider } from '../provider/store';
 import { readDeletion } from './deletions';
@@ -41,7 +41,7 @@ async function locate(context: ProviderContext, since: string) {
     .selectFrom('providers')
     .select(['changeCounter', 'seq'])
     .where('id', '=', context.providerId)
-    .executeTakeFirstOrThrow(() => new Refusal(401, 'unauthorised'));
+    .executeTakeFirstOrThrow(unauthorised);
   const reset = !(await holdsWrite(context, since));
   return { reset, after: reset ? 0 : readWriteName(since).counter, head, brandSeq };
 }

@@ -2,7 +2,7 @@ import { LAST_WRITE_HEADER, type Provider, writeName } from '@sales-proposal/cor
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { ProviderContext } from '../context';
-import { Refusal } from '../http/refusal';
+import { Refusal, unauthorised } from '../http/refusal';
 import { toProvider } from '../provider/store';
 import { extendEra, holdsWrite, nameWrite, rememberWrite } from './eras';
 import { replayOr } from './idempotency';
@@ -55,7 +55,7 @@ export async function write<Result>(
 }
 
 export const writeAsProvider = <Result>(request: FastifyRequest, work: (write: Write) => Promise<Result>) =>
-  write(request.account, () => new Refusal(401, 'unauthorised'), work);
+  write(request.account, unauthorised, work);
 
 const lastWritesSchema = z
   .string()

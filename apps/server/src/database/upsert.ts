@@ -3,9 +3,6 @@ import { sql } from 'kysely';
 import { inSlices } from '../heavy-work/slices';
 import type { Database, Tables } from './tables';
 
-/** Keeps a statement under both databases' limits on parameters. */
-export const ROWS_PER_STATEMENT = 500;
-
 const KEYS = { records: ['providerId', 'kind', 'id'], proposals: ['providerId', 'id'] } as const;
 
 /** Saves whole rows, replacing those that the provider already has under the same ids. */

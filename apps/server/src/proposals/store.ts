@@ -3,6 +3,7 @@ import { refuseMissing } from '../changes/deletions';
 import type { Write } from '../changes/write';
 import type { Context, ProviderContext } from '../context';
 import { upsert } from '../database/upsert';
+import { mapInSlices } from '../heavy-work/slices';
 import { sealOf } from '../recovery/seal';
 
 const selectProposals = ({ db, providerId }: ProviderContext) =>
@@ -32,7 +33,7 @@ export async function loadProposals(
   narrow: (query: ProposalQuery) => ProposalQuery,
 ) {
   const rows = await narrow(selectProposals(context)).execute();
-  return rows.map(({ record, authorisation }) =>
+  return mapInSlices(rows, ({ record, authorisation }) =>
     withDerived(
       fromFlat({ ...JSON.parse(record), authorisation: JSON.parse(authorisation ?? 'null') as unknown }),
       context,

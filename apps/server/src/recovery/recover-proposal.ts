@@ -18,17 +18,17 @@ import {
   toFlat,
   withFormat,
 } from '@sales-proposal/core';
-import { attempt, chunk, differenceBy, isEqual, uniqBy } from 'es-toolkit';
+import { attempt, differenceBy, isEqual, uniqBy } from 'es-toolkit';
 import { refuseIfFull } from '../changes/account-limit';
 import { findDeletion, removeDeletion } from '../changes/deletions';
 import type { Write } from '../changes/write';
+import { inSlices } from '../heavy-work/slices';
 import { findProposal, loadProposals, saveProposal } from '../proposals/store';
 import { loadEvents } from '../public/event-log';
 import { randomToken } from '../tokens';
 import { mergeProposals } from './merge-proposals';
 import { sealHolds } from './seal';
 
-const EVENTS_PER_STATEMENT = 500;
 const returningEventSchema = flatEventSchema.extend({ sessionId: field.text(200) });
 
 /** The proposal that a phone sent, if it is one that this installation could have given it. */
@@ -90,7 +90,7 @@ async function restore(write: Write, proposal: Proposal, events: unknown[] = [])
     });
 
   await saveProposal(write, { ...(await withOwnLink(write, proposal)), eventCount: count + rows.length });
-  for (const some of chunk(rows, EVENTS_PER_STATEMENT)) await db.insertInto('events').values(some).execute();
+  await inSlices(rows, (some) => db.insertInto('events').values(some).execute());
   if (proposal.agreement)
     await db
       .insertInto('authorisations')

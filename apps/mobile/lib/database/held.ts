@@ -33,11 +33,11 @@ export async function readHeld(sql: Sql, kind: SyncedKind, ids: string[]) {
 }
 
 /** By id, the latest write to the phone's copy of each record. A server that lacks it must take no change made on top of it. */
-export async function lastWritesTo(sql: Sql, kind: SyncedKind, ids: string[]) {
+export async function lastWritesTo(sql: Sql, kind: SyncedKind, ids: string[], { evenDeleted = false } = {}) {
   const held = await readHeld(sql, kind, ids);
   return new Map(
     ids.flatMap((id): [string, string][] => {
-      const last = held.get(id)?.deleted ? undefined : held.get(id)?.lineage?.writes.at(-1);
+      const last = held.get(id)?.deleted && !evenDeleted ? undefined : held.get(id)?.lineage?.writes.at(-1);
       return last ? [[id, last]] : [];
     }),
   );

@@ -23,7 +23,7 @@ import {
   type WizardRow,
 } from '@/lib/database/wizards';
 import { hasUnsentImages } from '@/lib/images/copies';
-import { baseRevision, proposalCreation, proposalEdit } from '@/lib/sync/change';
+import { baseRevision, NO_REVISION, proposalCreation, proposalEdit } from '@/lib/sync/change';
 import { offerAfter } from '@/lib/sync/kinds';
 import type { Transaction, Workspace } from '@/lib/workspace';
 import { keptEdit } from './deal';
@@ -108,7 +108,7 @@ export async function beginEditing(workspace: Workspace, id: string, blank: Offe
   async function save({ offer, step, typing }: WizardContent, { finish } = { finish: false }) {
     last = await workspace.write(async (transaction) => {
       const stored = await storedRow(transaction);
-      const before = stored ?? last.row;
+      const before = stored ?? (last.isMade ? { ...last.row, revision: NO_REVISION } : last.row);
       const { proposalId, revision, status } = before;
       const isMade = last.isMade || stored !== undefined;
       const edited = offer !== last.offer || before.content !== null;

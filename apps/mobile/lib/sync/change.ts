@@ -91,6 +91,12 @@ export const proposalDeletion = ({ id, offer, revision, status }: Proposal): Cha
   base: { revision, status },
 });
 
+/**
+ * A base that no proposal has, for a change to one that has been deleted since. A restore may bring it back with other
+ * text under the same revision.
+ */
+export const NO_REVISION = 0;
+
 /** The revision that a save of a proposal began from. A new proposal gets the first. */
 export const baseRevision = (change: Change) => ('base' in change ? change.base.revision : 1);
 

@@ -71,14 +71,20 @@ async function handleFailure(workspace: Workspace, entry: Entry, error: ApiError
   await refuse(workspace, entry, localRefusal(500, 'keeps_failing'));
 }
 
-async function sendOne(workspace: Workspace, entry: Entry) {
+async function sendOne(workspace: Workspace, taken: Entry) {
   const { api, read, write } = workspace;
-  const [{ kind }, ids] = [entry.change, idsBuiltOn(entry.change)];
+  const [{ kind, id }, ids] = [taken.change, idsBuiltOn(taken.change)];
+  let entry = taken;
   let reply;
   try {
     reply = await despiteRestore(workspace, kind, ids, async (isSecondTry) => {
+      const hasBase = 'base' in taken.change;
       if (isSecondTry) await sendBackNow(workspace, ids);
-      return api.send(entry, await read((sql) => lastWritesTo(sql, kind, ids)));
+      // A deleted proposal may have come back just now, which changes the entry's base.
+      if (isSecondTry && hasBase) [entry = taken] = await read((sql) => readWaiting(sql, 1, [id]));
+      // A deletion that was sent back may name a lost write for good, so it is asked about only once.
+      const evenDeleted = hasBase && !isSecondTry;
+      return api.send(entry, await read((sql) => lastWritesTo(sql, kind, ids, { evenDeleted })));
     });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

@@ -2,11 +2,11 @@
 import { deletionCovers, descendsFrom, type Lineage, NO_LINEAGE } from '@sales-proposal/core';
 import { partition } from 'es-toolkit';
 import { type Doubt, type Held, readHeld, saveHeld, setDoubt } from '@/lib/database/held';
-import { readEntries, removeEntries } from '@/lib/database/queue';
+import { readEntries, removeEntries, saveEntries } from '@/lib/database/queue';
 import { idsOf, inList } from '@/lib/database/sql';
 import { readWizards, removeWizard } from '@/lib/database/wizards';
 import type { Transaction } from '@/lib/workspace';
-import { proposalEdit } from './change';
+import { NO_REVISION, proposalEdit } from './change';
 import type { SyncedKind } from './kinds';
 
 /** A record as the server gave it, or without one, its deletion. */
@@ -51,6 +51,16 @@ async function afterDeletion(transaction: Transaction, kind: SyncedKind, ids: st
   }
 }
 
+/** What brought these back is work that no change from before their deletion had seen. */
+async function afterReturn(transaction: Transaction, ids: string[]) {
+  const voided = (await readEntries(transaction, 'proposal', ids)).flatMap(({ change, ...entry }) =>
+    'base' in change
+      ? [{ ...entry, change: { ...change, base: { ...change.base, revision: NO_REVISION } } }]
+      : [],
+  );
+  await saveEntries(transaction, voided);
+}
+
 /** A timeline from before the server went back may differ from today's, so it is read again. */
 async function dropEvents(transaction: Transaction, ids: string[]) {
   await transaction.run`DELETE FROM events WHERE proposalId ${inList(ids)}`;
@@ -89,6 +99,8 @@ export async function receive(
 
   const deleted = taken.filter(({ record }) => !record);
   if (deleted.length > 0) await afterDeletion(transaction, kind, idsOf(deleted));
+  const returned = taken.filter(({ id, record }) => record && held.get(id)?.deleted);
+  if (kind === 'proposal' && returned.length > 0) await afterReturn(transaction, idsOf(returned));
   const settled = idsOf(taken).filter((id) => (held.get(id)?.doubt ?? 'unconfirmed') !== 'unconfirmed');
   if (kind === 'proposal' && source !== 'reply' && settled.length > 0) await dropEvents(transaction, settled);
 }

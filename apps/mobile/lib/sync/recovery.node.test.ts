@@ -201,6 +201,47 @@ test.each([
   },
 );
 
+describe('a deleted draft that is back with other text under the same revision', () => {
+  async function editedOnce() {
+    const { account, phone } = await server.provider();
+    const draft = await account.draft();
+    const restore = server.backUp();
+    const edited = await account.put(`/proposals/${draft.id}`, { ...draft, title: 'Beach wedding' });
+    await phone.sync();
+    async function bringBack() {
+      await pull(phone);
+      await restore();
+      await account.put(`/proposals/${draft.id}`, { ...draft, title: 'Barn wedding' });
+    }
+    const deleteElsewhere = () => account.delete(`/proposals/${draft.id}`);
+    return { account, phone, edited, bringBack, deleteElsewhere };
+  }
+
+  test.each([
+    ['a waiting edit', (phone, { id }) => phone.edit(id, { notes: 'At sunset' })],
+    ['a waiting deletion', (phone, edited) => deleteDraft(phone, fromFlat(edited))],
+  ])('is not taken by %s', async (_, change) => {
+    const { account, phone, edited, bringBack, deleteElsewhere } = await editedOnce();
+    await change(phone, edited);
+    await deleteElsewhere();
+    await bringBack();
+    await phone.sync();
+    expect(await account.reload(edited)).toMatchObject({ title: 'Barn wedding' });
+  });
+
+  test('is not overwritten from a wizard that stayed open', async () => {
+    const { account, phone, edited, bringBack, deleteElsewhere } = await editedOnce();
+    const wizard = await phone.openWizard(edited.id);
+    await deleteElsewhere();
+    await bringBack();
+    await phone.sync();
+    await wizard.type({ notes: 'At sunset' });
+    await phone.sync();
+    expect(await account.reload(edited)).toMatchObject({ title: 'Barn wedding' });
+    expect(await phone.proposals()).toContainEqual(expect.objectContaining({ notes: 'At sunset' }));
+  });
+});
+
 test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
   const { account, phone } = await server.provider();
   const { id } = await account.draft();

@@ -110,11 +110,14 @@ export const idsBuiltOn = (change: Change) =>
 export const standsApart = (entry: Entry) =>
   !isShown(entry) && entry.change.kind !== 'proposal' && 'body' in entry.change;
 
+/** One that waits or keeps failing still stands, so nothing that follows it takes its place. */
+export const isPendingDeletion = (entry: Entry) => entry.change.action === 'delete' && isShown(entry);
+
 /** Whether a new change may be merged into the last entry of its record. */
 export function canMerge(entry: Entry, made: Change) {
   if (entry.change.action === 'cancel' || made.action === 'cancel') return false;
-  // A waiting deletion wins over what follows it.
-  if (!entry.refusal) return !entry.sent && entry.change.action !== 'delete';
+  if (isPendingDeletion(entry)) return false;
+  if (!entry.refusal) return !entry.sent;
   // A refused edit may be out of sight, so deleting its draft must not take it along.
   return !(made.kind === 'proposal' && made.action === 'delete' && entry.change.action === 'update');
 }

@@ -12,6 +12,7 @@ import {
   combine,
   type Entry,
   type Fields,
+  isPendingDeletion,
   proposalEdit,
   type Refusal,
   standsApart,
@@ -124,7 +125,7 @@ export async function setAside(transaction: Transaction, entry: Entry, refusal: 
   if (change.action === 'cancel' && refusal.status === 404) return removeEntries(transaction, [entry]);
 
   const [follower] = await followersOf(transaction, entry);
-  if (follower && follower.change.action !== 'cancel') {
+  if (follower && follower.change.action !== 'cancel' && !isPendingDeletion({ ...entry, refusal })) {
     // What was typed since may mend it, so the two are merged and tried as one.
     const merged = combine({ ...entry, refusal }, follower.change);
     await removeEntries(transaction, [entry, follower]);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { fromFlat } from '@sales-proposal/core';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { deleteDraft } from '@/lib/proposals/moves';
 import { WAYS } from '@/testing/sync/network';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
 import { pull } from './pull';
-import { push } from './push';
+import { push, retryStuck } from './push';
 import { discardRefused } from './refused';
 
 const server = await serverWithPhones();
@@ -83,6 +85,27 @@ describe('a write that keeps failing while others get through', () => {
     ]);
   });
 });
+
+test.each(['before', 'after'])(
+  'a deletion outlasts text typed %s it gets stuck, which is kept too',
+  async (when) => {
+    const { account, phone } = await server.provider();
+    const draft = await account.draft();
+    await phone.sync();
+    const wizard = await phone.openWizard(draft.id);
+    await deleteDraft(phone, fromFlat(draft));
+    if (when === 'before') await wizard.type({ title: 'Party' });
+    for (let tries = 0; tries < 3; tries++)
+      await phone.over((deliver, { method }) => (method === 'DELETE' ? WAYS.proxyFails() : deliver()));
+    if (when === 'after') await wizard.type({ title: 'Party' });
+    await phone.sync();
+    await retryStuck(phone);
+    await phone.sync();
+    expect((await account.get('/proposals')).items).toMatchObject([
+      { title: 'Party', duplicateOf: draft.id },
+    ]);
+  },
+);
 
 describe('a creation that arrived, was lost by a restore, got stuck, and was sent back by another phone', () => {
   async function stuckCreation(create) {

@@ -1,8 +1,7 @@
 import { type Locale, LOCALES, preferredLocale } from '@sales-proposal/core/locale';
 import { describeProblem, type ProblemCode } from '@sales-proposal/core/messages';
-import { getLocales } from 'expo-localization';
 import i18next, { init } from 'i18next';
-import { declareLanguage } from '@/lib/platform/host';
+import { declareLanguage, deviceLanguages } from '@/lib/platform/host';
 import { BLANK_START, type Texts, textsIn } from '@/locales';
 
 declare module 'i18next' {
@@ -11,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-export const deviceLocale = () => preferredLocale(getLocales().map((locale) => locale.languageTag));
+export const deviceLocale = () => preferredLocale(deviceLanguages());
 
 export const currentLocale = () => i18next.language as Locale;
 

@@ -114,8 +114,10 @@ function createWizard(id: string, editing: Editing) {
     obstacle: editing.obstacle,
     keepAsNewDraft,
 
-    keepMistyped: (path: string, entry: Mistyped | null) =>
-      save({ typing: withMistyped(getState().typing, path, entry) }),
+    keepMistyped: (path: string, entry: Mistyped | null) => {
+      const { typing } = getState();
+      if (entry || path in typing.mistyped) save({ typing: withMistyped(typing, path, entry) });
+    },
 
     /** Gives mistyped text the path that its field now has. Null drops it. */
     moveMistyped: (pathNow: (path: string) => string | null) => {

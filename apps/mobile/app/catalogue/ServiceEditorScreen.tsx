@@ -8,7 +8,7 @@ import { deleteAfterAsking, setArchived } from '@/components/catalogue/service-a
 import { UnitField } from '@/components/catalogue/UnitField';
 import { PhotoPicker } from '@/components/images/PhotoPicker';
 import { showMenu } from '@/components/sheets/menu';
-import { BelowFold } from '@/components/ui/BelowFold';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { movesOnTo } from '@/components/ui/Field';
 import { FormField, PriceField } from '@/components/ui/FormField';
@@ -179,7 +179,7 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
             />
           )}
         />
-        <BelowFold>
+        <AfterFirstFrame>
           {' '}
           <RowsCard>
             <FormSwitch
@@ -236,7 +236,7 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
             hint={t('service.costHint')}
             currency={currency}
           />
-        </BelowFold>
+        </AfterFirstFrame>
       </ScreenScroll>
     </Screen>
   );

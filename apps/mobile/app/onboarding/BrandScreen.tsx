@@ -10,7 +10,7 @@ import { LogoCard } from '@/components/brand/LogoCard';
 import { MoneyFields } from '@/components/brand/MoneyFields';
 import { OptionalFields } from '@/components/brand/OptionalFields';
 import { PageCards } from '@/components/brand/PageCards';
-import { BelowFold } from '@/components/ui/BelowFold';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { FormField } from '@/components/ui/FormField';
 import { TopBar } from '@/components/ui/Headers';
 import { ListRow } from '@/components/ui/ListRow';
@@ -118,13 +118,13 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
         />
         <LogoCard id={logoId} onChange={(id) => form.setValue('logoId', id, { shouldDirty: true })} />
         <ColorFields form={form} logo={logo} />
-        <BelowFold>
+        <AfterFirstFrame>
           {' '}
           {!isFirstRun && <PageCards form={form} />}
           <MoneyFields form={form} />
           <OptionalFields form={form} startOpen={!isFirstRun} />
           {isFirstRun && <ListRow tone="secondary" title={t('settings.signOut')} onPress={signOut} />}
-        </BelowFold>
+        </AfterFirstFrame>
       </ScreenScroll>
     </Screen>
   );

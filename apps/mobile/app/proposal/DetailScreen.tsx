@@ -17,7 +17,7 @@ import { WaitingReply } from '@/components/proposal/Reply';
 import { SignatureCard } from '@/components/proposal/SignatureCard';
 import { Timeline } from '@/components/proposal/Timeline';
 import { Versions } from '@/components/proposal/Versions';
-import { BelowFold } from '@/components/ui/BelowFold';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -139,9 +139,9 @@ export function DetailScreen({ route: { params }, navigation }: ScreenProps<'Det
         {tab === 'versions' ? (
           <Versions deal={deal} shownId={id} />
         ) : (
-          <BelowFold>
+          <AfterFirstFrame>
             <ProposalFacts proposal={proposal} />
-          </BelowFold>
+          </AfterFirstFrame>
         )}
       </ScreenScroll>
     </Screen>

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfferPage } from '@/components/wizard/PagePreview';
@@ -26,8 +27,7 @@ function useSettled<Value>(value: Value) {
   return settled;
 }
 
-/** The client's real page in miniature, following the form, with the first services of the catalogue. */
-export function LivePage({ form }: { form: BrandForm }) {
+function Miniature({ form }: { form: BrandForm }) {
   const saved = useProvider();
   const services = useServices();
   const typed = useSettled(useWatch({ control: form.control, compute: (values) => ({ ...values }) }));
@@ -41,11 +41,22 @@ export function LivePage({ form }: { form: BrandForm }) {
     showSheet({ title: t('brand.preview'), tall: true }, () => <OfferPage {...page} style={styles.whole} />);
 
   return (
-    <Card role="figure" aria-label={t('brand.preview')} style={styles.window}>
+    <>
       <View style={styles.miniature}>
         <OfferPage {...page} style={styles.page} />
       </View>
       <IconButton icon="maximize-2" label={t('brand.wholePage')} style={styles.enlarge} onPress={enlarge} />
+    </>
+  );
+}
+
+/** The client's real page in miniature, following the form, with the first services of the catalogue. */
+export function LivePage({ form }: { form: BrandForm }) {
+  return (
+    <Card role="figure" aria-label={t('brand.preview')} style={styles.window}>
+      <AfterFirstFrame>
+        <Miniature form={form} />
+      </AfterFirstFrame>
     </Card>
   );
 }

@@ -27,10 +27,11 @@ interface Props {
 export function SectionedRow({ services, index, onMenu, children }: PropsWithChildren<Props>) {
   const { isFirst, isLast } = endsOfSection(services, index);
   const category = services[index]?.category ?? null;
-  const name = category ?? t('categories.none');
+  const hasHeading = isFirst && (category !== null || index > 0);
+  const name = hasHeading && (category ?? t('categories.none'));
   return (
     <>
-      {isFirst && (category !== null || index > 0) && (
+      {name && (
         <Row spread style={[styles.heading, index > 0 && styles.later]}>
           <Text variant="label" role="heading" aria-level={2}>
             {name}

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Animated, PanResponder, Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { PanResponder, StyleSheet } from 'react-native';
 import { MOTION_MS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { attempt } from '@/lib/feedback/toasts';
 import { Icon, type IconName } from './Icon';
+import { Sliding } from './motion';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -13,23 +14,20 @@ const SLOP = 12;
 type Phase = 'resting' | 'dragging' | 'swiped';
 
 /** Every row of a list has one, and a responder costs next to nothing until it is touched. */
-function createSwipe(onPhase: (phase: Phase) => void) {
-  const shift = new Animated.Value(0);
+function createSwipe(onPhase: (phase: Phase) => void, onOffset: (offset: number) => void) {
   function release(isSwiped: boolean) {
+    onOffset(0);
     if (isSwiped) onPhase('swiped');
-    Animated.timing(shift, { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' }).start(
-      () => isSwiped || onPhase('resting'),
-    );
+    else setTimeout(() => onPhase('resting'), MOTION_MS);
   }
-  const { panHandlers } = PanResponder.create({
+  return PanResponder.create({
     onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -SLOP && Math.abs(dy) < SLOP,
     onPanResponderGrant: () => onPhase('dragging'),
-    onPanResponderMove: (_, { dx }) => shift.setValue(Math.min(0, dx)),
+    onPanResponderMove: (_, { dx }) => onOffset(Math.min(0, dx)),
     onPanResponderTerminationRequest: () => false,
     onPanResponderRelease: (_, { dx }) => release(dx < SLOP - ACTION_WIDTH),
     onPanResponderTerminate: () => release(false),
   });
-  return { panHandlers, slide: { transform: [{ translateX: shift }] } };
 }
 
 interface Props {
@@ -44,7 +42,8 @@ interface Props {
 export function SwipeAction({ icon, label, onSwipe, children }: Props) {
   const { action, card } = usePalette();
   const [phase, setPhase] = useState<Phase>('resting');
-  const [{ panHandlers, slide }] = useState(() => createSwipe(setPhase));
+  const [offset, setOffset] = useState(0);
+  const [{ panHandlers }] = useState(() => createSwipe(setPhase, setOffset));
   const act = useEffectEvent(() => attempt(onSwipe).then(() => setPhase('resting')));
   useEffect(() => {
     if (phase === 'swiped') void act();
@@ -62,16 +61,14 @@ export function SwipeAction({ icon, label, onSwipe, children }: Props) {
           </Column>
         </Column>
       )}
-      <Animated.View {...panHandlers} style={[styles.row, { backgroundColor: card }, slide]}>
+      <Sliding {...panHandlers} offset={offset} style={{ backgroundColor: card }}>
         {children(phase !== 'resting')}
-      </Animated.View>
+      </Sliding>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Leaves sideways drags to us in a browser. Phones pass over both.
-  row: { touchAction: 'pan-y', userSelect: 'none' } as ViewStyle,
   behind: { justifyContent: 'center', alignItems: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center' },
 });

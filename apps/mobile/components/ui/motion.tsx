@@ -22,3 +22,11 @@ export function Filling({ fraction, style }: ViewProps & { fraction: number }) {
 export function FadingIn({ delay = 0, ...props }: ViewProps & { delay?: number }) {
   return <Animated.View entering={FadeIn.duration(MOTION_MS).delay(delay)} {...props} />;
 }
+
+/** Follows a finger sideways, and glides back once `offset` is 0 again. */
+export function Sliding({ offset, style, ...props }: ViewProps & { offset: number }) {
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset === 0 ? withTiming(0, { duration: MOTION_MS }) : offset }],
+  }));
+  return <Animated.View style={[style, slide]} {...props} />;
+}

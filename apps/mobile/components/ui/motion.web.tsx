@@ -15,11 +15,19 @@ export const FadingIn: typeof Native.FadingIn = ({ delay = 0, style, ...props })
   <View style={[style, styles.fadingIn, css({ animationDelay: `${delay}ms` })]} {...props} />
 );
 
+export const Sliding: typeof Native.Sliding = ({ offset, style, ...props }) => (
+  <View
+    style={[style, styles.sliding, offset === 0 ? styles.gliding : { transform: [{ translateX: offset }] }]}
+    {...props}
+  />
+);
+
 /** React Native Web takes these properties, which React Native's types leave out. */
 const css = (style: object) => style as ViewStyle;
 
 const styles = StyleSheet.create({
   gliding: css({ transitionProperty: 'transform, width', transitionDuration: `${MOTION_MS}ms` }),
+  sliding: css({ touchAction: 'pan-y', userSelect: 'none' }),
   pressed: { transform: [{ scale: PRESSED_SCALE }] },
   fadingIn: css({
     animationKeyframes: { from: { opacity: 0 } },

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { FocusPicker } from '@/components/brand/FocusPicker';
 import { PhotoPicker } from '@/components/images/PhotoPicker';
-import { BelowFold } from '@/components/ui/BelowFold';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
@@ -147,9 +147,9 @@ export function ProjectStep() {
       <Validity />
       <WizardField name="notes" label={t('wizard.notes')} limit={LIMITS.notes} multiline />
       <WizardField name="terms" label={t('wizard.terms')} limit={LIMITS.terms} multiline />
-      <BelowFold>
+      <AfterFirstFrame>
         <Extras />
-      </BelowFold>
+      </AfterFirstFrame>
     </ScreenScroll>
   );
 }

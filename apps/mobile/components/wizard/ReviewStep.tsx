@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { changeCurrency, describeCurrency, describeExchange } from '@/components/pricing/CurrencySheet';
 import { showMenu } from '@/components/sheets/menu';
 import { saveAsTemplate } from '@/components/templates/template-sheets';
-import { BelowFold } from '@/components/ui/BelowFold';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -138,13 +138,13 @@ export function ReviewStep() {
         />
       </RowsCard>
       <ReviewLedger />
-      <BelowFold>
+      <AfterFirstFrame>
         <PageSettings />
         <Section title={t('wizard.preview')}>
           <PagePreview style={{ height: height * 0.54 }} />
         </Section>
         <EarlierSteps />
-      </BelowFold>
+      </AfterFirstFrame>
     </ScreenScroll>
   );
 }

@@ -1,6 +1,7 @@
 import type { Locale } from '@sales-proposal/core';
 import Constants from 'expo-constants';
 import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 
 export type StorageObstacle = 'otherTab' | 'insecure' | 'noStorage';
 
@@ -18,6 +19,8 @@ export function keepStorage() {}
 
 /** Phones get new builds from their store. */
 export function watchForNewBuild(_onReady: () => void) {}
+
+export const deviceLanguages = (): readonly string[] => getLocales().map(({ languageTag }) => languageTag);
 
 export function declareLanguage(_locale: Locale) {}
 

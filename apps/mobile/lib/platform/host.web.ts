@@ -48,6 +48,8 @@ export const watchForNewBuild: typeof Native.watchForNewBuild = (onReady) => {
   onForeground(look);
 };
 
+export const deviceLanguages: typeof Native.deviceLanguages = () => navigator.languages;
+
 export const declareLanguage: typeof Native.declareLanguage = (locale) => {
   document.documentElement.lang = locale;
 };

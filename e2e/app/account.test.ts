@@ -198,10 +198,13 @@ test('a provider takes a recovery code, changes the password, exports, and gets 
   await expect(app.button('Get a code')).toBeHidden();
 });
 
-test('the chosen language holds across a restart', async ({ app, provider }) => {
+test('the chosen language shows at once, and holds across a restart', async ({ app, provider }) => {
   await app.openAs(provider);
   await app.openTab('Settings');
   await app.tap(app.radio('Español'));
+  await expect(app.heading('Ajustes')).toBeVisible();
+  await app.openTab('Panel');
+  await expect(app.button('Nueva propuesta')).toBeVisible();
   await app.reopen();
   await app.tap('Nueva propuesta');
   await app.tap('Describir el proyecto');

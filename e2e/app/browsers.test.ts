@@ -66,3 +66,69 @@ test('a keyboard laid over the page, as in iOS Safari, covers no pinned button',
   await showOnly(844, 0);
   await expect.poll(() => bottomOf(save)).toBeGreaterThan(800);
 });
+
+test('a first visit shows Welcome before the app has arrived, and keeps an early tap', async ({
+  app,
+  page,
+  server,
+}) => {
+  let isReachable = false;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.route('**/App-*.js', (route) => (isReachable ? route.continue() : route.abort()));
+  await page.goto(`${server.url}/app`);
+  await expect(app.button('Sign in')).toBeInViewport({ ratio: 1 });
+  await app.button('Sign up').click();
+  await page.goBack();
+  await app.button('Sign in').click();
+  await app.button('Sign up').dblclick();
+  await expect(app.button('Sign up')).toHaveAttribute('aria-busy', 'true');
+
+  isReachable = true;
+  await expect(app.heading('Sign up')).toBeVisible();
+  await page.goBack();
+  await expect(app.button('Sign in')).toBeInViewport({ ratio: 1 });
+});
+
+test("after a reload, Back still goes through the wizard's steps at its address", async ({
+  app,
+  provider,
+  page,
+}) => {
+  await provider.draft();
+  await app.openAs(provider);
+  await app.tap(/^Garden wedding/);
+  await app.tap('Step 3: Services');
+  await app.sees('Saved');
+  const address = page.url();
+  await page.reload();
+  await expect(app.heading('Services').first()).toBeVisible();
+  for (const step of ['Project', 'Client']) {
+    await page.evaluate(() => history.back());
+    await expect(app.heading(step)).toBeVisible();
+    await expect(page).toHaveURL(address);
+  }
+  await page.evaluate(() => history.back());
+  await expect(app.heading('Dashboard')).toBeVisible();
+});
+
+test('a covered screen is out of reach, and shows what changed when it is back', async ({
+  app,
+  provider,
+  page,
+}) => {
+  await app.openAs(provider);
+  await app.openTab('Settings');
+  await app.tap(/^Your brand/);
+  for (let presses = 0; presses < 40; presses++) {
+    await page.keyboard.press('Tab');
+    expect(await page.evaluate(() => document.activeElement.closest('[aria-hidden=true]'))).toBeNull();
+  }
+  await app.tap('Back');
+
+  await provider.shared();
+  await page.waitForResponse(
+    async (reply) => reply.url().includes('/changes') && (await reply.text()).includes('Garden wedding'),
+  );
+  await app.openTab('Dashboard');
+  await expect(app.button(/^Garden wedding/)).toBeVisible();
+});

@@ -227,7 +227,7 @@ test('a first sync of many proposals shows progress, and the floating button nev
   );
   let letThrough;
   const held = new Promise((resolve) => (letThrough = resolve));
-  await context.route(/changes\?since=./, (route) => held.then(() => route.continue()));
+  await context.route(/changes\?since=[^&]/, (route) => held.then(() => route.continue()));
   await app.openAs(provider);
   await expect(page.getByRole('progressbar', { name: 'Syncing 250 of 300' })).toBeVisible();
   letThrough();

@@ -78,6 +78,8 @@ for (const [name, options, largeText] of [
         { name: 'Silla', unitPrice: '25' },
       ]);
       await app.reopen();
+      // The first script's Welcome is about to give way to the app's own.
+      await page.locator('.screen-layer').waitFor();
       await check(app.button('Crear cuenta'));
       await visit('Crear cuenta', app.field('Correo'));
       await app.tap('Iniciar sesión');

@@ -25,7 +25,7 @@ it('goes from sign-up to a signed proposal against the real server', async () =>
   await reachProjectStep();
   await pickEventDate(new Date(2031, 2, 20, 19, 30));
   await reachReview();
-  expect(screen.UNSAFE_getByType('WebView').props.source.html).toContain('$2,900.00');
+  await waitFor(() => expect(screen.UNSAFE_getByType('WebView').props.source.html).toContain('$2,900.00'));
   await tap(/^Finish/);
 
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();

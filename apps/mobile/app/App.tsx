@@ -3,7 +3,7 @@ import '@/lib/schema-messages';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,12 +18,20 @@ import { RootNavigator } from './RootNavigator';
 
 void preventAutoHideAsync();
 
-export function App({ whileStarting }: { whileStarting?: ReactNode }) {
+export function App() {
+  useEffect(() => void startApp().then(hideAsync), []);
+  return <AppView />;
+}
+
+/** For the browser's entrance, which draws `AppView` itself. */
+export function startThen(onShowable: () => void) {
+  useStartup.subscribe(onShowable);
+  void startApp();
+}
+
+export function AppView() {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   const phase = useStartup((startup) => startup.phase);
-  useEffect(() => void startApp().then(hideAsync), []);
-
-  if (phase === 'starting' && whileStarting) return whileStarting;
 
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.page }]}>

@@ -13,6 +13,7 @@ import { Pitch, type WayIn } from './auth/Pitch';
 import { ADDRESSES } from './routes';
 
 const RETRY_MS = 2000;
+const CLICK_FOLLOWS_MS = 150;
 
 /** Says whether Welcome is due, once it can be drawn. With nothing stored, there is no session and no chosen language. */
 async function prepareWelcome() {
@@ -28,38 +29,64 @@ function fetchApp(onFetched: (whole: typeof Whole) => void) {
   });
 }
 
-function BrowserEntrance() {
-  const [isWelcomeDue, setIsWelcomeDue] = useState(false);
+/** The navigator will start at whatever address it finds, so a tap only sets that. */
+function EarlyWelcome({ onTouched }: { onTouched: (isTouched: boolean) => void }) {
   const [awaited, setAwaited] = useState<WayIn>();
-  const [whole, setWhole] = useState<typeof Whole>();
-
   useEffect(() => {
-    void prepareWelcome()
-      .then(setIsWelcomeDue, logged('Preparing Welcome'))
-      .then(() => fetchApp(setWhole));
+    const forget = () => setAwaited(undefined);
+    addEventListener('popstate', forget);
+    return () => removeEventListener('popstate', forget);
   }, []);
 
-  /** The navigator starts at whatever address it finds. */
   function choose(way: WayIn) {
+    if (!awaited) history.replaceState(null, '', `/app/${ADDRESSES.Welcome}`);
     history[awaited ? 'replaceState' : 'pushState'](null, '', `/app/${ADDRESSES[way]}`);
     setAwaited(way);
   }
+  const release = () => setTimeout(() => onTouched(false), CLICK_FOLLOWS_MS);
 
-  const welcome = isWelcomeDue && (
+  return (
     <PaletteContext value={DARK}>
-      <View role="main" style={styles.column}>
+      <View
+        role="main"
+        style={styles.column}
+        onPointerDown={() => onTouched(true)}
+        onPointerUp={release}
+        onPointerCancel={release}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <Pitch awaited={awaited} onChoose={choose} />
         </ScrollView>
       </View>
     </PaletteContext>
   );
-  return whole ? <whole.App whileStarting={welcome} /> : welcome;
+}
+
+function BrowserEntrance() {
+  const [isWelcomeDue, setIsWelcomeDue] = useState(false);
+  const [whole, setWhole] = useState<typeof Whole>();
+  const [isShowable, setIsShowable] = useState(false);
+  // A button that is replaced under the finger loses the tap.
+  const [isTouched, setIsTouched] = useState(false);
+
+  useEffect(() => {
+    void prepareWelcome()
+      .then(setIsWelcomeDue, logged('Preparing Welcome'))
+      .then(() =>
+        fetchApp((fetched) => {
+          fetched.startThen(() => setIsShowable(true));
+          setWhole(fetched);
+        }),
+      );
+  }, []);
+
+  if (isWelcomeDue && isShowable && !isTouched) setIsWelcomeDue(false);
+  return isWelcomeDue ? <EarlyWelcome onTouched={setIsTouched} /> : whole && <whole.AppView />;
 }
 
 export const showEntrance = () => registerRootComponent(BrowserEntrance);
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', backgroundColor: DARK.page },
+  column: { flex: 1, maxWidth: COLUMN_WIDTH, marginHorizontal: 'auto', backgroundColor: DARK.page },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 24 },
 });

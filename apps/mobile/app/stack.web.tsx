@@ -5,7 +5,7 @@ import {
   useIsFocused,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
 import type * as Native from './stack';
 
 /** A covered screen keeps its layout and scroll position, and costs nothing until it shows again. */
@@ -17,8 +17,27 @@ function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }
   );
 }
 
+const entryId = () => (history.state as { id?: string } | null)?.id;
+
+/**
+ * When a screen refuses Back, React Navigation steps forward again, but only among the entries that it has made since
+ * the page loaded. This does the same for the screen that a reload came up on.
+ */
+function useEntryOfReloadedScreen(readTopKey: () => string | undefined, isOverAnother: boolean) {
+  const [loaded] = useState(() => ({ topKey: readTopKey(), id: isOverAnother && entryId() }));
+  const returnIfRefused = useEffectEvent(() => {
+    if (loaded.id && readTopKey() === loaded.topKey && entryId() !== loaded.id) history.forward();
+  });
+  useEffect(() => {
+    const afterNavigator = () => setTimeout(() => returnIfRefused());
+    addEventListener('popstate', afterNavigator);
+    return () => removeEventListener('popstate', afterNavigator);
+  }, []);
+}
+
 function Layers(props: Parameters<typeof useNavigationBuilder>[1]) {
-  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  const { state, navigation, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  useEntryOfReloadedScreen(() => navigation.getState().routes.at(-1)?.key, state.index > 0);
   return (
     <NavigationContent>
       {state.routes.map(({ key }, index) => (

@@ -9,6 +9,8 @@ it('tells of what any Notifier emits while the switch is on, and celebrates a si
     id: 'one',
     offer: { clientName: 'Hacienda Norte', title: 'Garden wedding', currency: 'MXN' },
     breakdown: { total: '1740.00' },
+    replacedBy: null,
+    amendedBy: null,
   };
   const notifier = createScriptedNotifier(
     ['opened', 'authorised'].map((type) => ({ event: { type }, proposal })),

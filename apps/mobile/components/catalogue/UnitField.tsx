@@ -1,4 +1,5 @@
-import { LIMITS } from '@sales-proposal/core';
+import { LIMITS, plainUnit } from '@sales-proposal/core';
+import { uniq, uniqBy } from 'es-toolkit';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
@@ -26,12 +27,14 @@ interface Props<Values extends FieldValues, Output> {
 export function UnitField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const services = useServices();
   const units = useMemo(
-    () => [
-      ...new Set([
-        ...services.flatMap((service) => service.unitLabel ?? []),
-        ...USUAL_UNITS.map((unit) => t(`units.${unit}`)),
-      ]),
-    ],
+    () =>
+      uniqBy(
+        uniq([
+          ...services.flatMap((service) => service.unitLabel ?? []),
+          ...USUAL_UNITS.map((unit) => t(`units.${unit}`)),
+        ]),
+        plainUnit,
+      ),
     [services],
   );
   return (

@@ -4,6 +4,7 @@ import {
   changeByRate,
   formatMoney,
   formatPriceChange,
+  isTiedWhenAdded,
   joinParts,
   sameAmount,
 } from '@sales-proposal/core';
@@ -29,7 +30,13 @@ function describe({ fields, existing }: PlannedRow, unitPrice: Amount, currency:
       .filter((name) => fields[name])
       .map((name) => `${t(LABELS[name])} ${show(name, fields[name])}`);
     return [
-      joinParts([t('import.isNew'), fields.category, fields.unitLabel, ...figures]),
+      joinParts([
+        t('import.isNew'),
+        fields.category,
+        fields.unitLabel,
+        isTiedWhenAdded(fields) && t('basis.tied'),
+        ...figures,
+      ]),
       fields.description ?? '',
     ];
   }

@@ -41,6 +41,7 @@ function ChosenLines({
   proposal: Proposal;
 }) {
   const chosen = breakdown.lines.filter(({ selected }) => selected);
+  const sections = sectionsOf(chosen, offer.currency);
   return (
     <Card>
       {offer.headcount && (
@@ -52,9 +53,11 @@ function ChosenLines({
           <Hairline />
         </>
       )}
-      {sectionsOf(chosen, offer.currency).map(({ name, subtotal, lines }) => (
+      {sections.map(({ name, subtotal, lines }) => (
         <Fragment key={name}>
-          {name && <Text variant="label">{`${name} · ${formatMoney(subtotal, offer.currency)}`}</Text>}
+          {(name !== null || sections.length > 1) && (
+            <Text variant="label">{`${name ?? t('sections.unnamed')} · ${formatMoney(subtotal, offer.currency)}`}</Text>
+          )}
           <PricedLines lines={lines} offer={offer} />
           <Hairline />
         </Fragment>

@@ -1,4 +1,12 @@
-import { fold, type Headcount, LIMITS, type Line, listedPriceOf, quantityRange } from '@sales-proposal/core';
+import {
+  type Headcount,
+  isPerPerson,
+  LIMITS,
+  type Line,
+  listedPriceOf,
+  plainUnit,
+  quantityRange,
+} from '@sales-proposal/core';
 
 export const hasRange = (line: Line) => line.minQuantity !== null || line.maxQuantity !== null;
 
@@ -6,11 +14,7 @@ export const hasRange = (line: Line) => line.minQuantity !== null || line.maxQua
 export const providerRange = (line: Line) =>
   hasRange(line) && !line.quantityFixed ? quantityRange(line) : { min: 1, max: LIMITS.quantity };
 
-/** Price lists write one unit in many ways: "por persona", "x persona", "p/p". */
-const unitOf = ({ unitLabel }: Line) =>
-  fold(unitLabel ?? '')
-    .replace(/^(p\/?p|pax)$/, 'persona')
-    .replace(/^((por|per|x|el|la|cada) |p?\/ ?)|s$/g, '');
+const unitOf = ({ unitLabel }: Line) => plainUnit(unitLabel);
 
 /** The counted lines in the same unit as this one that have another quantity. */
 export function sameUnitLines(lines: Line[], line: Line) {
@@ -23,10 +27,7 @@ export function sameUnitLines(lines: Line[], line: Line) {
 
 /** Priced by the person, yet counted for only one. */
 export const isForOnePerson = (line: Line) =>
-  /^(persona|person|invitado|guest|comensal|head|cabeza)$/.test(unitOf(line)) &&
-  line.quantity === 1 &&
-  !line.perHeads &&
-  !line.measure;
+  isPerPerson(line.unitLabel) && line.quantity === 1 && !line.perHeads && !line.measure;
 
 export const withMeasure = (line: Line, amount: string): Line => ({
   ...line,

@@ -3,7 +3,7 @@ import {
   type ImportedService,
   type ImportResult,
   LAST_SORT_ORDER,
-  isPerPerson,
+  isTiedWhenAdded,
   matchServices,
   SERVICE_DEFAULTS,
   serviceIdentity,
@@ -37,11 +37,9 @@ async function refuseRepeats(imported: ImportedService[]) {
   });
 }
 
-/** A new service that is priced by the person follows the headcount, unless its row gives a rule for the quantity. */
 export function asAdded<Row extends Partial<ImportedService>>(row: Row) {
-  const isTied = isPerPerson(row.unitLabel) && row.quantityFixed === undefined;
   // In Node 20 a spread that adds keys is ten times slower, which thousands of rows would feel.
-  return Object.assign({}, SERVICE_DEFAULTS, isTied ? { perHeads: 1 } : {}, row);
+  return Object.assign({}, SERVICE_DEFAULTS, isTiedWhenAdded(row) ? { perHeads: 1 } : {}, row);
 }
 
 /** Adds the services, or updates those of the same id or name, in the write's one transaction. */

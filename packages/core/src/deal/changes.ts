@@ -132,12 +132,21 @@ const FACTS: Fact[] = [
   ['validUntil', ({ offer, writeDate }) => writeDate(offer.validUntil)],
 ];
 
+/** An amount off shrinks with the client's choices, and a revision starts from what it had shrunk to. */
+function withDiscountAsSeen(seen: ComparedVersion, current: ComparedVersion): ComparedVersion {
+  const { discountAmount } = seen.offer;
+  return discountAmount && discountAmount !== current.offer.discountAmount
+    ? { ...seen, offer: { ...seen.offer, discountAmount: seen.breakdown.discount } }
+    : seen;
+}
+
 /** Lines first, then the offer's other parts. Empty where a client would see no difference. */
 export function changesBetween(
-  seen: ComparedVersion,
+  earlier: ComparedVersion,
   current: ComparedVersion,
   words: ChangeWords,
 ): OfferDifference[] {
+  const seen = withDiscountAsSeen(earlier, current);
   const changes = current.breakdown.lines.flatMap((now) => lineChanges(now, seen, current));
   for (const { id, nameSnapshot: name } of seen.offer.lines)
     if (!current.offer.lines.some((line) => line.id === id)) changes.push({ kind: 'lineRemoved', name });

@@ -8,3 +8,7 @@ export const plainUnit = (unitLabel?: string | null) =>
 
 export const isPerPerson = (unitLabel?: string | null) =>
   /^(persona|person|invitado|guest|comensal|head|cabeza)$/.test(plainUnit(unitLabel));
+
+/** An imported service that is priced by the person follows the headcount, unless its row gives a rule for the quantity. */
+export const isTiedWhenAdded = (row: { unitLabel?: string | null; quantityFixed?: boolean }) =>
+  isPerPerson(row.unitLabel) && row.quantityFixed === undefined;

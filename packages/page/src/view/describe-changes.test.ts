@@ -95,3 +95,20 @@ it('sees no change in line endings that HTML does not keep', () => {
     marked: [],
   });
 });
+
+it("compares an amount off as the client's choices had shrunk it", () => {
+  const bar = aLine({ nameSnapshot: 'Bar', unitPrice: '1000.00' });
+  const offered = aPublicProposal({ lines: [menu, bar], discountAmount: '200.00' });
+  const lines = offered.lines.map((line) => ({ ...line, clientSelected: line.id === menu.id }));
+  const served = asServed({ ...offered, lines });
+  const seen = { ...served, dates: writeDates(offered, served.breakdown, formatDate) };
+  const revisedTo = (discountAmount) =>
+    describeChanges(
+      seen,
+      version({ lines: [menu, { ...bar, preselected: false }], terms: offered.terms, discountAmount }),
+      wordsFor('en-US'),
+    ).sentences;
+
+  expect(revisedTo('100.00')).toEqual([UNCHANGED]);
+  expect(revisedTo('150.00')).toEqual(['Pricing and payments: was Discount $100.00, now Discount $150.00']);
+});

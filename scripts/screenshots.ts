@@ -18,6 +18,7 @@ async function shoot(page: Page) {
   // Photos load a few at a time, and a preview is drawn after the last.
   do await page.waitForTimeout(1000);
   while (Date.now() - lastImageAt < IMAGES_SETTLE_MS);
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
   return page.screenshot({ style: ROUND_CORNERS });
 }
 

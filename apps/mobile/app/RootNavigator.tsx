@@ -22,7 +22,7 @@ import { BrandScreen } from './onboarding/BrandScreen';
 import { StartersScreen } from './onboarding/StartersScreen';
 import { DetailScreen } from './proposal/DetailScreen';
 import { WizardScreen } from './proposal/WizardScreen';
-import { LINKING, type Routes, type TabRoutes } from './routes';
+import { linkingOver, type Routes, type TabRoutes } from './routes';
 import { Stack, useStackOptions } from './stack';
 import { TabNavigator } from './tabs/TabNavigator';
 
@@ -60,7 +60,7 @@ export function RootNavigator() {
       ref={container}
       onReady={followScreen}
       onStateChange={followScreen}
-      linking={Platform.OS === 'web' ? LINKING : undefined}
+      linking={Platform.OS === 'web' ? linkingOver(stage === 'signedOut' ? 'Welcome' : 'Tabs') : undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{
         ...DefaultTheme,

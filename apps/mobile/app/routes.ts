@@ -50,7 +50,8 @@ export const ADDRESSES = {
   Client: 'client/:id',
 };
 
-export const LINKING: LinkingOptions<Routes> = {
+/** `first` lies under whichever screen an address names. */
+export const linkingOver = (first: 'Welcome' | 'Tabs'): LinkingOptions<Routes> => ({
   prefixes: [],
-  config: { path: 'app', initialRouteName: 'Tabs', screens: ADDRESSES },
-};
+  config: { path: 'app', initialRouteName: first, screens: ADDRESSES },
+});

@@ -21,7 +21,7 @@ import { findProposal } from '@/stores/proposals';
 import { useLive } from './use-live';
 
 /** How many rows a section of the Dashboard shows. Its own screen has the rest. */
-export const GLIMPSE = 3;
+const GLIMPSE = 3;
 
 /** Periods, days and totals also follow the brand's time zone and currency. */
 const FIGURES: Reads = { proposal: 'all', provider: 'all' };

@@ -61,8 +61,8 @@ export const ACCOUNT_TEXTS = {
     brandHint: ['Logo, colours, currency, tax and terms', 'Logo, colores, moneda, impuesto y condiciones'],
     notifications: ['Notifications', 'Notificaciones'],
     notificationsHint: [
-      'When a client first opens or signs. With the app closed, they can take hours.',
-      'Cuando un cliente abre por primera vez o firma. Con la app cerrada pueden tardar horas.',
+      'When a client first opens, replies or signs. With the app closed, they can take hours.',
+      'Cuando un cliente abre por primera vez, responde o firma. Con la app cerrada pueden tardar horas.',
     ],
     language: ['App language', 'Idioma de la app'],
     automatic: ['Automatic', 'Automático'],

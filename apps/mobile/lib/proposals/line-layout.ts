@@ -16,7 +16,7 @@ export interface Slot {
   service?: Service;
 }
 
-export function bySlotKey(lines: Standing[]) {
+function bySlotKey(lines: Standing[]) {
   const keyed = new Map<string, Standing>();
   for (const line of lines)
     keyed.set(line.serviceId && !keyed.has(line.serviceId) ? line.serviceId : line.id, line);

@@ -34,7 +34,8 @@ export async function findRivals(workspace: Workspace, id: string): Promise<Riva
 export async function settleRivals(workspace: Workspace, { original, copy }: Rivals, keep: Side | 'both') {
   if (keep === 'both') {
     const base = { revision: copy.revision, status: 'draft' } as const;
-    await workspace.queue([proposalEdit(copy.id, { ...copy.offer, conflictsWith: null }, base)]);
+    const unmarked = proposalEdit(copy.id, { ...copy.offer, conflictsWith: null }, base);
+    await workspace.queue([{ ...unmarked, fromShown: true }]);
     return undefined;
   }
   const offer = {

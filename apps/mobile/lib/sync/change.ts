@@ -30,6 +30,8 @@ export type Change = {
   seen?: Fields;
   /** On a creation that was edited after a try that may have arrived: what that try held. */
   firstTried?: Fields;
+  /** It began from the record as shown. A wizard's save, unlike it, carries on from a refused edit that is out of sight. */
+  fromShown?: true;
 } & (
   | { kind: 'provider'; action: 'update'; body: Partial<Brand> }
   | { [Kind in PlainKind]: PlainChange<Kind> }[PlainKind]
@@ -116,7 +118,7 @@ export const isPendingDeletion = (entry: Entry) => entry.change.action === 'dele
 /** Whether a new change may be merged into the last entry of its record. */
 export function canMerge(entry: Entry, made: Change) {
   if (entry.change.action === 'cancel' || made.action === 'cancel') return false;
-  if (isPendingDeletion(entry)) return false;
+  if (isPendingDeletion(entry) || (made.fromShown && !isShown(entry))) return false;
   if (!entry.refusal) return !entry.sent;
   // A refused edit may be out of sight, so deleting its draft must not take it along.
   return !(made.kind === 'proposal' && made.action === 'delete' && entry.change.action === 'update');

@@ -3,6 +3,8 @@ import { line } from '@sales-proposal/server/testing';
 import { describe, expect, test } from 'vitest';
 import { readListed } from '@/lib/database/proposal-list';
 import { deleteDraft } from '@/lib/proposals/moves';
+import { findRivals, settleRivals } from '@/lib/proposals/rivals';
+import { WAYS } from '@/testing/sync/network';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
 import { pull } from './pull';
 import { push } from './push';
@@ -97,4 +99,17 @@ describe('a write that came too late', () => {
     expect(await phone.proposals()).toEqual([]);
     expect(await phone.entries()).toMatchObject([{ change: { body: { notes: 'An afternoon of notes' } } }]);
   });
+});
+
+test('keeping both versions does not replace a refused edit to the second', async () => {
+  const { account, phone } = await server.provider();
+  const original = await account.draft();
+  const copy = await account.draft({ conflictsWith: original.id });
+  await phone.sync();
+  await phone.edit(copy.id, { notes: 'At sunset' });
+  await account.post(`/proposals/${copy.id}/cancel`);
+  await phone.over(WAYS.online);
+  await settleRivals(phone, await findRivals(phone, copy.id), 'both');
+  await phone.sync();
+  expect((await phone.entries()).map(({ change }) => change.body.notes)).toContain('At sunset');
 });

@@ -10,7 +10,7 @@ import { NO_REVISION, proposalEdit } from './change';
 import type { SyncedKind } from './kinds';
 
 /** A record as the server gave it, or without one, its deletion. */
-interface Arrival {
+export interface Arrival {
   id: string;
   record?: { id: string; lineage?: Lineage; sentAt?: string | null; authorisedAt?: string | null };
   deletion?: Lineage;
@@ -18,9 +18,9 @@ interface Arrival {
 
 /**
  * The `feed` is the server as it is now, and a `reply` may be an old one repeated. The other two answer a copy that was
- * sent back: the server took it in and so `recovered` it, or `weighed` it and kept its own.
+ * sent back, and replace it: the feed is `awaited` to bring the same, or has `passed` it.
  */
-type Source = 'feed' | 'reply' | 'recovered' | 'weighed';
+type Source = 'feed' | 'reply' | 'awaited' | 'passed';
 
 function supersedes({ record, deletion = NO_LINEAGE }: Arrival, held: Held) {
   const { lineage = NO_LINEAGE } = held;
@@ -77,11 +77,11 @@ export async function receive(
   const held = await readHeld(transaction, kind, idsOf(arrivals));
   const [taken, passedOver] = partition(arrivals, (arrival) => {
     const own = held.get(arrival.id);
-    return !own || source === 'recovered' || source === 'weighed' || supersedes(arrival, own);
+    return !own || source === 'awaited' || source === 'passed' || supersedes(arrival, own);
   });
   const doubtOf = (arrival: Arrival): Doubt => {
     if (source === 'reply') return doubtAfterReply(arrival, held.get(arrival.id));
-    return source === 'recovered' ? 'unconfirmed' : null;
+    return source === 'awaited' ? 'unconfirmed' : null;
   };
 
   await saveHeld(

@@ -242,6 +242,27 @@ describe('a deleted draft that is back with other text under the same revision',
   });
 });
 
+test('a later copy that came as the answer to a recovery survives a second restore', async () => {
+  const { account, phone } = await server.provider();
+  const service = await account.post('/services', aService());
+  const path = `/services/${service.id}`;
+  const restore = server.backUp();
+  await account.put(path, { name: 'Bar' });
+  const other = await server.syncedPhone(account);
+  await phone.sync();
+  await restore();
+  await pull(phone);
+  await other.sync();
+  await account.put(path, { name: 'Open bar' });
+  await phone.over(WAYS.online);
+  const answered = await phone.services();
+
+  await restore();
+  await phone.sync();
+  expect(answered).toMatchObject([{ name: 'Open bar' }]);
+  expect(await account.get(path)).toMatchObject({ name: 'Open bar' });
+});
+
 test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
   const { account, phone } = await server.provider();
   const { id } = await account.draft();

@@ -1,4 +1,4 @@
-import { LIMITS, type Recovered, type RecoveryOutcome } from '@sales-proposal/core';
+import { LIMITS, readWriteName, type Recovered, type RecoveryOutcome } from '@sales-proposal/core';
 import { differenceBy, isEqual, pickBy } from 'es-toolkit';
 import { ApiError, isUnreachable } from '@/lib/api/api-error';
 import { listLost, readLost, setDoubt } from '@/lib/database/held';
@@ -9,7 +9,7 @@ import { idsOf } from '@/lib/database/sql';
 import type { Transaction, Workspace } from '@/lib/workspace';
 import { type Change, localRefusal, proposalLabel } from './change';
 import type { Records, SyncedKind } from './kinds';
-import { receive } from './receive';
+import { type Arrival, receive } from './receive';
 import { contentOf, typedFields } from './seen';
 
 /** Well within the megabyte that proxies allow by default. */
@@ -56,15 +56,22 @@ async function replaceNotes(transaction: Transaction, old: RecoveryNote[], fresh
   transaction.touch('recovered', idsOf(old));
 }
 
+/** A copy from beyond the cursor can be lost in turn without the feed starting afresh. */
+function isAhead({ record }: Arrival, cursor: string) {
+  const lastWrite = record?.lineage?.writes.at(-1);
+  return lastWrite !== undefined && readWriteName(lastWrite).counter > readWriteName(cursor).counter;
+}
+
 async function settle(workspace: Workspace, transaction: Transaction, items: Recovered[]) {
   const notes: RecoveryNote[] = [];
+  const { cursor } = await readFeedState(transaction);
   for (const item of items) {
     const { kind, id, outcome } = item;
     const [own] = await readConfirmed(transaction, kind, [id]);
     if (outcome === 'refused') await setDoubt(transaction, kind, [id], 'refused');
     else {
       const isWritten = outcome === 'recovered' || outcome === 'signed_twice';
-      await receive(transaction, kind, [item], isWritten ? 'recovered' : 'weighed');
+      await receive(transaction, kind, [item], isWritten || isAhead(item, cursor) ? 'awaited' : 'passed');
     }
     if (outcome === 'differs' && own) await dispute(transaction, item, own, workspace.now());
     if (outcome !== 'known' && outcome !== 'differs') notes.push({ kind, id, outcome, ...describe(own) });

@@ -263,6 +263,24 @@ test('a later copy that came as the answer to a recovery survives a second resto
   expect(await account.get(path)).toMatchObject({ name: 'Open bar' });
 });
 
+test('a second version that a recovery made survives a second restore', async () => {
+  const { account, phone } = await server.provider();
+  const draft = await account.draft();
+  const restore = server.backUp();
+  await account.post(`/proposals/${draft.id}/share`);
+  await phone.sync();
+  await restore();
+  await account.put(`/proposals/${draft.id}`, { ...draft, title: 'Beach wedding' });
+  await pull(phone);
+  await phone.over(WAYS.online);
+
+  await restore();
+  await phone.sync();
+  expect((await account.get('/proposals')).items).toContainEqual(
+    expect.objectContaining({ title: 'Beach wedding', conflictsWith: draft.id }),
+  );
+});
+
 test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
   const { account, phone } = await server.provider();
   const { id } = await account.draft();

@@ -24,7 +24,7 @@ import { refuseIfFull } from '../changes/account-limit';
 import { deleteRecord, findDeletion, removeDeletion } from '../changes/deletions';
 import type { Write } from '../changes/write';
 import { Refusal } from '../http/refusal';
-import { findProposal } from '../proposals/store';
+import { findProposal, loadProposals } from '../proposals/store';
 import { loadProvider, saveBrand } from '../provider/store';
 import { findRecord, saveRecord } from '../records/store';
 import { recoverProposal } from './recover-proposal';
@@ -93,6 +93,15 @@ async function versionOf(write: Write, { kind, id }: Version): Promise<Version> 
   return record ? { kind, id, record } : { kind, id, deletion: await findDeletion(write, kind, id) };
 }
 
+/** The second versions and agreements that this recovery made. The phone gives up its copy, so it must hold these too. */
+async function setApart(write: Write, lost: LostVersion[]): Promise<Recovered[]> {
+  const ids = new Set<string | null>(lost.map(({ id }) => id));
+  const saved = await loadProposals(write, (query) => query.where('seq', '=', write.seq));
+  return saved
+    .filter(({ id, offer, replacedBy }) => !ids.has(id) && ids.has(offer.duplicateOf) && !replacedBy)
+    .map((proposal) => ({ outcome: 'known', kind: 'proposal', id: proposal.id, record: toFlat(proposal) }));
+}
+
 /** Takes back what a phone holds and this database has lost. Sending the same again changes nothing. */
 export async function recover(write: Write, lost: LostVersion[]) {
   const items: Recovered[] = [];
@@ -103,5 +112,5 @@ export async function recover(write: Write, lost: LostVersion[]) {
     });
     items.push({ outcome, ...(await versionOf(write, item)) });
   }
-  return { items };
+  return { items: [...items, ...(await setApart(write, lost))] };
 }

@@ -117,7 +117,7 @@ it('keeps both agreements if the link was signed again before the first came bac
   const { provider, sent, signed } = await lostSignature();
   await server.visit(sent).sign({ signerName: 'Again' });
   expect([await sendBack(provider, signed), await sendBack(provider, signed)]).toEqual([
-    ['signed_twice'],
+    ['signed_twice', 'known'],
     ['known'],
   ]);
   const { items } = await provider.get('/proposals');

@@ -84,10 +84,11 @@ export async function extendProposal(workspace: Workspace, id: string) {
   const draftId =
     cutOff?.id ?? (await addDraft(workspace, { ...extensionOf(old, validUntil), conflictsWith: null }));
   return shareProposal(workspace, draftId).catch(async (error: unknown) => {
-    // It holds nothing that was typed, so a refused one is not worth keeping.
+    // A refused one is not worth keeping, unless something was typed into it meanwhile.
     const [draft] = await findProposals(workspace, [draftId]);
-    if (draft && !draft.sentAt && error instanceof ApiError && error.refusal)
-      await deleteDraft(workspace, draft);
+    const isUntouched =
+      draft && !draft.sentAt && !draft.offer.versionNote && onlyExtends(draft.offer, old.offer);
+    if (isUntouched && error instanceof ApiError && error.refusal) await deleteDraft(workspace, draft);
     throw error;
   });
 }

@@ -3,6 +3,7 @@ import { line } from '@sales-proposal/server/testing';
 import { describe, expect, test } from 'vitest';
 import { readListed } from '@/lib/database/proposal-list';
 import { deleteDraft } from '@/lib/proposals/moves';
+import { extendProposal } from '@/lib/proposals/next-version';
 import { findRivals, settleRivals } from '@/lib/proposals/rivals';
 import { WAYS } from '@/testing/sync/network';
 import { aService, serverWithPhones } from '@/testing/sync/setup';
@@ -112,4 +113,22 @@ test('keeping both versions does not replace a refused edit to the second', asyn
   await settleRivals(phone, await findRivals(phone, copy.id), 'both');
   await phone.sync();
   expect((await phone.entries()).map(({ change }) => change.body.notes)).toContain('At sunset');
+});
+
+test('an extension that is refused keeps what was typed into it meanwhile', async () => {
+  const { account, phone } = await server.provider();
+  const sent = await account.shared();
+  await phone.sync();
+  async function typingDuringShare(deliver, { path }) {
+    if (path.endsWith('/share')) {
+      await phone.edit(path.split('/')[2], { notes: 'At sunset' });
+      await account.post(`/proposals/${sent.id}/cancel`);
+    }
+    return deliver();
+  }
+  expect(await phone.over(typingDuringShare, () => extendProposal(phone, sent.id))).toMatchObject({
+    status: 409,
+  });
+  await phone.sync();
+  expect((await account.get('/proposals')).items.map(({ notes }) => notes)).toContain('At sunset');
 });

@@ -116,8 +116,8 @@ export async function shareProposal(workspace: Workspace, id: string) {
       if (await hasUnsettledCopy(workspace, id)) throw new ApiError(409, localRefusal(409, 'two_versions'));
       const shared = await moveOnServer(workspace, id, builtOn, 'share');
       // Another phone's edit or recovery came first. Its offer now shows, and the next tap gives the link.
-      // A signed one has no second version to stop at, so it is held against what showed at the tap.
-      if (hasOtherOffer(shared, shared.agreement ? proposal : sent))
+      // It is held against what showed at the tap, unless that had unsent edits, which the server may have tidied.
+      if (hasOtherOffer(shared, proposal?.lineage || shared.agreement ? proposal : sent))
         throw new ApiError(409, localRefusal(409, 'revision_conflict'));
       return shared;
     });

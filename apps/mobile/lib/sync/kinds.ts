@@ -91,7 +91,8 @@ const proposalRules: Rules<Proposal> = {
       return { ...proposal, status: 'cancelled', cancelledAt: madeAt, updatedAt: madeAt };
     // With this phone's offer goes the revision that it began from, so that a further edit overwrites nothing unseen.
     const edited = withOffer(proposal, offerAfter(change.body, proposal, madeAt), madeAt);
-    return { ...edited, revision: baseRevision(change) };
+    // It is no copy that the server has named, so it has no lineage.
+    return { ...edited, revision: baseRevision(change), lineage: undefined };
   },
 };
 

@@ -281,7 +281,7 @@ test('a second version that a recovery made survives a second restore', async ()
   );
 });
 
-test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
+async function displacedByRecovery() {
   const { account, phone } = await server.provider();
   const { id } = await account.draft();
   const other = await server.syncedPhone(account);
@@ -293,12 +293,27 @@ test('no link is given for an offer that a recovery has put in place of the one 
   await phone.sync();
   await other.sync();
 
+  return { phone, other, id };
+}
+
+test('no link is given for an offer that a recovery has put in place of the one on screen', async () => {
+  const { phone, id } = await displacedByRecovery();
   await expect(shareProposal(phone, id)).rejects.toMatchObject({ body: { code: 'revision_conflict' } });
   await phone.sync();
   expect((await phone.proposals()).map(({ title }) => title).sort()).toEqual([
     'Beach wedding',
     'Garden wedding',
   ]);
+});
+
+test('nor when the feed brings that offer just after the tap, with its second version shared already', async () => {
+  const { phone, other, id } = await displacedByRecovery();
+  await shareProposal(other, (await other.proposals()).find(({ conflictsWith }) => conflictsWith).id);
+
+  const reading = pull(phone);
+  await expect(shareProposal(phone, id)).rejects.toMatchObject({ body: { code: 'revision_conflict' } });
+  await reading;
+  expect((await shareProposal(phone, id)).offer.title).toBe('Garden wedding');
 });
 
 describe('a new version of a proposal whose sharing the server has lost', () => {

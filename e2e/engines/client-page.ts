@@ -125,7 +125,7 @@ export function clientPage(browser: Browser) {
       await browser.evaluate(() => void setTimeout(() => location.assign('/')));
       await untilAt(new URL('/', url).href);
       await meanwhile();
-      await browser.evaluate(() => void setTimeout(() => history.back()));
+      await browser.back();
       await untilAt(url);
     },
   };

@@ -6,6 +6,8 @@ import { launchWebKit } from './webkit';
 /** What the tests need of an engine. Playwright drives only its own patched builds of these two. */
 export interface Browser {
   open(url: string): Promise<void>;
+  /** Goes on to another page, from which `back` returns. */
+  leaveFor(url: string): Promise<unknown>;
   back(): Promise<unknown>;
   evaluate(script: (...values) => unknown, ...values: unknown[]): Promise<unknown>;
   /** Presses at the first point and lets go at the last, so one point is a tap. */

@@ -122,8 +122,9 @@ export function clientPage(browser: Browser) {
     /** Leaves for another page of the server, and comes back once `meanwhile` is done. */
     async leaveAndGoBack(meanwhile = async () => {}) {
       const url = await browser.evaluate(() => location.href);
-      await browser.evaluate(() => void setTimeout(() => location.assign('/')));
-      await untilAt(new URL('/', url).href);
+      const elsewhere = new URL('/', url).href;
+      await browser.leaveFor(elsewhere);
+      await untilAt(elsewhere);
       await meanwhile();
       await browser.back();
       await untilAt(url);

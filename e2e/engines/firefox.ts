@@ -24,6 +24,7 @@ export async function launchFirefox(): Promise<Browser> {
       await earlier.close();
       await page.goto(url, { timeout: 0 });
     },
+    leaveFor: (url) => page.evaluate((to) => void setTimeout(() => location.assign(to)), url),
     back: () => page.evaluate(() => void setTimeout(() => history.back())),
     evaluate: (script, ...values) => page.evaluate(script, ...values),
     async drag([first, ...rest]) {

@@ -35,7 +35,8 @@ export async function launchWebKit(): Promise<Browser> {
   const pointAt = (point) => ({ ...point, duration: 0 });
   return {
     open: (url) => driver.get(url),
-    // The driver may never answer a script that it sent during a navigation which it did not start.
+    // When a script leaves just after the load, Back sometimes passes over the page.
+    leaveFor: (url) => driver.get(url),
     back: () => driver.navigate().back(),
     evaluate: (script, ...values) => driver.executeScript(script, ...values),
     async drag([first, ...rest]) {

@@ -180,7 +180,6 @@ function ServiceForm({ id, onAddAnother }: { id?: string; onAddAnother: () => vo
           )}
         />
         <AfterFirstFrame>
-          {' '}
           <RowsCard>
             <FormSwitch
               control={control}

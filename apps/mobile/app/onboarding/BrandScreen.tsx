@@ -119,7 +119,6 @@ function BrandEditor({ before, unfinished }: { before: Provider; unfinished?: Un
         <LogoCard id={logoId} onChange={(id) => form.setValue('logoId', id, { shouldDirty: true })} />
         <ColorFields form={form} logo={logo} />
         <AfterFirstFrame>
-          {' '}
           {!isFirstRun && <PageCards form={form} />}
           <MoneyFields form={form} />
           <OptionalFields form={form} startOpen={!isFirstRun} />

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { FONT_FILES } from '@/constants/fonts';
 import { COLUMN_WIDTH, DARK, GUTTER } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
-import { logged } from '@/lib/log';
+import { logFailure, logged } from '@/lib/log';
 import type * as Whole from './App';
 import { Pitch, type WayIn } from './auth/Pitch';
 import { ADDRESSES } from './routes';
@@ -24,7 +24,7 @@ async function prepareWelcome() {
 
 function fetchApp(onFetched: (whole: typeof Whole) => void) {
   import('./App').then(onFetched, (error: unknown) => {
-    logged('Fetching the app')(error);
+    logFailure('Fetching the app', error);
     setTimeout(() => fetchApp(onFetched), RETRY_MS);
   });
 }

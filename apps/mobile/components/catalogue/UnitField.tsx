@@ -1,5 +1,5 @@
 import { LIMITS, plainUnit } from '@sales-proposal/core';
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
@@ -29,10 +29,10 @@ export function UnitField<Values extends FieldValues, Output>(props: Props<Value
   const units = useMemo(
     () =>
       uniqBy(
-        uniq([
+        [
           ...services.flatMap((service) => service.unitLabel ?? []),
           ...USUAL_UNITS.map((unit) => t(`units.${unit}`)),
-        ]),
+        ],
         plainUnit,
       ),
     [services],
